@@ -1,0 +1,4 @@
+import { sisReaders } from './sisReaders';
+import type { Reader } from './types';
+
+export const readers: Record<string, Reader> = { ...sisReaders };

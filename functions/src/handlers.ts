@@ -1,0 +1,5 @@
+import { authHandlers } from './auth/handlers';
+import type { Handler } from './handler';
+import { sisHandlers } from './sis/handlers';
+
+export const handlers: Handler[] = [...authHandlers, ...sisHandlers];

@@ -1,0 +1,3 @@
+import logins from '../../dev/logins.json';
+
+export const [thirdYearLogin, freshmanLogin, edgeCaseLogin] = logins;
