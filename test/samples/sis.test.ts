@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { parseHtml } from '../../functions/src/parsing/html';
 import { assertLoginNotRejected } from '../../functions/src/sis/login';
 import { parseMeetingCell } from '../../functions/src/sis/meetingCell';
-import { parseRoom } from '../../functions/src/sis/room';
+import { parseRoom } from '@nextbell/contract/campus/room';
 import { getSamplePath, loadSampleJson, readSample } from './samples';
 
 test.each([

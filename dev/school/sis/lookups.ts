@@ -46,7 +46,8 @@ function renderOfferings(courses: MockCourse[]): string {
 function renderClassTimetable(termId: string, classId: string): string {
   const termArguments = `'${termId.replace('-', "','")}'`;
   const rows = listEnrollableCourses(termId)
-    .filter(course => course.classId === classId)
+    // Class XS001400 stands for the general education courses of all years.
+    .filter(course => course.classId.startsWith(classId.replace(/00$/, '')))
     .map(course => [
       course.code,
       course.name,

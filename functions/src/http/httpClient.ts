@@ -30,7 +30,7 @@ export type HttpClient = (path: string, request?: HttpRequest) => Promise<HttpRe
 export function createHttpClient(
   settings: Settings,
   baseUrl: string,
-  cookieJar: CookieJar = new CookieJar(),
+  cookieJar = new CookieJar(),
 ): HttpClient {
   const { origin, protocol, hostname } = new URL(baseUrl);
   if (protocol !== 'https:' && !LOOPBACK_HOSTNAMES.includes(hostname)) {

@@ -9,36 +9,41 @@ export interface SharedCache<Value> {
   get(settings: Settings, key: string, load: () => Promise<Value>): Promise<Value>;
 }
 
-interface SharedCacheOptions {
+export interface SharedCacheOptions {
   ttlMs: number;
   /** Whether an expired value is returned when `load` fails. Defaults to true. */
   allowStale?: boolean;
+  /** Repeats a failure for `RETRY_DELAY_MS`. Unsafe if `load` depends on the caller's session. */
+  cacheFailures?: boolean;
 }
 
-/** An in-memory cache for parsed data that is identical for all students. */
-export function createSharedCache<Value extends object>({
+export function createSharedCache<Value>({
   ttlMs,
   allowStale = true,
+  cacheFailures = false,
 }: SharedCacheOptions): SharedCache<Value> {
-  const cache = new LRUCache<string, Value, () => Promise<Value>>({
+  const cache = new LRUCache<string, PromiseSettledResult<Value>, () => Promise<Value>>({
     max: MAX_ENTRY_COUNT,
     ttl: ttlMs,
     // Not `allowStaleOnFetchRejection`: that option discards the error when nothing is cached.
-    async fetchMethod(_key, staleValue, { context: load, options }) {
+    async fetchMethod(_key, staleResult, { context: load, options }) {
       try {
-        return await load();
-      } catch (error) {
-        if (!staleValue || !allowStale) throw error;
+        return { status: 'fulfilled', value: await load() };
+      } catch (reason) {
         options.ttl = Math.min(options.ttl ?? ttlMs, RETRY_DELAY_MS);
-        return staleValue;
+        if (allowStale && staleResult?.status === 'fulfilled') return staleResult;
+        if (cacheFailures) return { status: 'rejected', reason };
+        throw reason;
       }
     },
   });
 
   return {
-    get(settings, key, load) {
+    async get(settings, key, load) {
       const ttl = Math.min(ttlMs, getNumericSetting(settings, 'MAX_CACHE_TTL_MS', ttlMs));
-      return cache.forceFetch(key, { context: load, ttl });
+      const result = await cache.forceFetch(key, { context: load, ttl });
+      if (result.status === 'rejected') throw result.reason;
+      return result.value;
     },
   };
 }

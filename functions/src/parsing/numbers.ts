@@ -12,3 +12,9 @@ export function parseRequiredNumber(value: unknown, fieldName: string): number {
   if (parsed === null) throw new AppError('page-unrecognized', `${fieldName} is not a number`);
   return parsed;
 }
+
+/** Feeds mark missing values with out-of-range sentinels such as -99. */
+export function parseNumberInRange(value: unknown, min: number, max: number): number | null {
+  const parsed = parseOptionalNumber(value);
+  return parsed !== null && parsed >= min && parsed <= max ? parsed : null;
+}

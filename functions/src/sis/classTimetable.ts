@@ -8,6 +8,9 @@ import type { SisSession } from './session';
 import { splitTermId } from './terms';
 import { buildLookupFields } from './units';
 
+/** Open to every unit's students, but missing from the SIS's class lists. */
+const GENERAL_EDUCATION_CLASS: SchoolClass = { id: 'XS001400', name: '通識' };
+
 export interface ClassCourseRow extends CourseRow {
   genderLimit: string;
   syllabusKey: string | null;
@@ -52,10 +55,14 @@ export async function fetchClasses(
   const { $ } = await session.fetchPage('ag_pro/ag304_02.jsp', buildLookupFields(termId, unit));
   if ($('table').length === 0)
     throw new AppError('page-unrecognized', 'The class list has no table');
-  return $('div[onclick*="go_next"]')
+  const classes = $('div[onclick*="go_next"]')
     .toArray()
     .flatMap(element => {
       const [id] = getClickArguments($(element), 'go_next');
       return id ? [{ id, name: getText($(element)) }] : [];
     });
+  return [
+    ...classes.filter(({ id }) => id !== GENERAL_EDUCATION_CLASS.id),
+    GENERAL_EDUCATION_CLASS,
+  ];
 }

@@ -2,7 +2,7 @@ import { AppError, normalizeText, type Course, type Timetable } from '@nextbell/
 import { parseOptionalNumber, parseRequiredNumber } from '../parsing/numbers';
 import type { ParsedTable, TableRow } from '../parsing/table';
 import type { MeetingEntry } from './meetingCell';
-import { findCampusId } from './room';
+import { findCampusId } from '@nextbell/contract/campus/room';
 import { buildSlots } from './slots';
 
 const CANCELLED_PATTERN = /[(（]停開[)）]/;

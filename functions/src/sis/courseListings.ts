@@ -50,5 +50,6 @@ export async function findCourseListings(
       };
     }
   }
+  for (const id of missingIds) listings[id] = { nameEn: null, syllabusKey: null };
   return listings;
 }

@@ -51,6 +51,7 @@ test('getCourseListings finds courses in the department and in general education
   expect(Object.values(listings).map(listing => listing.nameEn)).toEqual([
     'Data Structures',
     'Art and Society',
+    null,
   ]);
 });
 

@@ -1,5 +1,6 @@
-import { CAMPUS_IDS, type CampusId, type Room } from '@nextbell/contract';
-import { campuses } from '@nextbell/contract/campus/campuses';
+import type { Room } from '../course';
+import { campuses } from './campuses';
+import { CAMPUS_IDS, type CampusId } from './types';
 
 /** `G313`, `C311a`, `CB105D`, `Bb204`: building, basement mark, floor, room number, suffix. */
 const ROOM_CODE_PATTERN = /^[A-Z](?<basement>[Bb])?(?<floor>[1-9])\d{2}(?!\d)[A-Za-z]?(?![A-Za-z])/;
@@ -11,6 +12,8 @@ const BASEMENT_FLOOR_PATTERN = /(?:^[A-Z][Bb]|地下)([1-9])(?!\d)/;
 const UPPER_FLOOR_PATTERN = /(?<!\d)([1-9])(?:樓|F)|^[A-Z]([1-9])\p{Script=Han}/u;
 /** `B1樓` can mean floor 1 of building B or basement 1. */
 const AMBIGUOUS_FLOOR_PATTERN = /^B[12](?!\d)/;
+/** Any space but one after an English word, as in a typed `Main Hall 2`. */
+const PADDING_PATTERN = /(?<![A-Za-z]{3}) /g;
 /** Extension classes put times, date lists or a weekday in the room position. */
 const NOT_A_ROOM_PATTERN = /未定|^\d{4}-\d{4}$|^\d+\/\d+|^[一二三四五六日]?$/;
 
@@ -45,10 +48,17 @@ function findBuildingCode(
 
 /** Returns null for an undecided room. `defaultCampusId` applies when `text` has no prefix. */
 export function parseRoom(text: string, defaultCampusId: CampusId | null): Room | null {
-  const compactText = text.normalize('NFKC').replace(/\s/g, '');
+  const compactText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(PADDING_PATTERN, '');
   const prefixCampusId = findCampusId(compactText);
   const prefixLength = prefixCampusId ? campuses[prefixCampusId].name.zh.length : 0;
-  const name = compactText.slice(prefixLength).replace(/\(\d+人\)/, '');
+  const name = compactText
+    .slice(prefixLength)
+    .replace(/\(\d+人\)/, '')
+    .replace(/^[a-z](?=b?\d)/i, letter => letter.toUpperCase());
   if (NOT_A_ROOM_PATTERN.test(name)) return null;
 
   const campusId = prefixCampusId ?? defaultCampusId;
