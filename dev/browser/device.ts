@@ -1,0 +1,72 @@
+import { network } from '@/device/network';
+import { storage } from '@/device/storage';
+import type { DeviceServices, LocationService, SecureStore, SystemServices } from '@/device/types';
+import { version } from '../../package.json';
+import { clock } from './clock';
+import { DateTimePicker, Gradient } from './components';
+import { createBrowserNotifier } from './notifier';
+import { getScene } from './scene';
+import { showSystemToast } from './systemToast';
+
+const KEYCHAIN_PREFIX = 'dev.keychain.';
+
+/** Separate from the app's storage, so that it outlives a "reinstall" as the iOS keychain does. */
+const secureStore: SecureStore = {
+  get: key => Promise.resolve(localStorage.getItem(KEYCHAIN_PREFIX + key)),
+  set(key, value) {
+    localStorage.setItem(KEYCHAIN_PREFIX + key, value);
+    return Promise.resolve();
+  },
+  clear() {
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith(KEYCHAIN_PREFIX)) localStorage.removeItem(key);
+    }
+    return Promise.resolve();
+  },
+};
+
+const location: LocationService = {
+  requestPosition() {
+    if (getScene('permission') === 'denied') return Promise.resolve('denied');
+    return new Promise(resolve => {
+      navigator.geolocation.getCurrentPosition(
+        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+        error => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
+        { timeout: 20_000 },
+      );
+    });
+  },
+};
+
+const system: SystemServices = {
+  getLanguageTags: () => navigator.languages,
+  getAppVersion: () => version,
+  hideSplashScreen: () => undefined,
+  playHaptic: () => undefined,
+  openAppSettings() {
+    showSystemToast('System settings\nNextbell');
+    return Promise.resolve();
+  },
+  openInAppBrowser(url) {
+    window.open(url, '_blank', 'noopener');
+    return Promise.resolve();
+  },
+};
+
+export function createBrowserDevice(): DeviceServices {
+  return {
+    // Dispatch a `backgroundrefresh` event on the window to run the task.
+    backgroundRefresh: {
+      register: task => window.addEventListener('backgroundrefresh', () => void task()),
+    },
+    clock,
+    location,
+    network,
+    notifier: createBrowserNotifier(),
+    secureStore,
+    storage,
+    system,
+    DateTimePicker,
+    Gradient,
+  };
+}

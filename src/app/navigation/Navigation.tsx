@@ -1,0 +1,66 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getActiveAccount } from '@/shared/api/account';
+import { useTheme } from '@/shared/design-system/theme';
+import type { Theme } from '@/shared/design-system/tokens';
+import { destinations, STACK_IDS, TABS_ROUTE } from '@/shared/navigation/destinations';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecordSelector } from '@/shared/storage/useRecord';
+import { linking, SIGN_IN_ROUTE } from './linking';
+import { renderScreenLayout } from './ScreenLayout';
+import { screens, SignInScreen } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+}
+
+export function Navigation(): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useRuntime();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const isSignedIn = useRecordSelector(records => getActiveAccount(records) !== null);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      onReady={() => device.system.hideSplashScreen()}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name={TABS_ROUTE} component={Tabs} />
+            {STACK_IDS.map(id => (
+              <Stack.Screen
+                key={id}
+                name={id}
+                component={screens[id]}
+                options={() => ({ title: t(destinations[id].titleKey) })}
+              />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen
+            name={SIGN_IN_ROUTE}
+            component={SignInScreen}
+            options={{ title: t('common.appName') }}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

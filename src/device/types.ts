@@ -1,0 +1,74 @@
+import type { Instant, Position } from '@nextbell/contract';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Notifier } from './notifier';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getNow(): Instant;
+}
+
+export interface Network {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface SecureStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  /** Removes every entry, including those of an earlier installation. */
+  clear(): Promise<void>;
+}
+
+export interface LocationService {
+  /** Asks for permission if needed. */
+  requestPosition(): Promise<Position | 'denied' | 'unavailable'>;
+}
+
+export interface BackgroundRefresh {
+  /** Runs `task` when the system grants background time, even if no screen is mounted. */
+  register(task: () => Promise<void>): void;
+}
+
+export interface SystemServices {
+  /** BCP 47 tags in order of preference. */
+  getLanguageTags(): readonly string[];
+  getAppVersion(): string;
+  hideSplashScreen(): void;
+  openAppSettings(): Promise<void>;
+  openInAppBrowser(url: string): Promise<void>;
+  playHaptic(): void;
+}
+
+export interface GradientProps {
+  /** From the top left corner to the bottom right. */
+  colors: readonly [string, string];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** A `SchoolDate` or a `ClockTime`, depending on `mode`. */
+  value: string;
+  /** `value` as the app's language writes it. */
+  displayValue: string;
+  onChange: (value: string) => void;
+}
+
+/** The phone capabilities that an entry point passes to the app. */
+export interface DeviceServices {
+  backgroundRefresh: BackgroundRefresh;
+  clock: Clock;
+  location: LocationService;
+  network: Network;
+  notifier: Notifier;
+  secureStore: SecureStore;
+  storage: AsyncStorage;
+  system: SystemServices;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  Gradient: ComponentType<GradientProps>;
+}

@@ -1,0 +1,136 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { getErrorCode, type ErrorCode } from '@nextbell/contract';
+import { credentialsSchema, optionalPasswordSchema } from '@nextbell/contract/auth';
+import { useRef, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import * as z from 'zod/mini';
+import { accountRecord } from '@/shared/api/account';
+import { Banner } from '@/shared/design-system/Banner';
+import { Button } from '@/shared/design-system/Button';
+import { FormTextField } from '@/shared/design-system/FormTextField';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecord } from '@/shared/storage/useRecord';
+import { signIn } from '../data/session';
+
+const signInFormSchema = z.extend(credentialsSchema, { libraryPassword: optionalPasswordSchema });
+
+function SignInError({ code, message }: { code: ErrorCode; message?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { campusData } = useRuntime();
+  const openUrl = useOpenUrl();
+  const openSiteAction = {
+    label: t('common.openSchoolSite'),
+    onPress: () => openUrl(campusData.links.sis),
+  };
+  return (
+    <Banner
+      tone="red"
+      title={t(`errors.${code}`)}
+      message={message}
+      action={code === 'password-change-required' ? openSiteAction : undefined}
+    />
+  );
+}
+
+export function SignInForm(): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const rejectedAccount = useRecord(accountRecord);
+  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [hasLibraryField, setHasLibraryField] = useState(false);
+  // A ref, because two taps within one frame would both see stale state and send two logins.
+  const isSubmittingRef = useRef(false);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: standardSchemaResolver(signInFormSchema),
+    defaultValues: {
+      studentId: rejectedAccount?.studentId ?? '',
+      password: '',
+      libraryPassword: '',
+    },
+  });
+
+  function submitForm(): void {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    setErrorCode(null);
+    Keyboard.dismiss();
+    handleSubmit(({ libraryPassword, ...credentials }) =>
+      signIn(runtime, credentials, libraryPassword),
+    )()
+      .catch((error: unknown) => setErrorCode(getErrorCode(error)))
+      .finally(() => {
+        isSubmittingRef.current = false;
+      });
+  }
+
+  const passwordProps = {
+    control,
+    secureTextEntry: !isPasswordVisible,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    returnKeyType: 'go',
+  } as const;
+
+  return (
+    <Column gap={16}>
+      <FormTextField
+        control={control}
+        name="studentId"
+        icon="person-outline"
+        label={t('auth.studentId')}
+        autoCapitalize="characters"
+        autoComplete="username"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        {...passwordProps}
+        name="password"
+        icon="lock-closed-outline"
+        label={t('auth.password')}
+        autoComplete="current-password"
+        onSubmitEditing={submitForm}
+        accessory={
+          <IconButton
+            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isPasswordVisible ? 'auth.hidePassword' : 'auth.showPassword')}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+      {hasLibraryField ? (
+        <FormTextField
+          {...passwordProps}
+          name="libraryPassword"
+          icon="library-outline"
+          label={t('auth.libraryPassword')}
+          autoComplete="off"
+          autoFocus
+          onSubmitEditing={submitForm}
+        />
+      ) : (
+        <Row style={{ marginVertical: -8 }}>
+          <Button
+            variant="link"
+            icon="add"
+            label={t('auth.libraryPassword')}
+            onPress={() => setHasLibraryField(true)}
+          />
+        </Row>
+      )}
+      {errorCode && <SignInError code={errorCode} />}
+      {rejectedAccount?.rejection && formState.submitCount === 0 && (
+        <SignInError code={rejectedAccount.rejection} message={t('auth.rejected')} />
+      )}
+      <Button label={t('auth.signIn')} isBusy={formState.isSubmitting} onPress={submitForm} />
+    </Column>
+  );
+}

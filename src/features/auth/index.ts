@@ -1,0 +1,2 @@
+export { PasswordUseSheet } from './components/PasswordUseSheet';
+export { signOut } from './data/session';

@@ -1,0 +1,1 @@
+export { campusStatusQuery } from './campusStatusQuery';

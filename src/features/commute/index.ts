@@ -1,0 +1,1 @@
+export { commuteRecord, getCommuteMinutes, type Commute } from './model/commute';

@@ -1,0 +1,2 @@
+export { ExamCountdownCard } from './components/ExamCountdownCard';
+export { examItemSource } from './data/examItemSource';

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setMembership } from '@/shared/collections';
+import { Button } from '@/shared/design-system/Button';
+import { RowGroup } from '@/shared/design-system/Card';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { runAction } from '@/shared/design-system/toast';
+import { formatInterval } from '@/shared/i18n/format';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useToday } from '@/shared/runtime/useNow';
+import type { DatedItem } from '@/shared/schedule/datedItem';
+import { dismissedItemIdsRecord } from '../data/datedItems';
+
+const MAX_DISMISSED_ID_COUNT = 1000;
+
+export function HighlightSheet({
+  item,
+  onClose,
+}: {
+  item: DatedItem;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { records } = useRuntime();
+  const openUrl = useOpenUrl();
+  const today = useToday();
+  const { url, interval, tone } = item;
+
+  function setDismissed(isDismissed: boolean): Promise<void> {
+    return records.update(dismissedItemIdsRecord, ids =>
+      setMembership(ids, item.id, isDismissed).slice(-MAX_DISMISSED_ID_COUNT),
+    );
+  }
+
+  return (
+    <Sheet title={item.title} onClose={onClose}>
+      {closeSheet => (
+        <>
+          <RowGroup>
+            <ListRow
+              icon="time-outline"
+              tone={tone}
+              title={interval ? formatInterval(interval, today) : t('highlights.noDate')}
+            />
+            <ListRow
+              icon="megaphone-outline"
+              tone={tone}
+              title={item.source}
+              subtitle={item.originalText}
+              role="link"
+              onPress={url ? () => openUrl(url) : undefined}
+            />
+          </RowGroup>
+          <Button
+            variant="secondary"
+            icon="eye-off-outline"
+            label={t('highlights.dismiss')}
+            onPress={() =>
+              runAction(setDismissed(true).then(closeSheet), {
+                message: t('highlights.dismissed'),
+                undo: () => setDismissed(false),
+              })
+            }
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { HighlightsCard } from './components/HighlightsCard';
+export { datedItemSource, dismissedItemIdsRecord } from './data/datedItems';

@@ -1,0 +1,7 @@
+export const en = {
+  title: 'Highlights',
+  notice: 'Notice',
+  noDate: 'See the notice for the date',
+  dismiss: 'Dismiss from Today',
+  dismissed: 'Highlight dismissed',
+};

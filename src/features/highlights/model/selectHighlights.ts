@@ -1,0 +1,34 @@
+import { countDaysBetween, DAY_MS, toSchoolDate, type Instant } from '@nextbell/contract';
+import { sortBy, uniqueBy } from '@/shared/collections';
+import type { DatedItem } from '@/shared/schedule/datedItem';
+
+/** A notice with no date may concern any day, so it ranks behind only today and tomorrow. */
+const UNDATED_RANK_OFFSET_MS = 2 * DAY_MS;
+
+function isCurrent({ interval, leadDays }: DatedItem, now: Instant): boolean {
+  if (!interval) return true;
+  return (
+    interval.end > now &&
+    countDaysBetween(toSchoolDate(now), toSchoolDate(interval.start)) <= leadDays
+  );
+}
+
+/** Closures first, then whatever starts soonest. */
+export function selectHighlights(
+  items: DatedItem[],
+  dismissedIds: string[],
+  now: Instant,
+): DatedItem[] {
+  const currentItems = items.filter(
+    item => isCurrent(item, now) && !dismissedIds.includes(item.id),
+  );
+  const byStart = sortBy(
+    currentItems,
+    item => item.interval?.start ?? now + UNDATED_RANK_OFFSET_MS,
+  );
+  // A cut that repeats on several days shows its next occurrence only.
+  const distinctItems = uniqueBy(byStart, item =>
+    item.kind === 'cut' ? (item.url ?? item.id) : item.id,
+  );
+  return sortBy(distinctItems, item => Number(item.kind !== 'closure'));
+}

@@ -1,0 +1,2 @@
+export { ClosureStatusRow } from './components/ClosureStatusRow';
+export { noticeItemSource } from './data/noticeItemSource';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { runAction } from '@/shared/design-system/toast';
+import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import type { ReminderType } from '@/shared/schedule/reminder';
+import { useRecord } from '@/shared/storage/useRecord';
+import { requestNotificationPermission } from '../data/syncReminders';
+import { isTypeEnabled, reminderSettingsRecord } from '../model/settings';
+
+export function ReminderSwitch({ type }: { type: ReminderType }): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const settings = useRecord(reminderSettingsRecord);
+
+  async function setEnabled(isEnabled: boolean): Promise<void> {
+    await runtime.records.update(reminderSettingsRecord, current => ({
+      ...current,
+      toggles: { ...current.toggles, [type.id]: isEnabled },
+    }));
+    if (isEnabled) await requestNotificationPermission(runtime);
+  }
+
+  return (
+    <SwitchRow
+      icon={type.icon}
+      tone={type.tone}
+      title={t(type.titleKey)}
+      subtitle={t(type.descriptionKey)}
+      isChecked={isTypeEnabled(settings, type)}
+      onChange={isEnabled => runAction(setEnabled(isEnabled))}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { ReminderPrompt } from './components/ReminderPrompt';
+export { reminderService } from './data/reminderService';

@@ -1,0 +1,12 @@
+import type { Weather } from '@nextbell/contract/weather';
+import type { Commute } from '@/features/commute';
+import type { DatedItem } from '@/shared/schedule/datedItem';
+import type { Schedule } from '@/shared/schedule/types';
+
+export interface PlanData {
+  schedule: Schedule;
+  mutedCourseIds: string[];
+  commute: Commute;
+  forecasts: Weather['forecasts'];
+  datedItems: DatedItem[];
+}

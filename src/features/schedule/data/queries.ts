@@ -1,0 +1,46 @@
+import {
+  DAY_MS,
+  getCourseListingsCall,
+  getProfileCall,
+  getTimetableCall,
+  HOUR_MS,
+  type CourseListing,
+  type Timetable,
+} from '@nextbell/contract';
+import { defineQuery, type Query } from '@/shared/api/query';
+import { selectCourses } from '../model/buildSchedule';
+import { getPickedCoursesRecord } from './records';
+
+export const profileQuery = defineQuery({
+  key: 'profile',
+  call: getProfileCall,
+  getInput: () => ({}),
+  staleTimeMs: 30 * DAY_MS,
+  isStatic: true,
+});
+
+export function getTimetableQuery(termId: string): Query<Timetable> {
+  return defineQuery({
+    key: `timetable/${termId}`,
+    call: getTimetableCall,
+    getInput: () => ({ termId }),
+    // Most refreshes need a new SIS login, which can end the student's own browser session.
+    staleTimeMs: 6 * HOUR_MS,
+    isEmpty: timetable => timetable.courses.length === 0,
+  });
+}
+
+export function getCourseListingsQuery(termId: string): Query<Record<string, CourseListing>> {
+  return defineQuery({
+    key: `courseListings/${termId}`,
+    call: getCourseListingsCall,
+    getInput({ records }) {
+      const timetable = records.get(getTimetableQuery(termId).record);
+      const courses = selectCourses(timetable, records.get(getPickedCoursesRecord(termId)));
+      const department = records.get(profileQuery.record)?.department ?? '';
+      return { termId, department, courseIds: courses.map(course => course.id) };
+    },
+    staleTimeMs: 30 * DAY_MS,
+    isStatic: true,
+  });
+}

@@ -1,0 +1,41 @@
+import type { Timetable } from '@nextbell/contract';
+import { useEffect } from 'react';
+import { campusStatusQuery } from '@/features/campus-status';
+import { refreshQuery } from '@/shared/api/queryClient';
+import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
+import type { Runtime } from '@/shared/runtime/createRuntime';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import type { Schedule } from '@/shared/schedule/types';
+import { getCourseListingsQuery, getTimetableQuery, profileQuery } from './queries';
+import { loadSchedule } from './useSchedule';
+
+export async function refreshSchedule(runtime: Runtime): Promise<void> {
+  const { termId } = await loadSchedule(runtime);
+  await Promise.allSettled([
+    refreshQuery(runtime, getTimetableQuery(termId)),
+    refreshQuery(runtime, campusStatusQuery),
+  ]);
+}
+
+/** Refreshes the sources of `schedule` while the screen is focused. Returns the timetable's state. */
+export function useScheduleRefresh({ termId, courses }: Schedule): QueryResult<Timetable> {
+  const runtime = useRuntime();
+  useCachedQuery(profileQuery);
+  useCachedQuery(campusStatusQuery);
+  const listings = useCachedQuery(getCourseListingsQuery(termId), {
+    isEnabled: courses.length > 0,
+  }).data;
+
+  const unlistedCourseCount = listings
+    ? courses.filter(course => !(course.id in listings)).length
+    : 0;
+  useEffect(() => {
+    if (unlistedCourseCount === 0) return;
+    // On failure a new course keeps its Chinese name until the next refresh.
+    refreshQuery(runtime, { ...getCourseListingsQuery(termId), staleTimeMs: 0 }).catch(
+      () => undefined,
+    );
+  }, [runtime, termId, unlistedCourseCount]);
+
+  return useCachedQuery(getTimetableQuery(termId));
+}

@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHant: Translation<typeof en> = {
+  period: '第 {{start}} 節',
+  periodRange: '第 {{start}}–{{end}} 節',
+  credits_other: '{{count}} 學分',
+  courseCount_other: '{{count}} 門課',
+  noFixedTime: '時間未定',
+  slot: {
+    every: '{{weekday}} {{time}}',
+    odd: '{{weekday}} {{time}}（單週）',
+    even: '{{weekday}} {{time}}（雙週）',
+  },
+  category: { required: '必修', elective: '選修', genEd: '通識' },
+  origin: { moved: '調課', added: '補課' },
+  cancellation: {
+    closure: '因停課而取消',
+    student: '你已將這堂課標為停課',
+    clearedWeek: '你已清空這個彈性週',
+  },
+  meeting: {
+    move: '調整這堂課',
+    moveBack: '改回原本的時間',
+    add: '新增一堂補課',
+    remove: '移除這堂補課',
+    cancel: '標為停課',
+    cancelHint: '只會記在下一堂，不是請假。',
+    restore: '恢復這堂課',
+    mute: '關閉這門課的提醒',
+    moved: '已調到 {{date}}',
+    added: '已新增 {{date}} 的補課',
+    cancelled: '已標為停課',
+    restored: '已恢復這堂課',
+    removed: '已移除補課',
+    date: '日期',
+    starts: '開始',
+    ends: '結束',
+    room: '教室（如有變更）',
+  },
+  picker: {
+    title: '勾選你的課程',
+    hint: '從班級課表勾選你修的課；其他課程請切換班級或系所。',
+    department: '系所',
+    class: '班級',
+    picked: '你的課程',
+    emptyTitle: '沒有課程',
+    emptyMessage: '學校沒有列出這個班級的課程，請試試其他班級。',
+  },
+};

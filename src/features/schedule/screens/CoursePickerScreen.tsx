@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/shared/api/QueryState';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { Button } from '@/shared/design-system/Button';
+import { RowGroup } from '@/shared/design-system/Card';
+import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
+import { Column } from '@/shared/design-system/Layout';
+import { Screen } from '@/shared/design-system/Screen';
+import { Section } from '@/shared/design-system/Section';
+import { Text } from '@/shared/design-system/Text';
+import { joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useRecord } from '@/shared/storage/useRecord';
+import { ClassCourseList, PickableCourses } from '../components/ClassCourseList';
+import { getUnitsQuery } from '../data/classQueries';
+import { profileQuery } from '../data/queries';
+import { getPickedCoursesRecord } from '../data/records';
+import { useSchedule } from '../data/useSchedule';
+
+export function CoursePickerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { termId } = useSchedule();
+  const profile = useRecord(profileQuery.record);
+  const pickedCourses = useRecord(getPickedCoursesRecord(termId));
+  const unitsResult = useCachedQuery(getUnitsQuery(termId));
+  const [selectedUnitId, setSelectedUnitId] = useState<string>();
+
+  const ownUnit = unitsResult.data?.find(
+    unit => profile?.department && unit.name.includes(profile.department),
+  );
+  const unitId = selectedUnitId ?? ownUnit?.id;
+  const totalCredits = pickedCourses.reduce((sum, course) => sum + course.credits, 0);
+
+  return (
+    <Screen title={t('schedule.picker.title')} isRefreshable>
+      <Column gap={4}>
+        <Text variant="title">
+          {joinDetails(
+            t('schedule.courseCount', { count: pickedCourses.length }),
+            t('schedule.credits', { count: totalCredits }),
+          )}
+        </Text>
+        <Text color="quiet">{t('schedule.picker.hint')}</Text>
+      </Column>
+      <QueryState result={unitsResult}>
+        {units => (
+          <Column gap={12}>
+            <RowGroup>
+              <ChoiceRow
+                icon="school-outline"
+                label={t('schedule.picker.department')}
+                options={units.map(({ id, name }) => ({ value: id, label: name }))}
+                value={unitId}
+                onChange={setSelectedUnitId}
+              />
+            </RowGroup>
+            {unitId !== undefined && (
+              <ClassCourseList
+                key={unitId}
+                termId={termId}
+                unitId={unitId}
+                defaultClassName={profile?.className ?? ''}
+              />
+            )}
+          </Column>
+        )}
+      </QueryState>
+      {pickedCourses.length > 0 && (
+        <>
+          <Button label={t('common.done')} onPress={() => navigate('today')} />
+          <Section title={t('schedule.picker.picked')}>
+            <PickableCourses courses={pickedCourses} />
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}

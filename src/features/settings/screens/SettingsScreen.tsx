@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/shared/design-system/Screen';
+import { Section } from '@/shared/design-system/Section';
+import { DestinationRows } from '@/shared/navigation/DestinationRows';
+import { AboutSection } from '../components/AboutSection';
+import { DisplaySection } from '../components/DisplaySection';
+import { ProfileCard } from '../components/ProfileCard';
+import { SignOutButton } from '../components/SignOutButton';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileCard />
+      <Section title={t('settings.day')}>
+        <DestinationRows ids={['reminders', 'commute', 'arrange']} />
+      </Section>
+      <DisplaySection />
+      <AboutSection />
+      <SignOutButton />
+    </Screen>
+  );
+}

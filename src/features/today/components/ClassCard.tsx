@@ -1,0 +1,101 @@
+import { HOUR_MS, type Instant } from '@nextbell/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/shared/design-system/Badge';
+import { GradientCard } from '@/shared/design-system/GradientCard';
+import { GradientStats } from '@/shared/design-system/GradientStats';
+import { Row } from '@/shared/design-system/Layout';
+import { ProgressBar } from '@/shared/design-system/ProgressBar';
+import { Text } from '@/shared/design-system/Text';
+import { Touchable } from '@/shared/design-system/Touchable';
+import { formatDuration, formatTimeRange, joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import {
+  formatBuildingName,
+  formatCampusName,
+  formatCourseName,
+  formatFloors,
+  formatRoomLabels,
+} from '@/shared/schedule/format';
+import type { Meeting, Schedule } from '@/shared/schedule/types';
+import { listClassHints } from '../model/classHints';
+import { MAX_BREAK_MS, type ClassStatus } from '../model/dayStatus';
+import { HintRow } from './HintRow';
+
+interface ClassCardProps {
+  schedule: Schedule;
+  status: ClassStatus;
+  now: Instant;
+  onOpenMeeting: (meeting: Meeting) => void;
+}
+
+function getBadgeKey(
+  { kind, meeting, previous }: ClassStatus,
+  now: Instant,
+): 'inClass' | 'break' | 'firstClass' | 'nextClass' {
+  if (kind === 'inClass') return 'inClass';
+  if (previous) return meeting.start - previous.end <= MAX_BREAK_MS ? 'break' : 'nextClass';
+  return meeting.start - now > HOUR_MS ? 'firstClass' : 'nextClass';
+}
+
+export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { meeting, previous, following, overlapping } = status;
+  const { course, rooms, campusId } = meeting;
+  const isInClass = status.kind === 'inClass';
+  const title = formatCourseName(course);
+  const subtitle = joinDetails(
+    isInClass && !following && overlapping.length === 0
+      ? t('today.card.lastClass')
+      : title !== course.name && course.name,
+    campusId !== schedule.homeCampusId && formatCampusName(schedule.campusData, campusId),
+    formatBuildingName(schedule.campusData, meeting),
+  );
+
+  function openTarget(target: Meeting | 'transit'): void {
+    const departureCampusId = isInClass || !previous ? campusId : previous.campusId;
+    if (target === 'transit') navigate('transit', { campus: departureCampusId });
+    else onOpenMeeting(target);
+  }
+
+  return (
+    <GradientCard>
+      <Row wraps justify="space-between">
+        <Badge tone="onGradient" label={t(`today.card.${getBadgeKey(status, now)}`)} />
+        <Text variant="strong" color="onGradient" isTabular>
+          {formatTimeRange(meeting)}
+        </Text>
+      </Row>
+      <Touchable hitSlop={8} onPress={() => onOpenMeeting(meeting)}>
+        <Text variant="title" color="onGradient" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text color="onGradientSoft">{subtitle}</Text> : null}
+      </Touchable>
+      <GradientStats
+        stats={[
+          {
+            label: t('today.card.room'),
+            value: rooms.length > 0 ? formatRoomLabels(rooms) : t('today.card.notSet'),
+          },
+          { label: t('today.card.floor'), value: formatFloors(rooms) },
+          {
+            label: t(isInClass ? 'today.card.endsIn' : 'today.card.startsIn'),
+            value: formatDuration((isInClass ? meeting.end : meeting.start) - now),
+          },
+        ]}
+      />
+      {isInClass && (
+        <ProgressBar
+          tone="onGradient"
+          label={t('today.card.progress')}
+          fraction={(now - meeting.start) / (meeting.end - meeting.start)}
+        />
+      )}
+      {listClassHints(schedule, status, now).map(hint => (
+        <HintRow key={hint.text} hint={hint} onOpen={openTarget} />
+      ))}
+    </GradientCard>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MeetingSheet, useSchedule } from '@/features/schedule';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Screen } from '@/shared/design-system/Screen';
+import { TabHeader } from '@/shared/design-system/TabHeader';
+import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { useToday } from '@/shared/runtime/useNow';
+import { getWeekNumber } from '@/shared/schedule/calendar';
+import type { Meeting } from '@/shared/schedule/types';
+import { StatusCard } from '../components/StatusCard';
+
+// Loaded after the first frame, so that the next class waits for no other code and no request.
+const TimetableStatus = createLazyComponent(
+  async () => (await import('../components/TimetableStatus')).TimetableStatus,
+);
+const TodayCards = createLazyComponent(
+  async () => (await import('../components/TodayCards')).TodayCards,
+);
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const schedule = useSchedule();
+  const today = useToday();
+  const hasPainted = useHasPainted();
+  const [openMeeting, setOpenMeeting] = useState<Meeting | null>(null);
+  const week = getWeekNumber(schedule.term, today);
+
+  return (
+    <Screen isRefreshable>
+      <TabHeader
+        isWordmark
+        title={t('common.appName')}
+        subtitle={joinDetails(formatDate(today), week !== null && t('format.week', { week }))}
+      >
+        <IconButton
+          isRaised
+          icon="person-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('settings')}
+        />
+      </TabHeader>
+      {hasPainted && <TimetableStatus schedule={schedule} />}
+      {schedule.hasTimetable && <StatusCard schedule={schedule} onOpenMeeting={setOpenMeeting} />}
+      {hasPainted && <TodayCards schedule={schedule} onOpenMeeting={setOpenMeeting} />}
+      {openMeeting && <MeetingSheet meeting={openMeeting} onClose={() => setOpenMeeting(null)} />}
+    </Screen>
+  );
+}

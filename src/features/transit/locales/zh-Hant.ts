@@ -1,0 +1,48 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHant: Translation<typeof en> = {
+  title: '交通',
+  whenClassEnds: '下課後怎麼走',
+  leavingNow: '現在離校',
+  pinnedRoutes: '釘選路線',
+  mode: { label: '交通方式', bus: '公車', metro: '捷運', bike: 'YouBike', shuttle: '接駁車' },
+  routeTo: '{{route}} 往{{destination}}',
+  bikeStation: 'YouBike {{name}}',
+  walk: '步行 {{minutes}} 分',
+  inDuration: '{{duration}}後',
+  arriving: '即將進站',
+  trainArriving: '列車進站中',
+  scheduled: '表定',
+  beforeBell: '下課前就開走',
+  tooSoon: '來不及走到',
+  notLive: '非即時',
+  state: {
+    notDeparted: '尚未發車',
+    skipped: '交管不停靠',
+    ended: '末班車已過',
+    noService: '今日未營運',
+    unknown: '暫無預估',
+    lastTrainGone: '末班車已過',
+  },
+  bikes_other: '可借 {{count}}',
+  docks_other: '可還 {{count}}',
+  noCount: '暫無數量',
+  stationClosed: '暫停營運',
+  pin: '釘選 {{title}}',
+  unpin: '取消釘選 {{title}}',
+  unavailable: '目前沒有即時資訊',
+  unavailableHint: '下拉即可重試',
+  shuttle: {
+    to: '往{{campus}}',
+    next: '下一班 {{time}}',
+    noneToday: '今天沒有班次了',
+    days: '學期中{{days}}行駛',
+    signUp: '登記座位',
+    unknown: '沒有接駁車時刻表',
+    unknownHint: '下一堂沒有經確認的接駁車班次，請以學校網站公告為準。',
+  },
+  agency: { bus: '臺北市公共運輸處', metro: '臺北大眾捷運公司', bike: '臺北市政府交通局' },
+  credit:
+    '釘選的路線會顯示在「今天」。步行時間為估計值。資料來源：{{agency}}，依政府資料開放授權條款第 1 版。',
+};

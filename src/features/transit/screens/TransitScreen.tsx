@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
+import { QueryState } from '@/shared/api/QueryState';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { ChipGroup } from '@/shared/design-system/Chip';
+import { Column } from '@/shared/design-system/Layout';
+import { Screen } from '@/shared/design-system/Screen';
+import { Segments } from '@/shared/design-system/Segments';
+import { Text } from '@/shared/design-system/Text';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { ShuttleTimes } from '../components/ShuttleTimes';
+import { StopSections } from '../components/StopSections';
+import { transitQuery } from '../data/transitQuery';
+
+const MODES = ['bus', 'metro', 'bike', 'shuttle'] as const;
+
+export function TransitScreen(): ReactNode {
+  const { t } = useTranslation();
+  const schedule = useSchedule();
+  const campusChoice = useCampusChoice(schedule);
+  const [mode, setMode] = useState<(typeof MODES)[number]>('bus');
+  const result = useCachedQuery(transitQuery, { isEnabled: mode !== 'shuttle' });
+
+  return (
+    <Screen title={t('transit.title')} isRefreshable>
+      <Column gap={8}>
+        <Segments {...campusChoice} />
+        <ChipGroup
+          label={t('transit.mode.label')}
+          options={MODES.map(value => ({ value, label: t(`transit.mode.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
+      </Column>
+      {mode === 'shuttle' ? (
+        <ShuttleTimes schedule={schedule} campusId={campusChoice.value} />
+      ) : (
+        <>
+          <QueryState result={result}>
+            {transit => (
+              <StopSections transit={transit} campusId={campusChoice.value} mode={mode} />
+            )}
+          </QueryState>
+          <Deferred>
+            <Text variant="caption" color="quiet">
+              {t('transit.credit', { agency: t(`transit.agency.${mode}`) })}
+            </Text>
+          </Deferred>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+/** Returns a copy of `items` that contains `item` exactly once, or not at all. */
+export function setMembership<Item>(items: readonly Item[], item: Item, isMember: boolean): Item[] {
+  const otherItems = items.filter(other => other !== item);
+  return isMember ? [...otherItems, item] : otherItems;
+}
+
+/** Returns a sorted copy. The sort is stable. */
+export function sortBy<Item>(items: readonly Item[], getRank: (item: Item) => number): Item[] {
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}
+
+/** Keeps the first item of each key. */
+export function uniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  const itemByKey = new Map<string, Item>();
+  for (const item of items) {
+    if (!itemByKey.has(getKey(item))) itemByKey.set(getKey(item), item);
+  }
+  return [...itemByKey.values()];
+}

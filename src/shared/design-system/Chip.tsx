@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  icon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  accessibilityLabel,
+  icon,
+  role = 'button',
+  isSelected,
+  onPress,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'soft';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="strong" color={color}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice in a row that scrolls to the edges of the page. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.group}
+      contentContainerStyle={styles.groupContent}
+    >
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: tones.neutral.tint,
+  },
+  selected: { backgroundColor: tones.accent.ink },
+  group: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
+  groupContent: { gap: 8, paddingHorizontal: PAGE_MARGIN },
+}));

@@ -1,0 +1,78 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { ToastHost } from './ToastHost';
+import { MAX_CONTENT_WIDTH } from './tokens';
+
+export interface ScreenFrameProps {
+  /** Shows the back bar. A tab root omits it and renders a `TabHeader`. */
+  title?: string;
+  /** Icon buttons at the end of the back bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Zero in a tab, where the tab bar already covers the home indicator. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
+}
+
+function BackBar({ title, actions }: Pick<ScreenFrameProps, 'title' | 'actions'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Row gap={4} style={styles.backBar}>
+      <IconButton
+        icon="arrow-back"
+        color="main"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <Text role="heading" variant="section" numberOfLines={1} style={styles.flexible}>
+        {title}
+      </Text>
+      {actions}
+    </Row>
+  );
+}
+
+/** Safe areas, back bar, keyboard avoidance and toasts. Use it directly around a virtualized list. */
+export function ScreenFrame({ title, actions, children }: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    // Android is edge-to-edge, so its window does not resize for the keyboard either.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {title !== undefined && <BackBar title={title} actions={actions} />}
+      <View style={styles.flexible}>
+        {children}
+        <ToastHost bottomInset={bottomInset} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  flexible: { flex: 1 },
+  backBar: {
+    minHeight: 56,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+  },
+}));

@@ -1,0 +1,147 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { ToastHost } from './ToastHost';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADIUS } from './tokens';
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+export interface SheetProps {
+  title: string;
+  /** Called after the closing animation. Unmount the sheet here. */
+  onClose: () => void;
+  /** Ignores swipes and taps outside the sheet, which would discard typed input. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode | ((closeSheet: () => void) => ReactNode);
+}
+
+// The library's own handle and background announce themselves as unlabeled English sliders.
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function SheetModal({
+  title,
+  onClose,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isClosing, setIsClosing] = useState(false);
+  const closeSheet = (): void => setIsClosing(true);
+  const finishClosing = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isClosing) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+    // The library reports no close if its content resizes or it is still opening.
+    const timer = setTimeout(finishClosing, ANIMATION_CONFIG.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          disabled={hasUnsavedInput}
+          onPress={closeSheet}
+          style={styles.scrim}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          <View style={styles.frame}>
+            <BottomSheet
+              ref={sheetRef}
+              accessible={false}
+              accessibilityRole="none"
+              accessibilityLabel={null}
+              animationConfigs={ANIMATION_CONFIG}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              enablePanDownToClose={!hasUnsavedInput}
+              topInset={insets.top + PAGE_MARGIN}
+              onClose={closeSheet}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <Column
+                  gap={16}
+                  style={[
+                    styles.content,
+                    { paddingBottom: insets.bottom + PAGE_MARGIN },
+                    isClosing && styles.inert,
+                  ]}
+                >
+                  <Row>
+                    <Text role="heading" variant="headline" style={styles.title}>
+                      {title}
+                    </Text>
+                    <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+                  </Row>
+                  {typeof children === 'function' ? children(closeSheet) : children}
+                </Column>
+              </BottomSheetScrollView>
+            </BottomSheet>
+            <ToastHost bottomInset={insets.bottom} />
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    marginBottom: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
+  content: { paddingHorizontal: PAGE_MARGIN },
+  inert: { pointerEvents: 'none' },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../design-system/Card';
+import { ListRow } from '../design-system/ListRow';
+import { destinations, type DestinationId } from './destinations';
+import { useNavigate } from './useNavigate';
+
+export function DestinationRows({ ids }: { ids: readonly DestinationId[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  return (
+    <RowGroup>
+      {ids.map(id => (
+        <ListRow
+          key={id}
+          icon={destinations[id].icon}
+          tone={destinations[id].tone}
+          title={t(destinations[id].titleKey)}
+          onPress={() => navigate(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile } from '../design-system/IconTile';
+import { Text } from '../design-system/Text';
+import { createStyles } from '../design-system/theme';
+import { Touchable } from '../design-system/Touchable';
+import { useIsLargeText } from '../design-system/useIsLargeText';
+import { destinations, type DestinationId } from './destinations';
+import { useNavigate, type DestinationParams } from './useNavigate';
+
+interface DestinationTilesProps {
+  ids: readonly DestinationId[];
+  params?: DestinationParams;
+}
+
+export function DestinationTiles({ ids, params }: DestinationTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigate = useNavigate();
+  const width = useIsLargeText() ? '50%' : '25%';
+
+  return (
+    <View style={styles.grid}>
+      {ids.map(id => (
+        <Touchable
+          key={id}
+          hasHaptics
+          style={[styles.tile, { width }]}
+          onPress={() => navigate(id, params)}
+        >
+          <IconTile icon={destinations[id].icon} tone={destinations[id].tone} size="large" />
+          <Text variant="label" color="soft" align="center">
+            {t(destinations[id].titleKey)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
+  tile: { alignItems: 'center', gap: 8, paddingHorizontal: 2 },
+}));

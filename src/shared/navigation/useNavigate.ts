@@ -1,0 +1,27 @@
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type ParamListBase,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useCallback } from 'react';
+import { isTab, TABS_ROUTE, type DestinationId } from './destinations';
+
+/** Parameters can come from a link, so they are strings that the screen must validate. */
+export type DestinationParams = Partial<Record<string, string>>;
+
+export function useNavigate(): (id: DestinationId, params?: DestinationParams) => void {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  return useCallback(
+    (id, params) => {
+      if (isTab(id)) navigation.navigate(TABS_ROUTE, { screen: id, params }, { pop: true });
+      else navigation.navigate(id, params);
+    },
+    [navigation],
+  );
+}
+
+export function useDestinationParams(): DestinationParams {
+  return useRoute<RouteProp<Record<string, DestinationParams | undefined>>>().params ?? {};
+}

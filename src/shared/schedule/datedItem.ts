@@ -1,0 +1,21 @@
+import type { Interval } from '@nextbell/contract';
+import type { IconName } from '../design-system/Icon';
+import type { Tone } from '../design-system/tokens';
+
+/** Anything with a date, in one shape for highlights and digests. Texts are already translated. */
+export interface DatedItem {
+  /** Stable, because dismissals refer to it. */
+  id: string;
+  kind: 'exam' | 'deadline' | 'cut' | 'library' | 'closure';
+  title: string;
+  source: string;
+  /** Null for a notice whose text has no parsable date. */
+  interval: Interval | null;
+  /** How long before `interval` starts the item becomes a highlight. */
+  leadDays: number;
+  /** The source's original wording, if it differs from `title`. */
+  originalText?: string;
+  url?: string;
+  icon: IconName;
+  tone: Tone;
+}

@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { thirdYearLogin } from '../../support/logins';
+
+/** Runs in the page: returns every value in every IndexedDB database, AsyncStorage included. */
+async function dumpIndexedDb() {
+  const awaitRequest = request =>
+    new Promise(resolve => request.addEventListener('success', () => resolve(request.result)));
+  const values = [];
+  for (const { name } of await indexedDB.databases()) {
+    const database = await awaitRequest(indexedDB.open(name));
+    for (const storeName of database.objectStoreNames) {
+      const storeValues = await awaitRequest(
+        database.transaction(storeName).objectStore(storeName).getAll(),
+      );
+      values.push(...storeValues.map(value => ({ database: name, value })));
+    }
+    database.close();
+  }
+  return values;
+}
+
+export function createAppDriver(page) {
+  const app = {
+    statusCard: page.getByRole('region', { name: /Now and next|現在與下一堂/ }),
+    getSection: name => page.getByRole('region', { name }),
+    getSheet: name => page.getByRole('dialog', { name }),
+    pressButton: name => page.getByRole('button', { name }).last().click(),
+
+    /** Launches the app at `path`. `now` is `YYYY-MM-DD HH:mm` in school time. */
+    async launch({ path = '', now, ...scene } = {}) {
+      const query = new URLSearchParams({
+        ...scene,
+        ...(now && { now: `${now.replace(' ', 'T')}+08:00` }),
+      });
+      await page.goto(`/${path}${path.includes('?') ? '&' : '?'}${query}`);
+    },
+
+    async submitLogin({ studentId, password }) {
+      await page.getByLabel(/^(Student ID|學號)$/).fill(studentId);
+      await page.getByLabel(/^(Password|密碼)$/).fill(password);
+      await app.pressButton(/^(Sign in|登入)$/);
+    },
+
+    /** Signs in, waits for Today, and then launches at `path` if there is one. */
+    async signIn({ login = thirdYearLogin, path, ...launchOptions } = {}) {
+      await app.launch(launchOptions);
+      await app.submitLogin(login);
+      await expect(page.getByRole('tablist')).toBeVisible();
+      if (path) await app.launch({ path, ...launchOptions });
+    },
+
+    async signOut() {
+      await app.launch({ path: 'settings' });
+      await app.pressButton('Sign out');
+      await app.pressButton('Sign out and erase');
+      await expect(page.getByLabel('Student ID')).toBeVisible();
+    },
+
+    dumpIndexedDb: () => page.evaluate(dumpIndexedDb),
+    listStoredRecords: async () =>
+      (await app.dumpIndexedDb()).filter(({ database }) => database === 'nextbell'),
+    readKeychain: () => page.evaluate(() => localStorage.getItem('dev.keychain.credentials')),
+    listNotifications: () =>
+      page.evaluate(() => JSON.parse(localStorage.getItem('dev.notifications') ?? '[]')),
+  };
+  return app;
+}
