@@ -6,4 +6,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Jest cannot evaluate `import()`.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

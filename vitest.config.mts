@@ -2,8 +2,17 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  resolve: {
+    // A feature's index.ts also exports components, and Node cannot parse React Native's Flow source.
+    alias: {
+      '@': fileURLToPath(new URL('./src', import.meta.url)),
+      'react-native': 'react-native-web',
+    },
+    extensions: ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
+  },
+  ssr: { resolve: { mainFields: ['module', 'main'] } },
   test: {
+    server: { deps: { inline: [/@react-navigation|react-native-(?!web)/] } },
     setupFiles: ['test/support/configureFastCheck.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

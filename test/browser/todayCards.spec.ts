@@ -96,7 +96,7 @@ test.describe('arranging cards', () => {
   });
 
   test('moves a card by dragging', async ({ app, page }) => {
-    await page.getByText('Highlights').last().hover();
+    await page.getByText('Highlights').filter({ visible: true }).hover();
     const target = await page.getByText('Shortcuts').boundingBox();
     await page.mouse.down();
     await page.waitForTimeout(600);

@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'accent' }: BadgeProps): ReactNode {
   const backgroundColor = tone === 'onGradient' ? GRADIENT_OVERLAY : tones[tone].tint;
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={tone} align="center">
         {label}
       </Text>
     </View>
@@ -23,5 +23,10 @@ export function Badge({ label, tone = 'accent' }: BadgeProps): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  badge: { maxWidth: '100%', borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 4 },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.field,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+  },
 }));

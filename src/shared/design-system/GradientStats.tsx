@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { GRADIENT_OVERLAY, RADIUS } from './tokens';
@@ -18,7 +18,7 @@ export function GradientStats({ stats }: { stats: Stat[] }): ReactNode {
   if (knownStats.length === 0) return null;
   return (
     <View style={styles.panel}>
-      <Row wraps gap={0} align="stretch" style={styles.cells}>
+      <View style={styles.cells}>
         {knownStats.map(({ label, value }) => (
           <Column key={label} accessible gap={2} style={styles.cell}>
             <Text variant="caption" color="onGradientSoft">
@@ -29,7 +29,7 @@ export function GradientStats({ stats }: { stats: Stat[] }): ReactNode {
             </Text>
           </Column>
         ))}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -42,7 +42,7 @@ const useStyles = createStyles(() => ({
     overflow: 'hidden',
   },
   // Clips the divider of the first cell of every wrapped line.
-  cells: { marginLeft: -1, rowGap: 12 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1, rowGap: 12 },
   cell: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -62,7 +62,7 @@ export const todayStates = [
     name: 'two-at-once',
     login: edgeCaseLogin,
     now: '2026-10-20 11:20',
-    en: /Clashes with Everyday Statistics/,
+    en: /Clashes with Everyday Statistics.*Only 10 min to reach/,
     zh: /與統計與生活衝堂/,
   },
   {

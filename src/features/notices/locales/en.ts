@@ -12,7 +12,7 @@ export const en = {
     cancelled: 'Classes cancelled',
     unparsed: 'Closure notice to read',
     none: 'No closure announced',
-    noneHint: 'Typhoon and disaster closures show up here',
+    noneHint: 'For typhoons and other disasters',
     unknown: 'Closure status unknown',
     unknownHint: 'In bad weather, check the official notices',
   },

@@ -14,7 +14,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')}>
       <ProfileCard />
       <Section title={t('settings.day')}>
-        <DestinationRows ids={['reminders', 'commute', 'arrange']} />
+        <DestinationRows ids={['reminders', 'commute']} />
       </Section>
       <DisplaySection />
       <AboutSection />

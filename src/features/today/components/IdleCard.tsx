@@ -121,6 +121,7 @@ export function IdleCard({ schedule, status, today, onOpenMeeting }: IdleCardPro
             ? t('today.closure.fromCalendar')
             : t('today.closure.announced', { time: formatTimestamp(announcedAt, today) })}
         </Text>
+        <Text variant="strong">{describeNextMeeting(schedule, next, today)}</Text>
         <Row>
           <Button
             variant="link"

@@ -37,7 +37,7 @@ export const en = {
     vacation: 'Vacation',
     daysUntilTerm_one: 'Term starts tomorrow',
     daysUntilTerm_other: '{{count}} days until term',
-    termStarts: 'Enjoy the vacation. Classes start on {{date}}.',
+    termStarts: 'Enjoy the vacation\nClasses start on {{date}}',
     nextTermUnknown: 'Next term’s dates aren’t known yet',
     unknownTerm: 'Term dates are missing',
     unknownTermMessage:

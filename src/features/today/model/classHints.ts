@@ -15,6 +15,7 @@ import {
   formatRoomLabels,
   formatVenue,
 } from '@/shared/schedule/format';
+import { findLatestEnding } from '@/shared/schedule/meetings';
 import {
   estimateTravelMinutes,
   estimateWalkBetweenVenues,
@@ -121,6 +122,10 @@ function getOverlapHint(schedule: Schedule, meeting: Meeting): Hint {
   };
 }
 
+function findLastBefore(following: Meeting, meetings: Meeting[]): Meeting | null {
+  return findLatestEnding(meetings.filter(({ end }) => end <= following.start));
+}
+
 export function listClassHints(schedule: Schedule, status: ClassStatus, now: Instant): Hint[] {
   const { meeting, previous, following, overlapping } = status;
   const hints: (Hint | null)[] = overlapping.map(other => getOverlapHint(schedule, other));
@@ -130,7 +135,11 @@ export function listClassHints(schedule: Schedule, status: ClassStatus, now: Ins
     if (following)
       hints.push(
         getFollowingHint(schedule, following),
-        getCampusChangeHint(schedule, meeting, following),
+        getCampusChangeHint(
+          schedule,
+          findLastBefore(following, [meeting, ...overlapping]) ?? meeting,
+          following,
+        ),
       );
   } else if (previous) {
     hints.push(

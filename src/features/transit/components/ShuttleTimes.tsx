@@ -52,7 +52,7 @@ export function ShuttleTimes({
           return (
             <Section
               key={to + weekdays.join()}
-              title={t('transit.shuttle.to', { campus: formatCampusName(campusData, to) })}
+              title={t('transit.toward', { destination: formatCampusName(campusData, to) })}
             >
               <Card>
                 <Text variant="title">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column } from '@/shared/design-system/Layout';
@@ -46,14 +47,24 @@ function TransitRow({
     option.mode !== 'bike' && localizeText(option.stop.name),
     t('transit.walk', { minutes: option.walkMinutes }),
   );
+  const hasRouteBadge = isCompact && !isStacked && option.mode !== 'bike';
   const align = isStacked ? 'left' : 'right';
 
   return (
     <ListRow
       icon={isCompact ? undefined : icon}
       tone={tone}
-      title={title}
-      subtitle={joinDetails(!isCompact && stopDetails, note)}
+      leading={
+        hasRouteBadge && (
+          <Column style={{ minWidth: 52, maxWidth: '30%' }}>
+            <Badge tone={tone} label={localizeText(option.route)} />
+          </Column>
+        )
+      }
+      title={hasRouteBadge ? t('transit.toward', { destination: localizeText(option.to) }) : title}
+      subtitle={[!isCompact && stopDetails, note]
+        .filter(Boolean)
+        .join(option.mode === 'bike' ? ' · ' : '\n')}
       accessory={canPin && <PinButton routeId={option.id} title={title} />}
       trailing={
         <Column style={!isStacked && { maxWidth: '36%' }}>

@@ -5,6 +5,7 @@ export const en = {
   pinnedRoutes: 'Pinned routes',
   mode: { label: 'Way to travel', bus: 'Bus', metro: 'Metro', bike: 'YouBike', shuttle: 'Shuttle' },
   routeTo: '{{route}} to {{destination}}',
+  toward: 'To {{destination}}',
   bikeStation: 'YouBike, {{name}}',
   walk: '{{minutes}} min walk',
   inDuration: 'in {{duration}}',
@@ -33,7 +34,6 @@ export const en = {
   unavailable: 'No live information right now',
   unavailableHint: 'Pull down to try again',
   shuttle: {
-    to: 'To {{campus}}',
     next: 'Next at {{time}}',
     noneToday: 'No more today',
     days: 'Runs in term on {{days}}',

@@ -8,6 +8,7 @@ export const zhHant: Translation<typeof en> = {
   pinnedRoutes: '釘選路線',
   mode: { label: '交通方式', bus: '公車', metro: '捷運', bike: 'YouBike', shuttle: '接駁車' },
   routeTo: '{{route}} 往{{destination}}',
+  toward: '往{{destination}}',
   bikeStation: 'YouBike {{name}}',
   walk: '步行 {{minutes}} 分',
   inDuration: '{{duration}}後',
@@ -34,7 +35,6 @@ export const zhHant: Translation<typeof en> = {
   unavailable: '目前沒有即時資訊',
   unavailableHint: '下拉即可重試',
   shuttle: {
-    to: '往{{campus}}',
     next: '下一班 {{time}}',
     noneToday: '今天沒有班次了',
     days: '學期中{{days}}行駛',

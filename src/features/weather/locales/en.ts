@@ -6,7 +6,7 @@ export const en = {
   forecast: 'forecast',
   observedAt: 'measured {{time}}',
   rainLabel: 'Rain',
-  rainChance: '{{percent}}% rain',
+  rainChance: '{{percent}}% chance of rain',
   humidity: 'Humidity',
   wind: 'Wind',
   windSpeed: '{{speed}} m/s',

@@ -6,6 +6,8 @@ import type { Schedule } from '@/shared/schedule/types';
 import { getRainPercent, RAIN_LIKELY_PERCENT } from './forecast';
 
 const DEFAULT_COMMUTE_MINUTES = 30;
+/** Students rarely leave at the bell. */
+const RETURN_MARGIN_MS = 45 * MINUTE_MS;
 
 export interface Trip extends Interval {
   kind: 'outbound' | 'campusChange' | 'return';
@@ -47,7 +49,7 @@ export function listTrips(
     ...campusChanges,
     createTrip('return', last.campusId, {
       start: last.end,
-      end: last.end + getCommuteMs(last.campusId),
+      end: last.end + RETURN_MARGIN_MS + getCommuteMs(last.campusId),
     }),
   ];
 }

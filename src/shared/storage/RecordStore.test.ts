@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+import * as z from 'zod/mini';
+import { createMemoryDevice } from '../../../test/support/memoryDevice';
+import { RecordStore } from './RecordStore';
+
+const counterRecord = { key: 'counter', version: 1, schema: z.number(), initialValue: 0 };
+const STORAGE_KEY = 'student/a/counter';
+const incrementCounter = store => store.update(counterRecord, count => count + 1);
+const rejectOperation = () => Promise.reject(new Error('Storage failure'));
+
+function openStore({ storage, clock }) {
+  const store = new RecordStore(storage, clock);
+  store.setOwner('a');
+  return store;
+}
+
+test('concurrent updates all apply and persist', async () => {
+  const device = createMemoryDevice();
+  const store = openStore(device);
+
+  await Promise.all([incrementCounter(store), incrementCounter(store), incrementCounter(store)]);
+
+  expect(await openStore(device).load(counterRecord)).toBe(3);
+});
+
+test('a failed update rejects and changes nothing', async () => {
+  const device = createMemoryDevice();
+  const store = openStore(device);
+  device.storage.setItem = rejectOperation;
+
+  await expect(incrementCounter(store)).rejects.toMatchObject({ code: 'storage-failed' });
+  expect(store.get(counterRecord)).toBe(0);
+});
+
+test('a cached value is visible although the disk is full', async () => {
+  const device = createMemoryDevice();
+  const store = openStore(device);
+  device.storage.setItem = rejectOperation;
+
+  await store.cache(counterRecord, 7);
+
+  expect(store.get(counterRecord)).toBe(7);
+});
+
+test.each([
+  '{"version":1,"sav',
+  '{"version":1,"savedAt":1,"value":"text"}',
+  '{"version":9,"savedAt":1,"value":5}',
+])('invalid text %s is backed up before it is overwritten', async text => {
+  const device = createMemoryDevice();
+  device.storage.values.set(STORAGE_KEY, text);
+
+  await incrementCounter(openStore(device));
+
+  expect(device.storage.values.get(`${STORAGE_KEY}.invalid`)).toBe(text);
+});
+
+test('a record that could not be read is not overwritten', async () => {
+  const device = createMemoryDevice();
+  device.storage.getItem = rejectOperation;
+
+  await expect(incrementCounter(openStore(device))).rejects.toMatchObject({
+    code: 'storage-failed',
+  });
+});
+
+test('writes requested during a clear are discarded', async () => {
+  const device = createMemoryDevice();
+  const store = openStore(device);
+
+  await Promise.allSettled([store.clear(), incrementCounter(store), store.cache(counterRecord, 7)]);
+
+  expect(device.storage.values.size).toBe(0);
+});

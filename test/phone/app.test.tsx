@@ -1,0 +1,39 @@
+import { act, configure, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { destinations } from '@/shared/navigation/destinations';
+import { renderSignedInApp } from './support/renderApp';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+/** A phone crashes on a string outside <Text>; the browser preview renders it without complaint. */
+function listStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(listStringsOutsideText);
+  return !node || node.type === 'Text' ? [] : listStringsOutsideText(node.children ?? []);
+}
+
+async function openLink(path) {
+  const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => handleUrl({ url: `nextbell://${path}` }));
+  // One round each for the lazy screen, its deferred content and its query.
+  for (let round = 0; round < 3; round++)
+    await act(() => new Promise(resolve => setTimeout(resolve, 150)));
+}
+
+let stopBackend;
+afterAll(() => stopBackend?.());
+
+test('every destination renders on the native renderer after a sign-in', async () => {
+  stopBackend = await renderSignedInApp();
+  await screen.findByText('25 min');
+
+  for (const { path } of Object.values(destinations)) {
+    await openLink(path);
+
+    const failures = [
+      ...listStringsOutsideText(screen.toJSON()),
+      ...screen.queryAllByText('Something went wrong').map(() => 'error boundary'),
+    ];
+    expect({ path, failures }).toEqual({ path, failures: [] });
+  }
+});

@@ -1,0 +1,52 @@
+import { fork } from 'node:child_process';
+import { AppError } from '@nextbell/contract';
+import { campusData } from '@nextbell/contract/campus/data';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { bootstrapApp } from '@/app/bootstrap';
+import { createNativeDevice } from '@/device/native';
+import { createRuntime } from '@/shared/runtime/createRuntime';
+import { DEFAULT_NOW } from '../../../dev/environment';
+import { thirdYearLogin } from '../../support/logins';
+
+function createFirebaseClients(backendProcess) {
+  const pendingCalls = [];
+  let uid = null;
+  backendProcess.on('message', ({ id, output, errorCode }) => {
+    if (errorCode) pendingCalls[id].reject(new AppError(errorCode, 'The backend call failed'));
+    else pendingCalls[id].resolve(JSON.parse(JSON.stringify(output)));
+  });
+  return {
+    getUid: async () => uid,
+    signIn: async customToken => void (uid = customToken.replace('token:', '')),
+    signOut: async () => void (uid = null),
+    callFunction: (endpoint, request) =>
+      new Promise((resolve, reject) =>
+        backendProcess.send({
+          id: pendingCalls.push({ resolve, reject }) - 1,
+          endpoint,
+          request,
+          uid,
+        }),
+      ),
+  };
+}
+
+/** Renders the app with the native device services and signs in. Returns a cleanup function. */
+export async function renderSignedInApp() {
+  const backendProcess = fork(require.resolve('./backendProcess.ts'), {
+    execArgv: ['--import', 'tsx'],
+  });
+  const device = { ...createNativeDevice(), clock: { getNow: () => DEFAULT_NOW } };
+  const runtime = createRuntime({
+    device,
+    campusData,
+    loadFirebase: async () => createFirebaseClients(backendProcess),
+  });
+  render(<App runtime={runtime} bootstrap={bootstrapApp(runtime)} />);
+
+  fireEvent.changeText(await screen.findByLabelText('Student ID'), thirdYearLogin.studentId);
+  fireEvent.changeText(screen.getByLabelText('Password'), thirdYearLogin.password);
+  fireEvent.press(screen.getByText('Sign in'));
+  return () => backendProcess.kill();
+}
