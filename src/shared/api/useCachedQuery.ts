@@ -1,7 +1,7 @@
 import { getErrorCode, type ErrorCode, type Instant } from '@nextbell/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { useIsFocusedDeferred } from '../navigation/useIsFocusedDeferred';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordEntry } from '../storage/useRecord';
 import type { Query } from './query';
@@ -31,7 +31,7 @@ export function useCachedQuery<Output>(
 ): QueryResult<Output> {
   const runtime = useRuntime();
   const entry = useRecordEntry(query.record);
-  const isFocused = useIsFocused();
+  const isFocused = useIsFocusedDeferred();
   const isOnline = useIsOnline();
   const { error, isFetching } = useQuery(
     { ...getQueryOptions(runtime, query), enabled: isEnabled && isFocused && entry !== undefined },

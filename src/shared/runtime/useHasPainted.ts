@@ -1,17 +1,13 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+
+/** Applies a state update after the next frame, in a render that user input can interrupt. */
+export function runAfterPaint(updateState: () => void): void {
+  requestAnimationFrame(() => setTimeout(() => startTransition(updateState), 0));
+}
 
 /** False until the first frame is on screen. Defers content that is not needed for that frame. */
 export function useHasPainted(): boolean {
   const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setHasPainted(true), 0);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useEffect(() => runAfterPaint(() => setHasPainted(true)), []);
   return hasPainted;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { AboutSection } from '../components/AboutSection';
 import { DisplaySection } from '../components/DisplaySection';
 import { ProfileCard } from '../components/ProfileCard';
@@ -13,12 +14,14 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')}>
       <ProfileCard />
-      <Section title={t('settings.day')}>
-        <DestinationRows ids={['reminders', 'commute']} />
-      </Section>
-      <DisplaySection />
-      <AboutSection />
-      <SignOutButton />
+      <Deferred>
+        <Section title={t('settings.day')}>
+          <DestinationRows ids={['reminders', 'commute']} />
+        </Section>
+        <DisplaySection />
+        <AboutSection />
+        <SignOutButton />
+      </Deferred>
     </Screen>
   );
 }
