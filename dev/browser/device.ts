@@ -1,3 +1,8 @@
+import { sharingServices } from './sharing';
+import { mediaServices } from './media';
+import { documentServices } from './documents';
+import { scanningServices } from './scanning';
+import { placeServices } from './places';
 import { network } from '@/device/network';
 import { storage } from '@/device/storage';
 import type { DeviceServices, LocationService, SecureStore, SystemServices } from '@/device/types';
@@ -68,5 +73,10 @@ export function createBrowserDevice(): DeviceServices {
     system,
     DateTimePicker,
     Gradient,
+    ...placeServices,
+    ...scanningServices,
+    ...documentServices,
+    ...mediaServices,
+    ...sharingServices,
   };
 }

@@ -26,6 +26,8 @@ export interface MenuEntry {
 /** One area of the mock school. */
 export interface SchoolModule {
   menu?: MenuEntry[];
+  /** The functions' settings that point at this module's routes. */
+  createSettings?: (schoolUrl: string) => Record<string, string>;
   /** Routes below the SIS root, reached only with a valid session. */
   registerSisPages?: (sis: SchoolApp) => void;
   /** Routes below the server root: other sites, feeds and `/control/` endpoints. */

@@ -1,3 +1,8 @@
+import { timetableModule } from './timetable';
+import { recordsModule } from './records';
+import { planningModule } from './planning';
+import { libraryModule } from './library';
+import { campusLifeModule } from './campusLife';
 import { feedsModule } from './feeds';
 import type { SchoolModule } from './module';
 import { lookupModule } from './sis/lookups';
@@ -9,4 +14,9 @@ export const schoolModules: SchoolModule[] = [
   lookupModule,
   feedsModule,
   websiteModule,
+  timetableModule,
+  recordsModule,
+  planningModule,
+  libraryModule,
+  campusLifeModule,
 ];

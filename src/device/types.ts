@@ -1,3 +1,8 @@
+import type { PlaceServices } from './places';
+import type { ScanningServices } from './scanning';
+import type { DocumentServices } from './documents';
+import type { MediaServices } from './media';
+import type { SharingServices } from './sharing';
 import type { Instant, Position } from '@nextbell/contract';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType, ReactNode } from 'react';
@@ -60,7 +65,8 @@ export interface DateTimePickerProps {
 }
 
 /** The phone capabilities that an entry point passes to the app. */
-export interface DeviceServices {
+export interface DeviceServices
+  extends SharingServices, MediaServices, DocumentServices, ScanningServices, PlaceServices {
   backgroundRefresh: BackgroundRefresh;
   clock: Clock;
   location: LocationService;

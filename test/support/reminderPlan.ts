@@ -12,6 +12,8 @@ export function planRemindersOfType(typeId, data, now) {
     commute: commuteRecord.initialValue,
     forecasts: null,
     datedItems: [],
+    featureReminders: [],
+    pauses: [],
   };
   const settings = { ...reminderSettingsRecord.initialValue, toggles: { [typeId]: true } };
   return planReminders({ ...defaults, ...data }, settings, now).filter(

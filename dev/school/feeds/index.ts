@@ -16,6 +16,21 @@ export function renderClosureFeed(alerts: FeedConfig['closureAlerts']): string {
 }
 
 export const feedsModule: SchoolModule = {
+  createSettings: schoolUrl => ({
+    BIKE_FEED_URL: `${schoolUrl}/feeds/youbike_immediate.json`,
+    BUS_ESTIMATES_URL: `${schoolUrl}/feeds/GetEstimateTime.gz`,
+    BUS_STOPS_URL: `${schoolUrl}/feeds/GetStop.gz`,
+    BUS_ROUTES_URL: `${schoolUrl}/feeds/GetRoute.gz`,
+    METRO_ARRIVALS_URL: `${schoolUrl}/feeds/stations.json`,
+    METRO_WEEKDAY_URLS: `${schoolUrl}/feeds/metro/weekday.csv`,
+    METRO_SATURDAY_URLS: `${schoolUrl}/feeds/metro/weekend.csv`,
+    METRO_SUNDAY_URLS: `${schoolUrl}/feeds/metro/weekend.csv`,
+    FORECAST_URL: `${schoolUrl}/feeds/F-D0047-061.json`,
+    OBSERVATIONS_URL: `${schoolUrl}/feeds/O-A0001-001.json`,
+    AIR_QUALITY_URL: `${schoolUrl}/feeds/aqx_p_432?api_key=mock`,
+    CLOSURES_MEMBER_URL: `${schoolUrl}/feeds/RssAtomFeed.ashx?AlertType=33&apikey=mock`,
+    CLOSURES_PUBLIC_URL: `${schoolUrl}/feeds/RssAtomFeed.ashx`,
+  }),
   registerRoutes(app) {
     registerTransitFeeds(app);
     registerWeatherFeeds(app);

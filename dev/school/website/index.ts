@@ -2,7 +2,13 @@ import { toSchoolDate } from '@nextbell/contract';
 import { escapeText } from 'entities';
 import type { SchoolModule } from '../module';
 import { getNow } from '../state';
-import { BOARDS, getBoardPath, type MockArticle, type MockBoard } from './boards';
+import {
+  BOARDS,
+  getBoardPath,
+  listMockBoardSources,
+  type MockArticle,
+  type MockBoard,
+} from './boards';
 
 function getArticlePath(board: MockBoard, article: MockArticle): string {
   return `/p/406-${board.site}-${article.id},r${board.number}.php`;
@@ -31,6 +37,7 @@ function renderArticle({ title, paragraphs }: MockArticle): string {
 }
 
 export const websiteModule: SchoolModule = {
+  createSettings: schoolUrl => ({ BOARDS: JSON.stringify(listMockBoardSources(schoolUrl)) }),
   registerRoutes(app) {
     app.get('/pages/:name', context =>
       context.text(`Placeholder for the external page "${context.req.param('name')}".`),

@@ -11,6 +11,11 @@ export type Endpoint = 'auth' | 'personal' | 'shared';
 export interface Call<Input, Output> {
   name: string;
   endpoint: Endpoint;
+  /**
+   * Changes data at the school. Its handler must not throw `session-expired` once the write has
+   * been sent, because the client repeats a call that fails with that code.
+   */
+  isWrite?: boolean;
   input: z.ZodMiniType<Input>;
   output: z.ZodMiniType<Output>;
 }

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TAB_IDS.map((id, index) => {
-          const { icon, selectedIcon, titleKey } = destinations[id];
+          const { icon, tab, titleKey } = destinations[id];
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'quiet';
           return (
@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={styles.tab}
               onPress={() => selectTab(id, state.routes[index]?.key)}
             >
-              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              <Icon name={isSelected && tab ? tab.selectedIcon : icon} size={24} color={color} />
               <Text
                 variant="micro"
                 color={color}

@@ -1,5 +1,10 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import { sharingServices } from './sharing';
+import { mediaServices } from './media';
+import { documentServices } from './documents';
+import { scanningServices } from './scanning';
+import { placeServices } from './places';
 import { network } from '../network';
 import { storage } from '../storage';
 import type { DeviceServices } from '../types';
@@ -23,5 +28,10 @@ export function createNativeDevice(): DeviceServices {
     system,
     DateTimePicker,
     Gradient,
+    ...placeServices,
+    ...scanningServices,
+    ...documentServices,
+    ...mediaServices,
+    ...sharingServices,
   };
 }

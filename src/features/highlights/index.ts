@@ -1,2 +1,2 @@
 export { HighlightsCard } from './components/HighlightsCard';
-export { datedItemSource, dismissedItemIdsRecord } from './data/datedItems';
+export { dismissedItemIdsRecord } from './data/dismissedItems';

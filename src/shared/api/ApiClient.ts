@@ -38,9 +38,16 @@ export class ApiClient {
   ): Promise<Output> {
     await this.assertOnline();
     const firebase = await this.loadFirebase();
-    return call.output.parse(
-      await firebase.callFunction(call.endpoint, { name: call.name, input, sealedSession }),
-    );
+    try {
+      return call.output.parse(
+        await firebase.callFunction(call.endpoint, { name: call.name, input, sealedSession }),
+      );
+    } catch (error) {
+      const isResponseLost = ['service-unreachable', 'unexpected'].includes(getErrorCode(error));
+      if (call.isWrite && isResponseLost)
+        throw new AppError('result-unknown', `${call.name} returned no usable response`);
+      throw error;
+    }
   }
 
   /** Concurrent callers share one login attempt. */

@@ -2,9 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, type RefreshControlProps } from 'react-native';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { ScreenFrame, useBottomInset, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 import { createStyles, useTheme } from './theme';
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from './tokens';
+import { MAX_CONTENT_WIDTH, SECTION_GAP } from './tokens';
 
 /** A pull-to-refresh control that refetches the focused screen's queries. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
@@ -38,8 +38,7 @@ export function Screen({
 }: ScreenFrameProps & { isRefreshable?: boolean }): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl();
-  const paddingBottom = useBottomInset() + 24;
-  const paddingTop = frameProps.title === undefined ? PAGE_MARGIN : 8;
+  const padding = useContentPadding(frameProps);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
@@ -49,7 +48,7 @@ export function Screen({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? refreshControl : undefined}
-        contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
+        contentContainerStyle={[styles.content, padding]}
       >
         {children}
       </ScrollView>
@@ -63,7 +62,6 @@ const useStyles = createStyles(() => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
-    paddingHorizontal: PAGE_MARGIN,
     gap: SECTION_GAP,
   },
 }));

@@ -1,28 +1,42 @@
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { ToastHost } from './ToastHost';
-import { MAX_CONTENT_WIDTH } from './tokens';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from './tokens';
 
 export interface ScreenFrameProps {
   /** Shows the back bar. A tab root omits it and renders a `TabHeader`. */
   title?: string;
   /** Icon buttons at the end of the back bar. */
   actions?: ReactNode;
+  floatingAction?: FloatingAction;
   children: ReactNode;
 }
 
 /** Zero in a tab, where the tab bar already covers the home indicator. */
-export function useBottomInset(): number {
+function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   return use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
+}
+
+/** The padding that keeps scrolling content clear of the frame's bars and floating button. */
+export function useContentPadding({
+  title,
+  floatingAction,
+}: Omit<ScreenFrameProps, 'children'>): ViewStyle {
+  return {
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: title === undefined ? PAGE_MARGIN : 8,
+    paddingBottom: useBottomInset() + 24 + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0),
+  };
 }
 
 function BackBar({ title, actions }: Pick<ScreenFrameProps, 'title' | 'actions'>): ReactNode {
@@ -45,8 +59,13 @@ function BackBar({ title, actions }: Pick<ScreenFrameProps, 'title' | 'actions'>
   );
 }
 
-/** Safe areas, back bar, keyboard avoidance and toasts. Use it directly around a virtualized list. */
-export function ScreenFrame({ title, actions, children }: ScreenFrameProps): ReactNode {
+/** Safe areas, back bar, keyboard avoidance and toasts. */
+export function ScreenFrame({
+  title,
+  actions,
+  floatingAction,
+  children,
+}: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -59,7 +78,8 @@ export function ScreenFrame({ title, actions, children }: ScreenFrameProps): Rea
       {title !== undefined && <BackBar title={title} actions={actions} />}
       <View style={styles.flexible}>
         {children}
-        <ToastHost bottomInset={bottomInset} />
+        {floatingAction && <FloatingButton {...floatingAction} bottomInset={bottomInset} />}
+        <ToastHost bottomInset={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -7,7 +7,8 @@ import { createStyles } from '../design-system/theme';
 import { Touchable } from '../design-system/Touchable';
 import { useIsLargeText } from '../design-system/useIsLargeText';
 import { destinations, type DestinationId } from './destinations';
-import { useNavigate, type DestinationParams } from './useNavigate';
+import type { DestinationParams } from './destination';
+import { useNavigate } from './useNavigate';
 
 interface DestinationTilesProps {
   ids: readonly DestinationId[];

@@ -8,6 +8,17 @@ export interface Destination {
   titleKey: ParseKeys;
   icon: IconName;
   tone: Tone;
-  /** Tabs only. */
-  selectedIcon?: IconName;
+  /** Search terms in English and Chinese. A screen that needs parameters has none. */
+  keywords?: string;
+  /** Makes the destination a bottom tab. */
+  tab?: { index: number; selectedIcon: IconName };
+}
+
+/** Parameters can come from a link, so they are strings that the screen must validate. */
+export type DestinationParams = Partial<Record<string, string>>;
+
+export function defineDestinations<Id extends string>(
+  destinations: Record<Id, Destination>,
+): Record<Id, Destination> {
+  return destinations;
 }

@@ -7,9 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { isTab, TABS_ROUTE, type DestinationId } from './destinations';
-
-/** Parameters can come from a link, so they are strings that the screen must validate. */
-export type DestinationParams = Partial<Record<string, string>>;
+import type { DestinationParams } from './destination';
 
 export function useNavigate(): (id: DestinationId, params?: DestinationParams) => void {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();

@@ -1,3 +1,4 @@
+import type { DestinationLink } from '../navigation/link';
 import type { Interval } from '@nextbell/contract';
 import type { IconName } from '../design-system/Icon';
 import type { Tone } from '../design-system/tokens';
@@ -6,7 +7,20 @@ import type { Tone } from '../design-system/tokens';
 export interface DatedItem {
   /** Stable, because dismissals refer to it. */
   id: string;
-  kind: 'exam' | 'deadline' | 'cut' | 'library' | 'closure';
+  kind:
+    | 'exam'
+    | 'deadline'
+    | 'cut'
+    | 'library'
+    | 'closure'
+    | 'task'
+    | 'absence'
+    | 'grades'
+    | 'enrolment'
+    | 'loan'
+    | 'booking'
+    | 'event'
+    | 'job';
   title: string;
   source: string;
   /** Null for a notice whose text has no parsable date. */
@@ -16,6 +30,8 @@ export interface DatedItem {
   /** The source's original wording, if it differs from `title`. */
   originalText?: string;
   url?: string;
+  /** The screen that shows the item. */
+  link?: DestinationLink;
   icon: IconName;
   tone: Tone;
 }

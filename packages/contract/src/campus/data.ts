@@ -1,3 +1,7 @@
+import { campusLifeData } from './campusLife';
+import { placesData } from './places';
+import { recordsData } from './records';
+import { libraryData } from './library';
 import { calendar, getOfficialTermId } from './calendar';
 import { campuses } from './campuses';
 import type { CampusData } from './types';
@@ -18,4 +22,8 @@ export const campusData: CampusData = {
   calendar,
   getOfficialTermId,
   shuttle: null,
+  campusLife: campusLifeData,
+  places: placesData,
+  records: recordsData,
+  library: libraryData,
 };

@@ -1,3 +1,7 @@
+import type { CampusLifeData } from './campusLife';
+import type { PlacesData } from './places';
+import type { RecordsData } from './records';
+import type { LibraryData } from './library';
 import * as z from 'zod/mini';
 import type { ClockTime, DateRange, SchoolDate } from '../schoolTime';
 import type { LocalizedText } from '../text';
@@ -77,4 +81,8 @@ export interface CampusData {
   getOfficialTermId: (date: SchoolDate) => string;
   /** Null while no timetable is confirmed. */
   shuttle: Shuttle | null;
+  campusLife: CampusLifeData;
+  places: PlacesData;
+  records: RecordsData;
+  library: LibraryData;
 }

@@ -1,7 +1,8 @@
+import { useSubmission } from '@/shared/api/useSubmission';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { getErrorCode, type ErrorCode } from '@nextbell/contract';
+import type { ErrorCode } from '@nextbell/contract';
 import { credentialsSchema, optionalPasswordSchema } from '@nextbell/contract/auth';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -41,11 +42,9 @@ export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const rejectedAccount = useRecord(accountRecord);
-  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
+  const { isBusy, errorCode, submit } = useSubmission();
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [hasLibraryField, setHasLibraryField] = useState(false);
-  // A ref, because two taps within one frame would both see stale state and send two logins.
-  const isSubmittingRef = useRef(false);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: standardSchemaResolver(signInFormSchema),
     defaultValues: {
@@ -56,17 +55,12 @@ export function SignInForm(): ReactNode {
   });
 
   function submitForm(): void {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    setErrorCode(null);
     Keyboard.dismiss();
-    handleSubmit(({ libraryPassword, ...credentials }) =>
-      signIn(runtime, credentials, libraryPassword),
-    )()
-      .catch((error: unknown) => setErrorCode(getErrorCode(error)))
-      .finally(() => {
-        isSubmittingRef.current = false;
-      });
+    submit(
+      handleSubmit(({ libraryPassword, ...credentials }) =>
+        signIn(runtime, credentials, libraryPassword),
+      ),
+    );
   }
 
   const passwordProps = {
@@ -130,7 +124,7 @@ export function SignInForm(): ReactNode {
       {rejectedAccount?.rejection && formState.submitCount === 0 && (
         <SignInError code={rejectedAccount.rejection} message={t('auth.rejected')} />
       )}
-      <Button label={t('auth.signIn')} isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button label={t('auth.signIn')} isBusy={isBusy} onPress={submitForm} />
     </Column>
   );
 }

@@ -11,7 +11,7 @@ import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { DatedItem } from '@/shared/schedule/datedItem';
-import { dismissedItemIdsRecord } from '../data/datedItems';
+import { dismissedItemIdsRecord } from '../data/dismissedItems';
 
 const MAX_DISMISSED_ID_COUNT = 1000;
 

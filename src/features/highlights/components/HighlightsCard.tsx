@@ -11,7 +11,8 @@ import type { DatedItem } from '@/shared/schedule/datedItem';
 import type { Schedule } from '@/shared/schedule/types';
 import { useItems } from '@/shared/schedule/useItems';
 import { useRecordEntry } from '@/shared/storage/useRecord';
-import { datedItemSource, dismissedItemIdsRecord } from '../data/datedItems';
+import { datedItemSource } from '@/features/contributions';
+import { dismissedItemIdsRecord } from '../data/dismissedItems';
 import { selectHighlights } from '../model/selectHighlights';
 import { HighlightSheet } from './HighlightSheet';
 

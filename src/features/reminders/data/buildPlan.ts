@@ -1,7 +1,8 @@
 import { toSchoolDate } from '@nextbell/contract';
 import { campusStatusQuery } from '@/features/campus-status';
 import { commuteRecord } from '@/features/commute';
-import { datedItemSource, dismissedItemIdsRecord } from '@/features/highlights';
+import { datedItemSource, reminderPauseSource, reminderSource } from '@/features/contributions';
+import { dismissedItemIdsRecord } from '@/features/highlights';
 import { mutedCourseIdsRecord } from '@/features/schedule';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import type { Reminder } from '@/shared/schedule/reminder';
@@ -20,18 +21,27 @@ const PLAN_RECORDS = {
 
 /** The records that the plan depends on, besides those of `schedule`. */
 export function listPlanRecords(schedule: Schedule): RecordDefinition<unknown>[] {
-  return [...Object.values(PLAN_RECORDS), ...datedItemSource.listRecords(schedule)];
+  return [
+    ...Object.values(PLAN_RECORDS),
+    ...[datedItemSource, reminderSource, reminderPauseSource].flatMap(source =>
+      source.listRecords(schedule),
+    ),
+  ];
 }
 
 /** The records of `listPlanRecords` must be loaded. */
 export function buildPlan({ records }: Runtime, schedule: Schedule, now: number): Reminder[] {
   const { settings, campusStatus, dismissedIds, ...values } = records.getAll(PLAN_RECORDS);
-  const datedItems = datedItemSource
-    .listItems(records, schedule, toSchoolDate(now))
-    .filter(item => !dismissedIds.includes(item.id));
-  return planReminders(
-    { ...values, schedule, datedItems, forecasts: campusStatus?.weather.forecasts ?? null },
-    settings,
-    now,
-  );
+  const today = toSchoolDate(now);
+  const data = {
+    ...values,
+    schedule,
+    forecasts: campusStatus?.weather.forecasts ?? null,
+    datedItems: datedItemSource
+      .listItems(records, schedule, today)
+      .filter(item => !dismissedIds.includes(item.id)),
+    featureReminders: reminderSource.listItems(records, schedule, today),
+    pauses: reminderPauseSource.listItems(records, schedule, today),
+  };
+  return planReminders(data, settings, now);
 }

@@ -49,7 +49,7 @@ async function runSync(runtime: Runtime, skipIfUnchanged: boolean): Promise<void
   const values = await Promise.all(
     listPlanRecords(schedule).map(definition => records.load(definition)),
   );
-  const inputs = [schedule, i18next.language, ...values];
+  const inputs = [schedule, permission.status, i18next.language, ...values];
   const previous = store.getState();
   if (isCancelled() || (skipIfUnchanged && shallow(inputs, previous.inputs))) return;
 

@@ -1,4 +1,11 @@
-import { HOUR_MS, MINUTE_MS, toClockTime, type Instant, type SchoolDate } from '@nextbell/contract';
+import {
+  HOUR_MS,
+  isInInterval,
+  MINUTE_MS,
+  toClockTime,
+  type Instant,
+  type SchoolDate,
+} from '@nextbell/contract';
 import { t } from 'i18next';
 import { getCommuteMinutes } from '@/features/commute';
 import { getRainPercent, isRainLikely, listTrips } from '@/features/weather';
@@ -16,9 +23,14 @@ const LEAVE_MARGIN_MS = 10 * MINUTE_MS;
 const RAIN_MARGIN_MS = 15 * MINUTE_MS;
 const RAIN_GEAR_LEAD_MS = HOUR_MS;
 
-function listUnmutedMeetings({ schedule, mutedCourseIds }: PlanData, date: SchoolDate): Meeting[] {
+function listUnmutedMeetings(
+  { schedule, mutedCourseIds, pauses }: PlanData,
+  date: SchoolDate,
+): Meeting[] {
   return listActiveMeetingsOn(schedule, date).filter(
-    meeting => !mutedCourseIds.includes(meeting.course.id),
+    meeting =>
+      !mutedCourseIds.includes(meeting.course.id) &&
+      !pauses.some(pause => isInInterval(meeting.start, pause)),
   );
 }
 

@@ -1,3 +1,5 @@
+import type { Interval } from '@nextbell/contract';
+import type { Reminder } from '@/shared/schedule/reminder';
 import type { Weather } from '@nextbell/contract/weather';
 import type { Commute } from '@/features/commute';
 import type { DatedItem } from '@/shared/schedule/datedItem';
@@ -9,4 +11,7 @@ export interface PlanData {
   commute: Commute;
   forecasts: Weather['forecasts'];
   datedItems: DatedItem[];
+  featureReminders: Reminder[];
+  /** Times during which class reminders are paused. */
+  pauses: Interval[];
 }

@@ -20,6 +20,7 @@ export function planReminders(
   const today = toSchoolDate(now);
   const endDate = addDays(findNextMeeting(data.schedule, now)?.date ?? today, HORIZON_DAYS);
   const reminders = [
+    ...data.featureReminders,
     ...planNoticeReminders(data.datedItems, settings, now),
     ...listDates({ startDate: today, endDate }).flatMap(date => [
       ...planClassReminders(data, settings, date),

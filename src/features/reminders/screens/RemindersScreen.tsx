@@ -1,3 +1,4 @@
+import { reminderGroups } from '@/features/contributions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commuteRecord, getCommuteMinutes } from '@/features/commute';
@@ -85,6 +86,15 @@ function ReminderOptions(): ReactNode {
           <ReminderSwitch type={reminderTypes.library} />
         </RowGroup>
       </Section>
+      {reminderGroups.map(({ titleKey, types }) => (
+        <Section key={titleKey} title={t(titleKey)}>
+          <RowGroup>
+            {types.map(type => (
+              <ReminderSwitch key={type.id} type={type} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
     </>
   );
 }

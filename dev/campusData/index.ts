@@ -1,6 +1,10 @@
+import { devCampusLifeData } from './campusLife';
+import { devPlacesData } from './places';
+import { devRecordsData } from './records';
+import { devLibraryData } from './library';
 import type { CampusData } from '@nextbell/contract';
 import { campusData } from '@nextbell/contract/campus/data';
-import { SCHOOL_URL } from './environment';
+import { SCHOOL_URL } from '../environment';
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const PLACEHOLDER_URL = `${SCHOOL_URL}/pages`;
@@ -26,6 +30,10 @@ export const devCampusData: CampusData = {
       },
     ],
   },
+  library: devLibraryData,
+  records: devRecordsData,
+  places: devPlacesData,
+  campusLife: devCampusLifeData,
   shuttle: {
     signUpUrl: `${PLACEHOLDER_URL}/shuttle`,
     routes: [

@@ -1,14 +1,8 @@
-import type { ComponentType } from 'react';
 import { TodayScreen } from '@/features/today/screens/TodayScreen';
-import type { DestinationId } from '@/shared/navigation/destinations';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
-export const SignInScreen = createLazyComponent(
-  async () => (await import('@/features/auth/screens/SignInScreen')).SignInScreen,
-);
-
-/** Today is the only screen that launch evaluates. */
-export const screens: Record<DestinationId, ComponentType> = {
+export const dailyScreens = {
+  // The only screen that launch evaluates.
   today: TodayScreen,
   campus: createLazyComponent(
     async () => (await import('@/features/campus/screens/CampusScreen')).CampusScreen,
@@ -22,16 +16,16 @@ export const screens: Record<DestinationId, ComponentType> = {
   arrange: createLazyComponent(
     async () => (await import('@/features/today/screens/ArrangeScreen')).ArrangeScreen,
   ),
+  coursePicker: createLazyComponent(
+    async () => (await import('@/features/schedule/screens/CoursePickerScreen')).CoursePickerScreen,
+  ),
+  settings: createLazyComponent(
+    async () => (await import('@/features/settings/screens/SettingsScreen')).SettingsScreen,
+  ),
   reminders: createLazyComponent(
     async () => (await import('@/features/reminders/screens/RemindersScreen')).RemindersScreen,
   ),
   commute: createLazyComponent(
     async () => (await import('@/features/commute/screens/CommuteScreen')).CommuteScreen,
-  ),
-  settings: createLazyComponent(
-    async () => (await import('@/features/settings/screens/SettingsScreen')).SettingsScreen,
-  ),
-  coursePicker: createLazyComponent(
-    async () => (await import('@/features/schedule/screens/CoursePickerScreen')).CoursePickerScreen,
   ),
 };

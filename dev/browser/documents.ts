@@ -1,0 +1,3 @@
+import type { DocumentServices } from '@/device/documents';
+
+export const documentServices: DocumentServices = {};

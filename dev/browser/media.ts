@@ -1,0 +1,3 @@
+import type { MediaServices } from '@/device/media';
+
+export const mediaServices: MediaServices = {};

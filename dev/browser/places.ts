@@ -1,0 +1,3 @@
+import type { PlaceServices } from '@/device/places';
+
+export const placeServices: PlaceServices = {};

@@ -1,0 +1,3 @@
+import type { ScanningServices } from '@/device/scanning';
+
+export const scanningServices: ScanningServices = {};

@@ -1,0 +1,3 @@
+import type { SharingServices } from '@/device/sharing';
+
+export const sharingServices: SharingServices = {};

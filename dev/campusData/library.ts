@@ -1,0 +1,3 @@
+import { libraryData, type LibraryData } from '@nextbell/contract/campus/library';
+
+export const devLibraryData: LibraryData = { ...libraryData };

@@ -1,0 +1,3 @@
+import { placesData, type PlacesData } from '@nextbell/contract/campus/places';
+
+export const devPlacesData: PlacesData = { ...placesData };

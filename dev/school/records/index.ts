@@ -1,0 +1,3 @@
+import type { SchoolModule } from '../module';
+
+export const recordsModule: SchoolModule = {};

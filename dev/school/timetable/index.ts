@@ -1,0 +1,3 @@
+import type { SchoolModule } from '../module';
+
+export const timetableModule: SchoolModule = {};

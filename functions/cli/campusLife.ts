@@ -1,0 +1,5 @@
+import type { PageCheck, Reader } from './types';
+
+export const campusLifeReaders: Record<string, Reader> = {};
+
+export const campusLifeChecks: Record<string, PageCheck> = {};

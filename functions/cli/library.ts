@@ -1,0 +1,5 @@
+import type { PageCheck, Reader } from './types';
+
+export const libraryReaders: Record<string, Reader> = {};
+
+export const libraryChecks: Record<string, PageCheck> = {};

@@ -1,0 +1,5 @@
+import type { PageCheck, Reader } from './types';
+
+export const planningReaders: Record<string, Reader> = {};
+
+export const planningChecks: Record<string, PageCheck> = {};

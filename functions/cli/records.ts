@@ -1,0 +1,5 @@
+import type { PageCheck, Reader } from './types';
+
+export const recordsReaders: Record<string, Reader> = {};
+
+export const recordsChecks: Record<string, PageCheck> = {};

@@ -1,0 +1,5 @@
+import type { PageCheck, Reader } from './types';
+
+export const timetableReaders: Record<string, Reader> = {};
+
+export const timetableChecks: Record<string, PageCheck> = {};

@@ -1,0 +1,3 @@
+export type CampusLifeData = object;
+
+export const campusLifeData: CampusLifeData = {};

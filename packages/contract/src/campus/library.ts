@@ -1,0 +1,3 @@
+export type LibraryData = object;
+
+export const libraryData: LibraryData = {};

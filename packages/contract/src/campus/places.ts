@@ -1,0 +1,3 @@
+export type PlacesData = object;
+
+export const placesData: PlacesData = {};

@@ -1,0 +1,3 @@
+export type RecordsData = object;
+
+export const recordsData: RecordsData = {};

@@ -1,0 +1,3 @@
+import type { DocumentServices } from '../documents';
+
+export const documentServices: DocumentServices = {};

@@ -1,0 +1,3 @@
+import type { MediaServices } from '../media';
+
+export const mediaServices: MediaServices = {};

@@ -1,0 +1,3 @@
+import type { PlaceServices } from '../places';
+
+export const placeServices: PlaceServices = {};

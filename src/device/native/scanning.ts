@@ -1,0 +1,3 @@
+import type { ScanningServices } from '../scanning';
+
+export const scanningServices: ScanningServices = {};

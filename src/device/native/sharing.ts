@@ -1,0 +1,3 @@
+import type { SharingServices } from '../sharing';
+
+export const sharingServices: SharingServices = {};

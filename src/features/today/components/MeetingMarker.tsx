@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/shared/design-system/Badge';
+import { Icon } from '@/shared/design-system/Icon';
+import { Column } from '@/shared/design-system/Layout';
+import type { DayListItem } from '../model/dayList';
+
+export function MeetingMarker({ item: { phase, hasClash } }: { item: DayListItem }): ReactNode {
+  const { t } = useTranslation();
+  if (phase === 'past') {
+    return (
+      <Column role="img" aria-label={t('today.list.past')}>
+        <Icon name="checkmark" color="quiet" />
+      </Column>
+    );
+  }
+  return (
+    <Column gap={4} align="flex-end">
+      {phase !== 'later' && (
+        <Badge
+          tone={phase === 'cancelled' ? 'neutral' : 'accent'}
+          label={t(`today.list.${phase}`)}
+        />
+      )}
+      {hasClash && <Badge tone="red" label={t('today.list.clash')} />}
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'autoFocus' | 'defaultValue' | 'onSubmitEditing'
+> {
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ onChange, ...fieldProps }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [hasText, setHasText] = useState(Boolean(fieldProps.defaultValue));
+
+  function changeQuery(query: string): void {
+    setHasText(query !== '');
+    onChange(query);
+  }
+
+  function clearQuery(): void {
+    inputRef.current?.clear();
+    changeQuery('');
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      ref={inputRef}
+      isLabelHidden
+      icon="search-outline"
+      placeholder={fieldProps.label}
+      autoCapitalize="none"
+      returnKeyType="search"
+      onChangeText={changeQuery}
+      accessory={
+        hasText && (
+          <IconButton
+            icon="close-circle"
+            color="quiet"
+            label={t('common.clear')}
+            onPress={clearQuery}
+          />
+        )
+      }
+    />
+  );
+}
