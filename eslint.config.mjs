@@ -14,7 +14,9 @@ const NATIVE_ONLY_LIBRARIES = [
   '@react-native-community/(datetimepicker|geolocation)',
   '@swan-io/react-native-browser',
   'react-native-(background-fetch|bootsplash|device-info|haptic-feedback|keychain)',
-  'react-native-(linear-gradient|localize|permissions)',
+  'react-native-(linear-gradient|localize|permissions|share|view-shot|file-access|image-picker)',
+  'react-native-(html-to-pdf|maps|nitro|vision-camera|wifi-reborn)',
+  '@react-native-camera-roll/',
 ];
 
 const TOOLING = {

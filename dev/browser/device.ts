@@ -1,16 +1,16 @@
-import { sharingServices } from './sharing';
-import { mediaServices } from './media';
-import { documentServices } from './documents';
-import { scanningServices } from './scanning';
-import { placeServices } from './places';
 import { network } from '@/device/network';
 import { storage } from '@/device/storage';
 import type { DeviceServices, LocationService, SecureStore, SystemServices } from '@/device/types';
 import { version } from '../../package.json';
 import { clock } from './clock';
 import { DateTimePicker, Gradient } from './components';
+import { documentServices } from './documents';
+import { mediaServices } from './media';
 import { createBrowserNotifier } from './notifier';
+import { placeServices } from './places';
+import { scanningServices } from './scanning';
 import { getScene } from './scene';
+import { sharingServices } from './sharing';
 import { showSystemToast } from './systemToast';
 
 const KEYCHAIN_PREFIX = 'dev.keychain.';

@@ -1,10 +1,10 @@
-import { devCampusLifeData } from './campusLife';
-import { devPlacesData } from './places';
-import { devRecordsData } from './records';
-import { devLibraryData } from './library';
 import type { CampusData } from '@nextbell/contract';
 import { campusData } from '@nextbell/contract/campus/data';
 import { SCHOOL_URL } from '../environment';
+import { devCampusLifeData } from './campusLife';
+import { devLibraryData } from './library';
+import { devPlacesData } from './places';
+import { devRecordsData } from './records';
 
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const PLACEHOLDER_URL = `${SCHOOL_URL}/pages`;

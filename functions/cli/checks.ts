@@ -1,9 +1,9 @@
-import { timetableChecks } from './timetable';
-import { recordsChecks } from './records';
-import { planningChecks } from './planning';
-import { libraryChecks } from './library';
 import { campusLifeChecks } from './campusLife';
+import { libraryChecks } from './library';
+import { planningChecks } from './planning';
+import { recordsChecks } from './records';
 import { sisChecks } from './sisChecks';
+import { timetableChecks } from './timetable';
 import type { PageCheck } from './types';
 
 export const pageChecks: Record<string, PageCheck> = {

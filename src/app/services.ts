@@ -1,5 +1,5 @@
-import { reminderService } from '@/features/reminders';
 import { featureServices } from '@/features/contributions';
+import { reminderService } from '@/features/reminders';
 import { getActiveAccount } from '@/shared/api/account';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import type { Service } from '@/shared/runtime/service';

@@ -1,13 +1,13 @@
-import type { PlaceServices } from './places';
-import type { ScanningServices } from './scanning';
-import type { DocumentServices } from './documents';
-import type { MediaServices } from './media';
-import type { SharingServices } from './sharing';
 import type { Instant, Position } from '@nextbell/contract';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { DocumentServices } from './documents';
+import type { MediaServices } from './media';
 import type { Notifier } from './notifier';
+import type { PlaceServices } from './places';
+import type { ScanningServices } from './scanning';
+import type { SharingServices } from './sharing';
 
 export type Unsubscribe = () => void;
 

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { parseRoom } from '@nextbell/contract/campus/room';
 import { describe, expect, test } from 'vitest';
 import { parseHtml } from '../../functions/src/parsing/html';
 import { assertLoginNotRejected } from '../../functions/src/sis/login';
 import { parseMeetingCell } from '../../functions/src/sis/meetingCell';
-import { parseRoom } from '@nextbell/contract/campus/room';
 import { getSamplePath, loadSampleJson, readSample } from './samples';
 
 test.each([

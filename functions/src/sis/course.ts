@@ -1,8 +1,8 @@
 import { AppError, normalizeText, type Course, type Timetable } from '@nextbell/contract';
+import { findCampusId } from '@nextbell/contract/campus/room';
 import { parseOptionalNumber, parseRequiredNumber } from '../parsing/numbers';
 import type { ParsedTable, TableRow } from '../parsing/table';
 import type { MeetingEntry } from './meetingCell';
-import { findCampusId } from '@nextbell/contract/campus/room';
 import { buildSlots } from './slots';
 
 const CANCELLED_PATTERN = /[(（]停開[)）]/;

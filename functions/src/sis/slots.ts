@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { PERIOD_COUNT, type CampusId, type ClassSlot, type Room } from '@nextbell/contract';
-import type { MeetingEntry } from './meetingCell';
 import { findCampusId, parseRoom } from '@nextbell/contract/campus/room';
+import type { MeetingEntry } from './meetingCell';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

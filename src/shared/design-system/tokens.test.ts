@@ -1,5 +1,5 @@
-import { hex as getContrastRatio } from 'wcag-contrast';
 import { describe, expect, test } from 'vitest';
+import { hex as getContrastRatio } from 'wcag-contrast';
 import { themes } from './tokens';
 
 describe.each(Object.values(themes))('$scheme theme', ({ colors, text, tones, gradient }) => {

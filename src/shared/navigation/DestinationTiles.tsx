@@ -6,8 +6,8 @@ import { Text } from '../design-system/Text';
 import { createStyles } from '../design-system/theme';
 import { Touchable } from '../design-system/Touchable';
 import { useIsLargeText } from '../design-system/useIsLargeText';
-import { destinations, type DestinationId } from './destinations';
 import type { DestinationParams } from './destination';
+import { destinations, type DestinationId } from './destinations';
 import { useNavigate } from './useNavigate';
 
 interface DestinationTilesProps {

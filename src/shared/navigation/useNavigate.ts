@@ -6,8 +6,8 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { isTab, TABS_ROUTE, type DestinationId } from './destinations';
 import type { DestinationParams } from './destination';
+import { isTab, TABS_ROUTE, type DestinationId } from './destinations';
 
 export function useNavigate(): (id: DestinationId, params?: DestinationParams) => void {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();

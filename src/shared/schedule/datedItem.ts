@@ -1,7 +1,7 @@
-import type { DestinationLink } from '../navigation/link';
 import type { Interval } from '@nextbell/contract';
 import type { IconName } from '../design-system/Icon';
 import type { Tone } from '../design-system/tokens';
+import type { DestinationLink } from '../navigation/link';
 
 /** Anything with a date, in one shape for highlights and digests. Texts are already translated. */
 export interface DatedItem {

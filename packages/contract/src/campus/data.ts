@@ -1,9 +1,9 @@
-import { campusLifeData } from './campusLife';
-import { placesData } from './places';
-import { recordsData } from './records';
-import { libraryData } from './library';
 import { calendar, getOfficialTermId } from './calendar';
 import { campuses } from './campuses';
+import { campusLifeData } from './campusLife';
+import { libraryData } from './library';
+import { placesData } from './places';
+import { recordsData } from './records';
 import type { CampusData } from './types';
 
 export const campusData: CampusData = {

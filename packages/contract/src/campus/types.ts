@@ -1,10 +1,10 @@
-import type { CampusLifeData } from './campusLife';
-import type { PlacesData } from './places';
-import type { RecordsData } from './records';
-import type { LibraryData } from './library';
 import * as z from 'zod/mini';
 import type { ClockTime, DateRange, SchoolDate } from '../schoolTime';
 import type { LocalizedText } from '../text';
+import type { CampusLifeData } from './campusLife';
+import type { LibraryData } from './library';
+import type { PlacesData } from './places';
+import type { RecordsData } from './records';
 
 export const CAMPUS_IDS = ['A', 'B'] as const;
 export const campusIdSchema = z.enum(CAMPUS_IDS);

@@ -1,4 +1,3 @@
-import { useSubmission } from '@/shared/api/useSubmission';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ErrorCode } from '@nextbell/contract';
 import { credentialsSchema, optionalPasswordSchema } from '@nextbell/contract/auth';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 import { accountRecord } from '@/shared/api/account';
+import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { FormTextField } from '@/shared/design-system/FormTextField';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
-import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Button } from '@/shared/design-system/Button';
+import { EmptyState } from '@/shared/design-system/EmptyState';
 import { runAction } from '@/shared/design-system/toast';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';

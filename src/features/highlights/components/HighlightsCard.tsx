@@ -1,6 +1,7 @@
 import { toSchoolDate } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { datedItemSource } from '@/features/contributions';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -11,7 +12,6 @@ import type { DatedItem } from '@/shared/schedule/datedItem';
 import type { Schedule } from '@/shared/schedule/types';
 import { useItems } from '@/shared/schedule/useItems';
 import { useRecordEntry } from '@/shared/storage/useRecord';
-import { datedItemSource } from '@/features/contributions';
 import { dismissedItemIdsRecord } from '../data/dismissedItems';
 import { selectHighlights } from '../model/selectHighlights';
 import { HighlightSheet } from './HighlightSheet';

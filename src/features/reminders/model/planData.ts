@@ -1,8 +1,8 @@
 import type { Interval } from '@nextbell/contract';
-import type { Reminder } from '@/shared/schedule/reminder';
 import type { Weather } from '@nextbell/contract/weather';
 import type { Commute } from '@/features/commute';
 import type { DatedItem } from '@/shared/schedule/datedItem';
+import type { Reminder } from '@/shared/schedule/reminder';
 import type { Schedule } from '@/shared/schedule/types';
 
 export interface PlanData {

@@ -1,7 +1,7 @@
-import { reminderGroups } from '@/features/contributions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commuteRecord, getCommuteMinutes } from '@/features/commute';
+import { reminderGroups } from '@/features/contributions';
 import { useSchedule } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
