@@ -1,10 +1,11 @@
 import { network } from '@/device/network';
 import { storage } from '@/device/storage';
-import type { DeviceServices, LocationService, SecureStore, SystemServices } from '@/device/types';
+import type { DeviceServices, SecureStore, SystemServices } from '@/device/types';
 import { version } from '../../package.json';
 import { clock } from './clock';
 import { DateTimePicker, Gradient } from './components';
 import { documentServices } from './documents';
+import { location } from './location';
 import { mediaServices } from './media';
 import { createBrowserNotifier } from './notifier';
 import { placeServices } from './places';
@@ -27,19 +28,6 @@ const secureStore: SecureStore = {
       if (key.startsWith(KEYCHAIN_PREFIX)) localStorage.removeItem(key);
     }
     return Promise.resolve();
-  },
-};
-
-const location: LocationService = {
-  requestPosition() {
-    if (getScene('permission') === 'denied') return Promise.resolve('denied');
-    return new Promise(resolve => {
-      navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
-        error => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
-        { timeout: 20_000 },
-      );
-    });
   },
 };
 

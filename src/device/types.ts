@@ -27,7 +27,13 @@ export interface SecureStore {
   clear(): Promise<void>;
 }
 
+/** `denied` can be changed only in the system settings; `undetermined` can be requested. */
+export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
 export interface LocationService {
+  /** Never prompts. */
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
   /** Asks for permission if needed. */
   requestPosition(): Promise<Position | 'denied' | 'unavailable'>;
 }

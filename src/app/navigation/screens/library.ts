@@ -1,1 +1,7 @@
-export const libraryScreens = {};
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+
+export const libraryScreens = {
+  rooms: createLazyComponent(
+    async () => (await import('@/features/rooms/screens/RoomsScreen')).RoomsScreen,
+  ),
+};
