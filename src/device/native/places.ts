@@ -1,3 +1,8 @@
+import { Linking } from 'react-native';
 import type { PlaceServices } from '../places';
 
-export const placeServices: PlaceServices = {};
+export const placeServices: PlaceServices = {
+  async openContactUrl(url) {
+    await Linking.openURL(url);
+  },
+};

@@ -1,1 +1,1 @@
-export const en = {};
+export const en = { noApp: 'No app on this device can open {{target}}' };
