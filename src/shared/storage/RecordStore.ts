@@ -2,6 +2,7 @@ import { AppError } from '@nextbell/contract';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Clock, Unsubscribe } from '@/device/types';
 import { createSerialQueue } from '../runtime/serialQueue';
+import { prepareMapWrite, readMap } from './mapRecord';
 import {
   decodeRecord,
   encodeRecord,
@@ -93,11 +94,11 @@ export class RecordStore {
         throw new AppError('storage-failed', `Record ${definition.key} is not writable`);
       }
       const entry = this.createEntry(getNextValue(currentValue));
-      // A value that fails its schema would be rejected on the next launch.
-      definition.schema.parse(entry.value);
+      if (definition.memberSchema && entry.value === currentValue) return;
+      const writeEntry = this.prepareWrite(definition, key, entry);
       try {
         if (status === 'invalid') await this.backUpInvalidText(key);
-        await this.storage.setItem(key, encodeRecord(definition, entry));
+        await writeEntry();
       } catch {
         throw new AppError('storage-failed', `Writing record ${definition.key} failed`);
       }
@@ -164,15 +165,35 @@ export class RecordStore {
     return (this.entries.get(key)?.status ?? 'unreadable') !== 'unreadable';
   }
 
-  private async readEntry<Value>(definition: RecordDefinition<Value>, key: string): Promise<void> {
-    const entry = await this.storage.getItem(key).then(
-      text => decodeRecord(definition, text),
-      (): RecordEntry<Value> => ({
-        value: definition.initialValue,
-        savedAt: null,
-        status: 'unreadable',
-      }),
-    );
+  /** Throws if the value fails its schema, because the next launch would reject it. */
+  private prepareWrite(
+    definition: RecordDefinition<unknown>,
+    key: string,
+    entry: RecordEntry<unknown>,
+  ): () => Promise<void> {
+    const { version, schema, memberSchema } = definition;
+    if (memberSchema) {
+      return prepareMapWrite(
+        { storage: this.storage, key, version, memberSchema },
+        this.get(definition) as Map<string, unknown>,
+        entry.value as Map<string, unknown>,
+        entry.savedAt,
+      );
+    }
+    schema.parse(entry.value);
+    return () => this.storage.setItem(key, encodeRecord(definition, entry));
+  }
+
+  private async readEntry(definition: RecordDefinition<unknown>, key: string): Promise<void> {
+    const { version, memberSchema } = definition;
+    const read = memberSchema
+      ? readMap({ storage: this.storage, key, version, memberSchema })
+      : this.storage.getItem(key).then(text => decodeRecord(definition, text));
+    const entry = await read.catch((): RecordEntry<unknown> => ({
+      value: definition.initialValue,
+      savedAt: null,
+      status: 'unreadable',
+    }));
     this.pendingReads.delete(key);
     // `cache` may have stored a newer value during the read.
     if (!this.hasReadableEntry(key)) this.setEntry(key, entry);

@@ -9,6 +9,8 @@ export interface RecordDefinition<Value> {
   version: number;
   schema: z.ZodMiniType<Value>;
   initialValue: NoInfer<Value>;
+  /** Set by `defineMapRecord`. */
+  memberSchema?: z.ZodMiniType;
 }
 
 export interface RecordEntry<Value> {
@@ -27,9 +29,9 @@ export function defineRecord<Value>(definition: RecordDefinition<Value>): Record
 
 const envelopeSchema = z.object({ version: z.number(), savedAt: z.number(), value: z.unknown() });
 
-export function encodeRecord<Value>(
-  { version }: RecordDefinition<Value>,
-  { savedAt, value }: RecordEntry<Value>,
+export function encodeRecord(
+  { version }: { version: number },
+  { savedAt, value }: Omit<RecordEntry<unknown>, 'status'>,
 ): string {
   return JSON.stringify({ version, savedAt, value });
 }
