@@ -1,29 +1,27 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-import { createStyles, useTheme } from './theme';
+import { createStyles } from './theme';
+import { RADIUS } from './tokens';
 
 interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
+/** The whole row is the switch, because the system control alone is smaller than 44 points. */
 export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps): ReactNode {
-  const { colors, gradient, text } = useTheme();
   const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
-      accessory={
-        <View style={styles.switch}>
-          <Switch
-            aria-label={rowProps.title}
-            value={isChecked}
-            onValueChange={onChange}
-            thumbColor={text.onGradient}
-            trackColor={{ false: colors.border, true: gradient[0] }}
-          />
+      role="switch"
+      isChecked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      trailing={
+        <View style={[styles.track, isChecked && styles.checkedTrack]}>
+          <View style={[styles.thumb, isChecked && styles.checkedThumb]} />
         </View>
       }
     />
@@ -53,4 +51,9 @@ export function CheckRow({
   );
 }
 
-const useStyles = createStyles(() => ({ switch: { padding: 12 } }));
+const useStyles = createStyles(({ colors, text, tones }) => ({
+  track: { width: 48, padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: tones.accent.ink },
+  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, backgroundColor: text.onGradient },
+  checkedThumb: { backgroundColor: text.onAccent },
+}));
