@@ -1,23 +1,13 @@
-import type { LocalizedText } from '@nextbell/contract';
+import { CLUB_BOARD } from './content/clubs';
+import { EVENT_BOARD } from './content/events';
+import { FACULTY_BOARD } from './content/faculty';
+import { JOB_BOARD } from './content/jobs';
+import { LOST_FOUND_BOARD } from './content/lostFound';
+import { NEWS_BOARDS } from './content/news';
+import { getBoardPath } from './markup';
+import type { MockBoard } from './types';
 
 // All boards and articles are fictional.
-
-export interface MockArticle {
-  id: number;
-  publishedDate: string;
-  title: string;
-  paragraphs: string[];
-}
-
-export interface MockBoard {
-  id: string;
-  /** The site and board numbers of the Rpage path. */
-  site: number;
-  number: number;
-  name: LocalizedText;
-  layout: 'rows' | 'table';
-  articles: MockArticle[];
-}
 
 export const BOARDS: MockBoard[] = [
   {
@@ -72,11 +62,13 @@ export const BOARDS: MockBoard[] = [
       },
     ],
   },
+  ...NEWS_BOARDS,
+  EVENT_BOARD,
+  JOB_BOARD,
+  LOST_FOUND_BOARD,
+  CLUB_BOARD,
+  FACULTY_BOARD,
 ];
-
-export function getBoardPath({ site, number }: MockBoard): string {
-  return `/p/403-${site}-${number}-1.php`;
-}
 
 /** The value of the functions' `BOARDS` setting. */
 export function listMockBoardSources(schoolUrl: string): object[] {
@@ -84,5 +76,7 @@ export function listMockBoardSources(schoolUrl: string): object[] {
     id: board.id,
     name: board.name,
     url: schoolUrl + getBoardPath(board),
+    topic: board.topic,
+    department: board.department,
   }));
 }

@@ -1,4 +1,5 @@
 import { AppError, buildSchoolDate, type SchoolDate } from '@nextbell/contract';
+import { webUrlSchema } from '@nextbell/contract/article';
 import { getText, type HtmlDocument, type HtmlSelection } from '../parsing/html';
 
 export interface BoardItem {
@@ -16,12 +17,12 @@ export interface Board {
 }
 
 export const ARTICLE_PATH_PATTERN = /\/p\/40[456]-\d+-(\d+)/;
+const SECTION_PATH_PATTERN = /\/p\/412-/;
 
-/** Returns null for any scheme but HTTP(S). */
+/** Returns null for any scheme but HTTP(S), and for a URL that exceeds the contract's limit. */
 export function resolveWebUrl(href: string | undefined, baseUrl: string): string | null {
   if (!href || !URL.canParse(href, baseUrl)) return null;
-  const url = new URL(href, baseUrl);
-  return ['http:', 'https:'].includes(url.protocol) ? url.href : null;
+  return webUrlSchema.safeParse(new URL(href, baseUrl).href).data ?? null;
 }
 
 /** Ignores the title, where a date is usually a deadline. */
@@ -33,13 +34,27 @@ function findPublishedDate(link: HtmlSelection): SchoolDate | null {
   return buildSchoolDate(Number(year), Number(month), Number(day));
 }
 
-/** Parses a list page of the school's Rpage sites, in its grid, row or table layout. */
-export function parseBoard($: HtmlDocument, pageUrl: string): Board {
-  const list = $('#pageptlist');
-  if (list.length === 0)
-    throw new AppError('page-unrecognized', 'The page has no #pageptlist board list');
+/** A section page is free-form, so only its links to the site's own articles are items. */
+function findSectionLinks($: HtmlDocument, pageUrl: string): HtmlSelection {
+  const articlePrefix = `${new URL(pageUrl).origin}/p/405-`;
+  return $('#Dyn_2_2 a').filter(
+    (_index, link) =>
+      getText($(link)) !== '' &&
+      (resolveWebUrl(link.attribs.href, pageUrl) ?? '').startsWith(articlePrefix),
+  );
+}
 
-  const links = list.find('.mtitle > a').toArray();
+function findItemLinks($: HtmlDocument, pageUrl: string): HtmlSelection {
+  const list = $('#pageptlist');
+  if (list.length > 0) return list.find('.mtitle > a');
+  const sectionLinks = findSectionLinks($, pageUrl);
+  if (SECTION_PATH_PATTERN.test(pageUrl) && sectionLinks.length > 0) return sectionLinks;
+  throw new AppError('page-unrecognized', 'The page has no #pageptlist board list');
+}
+
+/** Parses a list page of the school's Rpage sites, in its grid, row, table or section layout. */
+export function parseBoard($: HtmlDocument, pageUrl: string): Board {
+  const links = findItemLinks($, pageUrl).toArray();
   const items = links.flatMap(element => {
     const link = $(element);
     const title = getText(link);
@@ -55,7 +70,7 @@ export function parseBoard($: HtmlDocument, pageUrl: string): Board {
     ];
   });
   return {
-    name: getText(list.closest('.module').find('.mt-title').first()),
+    name: getText($('#pageptlist').closest('.module').find('.mt-title').first()),
     items,
     skippedRowCount: links.length - items.length,
   };
