@@ -21,7 +21,7 @@ export function createCourse(name, slots, fields = {}) {
 /** Term 115-1 (2026-09-07 to 2027-01-10), with only the given calendar `events`. */
 export function createSchedule(
   courses,
-  { events = [], alerts = [], changes = {}, profile = null } = {},
+  { events = [], alerts = [], changes = {}, customizations = {}, profile = null } = {},
 ) {
   return buildSchedule({ ...campusData, calendar: { ...campusData.calendar, events } }, '115-1', {
     timetable: { termId: '115-1', courses, skippedRowCount: 0 },
@@ -30,6 +30,7 @@ export function createSchedule(
     profile,
     campusStatus: { closures: { alerts } },
     changes: { cancelledIds: [], extraMeetings: [], clearedWeeks: [], ...changes },
+    customizations: { ownEntries: [], overrideByCourseId: {}, ...customizations },
   });
 }
 

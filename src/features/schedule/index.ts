@@ -1,7 +1,15 @@
 export { MeetingSheet } from './components/LazyMeetingSheet';
 export { MeetingRow } from './components/MeetingRow';
+export { getClassesQuery, getClassTimetableQuery, getUnitsQuery } from './data/classQueries';
 export { setWeekCleared } from './data/meetingChanges';
-export { getTimetableQuery, profileQuery } from './data/queries';
-export { mutedCourseIdsRecord } from './data/records';
+export {
+  academicCalendarQuery,
+  getCourseListingsQuery,
+  getTimetableQuery,
+  profileQuery,
+  termsQuery,
+} from './data/queries';
+export { getCustomizationsRecord, mutedCourseIdsRecord } from './data/records';
 export { refreshSchedule, useScheduleRefresh } from './data/refreshSchedule';
 export { loadSchedule, useSchedule } from './data/useSchedule';
+export { formatSlots } from './model/formatSlots';

@@ -1,5 +1,6 @@
 import {
   addDays,
+  getWeekday,
   isInInterval,
   listDates,
   toInstant,
@@ -13,26 +14,46 @@ import {
 } from '@nextbell/contract';
 import { memoizeByKey } from '../runtime/memoizeByKey';
 import { getTimetableWeekday, getWeekNumber } from './calendar';
-import type { Meeting, Schedule } from './types';
+import type { Meeting, Schedule, ScheduledCourse, ScheduledSlot } from './types';
 
 /** A meeting before bell times, closures and cancellations are applied. */
-type Occurrence = Omit<Meeting, 'start' | 'end' | 'segments' | 'cancellation'>;
+type Occurrence = Omit<Meeting, 'start' | 'end' | 'segments' | 'cancellation'> &
+  Pick<ScheduledSlot, 'times'>;
 
-export function getBellTimes(schedule: Schedule, campusId: CampusId): BellTimes {
+export function getBellTimes(
+  schedule: Pick<Schedule, 'campusData' | 'isEveningProgram'>,
+  campusId: CampusId,
+): BellTimes {
   const campus = schedule.campusData.campuses[campusId];
   return schedule.isEveningProgram ? campus.eveningProgramBellTimes : campus.bellTimes;
+}
+
+/** The courses that are not hidden, followed by the student's own entries. */
+export function listVisibleCourses({ courses, ownEntries }: Schedule): ScheduledCourse[] {
+  return [...courses.filter(course => !course.isHidden), ...ownEntries];
+}
+
+/** The start and end of each taught part of `slot`. */
+export function listSlotTimes(
+  schedule: Schedule,
+  slot: Pick<ScheduledSlot, 'campusId' | 'periodStart' | 'periodEnd' | 'times'>,
+): BellTimes {
+  if (slot.times) return [slot.times];
+  const bellTimes = getBellTimes(schedule, slot.campusId ?? schedule.homeCampusId);
+  return bellTimes.slice(slot.periodStart - 1, slot.periodEnd);
 }
 
 function listTimetableOccurrences(schedule: Schedule, date: SchoolDate): Occurrence[] {
   const week = getWeekNumber(schedule.term, date);
   if (week === null) return [];
-  const weekday = getTimetableWeekday(schedule.campusData.calendar, date);
+  const schoolWeekday = getTimetableWeekday(schedule.campusData.calendar, date);
   const parity = week % 2 === 1 ? 'odd' : 'even';
 
-  return schedule.courses.flatMap(course =>
-    course.slots
+  return listVisibleCourses(schedule).flatMap(course => {
+    const weekday = course.ignoresSchoolCalendar ? getWeekday(date) : schoolWeekday;
+    return course.slots
       .filter(slot => slot.weekday === weekday && (slot.weeks === 'every' || slot.weeks === parity))
-      .map(({ periodStart, periodEnd, campusId, rooms }): Occurrence => ({
+      .map(({ periodStart, periodEnd, campusId, rooms, times }): Occurrence => ({
         id: `${course.id}@${date}/${periodStart}`,
         course,
         date,
@@ -40,9 +61,10 @@ function listTimetableOccurrences(schedule: Schedule, date: SchoolDate): Occurre
         periodEnd,
         campusId: campusId ?? schedule.homeCampusId,
         rooms,
+        times,
         origin: 'timetable',
-      })),
-  );
+      }));
+  });
 }
 
 function listOccurrences(schedule: Schedule, date: SchoolDate): Occurrence[] {
@@ -51,7 +73,7 @@ function listOccurrences(schedule: Schedule, date: SchoolDate): Occurrence[] {
   const extraOccurrences = extraMeetings
     .filter(extra => extra.date === date)
     .flatMap(({ courseId, movedFromId, ...fields }): Occurrence[] => {
-      const course = schedule.courses.find(({ id }) => id === courseId);
+      const course = listVisibleCourses(schedule).find(({ id }) => id === courseId);
       return course ? [{ ...fields, course, origin: movedFromId ? 'moved' : 'added' }] : [];
     });
   return [
@@ -77,6 +99,7 @@ function findStudentCancellation(
   occurrence: Occurrence,
 ): Meeting['cancellation'] {
   if (changes.cancelledIds.includes(occurrence.id)) return 'student';
+  if (occurrence.course.isOwnEntry) return null;
   const isWeekCleared = changes.clearedWeeks.some(
     week => week === getWeekNumber(term, occurrence.date),
   );
@@ -84,17 +107,15 @@ function findStudentCancellation(
 }
 
 function toMeeting(schedule: Schedule, occurrence: Occurrence): Meeting {
-  const { date, campusId, periodStart, periodEnd } = occurrence;
-  const periods = getBellTimes(schedule, campusId)
-    .slice(periodStart - 1, periodEnd)
-    .map(([startTime, endTime]) => ({
-      start: toInstant(date, startTime),
-      end: toInstant(date, endTime),
-    }));
-  const openPeriods = applyClosures(
-    periods,
-    schedule.closures.filter(closure => closure.campusId === campusId),
-  );
+  const { course, date, campusId } = occurrence;
+  const periods = listSlotTimes(schedule, occurrence).map(([startTime, endTime]) => ({
+    start: toInstant(date, startTime),
+    end: toInstant(date, endTime),
+  }));
+  const closures = course.ignoresSchoolCalendar
+    ? []
+    : schedule.closures.filter(closure => closure.campusId === campusId);
+  const openPeriods = applyClosures(periods, closures);
   const isClosed = openPeriods.length === 0;
   const segments = isClosed ? periods : openPeriods;
 

@@ -5,6 +5,8 @@ import {
   schoolDateSchema,
   type CampusData,
   type CampusId,
+  type ClassSlot,
+  type ClockTime,
   type Course,
   type Interval,
   type Room,
@@ -36,9 +38,23 @@ export const meetingChangesSchema = z.object({
 });
 export type MeetingChanges = z.infer<typeof meetingChangesSchema>;
 
+export interface ScheduledSlot extends ClassSlot {
+  /** An own entry's exact times. Its periods are then only the ones that it overlaps. */
+  times?: readonly [start: ClockTime, end: ClockTime];
+  /** The rooms that the school lists, if the student has corrected `rooms`. */
+  listedRooms?: Room[];
+}
+
 export interface ScheduledCourse extends Course {
   nameEn: string | null;
   tone: CourseTone;
+  slots: ScheduledSlot[];
+  /** A hidden course keeps its credits and slots, but has no meetings. */
+  isHidden?: boolean;
+  /** A job, a club or the like, with 0 credits. It has no exams, attendance or leave. */
+  isOwnEntry?: boolean;
+  /** An own entry that also takes place on holidays and during closures. */
+  ignoresSchoolCalendar?: boolean;
 }
 
 /** Everything that determines one term's meetings. */
@@ -49,7 +65,10 @@ export interface Schedule {
   term: Term | null;
   /** False until a timetable is loaded or picked; empty `courses` then means "unknown". */
   hasTimetable: boolean;
+  /** The school's courses only. */
   courses: ScheduledCourse[];
+  /** The student's own weekly entries. They have meetings too; see `isOwnEntry`. */
+  ownEntries: ScheduledCourse[];
   /** The campus with most of the student's classes. */
   homeCampusId: CampusId;
   isEveningProgram: boolean;

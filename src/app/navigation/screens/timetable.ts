@@ -1,1 +1,7 @@
-export const timetableScreens = {};
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+
+export const timetableScreens = {
+  course: createLazyComponent(
+    async () => (await import('@/features/course/screens/CourseScreen')).CourseScreen,
+  ),
+};

@@ -4,9 +4,11 @@ import {
   getProfileCall,
   getTimetableCall,
   HOUR_MS,
+  listTermsCall,
   type CourseListing,
   type Timetable,
 } from '@nextbell/contract';
+import { getAcademicCalendarCall } from '@nextbell/contract/academicCalendar';
 import { defineQuery, type Query } from '@/shared/api/query';
 import { selectCourses } from '../model/buildSchedule';
 import { getPickedCoursesRecord } from './records';
@@ -16,6 +18,23 @@ export const profileQuery = defineQuery({
   call: getProfileCall,
   getInput: () => ({}),
   staleTimeMs: 30 * DAY_MS,
+  isStatic: true,
+});
+
+/** The school's published dates. `useSchedule` merges them into the bundled calendar. */
+export const academicCalendarQuery = defineQuery({
+  key: 'academicCalendar',
+  call: getAcademicCalendarCall,
+  getInput: () => ({}),
+  staleTimeMs: DAY_MS,
+});
+
+/** Every term that the SIS offers, including empty and future ones. */
+export const termsQuery = defineQuery({
+  key: 'terms',
+  call: listTermsCall,
+  getInput: () => ({}),
+  staleTimeMs: 7 * DAY_MS,
   isStatic: true,
 });
 

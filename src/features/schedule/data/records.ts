@@ -1,5 +1,10 @@
 import { courseSchema, type Course } from '@nextbell/contract';
 import * as z from 'zod/mini';
+import {
+  customizationsSchema,
+  NO_CUSTOMIZATIONS,
+  type Customizations,
+} from '@/shared/schedule/customizations';
 import { meetingChangesSchema, type MeetingChanges } from '@/shared/schedule/types';
 import { defineRecord, type RecordDefinition } from '@/shared/storage/record';
 
@@ -13,6 +18,15 @@ export function getMeetingChangesRecord(termId: string): RecordDefinition<Meetin
     version: 1,
     schema: meetingChangesSchema,
     initialValue: NO_CHANGES,
+  };
+}
+
+export function getCustomizationsRecord(termId: string): RecordDefinition<Customizations> {
+  return {
+    key: `customizations/${termId}`,
+    version: 1,
+    schema: customizationsSchema,
+    initialValue: NO_CUSTOMIZATIONS,
   };
 }
 

@@ -1,4 +1,4 @@
-import { toSchoolDate, type CampusData } from '@nextbell/contract';
+import { toSchoolDate, type AcademicCalendar, type CampusData } from '@nextbell/contract';
 import { useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { campusStatusQuery } from '@/features/campus-status';
@@ -9,10 +9,20 @@ import { useToday } from '@/shared/runtime/useNow';
 import { getCurrentTermId } from '@/shared/schedule/calendar';
 import type { Schedule } from '@/shared/schedule/types';
 import type { RecordsOf } from '@/shared/storage/record';
-import { useRecords } from '@/shared/storage/useRecord';
+import { useRecord, useRecords } from '@/shared/storage/useRecord';
 import { buildSchedule, type ScheduleSources } from '../model/buildSchedule';
-import { getCourseListingsQuery, getTimetableQuery, profileQuery } from './queries';
-import { getMeetingChangesRecord, getPickedCoursesRecord } from './records';
+import { mergeCalendars } from '../model/mergeCalendars';
+import {
+  academicCalendarQuery,
+  getCourseListingsQuery,
+  getTimetableQuery,
+  profileQuery,
+} from './queries';
+import {
+  getCustomizationsRecord,
+  getMeetingChangesRecord,
+  getPickedCoursesRecord,
+} from './records';
 
 function getSourceRecords(termId: string): RecordsOf<ScheduleSources> {
   return {
@@ -22,7 +32,23 @@ function getSourceRecords(termId: string): RecordsOf<ScheduleSources> {
     profile: profileQuery.record,
     campusStatus: campusStatusQuery.record,
     changes: getMeetingChangesRecord(termId),
+    customizations: getCustomizationsRecord(termId),
   };
+}
+
+const getCalendarMerger = memoizeByKey((bundled: CampusData) =>
+  memoizeByKey((published: AcademicCalendar): CampusData => ({
+    ...bundled,
+    calendar: mergeCalendars(bundled, published),
+  })),
+);
+
+/** Returns the same object until `published` changes. */
+function applyPublishedCalendar(
+  bundled: CampusData,
+  published: AcademicCalendar | null,
+): CampusData {
+  return published ? getCalendarMerger(bundled)(published) : bundled;
 }
 
 const getScheduleCache = memoizeByKey<
@@ -41,15 +67,25 @@ function getSchedule(campusData: CampusData, termId: string, sources: ScheduleSo
 }
 
 /** The current term's schedule, from the phone's storage only. */
-export async function loadSchedule({ campusData, device, records }: Runtime): Promise<Schedule> {
-  const termId = getCurrentTermId(campusData, toSchoolDate(device.clock.getNow()));
+export async function loadSchedule(runtime: Runtime): Promise<Schedule> {
+  const { device, records } = runtime;
+  const today = toSchoolDate(device.clock.getNow());
+  const [published] = await Promise.all([
+    records.load(academicCalendarQuery.record),
+    // Both calendars nearly always name the same term, so launch needs only one round of reads.
+    records.loadAll(getSourceRecords(getCurrentTermId(runtime.campusData, today))),
+  ]);
+  const campusData = applyPublishedCalendar(runtime.campusData, published);
+  const termId = getCurrentTermId(campusData, today);
   return getSchedule(campusData, termId, await records.loadAll(getSourceRecords(termId)));
 }
 
-/** The current term's schedule. Makes no request; see `useScheduleRefresh`. */
-export function useSchedule(): Schedule {
-  const { campusData } = useRuntime();
-  const termId = getCurrentTermId(campusData, useToday());
+/** The schedule of `selectedTermId`, or of the current term. `useScheduleRefresh` fetches it. */
+export function useSchedule(selectedTermId?: string): Schedule {
+  const published = useRecord(academicCalendarQuery.record);
+  const campusData = applyPublishedCalendar(useRuntime().campusData, published);
+  const currentTermId = getCurrentTermId(campusData, useToday());
+  const termId = selectedTermId ?? currentTermId;
   const sources = useRecords(useMemo(() => getSourceRecords(termId), [termId]));
   return getSchedule(campusData, termId, sources);
 }

@@ -6,6 +6,7 @@ export const en = {
   courseCount_one: '{{count}} course',
   courseCount_other: '{{count}} courses',
   noFixedTime: 'No fixed time',
+  clash: 'Clash',
   slot: {
     every: '{{weekday}} {{time}}',
     odd: '{{weekday}} {{time}} (odd weeks)',

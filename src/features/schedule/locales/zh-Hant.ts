@@ -7,6 +7,7 @@ export const zhHant: Translation<typeof en> = {
   credits_other: '{{count}} 學分',
   courseCount_other: '{{count}} 門課',
   noFixedTime: '時間未定',
+  clash: '衝堂',
   slot: {
     every: '{{weekday}} {{time}}',
     odd: '{{weekday}} {{time}}（單週）',

@@ -12,7 +12,10 @@ import { sortBy } from '@/shared/collections';
 import { COURSE_TONES } from '@/shared/design-system/tokens';
 import { findTerm } from '@/shared/schedule/calendar';
 import { resolveClosures } from '@/shared/schedule/closures';
+import type { Customizations } from '@/shared/schedule/customizations';
+import { getBellTimes } from '@/shared/schedule/meetings';
 import type { MeetingChanges, Schedule } from '@/shared/schedule/types';
+import { applyOverride, toOwnEntryCourse } from './customizeCourses';
 
 export interface ScheduleSources {
   timetable: Timetable | null;
@@ -21,6 +24,7 @@ export interface ScheduleSources {
   profile: Profile | null;
   campusStatus: CampusStatus | null;
   changes: MeetingChanges;
+  customizations: Customizations;
 }
 
 /** The school's own timetable takes precedence over picked courses. */
@@ -46,18 +50,23 @@ export function buildSchedule(
   const courses = sortBy(selectCourses(sources.timetable, sources.pickedCourses), course =>
     Number(course.slots.length === 0),
   );
+  const { ownEntries, overrideByCourseId } = sources.customizations;
+  const homeCampusId = findHomeCampusId(courses);
+  const isEveningProgram = sources.profile?.isEveningProgram ?? false;
+  const bellTimes = getBellTimes({ campusData, isEveningProgram }, homeCampusId);
   return {
     campusData,
     termId,
     term: findTerm(campusData.calendar, termId),
     hasTimetable: sources.timetable !== null || courses.length > 0,
-    courses: courses.map((course, index) => ({
-      ...course,
-      nameEn: sources.listings?.[course.id]?.nameEn ?? null,
-      tone: COURSE_TONES[index % COURSE_TONES.length] ?? 'green',
-    })),
-    homeCampusId: findHomeCampusId(courses),
-    isEveningProgram: sources.profile?.isEveningProgram ?? false,
+    courses: courses.map((course, index) => {
+      const nameEn = sources.listings?.[course.id]?.nameEn ?? null;
+      const tone = COURSE_TONES[index % COURSE_TONES.length] ?? 'green';
+      return applyOverride({ ...course, nameEn, tone }, overrideByCourseId[course.id]);
+    }),
+    ownEntries: ownEntries.map(entry => toOwnEntryCourse(entry, termId, homeCampusId, bellTimes)),
+    homeCampusId,
+    isEveningProgram,
     closures: resolveClosures(campusData.calendar, sources.campusStatus?.closures.alerts ?? []),
     changes: sources.changes,
   };

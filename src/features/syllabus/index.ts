@@ -1,0 +1,2 @@
+export type { GradingItem, Syllabus, Textbook, WeeklyPlanItem } from '@nextbell/contract/syllabus';
+export { getSyllabusQuery } from './data/syllabusQuery';

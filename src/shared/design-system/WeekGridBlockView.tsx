@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+import { formatWeekday, joinDetails } from '../i18n/format';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles, useTheme } from './theme';
+import { RADIUS, TYPOGRAPHY, type Tone } from './tokens';
+import { Touchable } from './Touchable';
+import type { PlacedBlock } from './weekGridLayout';
+
+export interface WeekGridBlock {
+  id: string;
+  /** 1 is Monday. */
+  weekday: number;
+  periodStart: number;
+  periodEnd: number;
+  title: string;
+  caption?: string;
+  tone: Tone;
+  /** An outline instead of a fill, for a tentative block. */
+  isDashed?: boolean;
+  /** Red, with a warning sign. */
+  isClashing?: boolean;
+  /** Gray and struck through. */
+  isCancelled?: boolean;
+  onPress?: () => void;
+}
+
+const VERTICAL_PADDING = 4;
+const BLOCK_GAP = 2;
+
+interface WeekGridBlockViewProps extends PlacedBlock<WeekGridBlock> {
+  columnWidth: number;
+  rowHeight: number;
+  fontScale: number;
+}
+
+function getBlockTone({ isCancelled, isClashing, tone }: WeekGridBlock): Tone {
+  if (isCancelled) return 'neutral';
+  return isClashing ? 'red' : tone;
+}
+
+export function WeekGridBlockView({
+  block,
+  laneIndex,
+  laneCount,
+  columnWidth,
+  rowHeight,
+  fontScale,
+}: WeekGridBlockViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { tones, colors } = useTheme();
+  const styles = useStyles();
+  const { title, caption, periodStart: start, periodEnd: end, onPress } = block;
+  const tone = getBlockTone(block);
+  const laneWidth = columnWidth / laneCount;
+  const height = (end - start + 1) * rowHeight - BLOCK_GAP - 1;
+  const lineHeight = TYPOGRAPHY.micro.lineHeight * fontScale;
+  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
+  const captionLineCount = caption ? Math.floor(lineCount / 3) : 0;
+
+  const frame: ViewStyle = {
+    top: (start - 1) * rowHeight + BLOCK_GAP,
+    left: laneIndex * laneWidth,
+    width: laneWidth - BLOCK_GAP,
+    height,
+    backgroundColor: block.isDashed && !block.isClashing ? colors.card : tones[tone].tint,
+    borderColor: tones[tone].ink,
+  };
+  const props = {
+    'aria-label': joinDetails(
+      title,
+      caption,
+      formatWeekday(block.weekday),
+      t(start === end ? 'schedule.period' : 'schedule.periodRange', { start, end }),
+      block.isClashing && t('schedule.clash'),
+    ),
+    style: [styles.block, frame, block.isDashed && styles.dashed],
+    children: (
+      <>
+        <Text
+          variant="micro"
+          color={tone}
+          numberOfLines={lineCount - captionLineCount}
+          style={[styles.title, block.isCancelled && styles.cancelled]}
+        >
+          {block.isClashing && <Icon name="warning" size={11} color="red" />}
+          {title}
+        </Text>
+        {caption ? (
+          <Text
+            variant="micro"
+            color={tone}
+            numberOfLines={captionLineCount}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </>
+    ),
+  };
+  return onPress ? (
+    <Touchable onPress={onPress} {...props} />
+  ) : (
+    <View accessible role="group" {...props} />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  block: {
+    position: 'absolute',
+    paddingVertical: VERTICAL_PADDING,
+    paddingLeft: 4,
+    paddingRight: 1,
+    borderRadius: RADIUS.block,
+    overflow: 'hidden',
+  },
+  dashed: { borderWidth: 1, borderStyle: 'dashed', paddingLeft: 3, paddingRight: 0 },
+  title: { letterSpacing: -0.25 },
+  caption: { fontWeight: '400', letterSpacing: -0.25 },
+  cancelled: { textDecorationLine: 'line-through' },
+}));
