@@ -1,3 +1,0 @@
-import type { ScanningServices } from '@/device/scanning';
-
-export const scanningServices: ScanningServices = {};

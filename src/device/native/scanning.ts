@@ -1,3 +1,0 @@
-import type { ScanningServices } from '../scanning';
-
-export const scanningServices: ScanningServices = {};

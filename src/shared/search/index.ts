@@ -1,0 +1,2 @@
+export { createSearchIndex, filterByQuery, searchIndex } from './searchIndex';
+export type { SearchFields, SearchIndex } from './searchIndex';
