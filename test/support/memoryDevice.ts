@@ -1,4 +1,5 @@
 import { DEFAULT_NOW } from '../../dev/environment';
+import { createMemoryMediaStore } from './memoryMediaStore';
 import { createMemoryNotifier } from './memoryNotifier';
 
 function createMemoryStorage() {
@@ -37,6 +38,7 @@ export function createMemoryDevice() {
   };
   return {
     clock,
+    mediaStore: createMemoryMediaStore(),
     network,
     notifier: createMemoryNotifier(),
     secureStore: createMemorySecureStore(),

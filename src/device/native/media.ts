@@ -1,3 +1,5 @@
 import type { MediaServices } from '../media';
+import { mediaStore } from './mediaStore';
+import { photos } from './photos';
 
-export const mediaServices: MediaServices = {};
+export const mediaServices: MediaServices = { mediaStore, photos };
