@@ -1,0 +1,51 @@
+import { normalizeText } from '@nextbell/contract';
+import {
+  getCourseKey,
+  type CatalogEntries,
+  type CatalogEntry,
+  type CatalogRequest,
+} from '@nextbell/contract/grades';
+import { collapseWhitespace } from '../parsing/html';
+import { loadOfferings, loadUnits } from '../sis/catalog';
+import type { SisSession } from '../sis/session';
+
+const COMMON_COURSES_COLLEGE_ID = 'XS';
+
+/** The offerings of the student's department and of the common units, by course key. */
+async function loadTermCatalog(
+  session: SisSession,
+  termId: string,
+  department: string,
+): Promise<Map<string, CatalogEntry>> {
+  const departmentName = normalizeText(department);
+  const entryLists = await Promise.all(
+    (await loadUnits(session, termId)).map(async unit => {
+      const isOwnDepartment =
+        departmentName !== '' && normalizeText(unit.name).includes(departmentName);
+      if (!isOwnDepartment && unit.collegeId !== COMMON_COURSES_COLLEGE_ID) return [];
+      const { items } = await loadOfferings(session, termId, unit);
+      return items.map(({ name, nameEn, category }): [string, CatalogEntry] => [
+        getCourseKey(name),
+        { nameEn: collapseWhitespace(nameEn) || null, category, isOwnDepartment },
+      ]);
+    }),
+  );
+  return new Map(entryLists.flat());
+}
+
+/** The grades page has no course codes or categories, so courses are looked up by name. */
+export async function findCatalogEntries(
+  session: SisSession,
+  { department, terms }: CatalogRequest,
+): Promise<CatalogEntries> {
+  const entryByKey = new Map<string, CatalogEntry | null>();
+  await Promise.all(
+    terms.map(async ({ termId, names }) => {
+      const catalog = await loadTermCatalog(session, termId, department);
+      for (const key of names.map(getCourseKey)) {
+        entryByKey.set(key, catalog.get(key) ?? entryByKey.get(key) ?? null);
+      }
+    }),
+  );
+  return Object.fromEntries(entryByKey);
+}
