@@ -1,6 +1,7 @@
 import { AppError } from '@nextbell/contract';
 import * as z from 'zod/mini';
 import type { SecureStore } from '@/device/types';
+import { createSerialQueue } from '../runtime/serialQueue';
 
 const CREDENTIALS_KEY = 'credentials';
 
@@ -26,4 +27,20 @@ export async function saveCredentials(
   } catch {
     throw new AppError('storage-failed', 'Writing credentials to the secure store failed');
   }
+}
+
+// Both passwords share one keychain entry, so concurrent updates would overwrite each other.
+const enqueueUpdate = createSerialQueue();
+
+/** Does nothing if the stored credentials are no longer those of `studentId`. */
+export function updateCredentials(
+  secureStore: SecureStore,
+  studentId: string,
+  fields: Partial<Omit<StoredCredentials, 'studentId'>>,
+): Promise<void> {
+  return enqueueUpdate(async () => {
+    const credentials = await loadCredentials(secureStore);
+    if (credentials?.studentId !== studentId) return;
+    await saveCredentials(secureStore, { ...credentials, ...fields });
+  });
 }

@@ -3,10 +3,8 @@ import type { Credentials, SessionGrant } from '@nextbell/contract/auth';
 import type { SecureStore } from '@/device/types';
 import type { RecordStore } from '../storage/RecordStore';
 import { accountRecord, type Account } from './account';
-import { loadCredentials, saveCredentials } from './credentials';
-
-/** An unclear response may have been a rejection, and five rejections lock the account. */
-const MAX_UNCONFIRMED_LOGIN_COUNT = 2;
+import { loadCredentials, updateCredentials } from './credentials';
+import { runGuardedLogin } from './loginGuard';
 
 const REJECTION_CODES: ErrorCode[] = [
   'invalid-credentials',
@@ -18,12 +16,11 @@ interface SilentLoginOptions {
   records: RecordStore;
   secureStore: SecureStore;
   account: Account;
-  /** The student's own tap may exceed `MAX_UNCONFIRMED_LOGIN_COUNT`. */
   isUserInitiated: boolean;
   logIn: (credentials: Credentials) => Promise<SessionGrant>;
 }
 
-/** Logs in with the stored password, under the rules that prevent an account lockout. */
+/** Logs in to the SIS with the stored password. A rejection returns the app to Sign-in. */
 export async function attemptSilentLogin({
   records,
   secureStore,
@@ -31,37 +28,34 @@ export async function attemptSilentLogin({
   isUserInitiated,
   logIn,
 }: SilentLoginOptions): Promise<SessionGrant> {
-  const { uid, unconfirmedLoginCount } = account;
-  const updateAccount = (fields: Partial<Account>): Promise<void> =>
-    records.update(accountRecord, current =>
+  const { uid, studentId, unconfirmedLoginCount } = account;
+
+  async function updateAccount(fields: Partial<Account>): Promise<void> {
+    // A sign-out during the login must leave the storage empty.
+    if (records.get(accountRecord)?.uid !== uid) return;
+    await records.update(accountRecord, current =>
       current?.uid === uid ? { ...current, ...fields } : current,
     );
-
-  if (unconfirmedLoginCount >= MAX_UNCONFIRMED_LOGIN_COUNT && !isUserInitiated) {
-    throw new AppError('login-paused', `unconfirmedLoginCount is ${unconfirmedLoginCount}`);
   }
+
   const credentials = await loadCredentials(secureStore);
-  if (!credentials?.password || credentials.studentId !== account.studentId) {
+  const password = credentials?.studentId === studentId ? credentials.password : null;
+  if (!password) {
     await updateAccount({ rejection: 'unauthenticated' });
     throw new AppError('unauthenticated', 'The secure store has no password for this account');
   }
 
-  // Persisted first, so that the attempt counts even if the app is terminated while waiting.
-  await updateAccount({ unconfirmedLoginCount: unconfirmedLoginCount + 1 });
-  try {
-    const grant = await logIn({ studentId: credentials.studentId, password: credentials.password });
-    await updateAccount({ sealedSession: grant.sealedSession, unconfirmedLoginCount: 0 });
-    return grant;
-  } catch (error) {
-    if (!(error instanceof AppError) || records.get(accountRecord)?.uid !== uid) throw error;
-    if (REJECTION_CODES.includes(error.code)) {
-      await saveCredentials(secureStore, { ...credentials, password: null });
-      await updateAccount({ rejection: error.code });
-    } else if (error.code === 'account-locked') {
-      await updateAccount({ unconfirmedLoginCount: MAX_UNCONFIRMED_LOGIN_COUNT });
-    } else if (error.isPasswordUnsent) {
-      await updateAccount({ unconfirmedLoginCount });
-    }
-    throw error;
-  }
+  const grant = await runGuardedLogin({
+    unconfirmedLoginCount,
+    isUserInitiated,
+    rejectionCodes: REJECTION_CODES,
+    saveLoginCount: count => updateAccount({ unconfirmedLoginCount: count }),
+    logIn: () => logIn({ studentId, password }),
+    async onRejected(rejection) {
+      await updateCredentials(secureStore, studentId, { password: null });
+      await updateAccount({ rejection });
+    },
+  });
+  await updateAccount({ sealedSession: grant.sealedSession, unconfirmedLoginCount: 0 });
+  return grant;
 }
