@@ -1,1 +1,7 @@
-export const foldersScreens = {};
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+
+export const foldersScreens = {
+  timer: createLazyComponent(
+    async () => (await import('@/features/timer/screens/TimerScreen')).TimerScreen,
+  ),
+};
