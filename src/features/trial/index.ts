@@ -1,0 +1,1 @@
+export { addTrialCourse, removeTrialCourse, useTrialCourses } from './data/trialCourses';
