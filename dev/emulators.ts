@@ -15,5 +15,14 @@ export function connectEmulators(clients: FirebaseClients): FirebaseClients {
     LOOPBACK_HOST,
     PORTS.functions,
   );
-  return clients;
+  return {
+    ...clients,
+    async loadCloud() {
+      const { connectFirestoreEmulator, getFirestore } = await import('firebase/firestore');
+      const cloud = await clients.loadCloud();
+      // Does nothing if it is already connected.
+      connectFirestoreEmulator(getFirestore(clients.app), LOOPBACK_HOST, PORTS.firestore);
+      return cloud;
+    },
+  };
 }

@@ -8,5 +8,6 @@ export async function createBrowserFirebaseClients(): Promise<FirebaseClients> {
     createFirebaseClients(EMULATOR_OPTIONS, browserLocalPersistence),
   );
   await syncSchoolClock();
-  return clients;
+  const isSyncPaused = localStorage.getItem('dev.isSyncPaused') === 'true';
+  return isSyncPaused ? { ...clients, loadCloud: () => new Promise(() => undefined) } : clients;
 }

@@ -9,6 +9,7 @@ import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/
 import { initializeAuth, signInWithCustomToken, type Persistence } from 'firebase/auth';
 import { FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
 import { createSerialQueue } from '../runtime/serialQueue';
+import type { CloudStore } from '../sync/cloud';
 
 const CALL_TIMEOUT_MS = 60_000;
 
@@ -20,6 +21,8 @@ export interface FirebaseClients {
   signOut(): Promise<void>;
   /** Rejects with an `AppError`. */
   callFunction(endpoint: Endpoint, request: CallRequest): Promise<unknown>;
+  /** Evaluates the Firestore SDK on first use. */
+  loadCloud(): Promise<CloudStore>;
 }
 
 function throwAppError(error: unknown): never {
@@ -59,5 +62,6 @@ export function createFirebaseClients(
       const invokeFunction = httpsCallable(functions, endpoint, { timeout: CALL_TIMEOUT_MS });
       return (await invokeFunction(request).catch(throwAppError)).data;
     },
+    loadCloud: async () => (await import('../sync/firestoreCloud')).getFirestoreCloud(app),
   };
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '@nextbell/contract';
 import { nanoid } from 'nanoid/non-secure';
 import * as z from 'zod/mini';
 import type { Runtime } from '../runtime/createRuntime';
@@ -15,6 +16,19 @@ const deviceIdRecord = defineRecord({
 /** Ids need to be unique, not secret, and Hermes has no `crypto`. */
 export function createItemId(): string {
   return nanoid();
+}
+
+const lastUpdatedAtByStore = new WeakMap<RecordStore, Instant>();
+
+/**
+ * Later than the revision that is replaced, even if the clock is slow, and than this run's last
+ * change, so that an item which is deleted and created again never reuses a revision.
+ */
+function createUpdatedAt(records: RecordStore, now: Instant, replacedUpdatedAt = 0): Instant {
+  const lastUpdatedAt = lastUpdatedAtByStore.get(records) ?? 0;
+  const updatedAt = Math.max(Math.floor(now), replacedUpdatedAt + 1, lastUpdatedAt + 1);
+  lastUpdatedAtByStore.set(records, updatedAt);
+  return updatedAt;
 }
 
 async function loadDeviceId(records: RecordStore): Promise<string> {
@@ -39,11 +53,7 @@ export async function changeSyncedItem<Item extends SyncedItem>(
     const previousItem = previous?.item ?? null;
     const item = getNextItem(previousItem);
     if (item === previousItem) return replicas;
-    // A change must outrank the revision that it replaces, even if this phone's clock is slow.
-    const updatedAt = Math.max(
-      Math.floor(device.clock.getNow()),
-      (previous?.revision.updatedAt ?? 0) + 1,
-    );
+    const updatedAt = createUpdatedAt(records, device.clock.getNow(), previous?.revision.updatedAt);
     return new Map(replicas).set(id, {
       item: item && collection.itemSchema.parse(item),
       revision: { updatedAt, deviceId },

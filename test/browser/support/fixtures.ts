@@ -1,7 +1,9 @@
+import { basename } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { SCHOOL_URL } from '../../../dev/environment';
 import { createSchoolControl } from '../../../dev/school/control';
 import { createAppDriver } from './appDriver';
+import { clearFirestore } from './firestore';
 
 export const test = baseTest.extend({
   school: [
@@ -13,11 +15,23 @@ export const test = baseTest.extend({
     { auto: true },
   ],
 
-  app: async ({ page }, provide) => {
+  app: async ({ context, page }, provide, { project }) => {
+    await clearFirestore();
+    // Screenshots wait for an idle network, and a Firestore listener always has a request open.
+    if (basename(project.testDir) === 'screens')
+      await context.addInitScript(() => localStorage.setItem('dev.isSyncPaused', 'true'));
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
     await provide(createAppDriver(page));
     expect(pageErrors).toEqual([]);
+  },
+
+  /** Another browser with its own storage. It is not signed in. */
+  secondDevice: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    await provide({ context, page, app: createAppDriver(page) });
+    await context.close();
   },
 });
 

@@ -8,9 +8,11 @@ import { createNativeDevice } from '@/device/native';
 import { createRuntime } from '@/shared/runtime/createRuntime';
 import { DEFAULT_NOW } from '../../../dev/environment';
 import { thirdYearLogin } from '../../support/logins';
+import { createMemoryCloud } from '../../support/memoryCloud';
 
 function createFirebaseClients(backendProcess) {
   const pendingCalls = [];
+  const cloud = createMemoryCloud();
   let uid = null;
   backendProcess.on('message', ({ id, output, errorCode }) => {
     if (errorCode) pendingCalls[id].reject(new AppError(errorCode, 'The backend call failed'));
@@ -20,6 +22,7 @@ function createFirebaseClients(backendProcess) {
     getUid: async () => uid,
     signIn: async customToken => void (uid = customToken.replace('token:', '')),
     signOut: async () => void (uid = null),
+    loadCloud: async () => cloud,
     callFunction: (endpoint, request) =>
       new Promise((resolve, reject) =>
         backendProcess.send({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncSection } from '@/features/sync';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
           <DestinationRows ids={['reminders', 'commute']} />
         </Section>
         <DisplaySection />
+        <SyncSection />
         <AboutSection />
         <SignOutButton />
       </Deferred>

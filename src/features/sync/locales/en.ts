@@ -1,1 +1,22 @@
-export const en = {};
+export const en = {
+  title: 'Sync',
+  lastSynced: 'Last synced {{time}}',
+  never: 'Not synced yet',
+  nothingWaiting: 'Nothing is waiting',
+  waiting_one: '{{count}} change waiting to sync',
+  waiting_other: '{{count}} changes waiting to sync',
+  refused_one: '{{count}} change couldn’t be synced',
+  refused_other: '{{count}} changes couldn’t be synced',
+  refusedHint: 'Everything is still saved on this phone.',
+  offlineHint: 'Changes are saved here and sync later.',
+  scope: 'Tasks, exams, notes and favourites sync between your devices. Photos stay on this phone.',
+  collections: {
+    tasks: 'Tasks',
+    exams: 'Exams',
+    notes: 'Notes',
+    cards: 'Today’s cards',
+    favourites: 'Favourites',
+    savedItems: 'Saved items',
+    trialCourses: 'Trial courses',
+  },
+};

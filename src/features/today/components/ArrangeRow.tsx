@@ -10,17 +10,17 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecord } from '@/shared/storage/useRecord';
-import { cardLayoutRecord, moveCard, type CardId, type CardLayout } from '../model/cardLayout';
+import { updateCardList, useCardList, type CardOrder } from '@/shared/sync';
+import { moveCard, type CardId } from '../model/cardLayout';
 
 export function ArrangeRow({ id }: { id: CardId }): ReactNode {
   const { t } = useTranslation();
-  const { records } = useRuntime();
+  const runtime = useRuntime();
   const styles = useStyles();
-  const isHidden = useRecord(cardLayoutRecord).hiddenIds.includes(id);
+  const isHidden = useCardList('today')?.hiddenIds.includes(id) ?? false;
   const card = t(`today.cards.${id}`);
-  const updateLayout = (change: (layout: CardLayout) => CardLayout): void =>
-    runAction(records.update(cardLayoutRecord, change));
+  const updateLayout = (change: (layout: CardOrder) => CardOrder): void =>
+    runAction(updateCardList(runtime, 'today', change));
 
   return (
     <RowGroup>

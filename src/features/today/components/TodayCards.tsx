@@ -10,8 +10,9 @@ import { FadeIn } from '@/shared/design-system/FadeIn';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useClockSelector } from '@/shared/runtime/useNow';
-import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
-import { cardLayoutRecord, listVisibleCards, type CardId } from '../model/cardLayout';
+import { useRecord } from '@/shared/storage/useRecord';
+import { useCardList } from '@/shared/sync';
+import { listVisibleCards, type CardId } from '../model/cardLayout';
 import { cardComponents } from './cards';
 import type { TodayCardProps } from './StatusCard';
 
@@ -40,7 +41,7 @@ export function TodayCards(cardProps: TodayCardProps): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { schedule } = cardProps;
-  const layout = useRecordEntry(cardLayoutRecord)?.value;
+  const layout = useCardList('today');
   const timetable = useRecord(getTimetableQuery(schedule.termId).record);
   const isLeavingSoon = useClockSelector(now => findDepartureMeeting(schedule, now) !== null);
   if (!layout) return null;

@@ -1,5 +1,4 @@
-import * as z from 'zod/mini';
-import { defineRecord } from '@/shared/storage/record';
+import type { CardOrder } from '@/shared/sync';
 
 /** In default order. */
 export const CARD_IDS = [
@@ -13,31 +12,20 @@ export const CARD_IDS = [
 ] as const;
 export type CardId = (typeof CARD_IDS)[number];
 
-// Plain strings, so that a layout stays valid when a release adds or removes a card.
-const cardLayoutSchema = z.object({ order: z.array(z.string()), hiddenIds: z.array(z.string()) });
-export type CardLayout = z.infer<typeof cardLayoutSchema>;
-
-export const cardLayoutRecord = defineRecord({
-  key: 'cardLayout',
-  version: 1,
-  schema: cardLayoutSchema,
-  initialValue: { order: [], hiddenIds: [] },
-});
-
 /** The stored order, followed by any card that it does not mention. */
-export function listOrderedCards({ order }: CardLayout): CardId[] {
+export function listOrderedCards({ order }: CardOrder): CardId[] {
   const storedIds = order.flatMap(storedId => CARD_IDS.filter(id => id === storedId));
   return [...new Set([...storedIds, ...CARD_IDS])];
 }
 
-export function listVisibleCards(layout: CardLayout, isLeavingSoon: boolean): CardId[] {
+export function listVisibleCards(layout: CardOrder, isLeavingSoon: boolean): CardId[] {
   const promotedIds: CardId[] = isLeavingSoon ? ['transit'] : [];
   return [...new Set([...promotedIds, ...listOrderedCards(layout)])].filter(
     id => !layout.hiddenIds.includes(id),
   );
 }
 
-export function moveCard(layout: CardLayout, cardId: CardId, offset: number): CardLayout {
+export function moveCard(layout: CardOrder, cardId: CardId, offset: number): CardOrder {
   const currentOrder = listOrderedCards(layout);
   const order = currentOrder.filter(id => id !== cardId);
   order.splice(Math.max(currentOrder.indexOf(cardId) + offset, 0), 0, cardId);

@@ -8,9 +8,9 @@ import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecord } from '@/shared/storage/useRecord';
+import { EMPTY_CARD_ORDER, updateCardList, useCardList, type CardOrder } from '@/shared/sync';
 import { ArrangeRow } from '../components/ArrangeRow';
-import { cardLayoutRecord, listOrderedCards, type CardId } from '../model/cardLayout';
+import { listOrderedCards, type CardId } from '../model/cardLayout';
 
 function renderRow({ item }: { item: CardId }): ReactElement {
   return <ArrangeRow id={item} />;
@@ -18,14 +18,16 @@ function renderRow({ item }: { item: CardId }): ReactElement {
 
 export function ArrangeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { device, records } = useRuntime();
-  const layout = useRecord(cardLayoutRecord);
+  const runtime = useRuntime();
+  const layout = useCardList('today') ?? EMPTY_CARD_ORDER;
   const cardIds = useMemo(() => listOrderedCards(layout), [layout]);
+  const saveLayout = (fields: Partial<CardOrder>): Promise<void> =>
+    updateCardList(runtime, 'today', () => fields);
 
   function resetLayout(): void {
-    runAction(records.patch(cardLayoutRecord, cardLayoutRecord.initialValue), {
+    runAction(saveLayout(EMPTY_CARD_ORDER), {
       message: t('today.arrange.resetDone'),
-      undo: () => records.patch(cardLayoutRecord, layout),
+      undo: () => saveLayout(layout),
     });
   }
 
@@ -42,8 +44,8 @@ export function ArrangeScreen(): ReactNode {
             overDrag="vertical"
             data={cardIds}
             renderItem={renderRow}
-            onDragStart={() => device.system.playHaptic()}
-            onDragEnd={({ data: order }) => runAction(records.patch(cardLayoutRecord, { order }))}
+            onDragStart={() => runtime.device.system.playHaptic()}
+            onDragEnd={({ data: order }) => runAction(saveLayout({ order }))}
           />
           <Button
             variant="secondary"

@@ -23,14 +23,14 @@ interface RowOptions {
 
 function PinButton({ routeId, title }: { routeId: string; title: string }): ReactNode {
   const { t } = useTranslation();
-  const { records } = useRuntime();
+  const runtime = useRuntime();
   const isPinned = usePinnedRouteIds().includes(routeId);
   return (
     <IconButton
       icon={isPinned ? 'bookmark' : 'bookmark-outline'}
       color={isPinned ? 'accent' : 'quiet'}
       label={t(isPinned ? 'transit.unpin' : 'transit.pin', { title })}
-      onPress={() => runAction(setRoutePinned(records, routeId, !isPinned))}
+      onPress={() => runAction(setRoutePinned(runtime, routeId, !isPinned))}
     />
   );
 }

@@ -1,24 +1,17 @@
-import * as z from 'zod/mini';
 import { setMembership } from '@/shared/collections';
-import { defineRecord } from '@/shared/storage/record';
-import type { RecordStore } from '@/shared/storage/RecordStore';
-import { useRecord } from '@/shared/storage/useRecord';
-
-const pinnedRouteIdsRecord = defineRecord({
-  key: 'pinnedRouteIds',
-  version: 1,
-  schema: z.array(z.string()),
-  initialValue: [],
-});
+import type { Runtime } from '@/shared/runtime/createRuntime';
+import { EMPTY_CARD_ORDER, updateCardList, useCardList } from '@/shared/sync';
 
 export function usePinnedRouteIds(): string[] {
-  return useRecord(pinnedRouteIdsRecord);
+  return (useCardList('pinnedRoutes') ?? EMPTY_CARD_ORDER).order;
 }
 
 export function setRoutePinned(
-  records: RecordStore,
+  runtime: Runtime,
   routeId: string,
   isPinned: boolean,
 ): Promise<void> {
-  return records.update(pinnedRouteIdsRecord, ids => setMembership(ids, routeId, isPinned));
+  return updateCardList(runtime, 'pinnedRoutes', ({ order }) => ({
+    order: setMembership(order, routeId, isPinned),
+  }));
 }

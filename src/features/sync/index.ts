@@ -1,0 +1,2 @@
+export { SyncBanner } from './components/SyncBanner';
+export { SyncSection } from './components/SyncSection';
