@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { webUrlSchema } from './article';
-import { defineCall, type Call } from './call';
+import type { Call } from './call';
 import { campusIdSchema } from './campus/types';
 import { roomSchema, weekdaySchema } from './course';
 import { instantSchema, intervalSchema, schoolDateSchema } from './schoolTime';
@@ -18,7 +18,7 @@ export const boardTopicSchema = z.enum([
 ]);
 export type BoardTopic = z.infer<typeof boardTopicSchema>;
 
-const boardStatusSchema = z.object({
+export const boardStatusSchema = z.object({
   id: z.string(),
   name: localizedTextSchema,
   url: z.string(),
@@ -29,7 +29,7 @@ const boardStatusSchema = z.object({
 export type BoardStatus = z.infer<typeof boardStatusSchema>;
 
 /** One entry of a web board. */
-export const postSchema = z.object({
+const postSchema = z.object({
   /** The same on every board that an article is cross-posted to. */
   id: z.string(),
   boardId: z.string(),
@@ -51,7 +51,7 @@ const optionalTextSchema = z.nullable(z.string());
 
 export const EVENT_CATEGORIES = ['talk', 'workshop', 'career', 'arts', 'sports', 'other'] as const;
 
-export const campusEventSchema = z.extend(postSchema, {
+const campusEventSchema = z.extend(postSchema, {
   category: z.enum(EVENT_CATEGORIES),
   organizer: optionalTextSchema,
   /** In start order. A session with no stated end runs until midnight. */
@@ -72,7 +72,7 @@ export const JOB_KINDS = ['partTime', 'internship', 'fullTime'] as const;
 const shiftSchema = z.object({ weekday: weekdaySchema, startMinute: z.int(), endMinute: z.int() });
 export type Shift = z.infer<typeof shiftSchema>;
 
-export const jobSchema = z.extend(postSchema, {
+const jobSchema = z.extend(postSchema, {
   kind: z.nullable(z.enum(JOB_KINDS)),
   employer: optionalTextSchema,
   pay: optionalTextSchema,
@@ -82,7 +82,7 @@ export const jobSchema = z.extend(postSchema, {
 });
 export type Job = z.infer<typeof jobSchema>;
 
-export const lostItemSchema = z.extend(postSchema, {
+const lostItemSchema = z.extend(postSchema, {
   category: z.enum([
     'card',
     'wallet',
@@ -100,7 +100,7 @@ export const lostItemSchema = z.extend(postSchema, {
 });
 export type LostItem = z.infer<typeof lostItemSchema>;
 
-export const clubSchema = z.extend(postSchema, {
+const clubSchema = z.extend(postSchema, {
   category: z.enum(['music', 'sports', 'arts', 'service', 'academic', 'other']),
   introduction: optionalTextSchema,
   meetingTime: optionalTextSchema,
@@ -129,18 +129,21 @@ export interface Feed<Item extends Post> {
 }
 
 const feedInputSchema = z.object({ department: z.string().check(z.maxLength(200)) });
-export type FeedCall<Item extends Post> = Call<z.infer<typeof feedInputSchema>, Feed<Item>>;
+export type FeedCall<Item extends Post> = Call<z.infer<typeof feedInputSchema>, Feed<Item>> & {
+  postSchema: z.ZodMiniType<Item>;
+};
 
 function defineFeedCall<Item extends Post>(
   name: string,
   itemSchema: z.ZodMiniType<Item>,
 ): FeedCall<Item> {
-  return defineCall({
+  return {
     name,
+    postSchema: itemSchema,
     endpoint: 'shared',
     input: feedInputSchema,
     output: z.object({ boards: z.array(boardStatusSchema), posts: z.array(itemSchema) }),
-  });
+  };
 }
 
 export const listNewsCall = defineFeedCall('listNews', postSchema);

@@ -1,1 +1,30 @@
-export const en = {};
+export const en = {
+  title: 'Department',
+  call: 'Call',
+  email: 'Email',
+  website: 'Website',
+  schoolWebsite: 'School website',
+  news: 'Department news',
+  noNews: 'No department notices here',
+  faculty: 'Faculty',
+  myTeachers: 'My teachers',
+  otherTeachers: 'My other teachers',
+  portal: 'Department portal',
+  tool: { rooms: 'Room booking', lockers: 'Lockers', repairs: 'Report a fault' },
+  advisor: {
+    title: 'My advisor',
+    choose: 'Choose your advisor',
+    change: 'Change',
+    reset: 'Don’t choose',
+  },
+  teacher: {
+    title: 'Teacher',
+    choose: 'Choose a teacher',
+    office: 'Office',
+    officeHours: 'Office hours',
+    timetable: 'See timetable',
+    courses: 'Teaches you',
+    noContact: 'No contact details listed',
+    noContactHint: 'Try the syllabus, or ask the department office.',
+  },
+};

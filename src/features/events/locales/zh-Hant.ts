@@ -1,4 +1,40 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '校園活動',
+  detailTitle: '活動',
+  search: '搜尋活動或主辦單位',
+  next: '即將登場',
+  nextFollowed: '你的下一場活動',
+  categoryLabel: '類別',
+  category: {
+    talk: '講座',
+    workshop: '工作坊',
+    career: '職涯',
+    arts: '藝文',
+    sports: '運動',
+    other: '其他',
+  },
+  noClash: '不衝堂',
+  clash: '與{{course}}衝堂',
+  undated: '日期請見公告',
+  venue: '地點',
+  organizer: '主辦單位',
+  seats: '公告名額',
+  seatCount_other: '尚餘 {{count}} 名',
+  capacity: '共 {{capacity}} 名',
+  status: { full: '已額滿', closed: '報名已截止' },
+  signUp: '前往報名',
+  signUpBy: '{{time}} 前報名',
+  signUpCloses: '報名截止',
+  follow: '追蹤',
+  unfollow: '取消追蹤',
+  followNamed: '追蹤 {{title}}',
+  unfollowNamed: '取消追蹤 {{title}}',
+  following: '追蹤中',
+  followHint: '追蹤只會設定提醒，不等於報名。',
+  empty: '近期沒有活動',
+  emptyHint: '學校公告講座、工作坊或展演後，就會出現在這裡。',
+  reminder: { title: '追蹤的活動', description: '活動開始前與報名截止前' },
+};

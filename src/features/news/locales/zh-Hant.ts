@@ -1,4 +1,51 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '最新消息',
+  search: '搜尋消息',
+  browse: '瀏覽所有消息',
+  source: '來源',
+  unread: '未讀',
+  unreadCount_other: '{{count}} 則未讀',
+  allRead: '全部看完了',
+  markAllRead: '全部標為已讀',
+  empty: '目前沒有公告',
+  saved: '已收藏',
+  save: '收藏 {{title}}',
+  unsave: '取消收藏 {{title}}',
+  remove: '移除 {{title}}',
+  removed: '已移除',
+  noSaved: '還沒有收藏',
+  noSavedHint: '點一下書籤，公告就會同步到你的所有裝置，離線也能看。',
+  keywordExample: '例如：獎學金、TOEIC',
+  notificationsOff: '通知已關閉，你不會收到提醒',
+  reminderGroup: '校園生活',
+  alert: { title: '消息關鍵字', description: '有符合的新公告時' },
+  feed: {
+    failed: '無法更新{{names}}',
+    skipped_other: '{{name}}有 {{count}} 則無法讀取',
+    fromNews: '整理自學校公告，可能不完整。',
+    noMatches: '沒有符合的項目',
+    noMatchesHint: '換個關鍵字，或減少篩選條件。',
+  },
+  keywords: {
+    title: '關鍵字通知',
+    hint: '有符合的新貼文時通知你。貼文大多以中文發布。',
+    label: '關鍵字',
+    limit: '最多 {{limit}} 個關鍵字，請先移除一個。',
+    count_other: '{{count}} 個通知關鍵字',
+    alertTitle: '「{{keyword}}」有新消息',
+  },
+  article: {
+    title: '公告',
+    openOriginal: '開啟原文',
+    attachments: '附件',
+    picture: '圖片',
+    noText: '這則公告沒有內文。',
+    external: '詳情在其他網站。',
+    removed: '找不到這則貼文',
+    removedHint: '可能已結束或已下架。',
+  },
+  forms: { title: '表單與問答', kind: { form: '表單', faq: '常見問題', guide: '說明' } },
+};

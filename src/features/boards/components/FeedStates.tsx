@@ -1,0 +1,84 @@
+import type { BoardStatus, BoardTopic, Feed, Post } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/shared/api/QueryState';
+import type { QueryResult } from '@/shared/api/useCachedQuery';
+import { Banner } from '@/shared/design-system/Banner';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Text } from '@/shared/design-system/Text';
+import { joinList, localizeText } from '@/shared/i18n/format';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+
+function IncompleteFeedBanner({ boards }: { boards: BoardStatus[] }): ReactNode {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const failedBoards = boards.filter(board => board.hasFailed);
+  const affectedBoard = failedBoards[0] ?? boards.find(board => board.skippedRowCount > 0);
+  if (!affectedBoard) return null;
+
+  const title = affectedBoard.hasFailed
+    ? t('news.feed.failed', {
+        names: joinList(failedBoards.map(board => localizeText(board.name))),
+      })
+    : t('news.feed.skipped', {
+        count: affectedBoard.skippedRowCount,
+        name: localizeText(affectedBoard.name),
+      });
+  return (
+    <Banner
+      tone="orange"
+      title={title}
+      action={{ label: t('common.openSchoolSite'), onPress: () => openUrl(affectedBoard.url) }}
+    />
+  );
+}
+
+interface FeedStatusProps {
+  result: QueryResult<Feed<Post>>;
+  /** Reports only the boards of this topic. */
+  topic?: BoardTopic;
+}
+
+/** The loading, error, offline and partly failed states of a feed. Empty for a healthy feed. */
+export function FeedStatus({ result, topic }: FeedStatusProps): ReactNode {
+  return (
+    <QueryState result={result}>
+      {feed =>
+        result.errorCode === null && (
+          <IncompleteFeedBanner
+            boards={feed.boards.filter(board => !topic || board.topic === topic)}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
+/** Says so when the listed posts come from the news boards. */
+export function FallbackNote({
+  feed,
+  topic,
+}: {
+  feed: Feed<Post> | null;
+  topic: BoardTopic;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (!feed || feed.boards.some(board => board.topic === topic)) return null;
+  return (
+    <Text variant="caption" color="quiet">
+      {t('news.feed.fromNews')}
+    </Text>
+  );
+}
+
+export function NoMatches(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title={t('news.feed.noMatches')}
+      message={t('news.feed.noMatchesHint')}
+    />
+  );
+}

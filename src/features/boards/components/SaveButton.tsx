@@ -1,0 +1,24 @@
+import type { Post } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/shared/design-system/IconButton';
+import type { SavedPosts } from '../data/savedPosts';
+
+export function SaveButton<Item extends Post>({
+  post,
+  saved,
+}: {
+  post: Item;
+  saved: SavedPosts<Item>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isSaved = saved.isSaved(post);
+  return (
+    <IconButton
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      color={isSaved ? 'accent' : 'quiet'}
+      label={t(isSaved ? 'news.unsave' : 'news.save', { title: post.title })}
+      onPress={() => saved.toggleSaved(post)}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import { listClubsCall } from '@nextbell/contract/boards';
+import { defineTopic } from '@/features/boards';
+
+export const clubsTopic = defineTopic('clubs', listClubsCall);

@@ -1,0 +1,1 @@
+export { clubsTopic } from './data/clubsTopic';

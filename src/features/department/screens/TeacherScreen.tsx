@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FeedStatus, listUniquePosts } from '@/features/boards';
+import { useSchedule } from '@/features/schedule';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { Banner } from '@/shared/design-system/Banner';
+import { Button } from '@/shared/design-system/Button';
+import { RowGroup } from '@/shared/design-system/Card';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { Screen } from '@/shared/design-system/Screen';
+import { Section } from '@/shared/design-system/Section';
+import { Text } from '@/shared/design-system/Text';
+import { joinDetails } from '@/shared/i18n/format';
+import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { formatCourseName } from '@/shared/schedule/format';
+import { TeacherContacts } from '../components/TeacherContacts';
+import { TeacherAvatar } from '../components/TeacherRow';
+import { facultyQuery } from '../data/faculty';
+import { buildTeacher } from '../model/teachers';
+
+export function TeacherScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const openUrl = useOpenUrl();
+  const name = useDestinationParams().name?.trim();
+  const schedule = useSchedule();
+  const result = useCachedQuery(facultyQuery);
+
+  if (!name) {
+    return (
+      <Screen title={t('department.teacher.title')}>
+        <EmptyState
+          icon="people-outline"
+          title={t('department.teacher.choose')}
+          action={{ label: t('common.seeAll'), onPress: () => navigate('department') }}
+        />
+      </Screen>
+    );
+  }
+
+  const teacher = buildTeacher(name, listUniquePosts(result.data), schedule.courses);
+  const member = teacher.facultyMember;
+  return (
+    <Screen
+      title={t('department.teacher.title')}
+      isRefreshable
+      actions={
+        member && (
+          <IconButton
+            icon="open-outline"
+            label={t('news.article.openOriginal')}
+            onPress={() => openUrl(member.url)}
+          />
+        )
+      }
+    >
+      <Row gap={16}>
+        <TeacherAvatar teacher={teacher} isLarge />
+        <Column isFlexible gap={2}>
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          {member && <Text color="quiet">{joinDetails(member.rank, member.expertise)}</Text>}
+        </Column>
+      </Row>
+      <FeedStatus result={result} />
+      {member && <TeacherContacts member={member} />}
+      {!member && result.data && (
+        <Banner
+          icon="information-circle-outline"
+          title={t('department.teacher.noContact')}
+          message={t('department.teacher.noContactHint')}
+        />
+      )}
+      {teacher.courses.length > 0 && (
+        <Section title={t('department.teacher.courses')}>
+          <RowGroup>
+            {teacher.courses.map(course => (
+              <ListRow
+                key={course.id}
+                icon="book-outline"
+                tone={course.tone}
+                title={formatCourseName(course)}
+                onPress={() => navigate('course', { id: course.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}

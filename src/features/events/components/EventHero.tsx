@@ -1,0 +1,38 @@
+import { toSchoolDate, type Instant } from '@nextbell/contract';
+import type { CampusEvent } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/shared/design-system/Badge';
+import { GradientCard } from '@/shared/design-system/GradientCard';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { formatInterval } from '@/shared/i18n/format';
+import { findNextSession } from '../model/events';
+
+export function EventHero({
+  event,
+  label,
+  now,
+}: {
+  event: CampusEvent;
+  label: string;
+  now: Instant;
+}): ReactNode {
+  const { t } = useTranslation();
+  const session = findNextSession(event, now) ?? event.sessions.at(-1);
+  return (
+    <GradientCard>
+      <Row>
+        <Badge label={label} tone="onGradient" />
+      </Row>
+      <Column gap={4}>
+        <Text variant="title" color="onGradient">
+          {event.title}
+        </Text>
+        <Text variant="strong" color="onGradientSoft">
+          {session ? formatInterval(session, toSchoolDate(now)) : t('events.undated')}
+        </Text>
+      </Column>
+    </GradientCard>
+  );
+}

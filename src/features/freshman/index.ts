@@ -1,0 +1,1 @@
+export { useIsFreshman } from './data/useIsFreshman';

@@ -1,0 +1,27 @@
+import type { Job } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { joinDetails, localizeText } from '@/shared/i18n/format';
+
+export function JobHeading({
+  job,
+  variant,
+}: {
+  job: Job;
+  variant: 'title' | 'section';
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap={2}>
+      <Text variant={variant}>{job.title}</Text>
+      <Text color="quiet">
+        {joinDetails(
+          job.employer ?? localizeText(job.source),
+          job.kind && t(`jobs.kind.${job.kind}`),
+        )}
+      </Text>
+    </Column>
+  );
+}

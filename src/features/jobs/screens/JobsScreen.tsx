@@ -1,0 +1,149 @@
+import { JOB_KINDS, type Job } from '@nextbell/contract/boards';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FallbackNote,
+  FeedStatus,
+  KeywordAlertsButton,
+  NoMatches,
+  NotificationsOffBanner,
+  PostCard,
+  SaveButton,
+  useTopicPosts,
+} from '@/features/boards';
+import { useSchedule } from '@/features/schedule';
+import { RowGroup } from '@/shared/design-system/Card';
+import { ChipGroup } from '@/shared/design-system/Chip';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Column } from '@/shared/design-system/Layout';
+import { ListScreen } from '@/shared/design-system/ListScreen';
+import { SearchField } from '@/shared/design-system/SearchField';
+import { Text } from '@/shared/design-system/Text';
+import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { useNow } from '@/shared/runtime/useNow';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
+import type { SearchFields } from '@/shared/search';
+import { useSearchResults } from '@/shared/search/useSearchResults';
+import { JobBadges } from '../components/JobBadges';
+import { JobHeading } from '../components/JobHeading';
+import { WorkdayStrip } from '../components/Shifts';
+import { jobsTopic } from '../data/jobsTopic';
+import { fitsFreePeriods, isJobOpen, sortJobs } from '../model/jobs';
+
+type KindFilter = (typeof JOB_KINDS)[number] | 'all' | 'saved';
+
+function getSearchFields({ title, employer }: Job): SearchFields {
+  return { names: [title], details: [employer] };
+}
+
+export function JobsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const schedule = useSchedule();
+  const now = useNow();
+  const { result, posts, saved } = useTopicPosts(jobsTopic);
+  const [query, setQuery] = useState('');
+  const [kindFilter, setKindFilter] = useState<KindFilter>('all');
+  const [requiresFit, setRequiresFit] = useState(false);
+
+  const openJobs = useMemo(
+    () =>
+      sortJobs(
+        posts.filter(job => isJobOpen(job, now)),
+        now,
+      ),
+    [posts, now],
+  );
+  const savedJobs = useMemo(() => sortJobs(saved.posts, now), [saved.posts, now]);
+  const fittingCount = useMemo(
+    () => openJobs.filter(job => fitsFreePeriods(schedule, job)).length,
+    [openJobs, schedule],
+  );
+  const jobs = useSearchResults(
+    kindFilter === 'saved' ? savedJobs : openJobs,
+    query,
+    getSearchFields,
+  )
+    .filter(job => kindFilter === 'all' || kindFilter === 'saved' || job.kind === kindFilter)
+    .filter(job => !requiresFit || fitsFreePeriods(schedule, job));
+  const stagedJobs = useStagedItems(jobs, 0);
+  const hasJobs = openJobs.length + savedJobs.length > 0;
+
+  return (
+    <ListScreen
+      title={t('jobs.title')}
+      isRefreshable
+      actions={
+        <KeywordAlertsButton
+          record={jobsTopic.keywordsRecord}
+          placeholder={t('jobs.keywordExample')}
+        />
+      }
+      header={
+        <>
+          <FeedStatus result={result} />
+          {hasJobs && (
+            <>
+              <Text variant="title">{t('jobs.openCount', { count: openJobs.length })}</Text>
+              <RowGroup>
+                <SwitchRow
+                  icon="calendar-clear-outline"
+                  title={t('jobs.fitFilter')}
+                  subtitle={t('jobs.fittingCount', { count: fittingCount })}
+                  isChecked={requiresFit}
+                  onChange={setRequiresFit}
+                />
+              </RowGroup>
+              <Deferred>
+                {savedJobs.length > 0 && <NotificationsOffBanner />}
+                <Column gap={8}>
+                  <SearchField label={t('jobs.search')} onChange={setQuery} />
+                  <ChipGroup<KindFilter>
+                    label={t('jobs.kindLabel')}
+                    options={[
+                      { value: 'all', label: t('common.all') },
+                      { value: 'saved', label: t('news.saved') },
+                      ...JOB_KINDS.map(value => ({ value, label: t(`jobs.kind.${value}`) })),
+                    ]}
+                    value={kindFilter}
+                    onChange={setKindFilter}
+                  />
+                </Column>
+                {jobs.length === 0 && <NoMatches />}
+              </Deferred>
+            </>
+          )}
+          {!hasJobs && result.data && (
+            <EmptyState
+              icon="briefcase-outline"
+              tone="yellow"
+              title={t('jobs.empty')}
+              message={t('jobs.emptyHint')}
+              action={{ label: t('news.browse'), onPress: () => navigate('news') }}
+            />
+          )}
+          <FallbackNote feed={result.data} topic="jobs" />
+        </>
+      }
+      data={stagedJobs}
+      keyExtractor={job => job.id}
+      renderItem={({ item: job }) => (
+        <PostCard
+          header={<JobHeading job={job} variant="section" />}
+          accessory={<SaveButton post={job} saved={saved} />}
+          onPress={() => navigate('job', { id: job.id })}
+        >
+          {job.pay !== null && (
+            <Text variant="strong" numberOfLines={2}>
+              {job.pay}
+            </Text>
+          )}
+          {job.shifts.length > 0 && <WorkdayStrip shifts={job.shifts} schedule={schedule} />}
+          <JobBadges job={job} schedule={schedule} now={now} />
+        </PostCard>
+      )}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { LostItem } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FactRows, useOpenPost } from '@/features/boards';
+import { Button } from '@/shared/design-system/Button';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { formatDate } from '@/shared/i18n/format';
+
+export function LostItemSheet({
+  item,
+  onClose,
+}: {
+  item: LostItem;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const openPost = useOpenPost();
+
+  function openNotice(): void {
+    onClose();
+    openPost(item);
+  }
+
+  return (
+    <Sheet title={item.title} onClose={onClose}>
+      <FactRows
+        facts={[
+          {
+            label: t('lostFound.description'),
+            value: item.description,
+            icon: 'pricetag-outline',
+            tone: 'purple',
+          },
+          {
+            label: t('lostFound.foundLocation'),
+            value: item.foundLocation,
+            icon: 'location-outline',
+            tone: 'blue',
+          },
+          {
+            label: t('lostFound.foundDate'),
+            value: item.foundDate && formatDate(item.foundDate),
+            icon: 'calendar-outline',
+            tone: 'yellow',
+          },
+          {
+            label: t('lostFound.claimLocation'),
+            value: item.claimLocation,
+            icon: 'hand-left-outline',
+            tone: 'green',
+          },
+        ]}
+      />
+      <Button variant="secondary" label={t('lostFound.readNotice')} onPress={openNotice} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { lostFoundAlertSource, lostFoundAlertType, lostFoundTopic } from './data/lostFoundTopic';

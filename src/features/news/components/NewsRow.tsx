@@ -1,0 +1,52 @@
+import type { Post } from '@nextbell/contract/boards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SaveButton } from '@/features/boards';
+import { RowGroup } from '@/shared/design-system/Card';
+import { Row } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { RADIUS } from '@/shared/design-system/tokens';
+import { Touchable } from '@/shared/design-system/Touchable';
+import type { News } from '../data/useNews';
+import { PostByline } from './PostByline';
+
+export function NewsRow({ post, news }: { post: Post; news: News }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isUnread = news.unreadIds.has(post.id);
+  return (
+    <Row gap={0} style={styles.row}>
+      <Touchable onPress={() => news.openPost(post)} style={styles.content}>
+        <PostByline post={post} feed={news.result.data}>
+          {isUnread && <View role="img" aria-label={t('news.unread')} style={styles.unreadDot} />}
+        </PostByline>
+        <Text
+          variant={isUnread ? 'strong' : 'body'}
+          color={isUnread ? 'main' : 'soft'}
+          numberOfLines={3}
+        >
+          {post.title}
+        </Text>
+      </Touchable>
+      <SaveButton post={post} saved={news.saved} />
+    </Row>
+  );
+}
+
+export function NewsRows({ posts, news }: { posts: Post[]; news: News }): ReactNode {
+  return (
+    <RowGroup>
+      {posts.map(post => (
+        <NewsRow key={post.id} post={post} news={news} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  row: { paddingRight: 4 },
+  content: { flex: 1, gap: 8, paddingLeft: 16, paddingVertical: 14 },
+  unreadDot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: tones.accent.ink },
+}));
