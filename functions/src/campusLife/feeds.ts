@@ -1,4 +1,4 @@
-import { MINUTE_MS, normalizeText } from '@nextbell/contract';
+import { MINUTE_MS, normalizeText, toSchoolDate } from '@nextbell/contract';
 import type { BoardTopic, Feed, Post } from '@nextbell/contract/boards';
 import type { Context } from '../handler';
 import { loadOptional } from '../http/loadOptional';
@@ -93,7 +93,7 @@ export function createTopicLoader<Details>({
     return {
       ...post,
       isPartial: needsArticle && !article,
-      ...parseDetails(toPostText(post, article)),
+      ...parseDetails(toPostText(post, article, toSchoolDate(Date.now()))),
     };
   }
 

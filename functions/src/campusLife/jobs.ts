@@ -77,7 +77,7 @@ export function parseJob(text: PostText): PostDetails<Job> {
     employer: findField(text, ['徵才單位', '用人單位', '公司名稱', '單位']),
     pay,
     shifts: parseShifts(hoursText),
-    hasFlexibleHours: /(?<![不無非]可?)(彈性|配合課表|空堂)/.test(hoursText),
+    hasFlexibleHours: /(?<![不無非][可能法]?)(彈性|配合課表|空堂)/.test(hoursText),
     deadline: findDeadline(text, ['截止日期', '申請截止', '申請期限', '報名期限', '收件期限']),
   };
 }

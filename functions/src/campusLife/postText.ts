@@ -1,6 +1,7 @@
 import {
   CAMPUS_IDS,
   MINUTE_MS,
+  normalizeText,
   toInstant,
   type CampusId,
   type Instant,
@@ -27,7 +28,8 @@ const MAX_FIELD_LENGTH = 200;
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 /** Bullets and numbering, as in `⫸`, `1.` and `（二）`. */
 const LINE_PREFIX = String.raw`\P{L}{0,8}(?:[一二三四五六七八九十]{1,2}[、.)）]\P{L}{0,4})?`;
-const LABELED_LINE_PATTERN = /^\D{1,12}[:：](?!\/\/)/;
+const LABELED_LINE_PATTERN = /^\d{0,2}\D{1,12}[:：](?!\/\/)/;
+const DATE_WITH_WEEKDAY_PATTERN = /\d\d?[/月]\d\d?日?\((星期|週)?[一二三四五六日]\)/;
 const DEADLINE_CLAUSE_PATTERN = /截止|前.{0,8}(報名|申請|寄|繳交|投遞)|(報名|申請|收件).{0,4}至/;
 
 function listLinks(spans: TextSpan[]): PostText['links'] {
@@ -39,9 +41,20 @@ function listLinks(spans: TextSpan[]): PostText['links'] {
   });
 }
 
+/** For an undated board: a date that states its year, or a date near `today` whose weekday agrees. */
+function inferReferenceDate(lines: string[], today: SchoolDate): SchoolDate | null {
+  const dateWithWeekday = DATE_WITH_WEEKDAY_PATTERN.exec(normalizeText(lines.join()))?.[0] ?? '';
+  const tokens = [
+    ...lines.flatMap(line => tokenizeProse(line, null)),
+    ...tokenizeProse(dateWithWeekday, today),
+  ];
+  return tokens.find(token => token.kind === 'date')?.date ?? null;
+}
+
 export function toPostText(
   { title, publishedDate }: { title: string; publishedDate: SchoolDate | null },
   article: Article | null,
+  today: SchoolDate,
 ): PostText {
   const lines = article?.paragraphs ?? [];
   const links = (article?.blocks ?? []).flatMap(block => {
@@ -50,12 +63,12 @@ export function toPostText(
       ? block.rows.flatMap(row => listLinks(row.flat()))
       : listLinks(block.spans);
   });
-  const referenceDate =
-    publishedDate ??
-    [title, ...lines]
-      .flatMap(line => tokenizeProse(line, null))
-      .find(token => token.kind === 'date')?.date;
-  return { title, lines, links, referenceDate: referenceDate ?? null };
+  return {
+    title,
+    lines,
+    links,
+    referenceDate: publishedDate ?? inferReferenceDate([title, ...lines], today),
+  };
 }
 
 /** The value of the first of `labels` that occurs as `label：value`, or as a line above its value. */
@@ -121,7 +134,7 @@ export function inferCampusId(venue: string): CampusId | null {
     namedIds.length > 0
       ? namedIds
       : CAMPUS_IDS.filter(id =>
-          campuses[id].buildings.some(({ name }) => venue.startsWith(name.zh)),
+          campuses[id].buildings.some(({ name }) => venue.replace(/^本校/, '').startsWith(name.zh)),
         );
   return campusId && otherIds.length === 0 ? campusId : null;
 }

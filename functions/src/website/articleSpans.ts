@@ -42,12 +42,15 @@ function linkBareAddresses(span: TextSpan): TextSpan[] {
 /** Merges adjacent spans of one style and collapses whitespace. Returns none for blank text. */
 export function normalizeSpans(spans: TextSpan[]): TextSpan[] {
   const mergedSpans: TextSpan[] = [];
+  let pendingText = '';
   for (const span of spans) {
+    pendingText += span.text;
+    // A blank span joins the next one, so that its line break is not doubled.
+    if (span.text.trim() === '') continue;
     const previous = mergedSpans.at(-1);
-    const isBlank = span.text.trim() === '';
-    const hasSameStyle = previous?.isBold === span.isBold && previous.url === span.url;
-    if (previous && (isBlank || hasSameStyle)) previous.text += span.text;
-    else if (!isBlank) mergedSpans.push({ ...span });
+    if (previous?.isBold === span.isBold && previous.url === span.url) previous.text += pendingText;
+    else mergedSpans.push({ ...span, text: pendingText });
+    pendingText = '';
   }
   return mergedSpans
     .map((span, index) => {

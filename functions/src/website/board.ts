@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
 import { AppError, buildSchoolDate, type SchoolDate } from '@nextbell/contract';
 import { webUrlSchema } from '@nextbell/contract/article';
 import { getText, type HtmlDocument, type HtmlSelection } from '../parsing/html';
 
 export interface BoardItem {
-  /** The article number, which is unique across the school's sites; else the URL. */
+  /** The article number, which is unique across the school's sites; else the URL or its hash. */
   id: string;
   title: string;
   url: string;
@@ -17,12 +18,20 @@ export interface Board {
 }
 
 export const ARTICLE_PATH_PATTERN = /\/p\/40[456]-\d+-(\d+)/;
+/** A saved post's id becomes part of a Firestore document id. */
+const MAX_ID_LENGTH = 300;
 const SECTION_PATH_PATTERN = /\/p\/412-/;
 
 /** Returns null for any scheme but HTTP(S), and for a URL that exceeds the contract's limit. */
 export function resolveWebUrl(href: string | undefined, baseUrl: string): string | null {
   if (!href || !URL.canParse(href, baseUrl)) return null;
   return webUrlSchema.safeParse(new URL(href, baseUrl).href).data ?? null;
+}
+
+function getItemId(url: string): string {
+  const articleNumber = ARTICLE_PATH_PATTERN.exec(url)?.[1];
+  if (articleNumber) return articleNumber;
+  return url.length <= MAX_ID_LENGTH ? url : createHash('sha256').update(url).digest('hex');
 }
 
 /** Ignores the title, where a date is usually a deadline. */
@@ -62,7 +71,7 @@ export function parseBoard($: HtmlDocument, pageUrl: string): Board {
     if (!title || !url) return [];
     return [
       {
-        id: ARTICLE_PATH_PATTERN.exec(url)?.[1] ?? url,
+        id: getItemId(url),
         title,
         url,
         publishedDate: findPublishedDate(link),

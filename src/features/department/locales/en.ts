@@ -5,7 +5,7 @@ export const en = {
   website: 'Website',
   schoolWebsite: 'School website',
   news: 'Department news',
-  noNews: 'No department notices here',
+  noNews: 'No notices found',
   faculty: 'Faculty',
   myTeachers: 'My teachers',
   otherTeachers: 'My other teachers',

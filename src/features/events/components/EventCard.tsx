@@ -11,7 +11,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import type { Tone } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
-import { formatInterval, formatTimestamp, localizeText } from '@/shared/i18n/format';
+import { formatDate, formatInterval, localizeText } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
@@ -50,9 +50,9 @@ function listBadges(
     });
   }
   if (signUpDeadline !== null) {
-    const time = formatTimestamp(signUpDeadline, toSchoolDate(now));
+    const date = formatDate(toSchoolDate(signUpDeadline), 'monthDay');
     badges.push({
-      label: t('events.signUpBy', { time }),
+      label: t('events.signUpBy', { date }),
       tone: getDeadlineTone(signUpDeadline, now),
     });
   }

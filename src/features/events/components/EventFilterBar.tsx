@@ -49,7 +49,7 @@ export function EventFilterBar({ events, filter, onChange }: EventFilterBarProps
           <Chip
             key={campusId}
             role="checkbox"
-            icon="location-outline"
+
             label={localizeText(campuses[campusId].name)}
             isSelected={filter.campusId === campusId}
             onPress={() =>

@@ -9,21 +9,20 @@ import { Text } from '@/shared/design-system/Text';
 import { formatInterval } from '@/shared/i18n/format';
 import { findNextSession } from '../model/events';
 
-export function EventHero({
-  event,
-  label,
-  now,
-}: {
+interface EventHeroProps {
   event: CampusEvent;
-  label: string;
+  /** Defaults to the event's category. */
+  label?: string;
   now: Instant;
-}): ReactNode {
+}
+
+export function EventHero({ event, label, now }: EventHeroProps): ReactNode {
   const { t } = useTranslation();
   const session = findNextSession(event, now) ?? event.sessions.at(-1);
   return (
     <GradientCard>
       <Row>
-        <Badge label={label} tone="onGradient" />
+        <Badge label={label ?? t(`events.category.${event.category}`)} tone="onGradient" />
       </Row>
       <Column gap={4}>
         <Text variant="title" color="onGradient">

@@ -24,7 +24,7 @@ export const en = {
   capacity: '{{capacity}} in all',
   status: { full: 'Full', closed: 'Sign-up closed' },
   signUp: 'Sign up',
-  signUpBy: 'Sign up by {{time}}',
+  signUpBy: 'Sign up by {{date}}',
   signUpCloses: 'Sign-up closes',
   follow: 'Follow',
   unfollow: 'Unfollow',
@@ -32,7 +32,7 @@ export const en = {
   unfollowNamed: 'Unfollow {{title}}',
   following: 'Following',
   followHint: 'Following sets reminders. It doesn’t sign you up.',
-  empty: 'No events coming up',
+  empty: 'No upcoming events found',
   emptyHint: 'Talks, workshops and shows appear here once the school posts them.',
   reminder: {
     title: 'Followed events',

@@ -26,7 +26,7 @@ export const zhHant: Translation<typeof en> = {
   capacity: '共 {{capacity}} 名',
   status: { full: '已額滿', closed: '報名已截止' },
   signUp: '前往報名',
-  signUpBy: '{{time}} 前報名',
+  signUpBy: '{{date}}報名截止',
   signUpCloses: '報名截止',
   follow: '追蹤',
   unfollow: '取消追蹤',
@@ -34,7 +34,7 @@ export const zhHant: Translation<typeof en> = {
   unfollowNamed: '取消追蹤 {{title}}',
   following: '追蹤中',
   followHint: '追蹤只會設定提醒，不等於報名。',
-  empty: '近期沒有活動',
+  empty: '找不到近期活動',
   emptyHint: '學校公告講座、工作坊或展演後，就會出現在這裡。',
   reminder: { title: '追蹤的活動', description: '活動開始前與報名截止前' },
 };

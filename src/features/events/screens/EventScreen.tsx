@@ -40,7 +40,7 @@ export function EventScreen(): ReactNode {
   const signUpStatus = getSignUpStatus(event, now);
   return (
     <Screen title={t('events.detailTitle')} isRefreshable>
-      <EventHero event={event} label={t(`events.category.${event.category}`)} now={now} />
+      <EventHero event={event} now={now} />
       <Deferred>
         {listEventClashes(schedule, event, now).map(meeting => (
           <Banner

@@ -55,6 +55,7 @@ export function EventsScreen(): ReactNode {
   const stagedEvents = useStagedItems(events, 0);
   const nextFollowedEvent = upcomingEvents.find(followed.isSaved);
   const featuredEvent = nextFollowedEvent ?? upcomingEvents[0];
+  const featuredLabel = t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next');
 
   return (
     <ListScreen
@@ -68,7 +69,7 @@ export function EventsScreen(): ReactNode {
               <Touchable onPress={() => navigate('event', { id: featuredEvent.id })}>
                 <EventHero
                   event={featuredEvent}
-                  label={t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next')}
+                  label={featuredEvent.sessions.length > 0 ? featuredLabel : undefined}
                   now={now}
                 />
               </Touchable>

@@ -17,7 +17,7 @@ export const en = {
   applyBy: 'Apply by {{date}}',
   closed: 'Closed',
   keywordExample: 'e.g. 實習, Python',
-  empty: 'No openings right now',
+  empty: 'No openings found',
   emptyHint: 'Tap the bell to hear when a job you want is posted.',
   reminder: { title: 'Saved jobs', description: 'Three days and one day before they close' },
   alert: { title: 'Job keywords', description: 'When a new job matches' },

@@ -18,7 +18,7 @@ export const zhHant: Translation<typeof en> = {
   applyBy: '{{date}}截止',
   closed: '已截止',
   keywordExample: '例如：實習、Python',
-  empty: '目前沒有職缺',
+  empty: '目前找不到職缺',
   emptyHint: '點一下鈴鐺，有想找的職缺時就通知你。',
   reminder: { title: '收藏的職缺', description: '截止前三天與前一天' },
   alert: { title: '職缺關鍵字', description: '有符合的新職缺時' },

@@ -11,7 +11,7 @@ import type { Job, Shift } from '@nextbell/contract/boards';
 import { isPostOutdated } from '@/features/boards';
 import { sortBy } from '@/shared/collections';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
-import { getBellTimes } from '@/shared/schedule/meetings';
+import { listSlotTimes } from '@/shared/schedule/meetings';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 
 export type JobFit = 'fits' | 'flexible' | 'clashes';
@@ -29,12 +29,9 @@ export function toShiftInterval({ weekday, startMinute, endMinute }: Shift): Int
 /** Covers two weeks, because a Sunday night shift can run into Monday. */
 const listWeeklyClasses = memoizeByKey((schedule: Schedule) =>
   schedule.courses.flatMap(course =>
-    course.slots.flatMap(({ weekday, periodStart, periodEnd, campusId }) => {
-      const periods = getBellTimes(schedule, campusId ?? schedule.homeCampusId).slice(
-        periodStart - 1,
-        periodEnd,
-      );
-      const date = addDays(REFERENCE_MONDAY, weekday - 1);
+    course.slots.flatMap(slot => {
+      const periods = listSlotTimes(schedule, slot);
+      const date = addDays(REFERENCE_MONDAY, slot.weekday - 1);
       return [date, addDays(date, 7)].flatMap(classDate =>
         periods.map(([startTime, endTime]) => ({
           course,

@@ -24,7 +24,7 @@ export const en = {
     failed: 'Couldn’t update {{names}}',
     skipped_one: '{{name}}: {{count}} post couldn’t be read',
     skipped_other: '{{name}}: {{count}} posts couldn’t be read',
-    fromNews: 'Picked out of the school’s news, so some may be missing.',
+    fromNews: 'Nextbell looks for these in the school’s news, so it may miss some.',
     noMatches: 'Nothing matches',
     noMatchesHint: 'Try other words or fewer filters.',
   },

@@ -25,7 +25,7 @@ export const zhHant: Translation<typeof en> = {
   feed: {
     failed: '無法更新{{names}}',
     skipped_other: '{{name}}有 {{count}} 則無法讀取',
-    fromNews: '整理自學校公告，可能不完整。',
+    fromNews: '下一堂從學校公告中尋找這類消息，可能有所遺漏。',
     noMatches: '沒有符合的項目',
     noMatchesHint: '換個關鍵字，或減少篩選條件。',
   },
