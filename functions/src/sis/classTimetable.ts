@@ -1,15 +1,15 @@
-import { AppError, type Timetable } from '@nextbell/contract';
+import { AppError } from '@nextbell/contract';
 import type { SchoolClass, Unit } from '@nextbell/contract/classes';
 import { getClickArguments, getText, type HtmlDocument } from '../parsing/html';
 import { parseTable, type ParsedTable } from '../parsing/table';
-import { COURSE_COLUMNS, parseCourseCells, toTimetable, type CourseRow } from './course';
+import { COURSE_COLUMNS, parseCourseCells, type CourseRow } from './course';
 import { parseMeetingCell } from './meetingCell';
 import type { SisSession } from './session';
 import { splitTermId } from './terms';
 import { buildLookupFields } from './units';
 
 /** Open to every unit's students, but missing from the SIS's class lists. */
-const GENERAL_EDUCATION_CLASS: SchoolClass = { id: 'XS001400', name: '通識' };
+export const GENERAL_EDUCATION_CLASS: SchoolClass = { id: 'XS001400', name: '通識' };
 
 export interface ClassCourseRow extends CourseRow {
   genderLimit: string;
@@ -36,15 +36,15 @@ export function parseClassTimetable($: HtmlDocument): ParsedTable<ClassCourseRow
   });
 }
 
-export async function fetchClassTimetable(
+export async function fetchClassCourses(
   session: SisSession,
   termId: string,
   classId: string,
-): Promise<Timetable> {
+): Promise<ParsedTable<ClassCourseRow>> {
   const { year, termNumber } = splitTermId(termId);
   const fields = { arg01: year, arg02: termNumber, arg: classId, uid: 'null' };
   const page = await session.fetchPage('ag_pro/ag304_03.jsp', fields);
-  return toTimetable(termId, parseClassTimetable(page.$));
+  return parseClassTimetable(page.$);
 }
 
 export async function fetchClasses(

@@ -17,20 +17,31 @@ export function buildLookupFields(termId: string, unit?: Unit): Record<string, s
 
 async function fetchOptions(
   session: SisSession,
+  path: string,
   fields: Record<string, string>,
   selectName: string,
 ): Promise<SelectOption[]> {
-  const page = await limitBulkRequest(() => session.fetchPage('ag_pro/ag203.jsp', fields));
+  const page = await limitBulkRequest(() => session.fetchPage(path, fields));
   // Excludes the "all" option (%), which the search refuses.
   return parseSelectOptions(page.$, selectName).filter(option => /^\w+$/.test(option.value));
 }
 
-export async function fetchUnits(session: SisSession, termId: string): Promise<Unit[]> {
+/** `path` is a page with college and unit selectors. */
+export async function fetchUnits(
+  session: SisSession,
+  termId: string,
+  path: string,
+): Promise<Unit[]> {
   const termFields = buildLookupFields(termId);
-  const colleges = await fetchOptions(session, termFields, 'dpt_id');
+  const colleges = await fetchOptions(session, path, termFields, 'dpt_id');
   const unitsByCollege = await Promise.all(
     colleges.map(async ({ value: collegeId }) => {
-      const options = await fetchOptions(session, { ...termFields, dpt_id: collegeId }, 'unt_id');
+      const options = await fetchOptions(
+        session,
+        path,
+        { ...termFields, dpt_id: collegeId },
+        'unt_id',
+      );
       return options.map(option => ({ id: option.value, collegeId, name: option.label }));
     }),
   );

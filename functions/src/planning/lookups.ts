@@ -1,0 +1,158 @@
+import { AppError, DAY_MS, HOUR_MS, normalizeText } from '@nextbell/contract';
+import { sisCodeSchema } from '@nextbell/contract/classes';
+import type { LookupEntry, LookupKind } from '@nextbell/contract/lookups';
+import { createSharedCache } from '../http/sharedCache';
+import {
+  getText,
+  getVisibleText,
+  parseSelectOptions,
+  type HtmlDocument,
+  type HtmlSelection,
+} from '../parsing/html';
+import { parseOptionalNumber } from '../parsing/numbers';
+import type { ParsedTable } from '../parsing/table';
+import { loadSharedPage } from '../sis/catalog';
+import type { CourseRow } from '../sis/course';
+import { parseMeetingCell, type MeetingEntry } from '../sis/meetingCell';
+import type { SisSession } from '../sis/session';
+import { buildLookupFields, limitBulkRequest } from '../sis/units';
+
+export interface LookupCourseRow extends CourseRow {
+  hasKnownCredits: boolean;
+}
+export type LookupTable = ParsedTable<LookupCourseRow>;
+type MeetingParser = (cells: HtmlSelection) => MeetingEntry[];
+
+// These pages are read by column index, because their indexes are known and their headers are not.
+const COLUMN_INDEX = { code: 0, name: 1, className: 2, roomTime: 8, teachers: 9 };
+const EMPTY_PAGE_PATTERN = /選課代[碼號]|查無|無.{0,6}資料/;
+
+const entryCache = createSharedCache<LookupEntry[]>({ ttlMs: DAY_MS });
+const tableCache = createSharedCache<LookupTable>({ ttlMs: 6 * HOUR_MS });
+
+/** Returns null for an unparsable row. `creditsIndex` is -1 if the table has no credits column. */
+function parseRow(
+  cells: HtmlSelection,
+  creditsIndex: number,
+  parseMeetings: MeetingParser,
+): LookupCourseRow | null {
+  const name = getText(cells.eq(COLUMN_INDEX.name));
+  if (cells.length <= COLUMN_INDEX.teachers || !name) return null;
+  const credits = creditsIndex < 0 ? null : parseOptionalNumber(getText(cells.eq(creditsIndex)));
+  try {
+    return {
+      code: getText(cells.eq(COLUMN_INDEX.code)).normalize('NFKC'),
+      name,
+      className: getText(cells.eq(COLUMN_INDEX.className)),
+      credits: credits ?? 0,
+      hasKnownCredits: credits !== null,
+      hours: null,
+      required: '',
+      span: '',
+      campus: '',
+      category: '',
+      meetings: parseMeetings(cells),
+    };
+  } catch (error) {
+    if (error instanceof AppError) return null;
+    throw error;
+  }
+}
+
+function parseLookupTable($: HtmlDocument, parseMeetings: MeetingParser): LookupTable {
+  const table = $('tr[bgcolor="#fffcee" i]').first().closest('table');
+  const rows = table.find('tr[bgcolor="#fffcee" i]').toArray();
+  const headerCells = table.find('tr').first().children().toArray();
+  const creditsIndex = headerCells.findIndex(cell =>
+    normalizeText($(cell).text()).startsWith('學分'),
+  );
+  const items = rows.flatMap(
+    row => parseRow($(row).children('td'), creditsIndex, parseMeetings) ?? [],
+  );
+  const isEmptyPage =
+    rows.length === 0 && EMPTY_PAGE_PATTERN.test(normalizeText(getVisibleText($)));
+  if (items.length === 0 && !isEmptyPage) {
+    throw new AppError('page-unrecognized', 'The timetable has no parsable course row');
+  }
+  return { items, skippedRowCount: rows.length - items.length };
+}
+
+export function parseTeacherTimetable($: HtmlDocument): LookupTable {
+  return parseLookupTable($, cells => parseMeetingCell(cells.eq(COLUMN_INDEX.teachers).text()));
+}
+
+export function parseRoomTimetable($: HtmlDocument, roomName = ''): LookupTable {
+  return parseLookupTable($, cells => {
+    const teacher = getText(cells.eq(COLUMN_INDEX.teachers));
+    const time = cells.eq(COLUMN_INDEX.roomTime).text().trim() || '時間未定';
+    return parseMeetingCell(time).map(entry => ({ ...entry, teacher, room: roomName }));
+  });
+}
+
+const PAGES = {
+  room: {
+    listPath: 'ag_pro/ag302_01.jsp',
+    timetablePath: 'ag_pro/ag302_02.jsp',
+    idField: 'room_id',
+    extraFields: {},
+    parseTimetable: parseRoomTimetable,
+  },
+  teacher: {
+    listPath: 'ag_pro/ag300_01.jsp',
+    timetablePath: 'ag_pro/ag300_02.jsp',
+    idField: 'tea_str1',
+    extraFields: { unit: '', tea_str1: '', kind: 'clslist' },
+    parseTimetable: parseTeacherTimetable,
+  },
+};
+
+function parseEntries($: HtmlDocument, selectName: string): LookupEntry[] {
+  return parseSelectOptions($, selectName)
+    .filter(option => sisCodeSchema.safeParse(option.value).success)
+    .map(option => ({ id: option.value, name: option.label }));
+}
+
+async function fetchEntries(
+  session: SisSession,
+  termId: string,
+  kind: LookupKind,
+): Promise<LookupEntry[]> {
+  const { listPath, idField, extraFields } = PAGES[kind];
+  async function fetchList(unitFields = {}): Promise<HtmlDocument> {
+    const fields = { ...buildLookupFields(termId), ...extraFields, ...unitFields };
+    return (await limitBulkRequest(() => session.fetchPage(listPath, fields))).$;
+  }
+
+  const firstPage = await fetchList();
+  if (kind === 'room') return parseEntries(firstPage, idField);
+  // Teachers are listed per unit, and one teacher can belong to several units.
+  const pages = await Promise.all(
+    parseEntries(firstPage, 'unit').map(({ id }) => fetchList({ unit: id })),
+  );
+  const teachers = pages.flatMap(page => parseEntries(page, idField));
+  return [...new Map(teachers.map(teacher => [teacher.id, teacher])).values()];
+}
+
+export function loadLookupEntries(
+  session: SisSession,
+  termId: string,
+  kind: LookupKind,
+): Promise<LookupEntry[]> {
+  return loadSharedPage(entryCache, session, `${termId}/${kind}`, () =>
+    fetchEntries(session, termId, kind),
+  );
+}
+
+export function loadLookupTable(
+  session: SisSession,
+  termId: string,
+  kind: LookupKind,
+  entry: LookupEntry,
+): Promise<LookupTable> {
+  const { timetablePath, idField, extraFields, parseTimetable } = PAGES[kind];
+  const fields = { ...buildLookupFields(termId), ...extraFields, [idField]: entry.id };
+  return loadSharedPage(tableCache, session, `${termId}/${kind}/${entry.id}`, async () => {
+    const page = await limitBulkRequest(() => session.fetchPage(timetablePath, fields));
+    return parseTimetable(page.$, entry.name);
+  });
+}

@@ -1,0 +1,22 @@
+import { CAMPUS_IDS, normalizeText } from '@nextbell/contract';
+import type { Unit } from '@nextbell/contract/classes';
+import type { CatalogSource } from '@nextbell/contract/offerings';
+
+function toSource({ id }: Unit): CatalogSource {
+  return { kind: 'unit', id };
+}
+
+/** A department's tracks and graduate programs are units whose names start with the department's. */
+export function isOwnUnit(unit: Unit, department: string): boolean {
+  return department !== '' && normalizeText(unit.name).startsWith(normalizeText(department));
+}
+
+/** In loading order. Rooms are last, because they are the slowest and the least detailed source. */
+export function listCatalogSources(units: Unit[], department: string): CatalogSource[] {
+  return [
+    ...units.filter(unit => isOwnUnit(unit, department)).map(toSource),
+    { kind: 'generalEducation' },
+    ...units.filter(unit => !isOwnUnit(unit, department)).map(toSource),
+    ...CAMPUS_IDS.map((id): CatalogSource => ({ kind: 'rooms', id })),
+  ];
+}
