@@ -1,5 +1,6 @@
 import { failBoard, publishPosts } from '../support/boards';
 import { expect, test } from './support/fixtures';
+import { test as shippedBoardsTest } from './support/shippedBoards';
 
 const EXAM_NOTICE_TITLE = '115-1 期中考試注意事項';
 
@@ -14,8 +15,9 @@ test('reading a notice shows its content and marks it read', async ({ app, page 
   await expect(page.getByText('5 unread')).toBeVisible();
 });
 
-test('search covers the other boards while one is down', async ({ app, page, school }) => {
-  await failBoard(school, 'registrar');
+// Needs its own backend: the emulator would serve the copy that an earlier test cached.
+shippedBoardsTest('search works while one board is down', async ({ app, page, shippedBoards }) => {
+  await failBoard(shippedBoards.school, 'registrar');
   await app.signIn({ path: 'news' });
 
   await page.getByLabel('Search news').fill('台北');

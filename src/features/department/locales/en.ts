@@ -22,6 +22,7 @@ export const en = {
     choose: 'Choose a teacher',
     office: 'Office',
     officeHours: 'Office hours',
+    syllabusHours: 'Office hours, from the syllabus',
     timetable: 'See timetable',
     courses: 'Teaches you',
     noContact: 'No contact details listed',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedStatus, listUniquePosts } from '@/features/boards';
-import { useSchedule } from '@/features/schedule';
+import { formatSlots, useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
@@ -17,6 +17,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { formatCourseName } from '@/shared/schedule/format';
+import { SyllabusOfficeHours } from '../components/SyllabusOfficeHours';
 import { TeacherContacts } from '../components/TeacherContacts';
 import { TeacherAvatar } from '../components/TeacherRow';
 import { facultyQuery } from '../data/faculty';
@@ -44,6 +45,8 @@ export function TeacherScreen(): ReactNode {
 
   const teacher = buildTeacher(name, listUniquePosts(result.data), schedule.courses);
   const member = teacher.facultyMember;
+  // A co-taught course's syllabus could state another teacher's hours.
+  const soleTaughtCourse = teacher.courses.find(course => course.teachers.length === 1);
   return (
     <Screen
       title={t('department.teacher.title')}
@@ -69,6 +72,9 @@ export function TeacherScreen(): ReactNode {
       </Row>
       <FeedStatus result={result} />
       {member && <TeacherContacts member={member} />}
+      {!member?.officeHours && soleTaughtCourse && (
+        <SyllabusOfficeHours course={soleTaughtCourse} />
+      )}
       {!member && result.data && (
         <Banner
           icon="information-circle-outline"
@@ -85,6 +91,7 @@ export function TeacherScreen(): ReactNode {
                 icon="book-outline"
                 tone={course.tone}
                 title={formatCourseName(course)}
+                subtitle={formatSlots(schedule, course.slots)}
                 onPress={() => navigate('course', { id: course.id })}
               />
             ))}

@@ -11,7 +11,7 @@ import type { Job, Shift } from '@nextbell/contract/boards';
 import { isPostOutdated } from '@/features/boards';
 import { sortBy } from '@/shared/collections';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
-import { listSlotTimes } from '@/shared/schedule/meetings';
+import { listSlotTimes, listVisibleCourses } from '@/shared/schedule/meetings';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 
 export type JobFit = 'fits' | 'flexible' | 'clashes';
@@ -28,7 +28,7 @@ export function toShiftInterval({ weekday, startMinute, endMinute }: Shift): Int
 
 /** Covers two weeks, because a Sunday night shift can run into Monday. */
 const listWeeklyClasses = memoizeByKey((schedule: Schedule) =>
-  schedule.courses.flatMap(course =>
+  listVisibleCourses(schedule).flatMap(course =>
     course.slots.flatMap(slot => {
       const periods = listSlotTimes(schedule, slot);
       const date = addDays(REFERENCE_MONDAY, slot.weekday - 1);
