@@ -3,7 +3,8 @@ import which from 'which';
 import { PORTS, WEB_URL } from './dev/environment';
 
 function findChromium() {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  // The headless shell starts each test's context faster than the full browser.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
   return (
     process.env.CHROMIUM_PATH ??
     names.map(name => which.sync(name, { nothrow: true })).find(Boolean)
