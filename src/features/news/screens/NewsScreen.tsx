@@ -75,7 +75,8 @@ export function NewsScreen(): ReactNode {
     query,
     getSearchFields,
   );
-  const stagedPosts = useStagedItems(posts, 3);
+  const stagedPosts = useStagedItems(posts, 2);
+  const stagedBoards = useStagedItems(feed?.boards ?? [], 2);
 
   function renderEmptyState(): ReactNode {
     if (query.trim()) return <NoMatches />;
@@ -121,7 +122,7 @@ export function NewsScreen(): ReactNode {
               options={[
                 { value: ALL_SOURCES, label: t('common.all') },
                 { value: SAVED_SOURCE, label: t('news.saved') },
-                ...(feed?.boards ?? []).map(({ id, name }) => ({
+                ...stagedBoards.map(({ id, name }) => ({
                   value: id,
                   label: localizeText(name),
                 })),
