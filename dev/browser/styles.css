@@ -59,3 +59,8 @@ textarea {
 .system-toast::first-line {
   font-weight: 700;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -14,7 +14,7 @@ export function useNavigate(): (id: DestinationId, params?: DestinationParams) =
   return useCallback(
     (id, params) => {
       if (isTab(id)) navigation.navigate(TABS_ROUTE, { screen: id, params }, { pop: true });
-      else navigation.navigate(id, params);
+      else navigation.navigate<string>(id, params);
     },
     [navigation],
   );
