@@ -1,4 +1,5 @@
+import { photoContribution } from '@/features/folders';
 import { timerContribution } from '@/features/timer';
 import type { Contribution } from '@/shared/schedule/contribution';
 
-export const foldersContributions: Contribution[] = [timerContribution];
+export const foldersContributions: Contribution[] = [photoContribution, timerContribution];

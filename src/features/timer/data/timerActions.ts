@@ -1,6 +1,6 @@
 import type { Instant } from '@nextbell/contract';
 import type { Runtime } from '@/shared/runtime/createRuntime';
-import { removeMember, setMember } from '@/shared/storage/mapMembers';
+import { setMember } from '@/shared/storage/mapMembers';
 import { createItemId } from '@/shared/sync';
 import { toSession, type StudySession } from '../model/history';
 import type { Timer, TimerPlan } from '../model/timer';

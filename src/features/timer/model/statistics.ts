@@ -3,7 +3,6 @@ import {
   getWeekday,
   listDates,
   MINUTE_MS,
-  toDayInterval,
   toSchoolDate,
   type DateRange,
   type Interval,

@@ -1,0 +1,59 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
+import { Section } from '@/shared/design-system/Section';
+import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { useNotes } from '../data/notes';
+import { usePhotos } from '../data/photos';
+import { CaptureCard } from './CaptureCard';
+import { FolderTiles } from './FolderTiles';
+import { NoteList } from './NoteList';
+
+function FolderSections({ courseIds }: { courseIds: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const notes = useNotes();
+  const photos = usePhotos();
+  if (!notes || !photos) return <SkeletonRows />;
+  const usedCourseIds = new Set([...notes, ...photos].map(item => item.courseId));
+  const earlierCourseIds = [...usedCourseIds]
+    .filter(id => !courseIds.includes(id))
+    .sort()
+    .reverse();
+
+  return (
+    <>
+      <FolderTiles
+        title={t('folders.thisTerm')}
+        courseIds={courseIds}
+        notes={notes}
+        photos={photos}
+      />
+      {notes.length > 0 && (
+        <Section title={t('folders.recentNotes')}>
+          <NoteList notes={notes} showsCourse />
+        </Section>
+      )}
+      <FolderTiles
+        title={t('folders.earlierCourses')}
+        courseIds={earlierCourseIds}
+        notes={notes}
+        photos={photos}
+        showsTerm
+      />
+    </>
+  );
+}
+
+/** Memoized, because its parent re-renders with each character of a search. */
+export const FolderOverview = memo(function FolderOverview(): ReactNode {
+  const schedule = useSchedule();
+  return (
+    <>
+      <CaptureCard schedule={schedule} />
+      <Deferred>
+        <FolderSections courseIds={schedule.courses.map(course => course.id)} />
+      </Deferred>
+    </>
+  );
+});

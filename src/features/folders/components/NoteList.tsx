@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/design-system/Button';
+import { RowGroup } from '@/shared/design-system/Card';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { useToday } from '@/shared/runtime/useNow';
+import type { Note } from '@/shared/sync';
+import { NoteRow } from './NoteRow';
+
+const FIRST_FRAME_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 8;
+const PAGE_SIZE = 30;
+
+interface NoteListProps {
+  notes: readonly Note[];
+  query?: string;
+  showsCourse?: boolean;
+}
+
+/** Paginated rather than virtualized, because it is one section of a scrolling page. */
+export function NoteList({ notes, ...rowProps }: NoteListProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const hasPainted = useHasPainted();
+
+  return (
+    <RowGroup>
+      {notes.slice(0, hasPainted ? visibleCount : FIRST_FRAME_ROW_COUNT).map(note => (
+        <NoteRow key={note.id} note={note} today={today} {...rowProps} />
+      ))}
+      {hasPainted && notes.length > visibleCount && (
+        <Button
+          variant="link"
+          label={t('folders.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, RowGroup } from '@/shared/design-system/Card';
+import { Icon } from '@/shared/design-system/Icon';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { ProgressBar } from '@/shared/design-system/ProgressBar';
+import { Text } from '@/shared/design-system/Text';
+import { Touchable } from '@/shared/design-system/Touchable';
+import { joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import type { Note } from '@/shared/sync';
+import { useOpenNewNote } from '../data/notes';
+import { formatChecklistProgress, listNoteLines } from '../model/note';
+
+const PREVIEW_LINE_COUNT = 8;
+
+export function ScopeCard({ courseId, note }: { courseId: string; note: Note | null }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const openNewNote = useOpenNewNote();
+
+  if (!note) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="bookmark-outline"
+          tone="orange"
+          title={t('folders.addScope')}
+          subtitle={t('folders.scopeHint')}
+          onPress={() => openNewNote(courseId, { isPinned: true })}
+        />
+      </RowGroup>
+    );
+  }
+
+  const [title, ...otherLines] = listNoteLines(note).slice(0, PREVIEW_LINE_COUNT);
+  const progress = formatChecklistProgress(note.checklist);
+  return (
+    <Touchable onPress={() => navigate('note', { id: note.id })}>
+      <Card>
+        <Row wraps justify="space-between">
+          <Row gap={6}>
+            <Icon name="bookmark" size={14} color="orange" />
+            <Text variant="label" color="orange">
+              {t('folders.scope')}
+            </Text>
+          </Row>
+          <Text variant="caption" color="quiet">
+            {progress}
+          </Text>
+        </Row>
+        <Column gap={4}>
+          <Text variant="headline" numberOfLines={3}>
+            {title}
+          </Text>
+          {otherLines.length > 0 && (
+            <Text color="soft" numberOfLines={3}>
+              {joinDetails(...otherLines)}
+            </Text>
+          )}
+        </Column>
+        {progress !== null && (
+          <ProgressBar
+            tone="orange"
+            label={t('folders.editor.checklist')}
+            fraction={note.checklist.filter(item => item.done).length / note.checklist.length}
+          />
+        )}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Screen } from '@/shared/design-system/Screen';
+import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { CourseFolder } from '../components/CourseFolder';
+import { MissingItemScreen } from '../components/MissingItemScreen';
+import { useNotes } from '../data/notes';
+import { usePhotos } from '../data/photos';
+import { useFolder } from '../data/useFolder';
+
+export function FolderScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { id = '' } = useDestinationParams();
+  const { name, isInTimetable } = useFolder(id);
+  const notes = useNotes();
+  const photos = usePhotos();
+
+  const hasContent = [notes, photos].some(items => items?.some(item => item.courseId === id));
+  if (!isInTimetable && !hasContent) {
+    return <MissingItemScreen title={t('folders.folder')} isLoading={!notes || !photos} />;
+  }
+  return (
+    <Screen
+      title={name}
+      actions={
+        isInTimetable && (
+          <IconButton
+            icon="information-circle-outline"
+            label={t('folders.course')}
+            onPress={() => navigate('course', { id })}
+          />
+        )
+      }
+    >
+      <CourseFolder course={{ id }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Screen } from '@/shared/design-system/Screen';
+import { SearchField } from '@/shared/design-system/SearchField';
+import { Section } from '@/shared/design-system/Section';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import type { Note } from '@/shared/sync';
+import { FolderOverview } from '../components/FolderOverview';
+import { NoteList } from '../components/NoteList';
+import { useNotes } from '../data/notes';
+import { useNoteIndexing } from '../data/useNoteIndexing';
+import { searchNotes } from '../model/noteSearch';
+
+function SearchResults({ notes, query }: { notes: readonly Note[]; query: string }): ReactNode {
+  const { t } = useTranslation();
+  const matches = searchNotes(notes, query);
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t('folders.noMatchTitle')}
+        message={t('folders.noMatchMessage')}
+      />
+    );
+  }
+  return (
+    <Section
+      title={t('folders.results')}
+      detail={t('folders.noteCount', { count: matches.length })}
+    >
+      <NoteList notes={matches} query={query} showsCourse />
+    </Section>
+  );
+}
+
+export function NotesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const notes = useNotes();
+  const [query, setQuery] = useState('');
+  useNoteIndexing(notes);
+
+  return (
+    <Screen
+      title={t('folders.title')}
+      actions={
+        <IconButton
+          icon="images-outline"
+          label={t('folders.import.title')}
+          onPress={() => navigate('photoImport')}
+        />
+      }
+    >
+      <SearchField label={t('folders.search')} onChange={setQuery} />
+      {notes && query.trim() ? <SearchResults notes={notes} query={query} /> : <FolderOverview />}
+    </Screen>
+  );
+}
