@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncBanner } from '@/features/sync';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
@@ -34,6 +35,7 @@ export function FolderScreen(): ReactNode {
         )
       }
     >
+      <SyncBanner />
       <CourseFolder course={{ id }} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SyncBanner } from '@/features/sync';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
@@ -55,6 +56,7 @@ export function NotesScreen(): ReactNode {
       }
     >
       <SearchField label={t('folders.search')} onChange={setQuery} />
+      <SyncBanner />
       {notes && query.trim() ? <SearchResults notes={notes} query={query} /> : <FolderOverview />}
     </Screen>
   );
