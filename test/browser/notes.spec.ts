@@ -37,7 +37,7 @@ test('acceptance 10: a note added on one device appears on the other', async ({
   await addNote(page, 'AVL rotations', { items: ['Redo exercise 4'] });
 
   await expect(secondDevice.app.getSection('Recent notes')).toContainText(
-    /AVL rotations.*Redo exercise 4.*Data Structures/,
+    /AVL rotations.*Redo exercise 4.*(Data Structures|資料結構)/,
   );
 });
 

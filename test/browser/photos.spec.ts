@@ -8,16 +8,19 @@ test('a photo taken in class is filed under that course', async ({ app, page }) 
 
   await takePhoto(page);
 
-  await expect(app.getSection('This term')).toContainText('Linear Algebra1 photo');
+  await expect(app.getSection('This term')).toContainText(/(Linear Algebra|線性代數)1 photo/);
 });
 
 test('a photo taken outside class is filed under the chosen course', async ({ app, page }) => {
   await app.signIn({ now: '2026-10-20 20:00', path: 'notes' });
 
   await takePhoto(page);
-  await app.getSheet('Which course is this for?').getByRole('button', { name: 'Swimming' }).click();
+  await app
+    .getSheet('Which course is this for?')
+    .getByRole('button', { name: /Swimming|游泳/ })
+    .click();
 
-  await expect(app.getSection('This term')).toContainText('Swimming1 photo');
+  await expect(app.getSection('This term')).toContainText(/(Swimming|游泳)1 photo/);
 });
 
 test('a denied camera links to the system settings', async ({ app }) => {

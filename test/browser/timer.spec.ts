@@ -47,14 +47,14 @@ test('a stopwatch session counts towards its subject, the goal and the streak', 
   await app.signIn({ now: '2026-10-20 18:00', path: 'timer' });
   await page.getByRole('radio', { name: 'Stopwatch' }).click();
   await app.pressButton('Subject');
-  await page.getByRole('radio', { name: 'Linear Algebra' }).click();
+  await page.getByRole('radio', { name: /Linear Algebra|線性代數/ }).click();
   await app.pressButton(/^Start$/);
   await expect(page.getByRole('timer')).toContainText('Running');
 
   await app.launch({ now: '2026-10-20 20:10:45', path: 'timer' });
   await app.pressButton(/^Stop$/);
 
-  await expect(app.getSection('By subject')).toContainText('Linear Algebra2 h 10 min');
+  await expect(app.getSection('By subject')).toContainText(/(Linear Algebra|線性代數)2 h 10 min/);
   await expect(page.getByText('Goal reached')).toBeVisible();
   await expect(page.getByText('Longest: 1 day')).toBeVisible();
 });
