@@ -19,12 +19,15 @@ const POMODOROS = [
   ['10-21 20:00', '0101'],
 ];
 
+/** English names arrive after sign-in, so the tests wait for this one. */
+function getCourseName({ project }) {
+  return project.use.locale === 'en-GB' ? 'Data Structures' : '資料結構';
+}
+
 test('course folders', async ({ app, page }, testInfo) => {
   const capture = name => captureScreen(page, testInfo, `folders-${name}`);
   await app.signIn({ now: '2026-10-20 10:30' });
-  await page.waitForResponse(response =>
-    response.request().postData()?.includes('getCourseListings'),
-  );
+  await expect(app.statusCard).toContainText(getCourseName(testInfo));
   await app.launch({ path: 'notes/import' });
   await capture('import');
   await searchLibrary(
@@ -64,9 +67,7 @@ test('course folders', async ({ app, page }, testInfo) => {
 
 test('study timer', async ({ app, page }, testInfo) => {
   await app.signIn();
-  await page.waitForResponse(response =>
-    response.request().postData()?.includes('getCourseListings'),
-  );
+  await expect(app.statusCard).toContainText(getCourseName(testInfo));
   await app.launch({ path: 'timer' });
   await captureScreen(page, testInfo, 'timer-ready');
 

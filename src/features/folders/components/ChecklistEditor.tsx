@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { showToast } from '@/shared/design-system/toast';
 import { createItemId, SYNC_LIMITS, type ChecklistItem } from '@/shared/sync';
@@ -73,9 +73,10 @@ export function ChecklistEditor({ editor, items }: ChecklistEditorProps): ReactN
             onRemove={() => removeItem(index, item)}
           />
         ))}
-        <ListRow
+        <Button
+          variant="link"
           icon="add"
-          title={t('folders.editor.addItem')}
+          label={t('folders.editor.addItem')}
           onPress={() => addItem(items.length)}
         />
       </RowGroup>

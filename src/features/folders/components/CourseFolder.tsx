@@ -42,12 +42,12 @@ function FolderContents({ courseId }: { courseId: string }): ReactNode {
           message={t('folders.emptyMessage')}
         />
       )}
+      {otherNotes.length > 0 && (
+        <Section title={t('folders.notes')} detail={String(otherNotes.length)}>
+          <NoteList notes={otherNotes} />
+        </Section>
+      )}
       <Deferred>
-        {otherNotes.length > 0 && (
-          <Section title={t('folders.notes')} detail={String(otherNotes.length)}>
-            <NoteList notes={otherNotes} />
-          </Section>
-        )}
         {photos.length > 0 && (
           <Section title={t('folders.photos')} detail={t('folders.onThisPhone')}>
             <PhotoGrid photos={photos} term={schedule.term} />

@@ -10,6 +10,8 @@ import { CaptureCard } from './CaptureCard';
 import { FolderTiles } from './FolderTiles';
 import { NoteList } from './NoteList';
 
+const RECENT_NOTE_COUNT = 3;
+
 function FolderSections({ courseIds }: { courseIds: string[] }): ReactNode {
   const { t } = useTranslation();
   const notes = useNotes();
@@ -23,17 +25,17 @@ function FolderSections({ courseIds }: { courseIds: string[] }): ReactNode {
 
   return (
     <>
+      {notes.length > 0 && (
+        <Section title={t('folders.recentNotes')}>
+          <NoteList notes={notes} initialRowCount={RECENT_NOTE_COUNT} showsCourse />
+        </Section>
+      )}
       <FolderTiles
         title={t('folders.thisTerm')}
         courseIds={courseIds}
         notes={notes}
         photos={photos}
       />
-      {notes.length > 0 && (
-        <Section title={t('folders.recentNotes')}>
-          <NoteList notes={notes} showsCourse />
-        </Section>
-      )}
       <FolderTiles
         title={t('folders.earlierCourses')}
         courseIds={earlierCourseIds}

@@ -7,21 +7,26 @@ import { useToday } from '@/shared/runtime/useNow';
 import type { Note } from '@/shared/sync';
 import { NoteRow } from './NoteRow';
 
-const FIRST_FRAME_ROW_COUNT = 4;
-const INITIAL_ROW_COUNT = 8;
+const FIRST_FRAME_ROW_COUNT = 3;
+const DEFAULT_ROW_COUNT = 8;
 const PAGE_SIZE = 30;
 
 interface NoteListProps {
   notes: readonly Note[];
   query?: string;
   showsCourse?: boolean;
+  initialRowCount?: number;
 }
 
 /** Paginated rather than virtualized, because it is one section of a scrolling page. */
-export function NoteList({ notes, ...rowProps }: NoteListProps): ReactNode {
+export function NoteList({
+  notes,
+  initialRowCount = DEFAULT_ROW_COUNT,
+  ...rowProps
+}: NoteListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const [visibleCount, setVisibleCount] = useState(initialRowCount);
   const hasPainted = useHasPainted();
 
   return (

@@ -7,13 +7,12 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
 import { Touchable } from '@/shared/design-system/Touchable';
-import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { Note } from '@/shared/sync';
 import { useOpenNewNote } from '../data/notes';
 import { formatChecklistProgress, listNoteLines } from '../model/note';
 
-const PREVIEW_LINE_COUNT = 8;
+const PREVIEW_LINE_COUNT = 4;
 
 export function ScopeCard({ courseId, note }: { courseId: string; note: Note | null }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +33,8 @@ export function ScopeCard({ courseId, note }: { courseId: string; note: Note | n
     );
   }
 
-  const [title, ...otherLines] = listNoteLines(note).slice(0, PREVIEW_LINE_COUNT);
+  const [title, ...otherLines] = listNoteLines({ body: note.body, checklist: [] });
+  const openItems = note.checklist.filter(item => !item.done);
   const progress = formatChecklistProgress(note.checklist);
   return (
     <Touchable onPress={() => navigate('note', { id: note.id })}>
@@ -50,21 +50,35 @@ export function ScopeCard({ courseId, note }: { courseId: string; note: Note | n
             {progress}
           </Text>
         </Row>
-        <Column gap={4}>
-          <Text variant="headline" numberOfLines={3}>
-            {title}
-          </Text>
-          {otherLines.length > 0 && (
-            <Text color="soft" numberOfLines={3}>
-              {joinDetails(...otherLines)}
+        {title !== undefined && (
+          <Column gap={4}>
+            <Text variant="headline" numberOfLines={3}>
+              {title}
             </Text>
-          )}
-        </Column>
+            {otherLines.length > 0 && (
+              <Text color="soft" numberOfLines={PREVIEW_LINE_COUNT}>
+                {otherLines.slice(0, PREVIEW_LINE_COUNT).join('\n')}
+              </Text>
+            )}
+          </Column>
+        )}
+        {openItems.length > 0 && (
+          <Column gap={6}>
+            {openItems.slice(0, PREVIEW_LINE_COUNT).map(({ text }, index) => (
+              <Row key={index}>
+                <Icon name="ellipse-outline" size={14} color="orange" />
+                <Column isFlexible>
+                  <Text numberOfLines={2}>{text}</Text>
+                </Column>
+              </Row>
+            ))}
+          </Column>
+        )}
         {progress !== null && (
           <ProgressBar
             tone="orange"
             label={t('folders.editor.checklist')}
-            fraction={note.checklist.filter(item => item.done).length / note.checklist.length}
+            fraction={1 - openItems.length / note.checklist.length}
           />
         )}
       </Card>

@@ -2,16 +2,10 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { listSyncedItems, noteCollection, saveSyncedItem, SYNC_LIMITS } from '@/shared/sync';
 import { launchWithOwner } from '../../../../test/support/localRuntime';
 import { createTestPhone } from '../../../../test/support/runtime';
+import { createNote } from '../../../../test/support/syncedItems';
 import { NoteEditor } from './NoteEditor';
 
-const NOTE = {
-  id: 'note',
-  courseId: '115-1:0101',
-  body: 'Trees',
-  checklist: [],
-  pinned: false,
-  editedAt: 0,
-};
+const NOTE = createNote('note', { body: 'Trees' });
 
 let runtime;
 let editor;

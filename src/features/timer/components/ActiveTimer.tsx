@@ -22,7 +22,6 @@ export function ActiveTimer({ timer }: { timer: Timer }): ReactNode {
   const courseTone = courses.find(({ id }) => id === subject.course?.id)?.tone;
 
   function getReading(): { seconds: number; fraction: number } {
-    if (status === 'finished') return { seconds: targetMs / SECOND_MS, fraction: 1 };
     const elapsedMs = getElapsedMs(timer, now);
     if (mode === 'stopwatch') {
       return { seconds: Math.floor(elapsedMs / SECOND_MS), fraction: (elapsedMs / HOUR_MS) % 1 };
