@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchedule } from '@/features/schedule';
+import { useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Deferred } from '@/shared/runtime/Deferred';
+import type { Schedule } from '@/shared/schedule/types';
 import { useNotes } from '../data/notes';
 import { usePhotos } from '../data/photos';
 import { CaptureCard } from './CaptureCard';
@@ -12,11 +13,13 @@ import { NoteList } from './NoteList';
 
 const RECENT_NOTE_COUNT = 3;
 
-function FolderSections({ courseIds }: { courseIds: string[] }): ReactNode {
+function FolderSections({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
   const notes = useNotes();
   const photos = usePhotos();
+  useScheduleRefresh(schedule);
   if (!notes || !photos) return <SkeletonRows />;
+  const courseIds = schedule.courses.map(course => course.id);
   const usedCourseIds = new Set([...notes, ...photos].map(item => item.courseId));
   const earlierCourseIds = [...usedCourseIds]
     .filter(id => !courseIds.includes(id))
@@ -54,7 +57,7 @@ export const FolderOverview = memo(function FolderOverview(): ReactNode {
     <>
       <CaptureCard schedule={schedule} />
       <Deferred>
-        <FolderSections courseIds={schedule.courses.map(course => course.id)} />
+        <FolderSections schedule={schedule} />
       </Deferred>
     </>
   );
