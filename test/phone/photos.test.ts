@@ -18,7 +18,7 @@ function createLibraryPage(id, timestamp, endCursor) {
 
 test('a camera photo is scaled to a JPEG within the size limit', async () => {
   launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
-  Image.getSize.mockResolvedValue({ width: 3000, height: 4000 });
+  jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 3000, height: 4000 });
   ImageEditor.cropImage.mockImplementation(async (_, { format, displaySize }) => ({
     uri: `file:///scaled.${format}`,
     ...displaySize,
