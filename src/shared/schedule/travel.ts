@@ -14,7 +14,7 @@ export interface Venue {
 }
 
 /** An equirectangular approximation, which is exact enough within one region. */
-function getDistanceMeters(from: Position, to: Position): number {
+export function getDistanceMeters(from: Position, to: Position): number {
   const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
   return Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale) * METERS_PER_DEGREE;
 }
@@ -37,9 +37,13 @@ export function estimateWalkMinutes(from: Position, to: Position, floorCount = 0
 }
 
 /** Floors above street level. There is no floor 0, so basement 1 is one below. */
-function getLevel({ rooms }: Venue): number {
-  const floor = rooms[0]?.floor ?? 1;
+export function getFloorLevel(floor: number | null): number {
+  if (floor === null) return 0;
   return floor > 0 ? floor - 1 : floor;
+}
+
+function getLevel({ rooms }: Venue): number {
+  return getFloorLevel(rooms[0]?.floor ?? null);
 }
 
 export function estimateWalkFromVenue(campusData: CampusData, venue: Venue, to: Position): number {

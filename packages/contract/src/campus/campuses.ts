@@ -25,8 +25,8 @@ const TIANMU_BELL_TIMES: BellTimes = [
   ['21:05', '21:50'],
 ];
 
-// Building positions are estimated from a schematic, except Tianmu A and E. They are accurate
-// enough for walking times only. See docs/school.md for sources.
+// Building positions are the centers of the footprints in layouts.ts, and so are estimates, except
+// Tianmu A and E. See docs/school.md for sources.
 export const campuses: Record<CampusId, Campus> = {
   A: {
     name: { zh: '博愛', en: 'Bo’ai' },
@@ -48,15 +48,15 @@ export const campuses: Record<CampusId, Campus> = {
       ['20:55', '21:40'],
     ],
     buildings: [
-      createLandmark('A', '藝術館', 'Art Building', 25.0364, 121.5143),
+      createLandmark('A', '藝術館', 'Art Building', 25.03637, 121.51424),
       createLandmark('B', '中正堂', 'Zhongzheng Hall', 25.0356, 121.5141),
-      createLandmark('C', '勤樸樓', 'Qinpu Building', 25.0368, 121.5132),
-      createLandmark('G', '公誠樓', 'Gongcheng Building', 25.0359, 121.5142),
-      createLandmark('L', '圖書館', 'Library', 25.0357, 121.5128),
-      createLandmark('M', '音樂館', 'Music Building', 25.0364, 121.5145),
-      createLandmark('R', '學生宿舍', 'Dormitory', 25.0368, 121.5142),
-      createLandmark('S', '科學館', 'Science Building', 25.0364, 121.5128),
-      createLandmark('T', '行政大樓', 'Administration Building', 25.036, 121.5135),
+      createLandmark('C', '勤樸樓', 'Qinpu Building', 25.0368, 121.51316),
+      createLandmark('G', '公誠樓', 'Gongcheng Building', 25.03591, 121.51422),
+      createLandmark('L', '圖書館', 'Library', 25.03573, 121.51277),
+      createLandmark('M', '音樂館', 'Music Building', 25.03637, 121.5145),
+      createLandmark('R', '學生宿舍', 'Dormitory', 25.0368, 121.51416),
+      createLandmark('S', '科學館', 'Science Building', 25.03639, 121.5128),
+      createLandmark('T', '行政大樓', 'Administration Building', 25.03598, 121.51343),
     ],
     bikeStations: [
       createLandmark('500106055', '臺北市立大學(博愛校區)', 'Bo’ai campus', 25.03545, 121.51327),
@@ -96,9 +96,9 @@ export const campuses: Record<CampusId, Campus> = {
     eveningProgramBellTimes: TIANMU_BELL_TIMES,
     buildings: [
       createLandmark('A', '體育館', 'Gymnasium', 25.115694, 121.534658),
-      createLandmark('B', '鴻坦樓', 'Hong-Tan Building', 25.1157, 121.5362),
-      createLandmark('C', '行政大樓', 'Administration Building', 25.1156, 121.537),
-      createLandmark('D', '科資大樓', 'Science & Information Building', 25.1153, 121.537),
+      createLandmark('B', '鴻坦樓', 'Hong-Tan Building', 25.1157, 121.53623),
+      createLandmark('C', '行政大樓', 'Administration Building', 25.11562, 121.53703),
+      createLandmark('D', '科資大樓', 'Science & Information Building', 25.11525, 121.53703),
       createLandmark('E', '詩欣館', 'Shih-Hsin Hall', 25.114431, 121.536835),
     ],
     bikeStations: [

@@ -1,1 +1,22 @@
-export const en = { noApp: 'No app on this device can open {{target}}' };
+export const en = {
+  title: 'Directory',
+  search: 'Search offices and extensions',
+  switchboard: '{{campus}} switchboard',
+  extension: 'Ext. {{extension}}',
+  call: 'Call {{name}}',
+  mail: 'Email {{name}}',
+  dialHint: 'Dials the extension for you',
+  noApp: 'No app on this device can open {{target}}',
+  noMatch: 'No office found',
+  noMatchHint: 'A switchboard can put you through.',
+  emergency: {
+    title: 'Emergency',
+    summary: 'Ambulance, police and helplines',
+    alwaysOpen: '24 h',
+    address: 'Tell them where you are',
+    campus: 'On campus',
+    safetyCenter: 'Campus safety centre',
+    safetyCenterHint: 'Open its website',
+    support: 'Helplines',
+  },
+};

@@ -1,4 +1,69 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = { title: '地圖' };
+export const zhHant: Translation<typeof en> = {
+  title: '地圖',
+  label: '{{campus}}地圖',
+  search: '搜尋大樓或教室',
+  noMatch: '找不到地點',
+  noMatchHint: '試試大樓名稱或教室代碼，例如 G313。',
+  moreResults: '繼續輸入以縮小範圍',
+  notOnMap: '「{{room}}」不在校園地圖上',
+  takeMeThere: '帶我去',
+  toNextClass: '帶我去下一堂課',
+  estimateNote: '建築輪廓、路線與時間皆為估計，請以現場指標為準。',
+  meters: '{{meters}} 公尺',
+  kilometers: '{{kilometers, number}} 公里',
+  layer: {
+    label: '圖層',
+    buildings: '大樓',
+    freeRooms: '空教室',
+    events: '今日活動',
+    offices: '行政單位',
+    transit: '交通',
+  },
+  emptyLayer: {
+    freeRooms: '目前沒有空教室',
+    events: '今天接下來沒有活動',
+    offices: '沒有單位資料',
+    transit: '沒有站點資料',
+    hint: '試試其他圖層或另一個校區。',
+  },
+  origin: {
+    label: '起點',
+    position: '我的位置',
+    class: '上課教室 {{room}}',
+    bus: '公車 {{name}}',
+    metro: '捷運{{name}}站',
+  },
+  position: {
+    enable: '開啟定位',
+    off: '允許定位，就能從目前位置出發',
+    locating: '正在取得你的位置…',
+    unavailable: '無法取得你的位置',
+  },
+  route: {
+    label: '路線',
+    close: '關閉路線',
+    time: '大約',
+    distance: '距離',
+    floor: '樓層',
+    indoor: '同一棟大樓',
+    distant: '請搭乘大眾運輸',
+  },
+  direction: {
+    n: '往北走',
+    ne: '往東北走',
+    e: '往東走',
+    se: '往東南走',
+    s: '往南走',
+    sw: '往西南走',
+    w: '往西走',
+    nw: '往西北走',
+  },
+  plan: {
+    title: '樓層圖',
+    schematic: '依教室清單繪製的示意圖',
+    schematicHint: '教室依編號排列，並非實際位置。',
+  },
+};

@@ -1,4 +1,55 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '校園服務',
+  localData: '學雜費與體適能的輸入內容',
+  topic: {
+    study: '課程與法規',
+    money: '就貸與獎學金',
+    living: '生活與輔導',
+    international: '出國交流',
+  },
+  tuition: {
+    title: '學雜費試算',
+    summary: '加總本學期兩階段的費用',
+    amount: 'NT${{amount, number}}',
+    total: '本學期合計',
+    checkFields: '請檢查標示的欄位',
+    firstBill: '第一階段',
+    secondBill: '學分費',
+    presets: '帶入收費標準',
+    noPresets: '請依繳費單或學校的收費標準輸入金額。',
+    field: {
+      tuition: '學費',
+      fees: '雜費',
+      extras: '住宿與其他',
+      reduction: '減免與補助',
+      creditFee: '每學分費用',
+      credits: '計費學分數',
+    },
+    invalidAmount: '請輸入 0 到 9,999,999 的整數',
+    invalidCredits: '請輸入數字，例如 3 或 1.5',
+    note: '試算僅供參考，請以學校繳費單為準。',
+  },
+  fitness: {
+    title: '體適能成績',
+    summary: '對照全國常模',
+    empty: '請輸入成績',
+    lowestBand_other: '{{count}} 個項目中的最低等級',
+    sex: { label: '性別', female: '女生', male: '男生' },
+    age: '年齡',
+    test: {
+      curlUps: '仰臥捲腹（次）',
+      sitUps: '仰臥起坐（次）',
+      sitAndReach: '坐姿體前彎（公分）',
+      standingJump: '立定跳遠（公分）',
+      run: '{{meters}} 公尺跑走（分:秒）',
+      shuttleRun: '漸速耐力跑（趟）',
+    },
+    band: { needsWork: '請加強', average: '中等', bronze: '銅牌', silver: '銀牌', gold: '金牌' },
+    invalidNumber: '請輸入 0 到 999 的數字',
+    invalidTime: '請輸入分與秒，例如 4:35',
+    note: '全國常模只到 23 歲。體育課的評分方式可能不同。',
+  },
+};

@@ -1,0 +1,1 @@
+export { getOfficeVenue } from './model/offices';

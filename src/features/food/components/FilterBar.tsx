@@ -1,0 +1,99 @@
+import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { setMembership } from '@/shared/collections';
+import { Chip, type ChoiceProps } from '@/shared/design-system/Chip';
+import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
+import { createStyles } from '@/shared/design-system/theme';
+import { PAGE_MARGIN } from '@/shared/design-system/tokens';
+import { formatPriceLevel } from '../model/categories';
+import { FILTER_FLAGS, type FoodFilters } from '../model/filters';
+
+/** A chip that opens a list of `options`, headed by "All", which is the value null. */
+function ChoiceChip<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value | null>): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        role="checkbox"
+        icon="chevron-down"
+        label={options.find(option => option.value === value)?.label ?? label}
+        isSelected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          label={label}
+          options={[{ value: null, label: t('common.all') }, ...options]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterBarProps {
+  filters: FoodFilters;
+  onChange: (filters: FoodFilters) => void;
+}
+
+export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [openNowChip, ...otherChips] = FILTER_FLAGS.map(flag => {
+    const isSelected = filters.flags.includes(flag);
+    return (
+      <Chip
+        key={flag}
+        role="checkbox"
+        label={t(`food.filter.${flag}`)}
+        isSelected={isSelected}
+        onPress={() =>
+          onChange({ ...filters, flags: setMembership(filters.flags, flag, !isSelected) })
+        }
+      />
+    );
+  });
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {openNowChip}
+      <ChoiceChip
+        label={t('food.filter.category')}
+        options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
+        value={filters.category}
+        onChange={category => onChange({ ...filters, category })}
+      />
+      <ChoiceChip
+        label={t('food.filter.price')}
+        options={PRICE_LEVELS.map(value => ({
+          value,
+          label: t('food.filter.maxPrice', { price: formatPriceLevel(value) }),
+        }))}
+        value={filters.maxPriceLevel}
+        onChange={maxPriceLevel => onChange({ ...filters, maxPriceLevel })}
+      />
+      {otherChips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  chips: { gap: 8, paddingHorizontal: PAGE_MARGIN },
+}));

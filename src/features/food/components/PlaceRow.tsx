@@ -1,0 +1,96 @@
+import type { Instant, Position } from '@nextbell/contract';
+import type { FoodPlace } from '@nextbell/contract/campus/food';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDistance } from '@/features/map';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { IconTile } from '@/shared/design-system/IconTile';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { runAction } from '@/shared/design-system/toast';
+import { Touchable } from '@/shared/design-system/Touchable';
+import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { getDistanceMeters } from '@/shared/schedule/travel';
+import type { Favourites } from '@/shared/sync';
+import { CATEGORY_STYLES, formatPriceLevel } from '../model/categories';
+import { formatStatus } from '../model/format';
+import { createStatusReader } from '../model/openingHours';
+
+export const TONE_BY_STATUS = {
+  alwaysOpen: 'green',
+  open: 'green',
+  closingSoon: 'orange',
+  closed: 'neutral',
+  unknown: 'neutral',
+} as const;
+
+export interface PlaceRowProps {
+  place: FoodPlace;
+  now: Instant;
+  /** The phone's position, if known. */
+  origin: Position | null;
+  favourites: Favourites;
+  onOpen: (placeId: string) => void;
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  now,
+  origin,
+  favourites,
+  onOpen,
+}: PlaceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id, category, priceLevel, position, hygieneGrade } = place;
+  const name = localizeText(place.name);
+  const status = createStatusReader(now)(place.hours);
+  const isFavourite = favourites.isFavourite(id);
+
+  return (
+    <Row gap={0} style={styles.row}>
+      <Touchable style={styles.content} onPress={() => onOpen(id)}>
+        <IconTile {...CATEGORY_STYLES[category]} />
+        <Column isFlexible gap={2}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption" color="quiet">
+            {joinDetails(
+              origin && position && formatDistance(getDistanceMeters(origin, position)),
+              category !== 'other' && t(`food.category.${category}`),
+              priceLevel && formatPriceLevel(priceLevel),
+              t(`food.hygiene.${hygieneGrade ?? 'unrated'}`),
+            )}
+          </Text>
+          {status.kind === 'unknown' ? (
+            <Text variant="caption" color="quiet" numberOfLines={1}>
+              {place.address || t('food.status.unknown')}
+            </Text>
+          ) : (
+            <Text variant="label" color={TONE_BY_STATUS[status.kind]}>
+              {formatStatus(status, now)}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <IconButton
+        icon={isFavourite ? 'heart' : 'heart-outline'}
+        color={isFavourite ? 'pink' : 'quiet'}
+        label={t(isFavourite ? 'food.removeFavourite' : 'food.addFavourite', { name })}
+        onPress={() => runAction(favourites.setFavourite(id, !isFavourite))}
+      />
+    </Row>
+  );
+});
+
+const useStyles = createStyles(() => ({
+  row: { paddingRight: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 16,
+    paddingVertical: 12,
+  },
+}));

@@ -1,0 +1,1 @@
+export { foodContribution } from './data/contribution';

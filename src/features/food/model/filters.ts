@@ -1,0 +1,55 @@
+import type { Instant } from '@nextbell/contract';
+import type { FoodCategory, FoodPlace, PriceLevel } from '@nextbell/contract/campus/food';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
+import { createSearchIndex, searchIndex } from '@/shared/search';
+import { createStatusReader, isOpen } from './openingHours';
+
+export const FILTER_FLAGS = ['openNow', 'closingSoon', 'favourites', 'graded'] as const;
+type FilterFlag = (typeof FILTER_FLAGS)[number];
+
+export interface FoodFilters {
+  query: string;
+  category: FoodCategory | null;
+  maxPriceLevel: PriceLevel | null;
+  flags: FilterFlag[];
+}
+
+export const EMPTY_FILTERS: FoodFilters = {
+  query: '',
+  category: null,
+  maxPriceLevel: null,
+  flags: [],
+};
+
+const getSearchIndex = memoizeByKey((places: FoodPlace[]) =>
+  createSearchIndex(places, ({ name, address }) => ({
+    names: [name.zh, name.en],
+    details: [address],
+  })),
+);
+
+/** A place with an unknown price or unknown hours never passes a filter on them. */
+export function filterPlaces(
+  places: FoodPlace[],
+  { query, category, maxPriceLevel, flags }: FoodFilters,
+  { now, favouriteIds }: { now: Instant; favouriteIds: string[] },
+): FoodPlace[] {
+  const getStatus = createStatusReader(now);
+  const predicates: Record<FilterFlag, (place: FoodPlace) => boolean> = {
+    openNow: place => isOpen(getStatus(place.hours)),
+    closingSoon: place => getStatus(place.hours).kind === 'closingSoon',
+    favourites: place => favouriteIds.includes(place.id),
+    graded: place => place.hygieneGrade !== null,
+  };
+  const matches = query.trim() ? searchIndex(getSearchIndex(places), query) : places;
+  return matches.filter(
+    place =>
+      (category === null || place.category === category) &&
+      (maxPriceLevel === null || (place.priceLevel ?? Infinity) <= maxPriceLevel) &&
+      flags.every(flag => predicates[flag](place)),
+  );
+}
+
+export function dependsOnHoursOrPrice({ maxPriceLevel, flags }: FoodFilters): boolean {
+  return maxPriceLevel !== null || flags.includes('openNow') || flags.includes('closingSoon');
+}

@@ -1,0 +1,164 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
+import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { ScreenFrame, useContentPadding } from '@/shared/design-system/ScreenFrame';
+import { SearchField } from '@/shared/design-system/SearchField';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { MAX_CONTENT_WIDTH } from '@/shared/design-system/tokens';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useNow } from '@/shared/runtime/useNow';
+import { usePosition } from '@/shared/runtime/usePosition';
+import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { FilterBar } from '../components/FilterBar';
+import { PlaceMap } from '../components/PlaceMap';
+import { PlaceRow } from '../components/PlaceRow';
+import { PlaceSheet } from '../components/PlaceSheet';
+import { SortControl } from '../components/SortControl';
+import { WheelCard } from '../components/WheelCard';
+import { useFavouritePlaces, useFoodPlaces } from '../data/places';
+import { dependsOnHoursOrPrice, EMPTY_FILTERS, filterPlaces } from '../model/filters';
+import { sortByDistance } from '../model/places';
+
+export function FoodScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigate = useNavigate();
+  const now = useNow();
+  const campusChoice = useCampusChoice(useSchedule());
+  const campusId = campusChoice.value;
+  const allPlaces = useFoodPlaces(campusId);
+  const favourites = useFavouritePlaces();
+  const positionState = usePosition();
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  // The search field is uncontrolled, so a new `key` clears it.
+  const [searchKey, setSearchKey] = useState(0);
+  const [isSortedByDistance, setIsSortedByDistance] = useState(true);
+  const [isMapShown, setIsMapShown] = useState(false);
+  const [openPlaceId, setOpenPlaceId] = useState<string | null>(null);
+
+  const sortOrigin = isSortedByDistance ? positionState.position : null;
+  const places = useMemo(() => {
+    const matches = filterPlaces(allPlaces, filters, { now, favouriteIds: favourites.ids });
+    return sortOrigin ? sortByDistance(matches, sortOrigin, Number.MAX_VALUE) : matches;
+  }, [allPlaces, filters, now, favourites, sortOrigin]);
+
+  const frameProps = { title: t('food.title'), actions: <ChoiceLink {...campusChoice} /> };
+  const padding = useContentPadding(frameProps);
+  const rowProps = { now, favourites, origin: positionState.position, onOpen: setOpenPlaceId };
+  const openPlace = allPlaces.find(({ id }) => id === openPlaceId);
+
+  function clearFilters(): void {
+    setFilters(EMPTY_FILTERS);
+    setSearchKey(key => key + 1);
+  }
+
+  const controls = (
+    <Column gap={8}>
+      <Row>
+        <Column isFlexible>
+          <PlaceSearchField
+            key={searchKey}
+            query={filters.query}
+            onChange={query => setFilters({ ...filters, query })}
+          />
+        </Column>
+        <IconButton
+          isRaised
+          icon={isMapShown ? 'list-outline' : 'map-outline'}
+          color="accent"
+          label={t(isMapShown ? 'food.showList' : 'food.showMap')}
+          onPress={() => setIsMapShown(!isMapShown)}
+        />
+      </Row>
+      <FilterBar filters={filters} onChange={setFilters} />
+    </Column>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="restaurant-outline"
+      tone="orange"
+      title={t('food.noMatch')}
+      message={t(dependsOnHoursOrPrice(filters) ? 'food.noHoursHint' : 'food.noMatchHint')}
+      action={{ label: t('food.clearFilters'), onPress: clearFilters }}
+    />
+  );
+
+  return (
+    <>
+      {isMapShown ? (
+        <ScreenFrame {...frameProps}>
+          <Column isFlexible gap={12} style={[padding, styles.mapPage]}>
+            {controls}
+            {places.length > 0 ? (
+              <PlaceMap campusId={campusId} places={places} {...rowProps} />
+            ) : (
+              emptyState
+            )}
+          </Column>
+        </ScreenFrame>
+      ) : (
+        <ListScreen
+          {...frameProps}
+          floatingAction={{
+            icon: 'add',
+            label: t('food.form.addTitle'),
+            onPress: () => navigate('foodPlace', { campus: campusId }),
+          }}
+          header={
+            <>
+              <WheelCard campusId={campusId} />
+              {controls}
+              <Row wraps justify="space-between" style={styles.summary}>
+                <Text variant="section">{t('food.placeCount', { count: places.length })}</Text>
+                <SortControl
+                  {...positionState}
+                  isSorted={isSortedByDistance}
+                  onChange={setIsSortedByDistance}
+                />
+              </Row>
+            </>
+          }
+          data={places}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === places.length - 1}>
+              <PlaceRow place={item} {...rowProps} />
+            </GroupedRow>
+          )}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={
+            <Text variant="caption" color="quiet" style={styles.credit}>
+              {t('food.credit')}
+            </Text>
+          }
+        />
+      )}
+      {openPlace && <PlaceSheet place={openPlace} onClose={() => setOpenPlaceId(null)} />}
+    </>
+  );
+}
+
+/** Keeps its text when switching between the list and the map remounts it. */
+function PlaceSearchField({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [initialQuery] = useState(query);
+  return <SearchField label={t('food.search')} defaultValue={initialQuery} onChange={onChange} />;
+}
+
+const useStyles = createStyles(() => ({
+  mapPage: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  summary: { marginVertical: -8 },
+  credit: { paddingTop: 16 },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/shared/design-system/Card';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { ListRow } from '@/shared/design-system/ListRow';
+import type { Layer, LayerItem } from '../model/layers';
+
+interface LayerListProps {
+  layer: Exclude<Layer, 'buildings'>;
+  items: LayerItem[];
+  onSelectItem: (item: LayerItem) => void;
+}
+
+export function LayerList({ layer, items, onSelectItem }: LayerListProps): ReactNode {
+  const { t } = useTranslation();
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={t(`map.emptyLayer.${layer}`)}
+        message={t('map.emptyLayer.hint')}
+      />
+    );
+  }
+  return (
+    <RowGroup role="region" aria-label={t(`map.layer.${layer}`)}>
+      {items.map(item => (
+        <ListRow
+          key={item.id}
+          icon={item.icon}
+          tone={item.tone}
+          title={item.title}
+          subtitle={item.subtitle}
+          onPress={() => onSelectItem(item)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,2 @@
+export { CampusMap } from './components/CampusMap';
+export { formatDistance } from './model/formatDistance';

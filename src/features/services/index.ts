@@ -1,0 +1,1 @@
+export { servicesContribution } from './data/contribution';

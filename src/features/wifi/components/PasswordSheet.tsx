@@ -1,0 +1,56 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { Button } from '@/shared/design-system/Button';
+import { FormTextField } from '@/shared/design-system/FormTextField';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { Text } from '@/shared/design-system/Text';
+import { runAction } from '@/shared/design-system/toast';
+
+/** The limit of `NEHotspotEAPSettings.password`. */
+const MAX_PASSWORD_LENGTH = 64;
+
+const passwordFormSchema = z.object({
+  password: z
+    .string()
+    .check(z.minLength(1, 'required'), z.maxLength(MAX_PASSWORD_LENGTH, 'tooLong')),
+});
+
+interface PasswordSheetProps {
+  ssid: string;
+  onSubmit: (password: string) => void;
+  onClose: () => void;
+}
+
+export function PasswordSheet({ ssid, onSubmit, onClose }: PasswordSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: standardSchemaResolver(passwordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const submitForm = handleSubmit(({ password }) => {
+    onClose();
+    onSubmit(password);
+  });
+
+  return (
+    <Sheet title={ssid} hasUnsavedInput={formState.isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="password"
+        icon="lock-closed-outline"
+        label={t('wifi.password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() => runAction(submitForm())}
+      />
+      <Text variant="caption" color="quiet">
+        {t('wifi.passwordUse')}
+      </Text>
+      <Button label={t('wifi.setUp')} onPress={() => runAction(submitForm())} />
+    </Sheet>
+  );
+}
