@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { useGradeSettings, useUpdateGradeSettings } from '../data/settings';
+
+export function HideMarksButton({ isRaised }: { isRaised?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const hidesMarks = useGradeSettings()?.hidesMarks ?? false;
+  const updateSettings = useUpdateGradeSettings();
+  return (
+    <IconButton
+      icon={hidesMarks ? 'eye-off-outline' : 'eye-outline'}
+      label={t(hidesMarks ? 'grades.showMarks' : 'grades.hideMarks')}
+      isRaised={isRaised}
+      onPress={() => updateSettings({ hidesMarks: !hidesMarks })}
+    />
+  );
+}

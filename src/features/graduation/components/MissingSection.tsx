@@ -1,0 +1,119 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalog } from '@/features/grades';
+import { useSchedule } from '@/features/schedule';
+import { setMembership } from '@/shared/collections';
+import { Badge } from '@/shared/design-system/Badge';
+import { RowGroup } from '@/shared/design-system/Card';
+import { Footnote } from '@/shared/design-system/Footnote';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { Section } from '@/shared/design-system/Section';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { runAction } from '@/shared/design-system/toast';
+import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { joinDetails } from '@/shared/i18n/format';
+import { formatCourseName } from '@/shared/schedule/format';
+import { useUpdateAuditSettings } from '../data/settings';
+import { isOutstanding, type Audit, type CourseRequirement } from '../model/audit';
+import { formatCategory } from '../model/labels';
+import { getNextTermId } from '../model/projection';
+
+const COLLAPSED_COURSE_COUNT = 4;
+/** Next term's offerings can be published at any time. */
+const OFFERINGS_MAX_AGE_DAYS = 1;
+
+function SubstitutionSheet({
+  course,
+  onClose,
+}: {
+  course: CourseRequirement;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateAuditSettings();
+  const setSubstituted = (isSubstituted: boolean): Promise<void> =>
+    updateSettings(({ substitutedNames }) => ({
+      substitutedNames: setMembership(substitutedNames, course.name, isSubstituted),
+    }));
+  return (
+    <Sheet title={formatCourseName(course)} onClose={onClose}>
+      <RowGroup>
+        <SwitchRow
+          title={t('graduation.missing.substitute')}
+          isChecked={course.standing === 'substituted'}
+          onChange={isSubstituted => runAction(setSubstituted(isSubstituted))}
+        />
+      </RowGroup>
+      <Footnote>{t('graduation.missing.substituteHint')}</Footnote>
+    </Sheet>
+  );
+}
+
+export function MissingSection({ audit }: { audit: Audit }): ReactNode {
+  const { t } = useTranslation();
+  const nextTermId = getNextTermId(useSchedule().termId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [selectedName, setSelectedName] = useState<string | null>(null);
+
+  const requirements = [
+    ...audit.requirements.filter(isOutstanding),
+    ...audit.requirements.filter(({ standing }) => standing === 'substituted'),
+  ];
+  const courseNames = requirements.flatMap(({ names }) =>
+    names.map(name => ({ termId: nextTermId, name })),
+  );
+  const { entries } = useCatalog(nextTermId, courseNames, OFFERINGS_MAX_AGE_DAYS);
+  const courses = requirements.map(course => {
+    const offeredIndex = course.keys.findIndex(key => entries[key]);
+    const nameEn = course.nameEn ?? entries[course.keys[offeredIndex] ?? '']?.nameEn ?? null;
+    return { ...course, nameEn, offeredName: course.names[offeredIndex] };
+  });
+  const selectedCourse = courses.find(({ name }) => name === selectedName);
+  const canExpand = !isExpanded && courses.length > COLLAPSED_COURSE_COUNT;
+  const missingByCategory = audit.categories
+    .filter(({ missing }) => missing > 0)
+    .map(({ category, missing }) => `${formatCategory(category, audit.rules)} ${missing}`);
+
+  return (
+    <Section
+      title={t('graduation.missing.title')}
+      action={
+        canExpand ? { label: t('common.seeAll'), onPress: () => setIsExpanded(true) } : undefined
+      }
+    >
+      <RowGroup>
+        {audit.total.missing > 0 ? (
+          <ListRow
+            icon="layers-outline"
+            tone="orange"
+            title={t('graduation.missing.credits', { count: audit.total.missing })}
+            subtitle={joinDetails(...missingByCategory)}
+          />
+        ) : (
+          <ListRow icon="checkmark-done-outline" title={t('graduation.missing.noCredits')} />
+        )}
+        {courses
+          .slice(0, isExpanded ? undefined : COLLAPSED_COURSE_COUNT)
+          .map(({ offeredName, ...course }) => (
+            <ListRow
+              key={course.name}
+              title={formatCourseName(course)}
+              subtitle={joinDetails(
+                course.credits !== null && t('schedule.credits', { count: course.credits }),
+                offeredName && t('graduation.missing.offered'),
+              )}
+              onPress={course.standing === 'trial' ? undefined : () => setSelectedName(course.name)}
+              trailing={
+                course.standing !== 'missing' && (
+                  <Badge tone="neutral" label={t(`graduation.standing.${course.standing}`)} />
+                )
+              }
+            />
+          ))}
+      </RowGroup>
+      {selectedCourse && (
+        <SubstitutionSheet course={selectedCourse} onClose={() => setSelectedName(null)} />
+      )}
+    </Section>
+  );
+}

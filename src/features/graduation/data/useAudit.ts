@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { getTermRank, getTermYear, useCatalog, useTranscript } from '@/features/grades';
+import { profileQuery, useSchedule } from '@/features/schedule';
+import { useTrialCourses } from '@/features/trial';
+import type { QueryResult } from '@/shared/api/useCachedQuery';
+import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
+import { auditGraduation, type Audit } from '../model/audit';
+import { listTakenCourses } from '../model/courses';
+import { listGaps, type GraduationGaps } from '../model/gaps';
+import { resolveRules } from '../model/rules';
+import { auditSettingsRecord } from './settings';
+
+export interface AuditResult extends QueryResult<Audit> {
+  /** Terms whose courses are missing from the audit, wholly or in part. */
+  incompleteTermIds: string[];
+  /** Some courses could not be looked up, so their categories may be wrong. */
+  isProvisional: boolean;
+}
+
+export function useAudit(): AuditResult {
+  const { data: transcript, catalogStatus, ...result } = useTranscript();
+  const { courses: enrolledCourses, termId } = useSchedule();
+  const profile = useRecord(profileQuery.record);
+  const settings = useRecordEntry(auditSettingsRecord)?.value;
+  const allTrialCourses = useTrialCourses();
+  // A plan for a term that is over can no longer earn credits.
+  const trialCourses = useMemo(
+    () => allTrialCourses.filter(course => getTermRank(course.termId) >= getTermRank(termId)),
+    [allTrialCourses, termId],
+  );
+
+  const ungradedCourses = [...enrolledCourses, ...trialCourses].filter(course =>
+    transcript?.attempts.every(
+      attempt => attempt.termId !== course.termId || attempt.name !== course.name,
+    ),
+  );
+  const { entries: catalog, status } = useCatalog('ungraded', ungradedCourses);
+  // Without any category the first figures would be far off, so they wait for the lookup.
+  const isAwaitingCatalog =
+    catalogStatus === 'loading' && !transcript?.attempts.some(attempt => attempt.catalogEntry);
+
+  const audit = useMemo(() => {
+    if (!transcript || !settings || isAwaitingCatalog) return null;
+    const rules = resolveRules(
+      profile,
+      getTermYear(transcript.attempts[0]?.termId ?? termId),
+      settings,
+    );
+    const courses = listTakenCourses({
+      attempts: transcript.attempts,
+      enrolledCourses,
+      trialCourses,
+      catalog,
+    });
+    return auditGraduation(courses, rules, settings, termId);
+  }, [
+    transcript,
+    settings,
+    isAwaitingCatalog,
+    profile,
+    termId,
+    enrolledCourses,
+    trialCourses,
+    catalog,
+  ]);
+
+  const withheldTerms =
+    transcript?.terms.filter(term => term.isWithheld && term.termId !== termId) ?? [];
+  return {
+    ...result,
+    data: audit,
+    incompleteTermIds: [
+      ...(transcript?.incompleteTermIds ?? []),
+      ...withheldTerms.map(term => term.termId),
+    ],
+    isProvisional: catalogStatus === 'failed' || status === 'failed',
+  };
+}
+
+/** Loads the grades if needed. Null until they are loaded, and if the rules are unknown. */
+export function useGraduationGaps(): GraduationGaps | null {
+  const audit = useAudit().data;
+  return useMemo(() => (audit?.total.target ? listGaps(audit) : null), [audit]);
+}

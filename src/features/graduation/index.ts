@@ -1,0 +1,11 @@
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+
+export { useAudit, useGraduationGaps } from './data/useAudit';
+export { findFilledGap, type GraduationGaps } from './model/gaps';
+
+export const CreditsCard = createLazyComponent(
+  async () => (await import('./components/CreditsCard')).CreditsCard,
+);
+export const GeneralEducationSection = createLazyComponent(
+  async () => (await import('./components/GeneralEducationSection')).GeneralEducationSection,
+);

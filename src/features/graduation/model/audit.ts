@@ -1,0 +1,119 @@
+import type { LocalizedText } from '@nextbell/contract';
+import type { Threshold } from '@nextbell/contract/campus/curricula';
+import { getCourseKey } from '@nextbell/contract/grades';
+import { sumBy, sumCredits } from '@/shared/sum';
+import { assignGroups, type AuditCourse, type Standing, type TakenCourse } from './courses';
+import { summarizeCredits, type CreditSummary } from './credits';
+import { projectGraduation, type Projection } from './projection';
+import type { RequiredCourse, Rules } from './rules';
+import type { AuditSettings } from './settings';
+
+export interface CourseRequirement extends RequiredCourse {
+  /** `names`, joined. */
+  name: string;
+  nameEn: string | null;
+  standing: Standing | 'substituted' | 'missing';
+}
+
+export interface ThresholdStatus {
+  id: string;
+  name: LocalizedText;
+  isOwn: boolean;
+  isChecked: boolean;
+  progress: { count: number; requiredCount: number } | null;
+}
+
+export interface Audit extends CreditSummary {
+  rules: Rules;
+  courses: AuditCourse[];
+  /** Earned credits that fill no requirement. */
+  surplusCredits: number;
+  requirements: CourseRequirement[];
+  thresholds: ThresholdStatus[];
+  projection: Projection;
+}
+
+/** Neither passed nor being taken. */
+export function isOutstanding({ standing }: CourseRequirement): boolean {
+  return standing === 'missing' || standing === 'trial';
+}
+
+function checkRequirements(
+  courses: AuditCourse[],
+  rules: Rules,
+  settings: AuditSettings,
+): CourseRequirement[] {
+  const keyedCourses = courses.map(course => ({ ...course, key: getCourseKey(course.name) }));
+  return rules.requiredCourses.map(requiredCourse => {
+    const name = requiredCourse.names.join(' / ');
+    const match = keyedCourses.find(({ key }) => requiredCourse.keys.includes(key));
+    const unmatchedStanding = settings.substitutedNames.includes(name) ? 'substituted' : 'missing';
+    return {
+      ...requiredCourse,
+      name,
+      nameEn: match?.nameEn ?? null,
+      standing: match?.standing ?? unmatchedStanding,
+    };
+  });
+}
+
+function countProgress(
+  { counter }: Threshold,
+  courses: TakenCourse[],
+): ThresholdStatus['progress'] {
+  if (!counter) return null;
+  const { pattern, requiredCount, countsRepeats } = counter;
+  const subjectIds = courses
+    .filter(course => course.standing === 'earned')
+    .filter(
+      course => pattern.test(course.name) || pattern.test(course.catalogEntry?.category ?? ''),
+    )
+    .map(course => course.subjectId);
+  return { count: countsRepeats ? subjectIds.length : new Set(subjectIds).size, requiredCount };
+}
+
+function checkThresholds(
+  courses: TakenCourse[],
+  rules: Rules,
+  settings: AuditSettings,
+): ThresholdStatus[] {
+  const ownThresholds = settings.ownThresholds.map(({ id, name }): Threshold => ({
+    id,
+    name: { zh: name },
+  }));
+  return [...rules.thresholds, ...ownThresholds].map(threshold => {
+    const { id, name } = threshold;
+    const progress = countProgress(threshold, courses);
+    const isMet = progress !== null && progress.count >= progress.requiredCount;
+    const isChecked = settings.isCheckedByThresholdId[id] ?? isMet;
+    return { id, name, isOwn: ownThresholds.includes(threshold), isChecked, progress };
+  });
+}
+
+export function auditGraduation(
+  takenCourses: TakenCourse[],
+  rules: Rules,
+  settings: AuditSettings,
+  currentTermId: string,
+): Audit {
+  const courses = assignGroups(takenCourses, rules, settings);
+  const summary = summarizeCredits(courses, rules);
+  const requirements = checkRequirements(courses, rules, settings);
+  // A missing course takes time even if every credit target is met.
+  const outstandingCredits = sumBy(
+    requirements.filter(isOutstanding),
+    course => course.credits ?? 1,
+  );
+  const creditsToTake = Math.max(summary.total.missing, outstandingCredits);
+  const earnedCredits = sumCredits(courses.filter(course => course.standing === 'earned'));
+
+  return {
+    ...summary,
+    rules,
+    courses,
+    surplusCredits: earnedCredits - summary.total.earned,
+    requirements,
+    thresholds: checkThresholds(takenCourses, rules, settings),
+    projection: projectGraduation(courses, rules, creditsToTake, currentTermId),
+  };
+}

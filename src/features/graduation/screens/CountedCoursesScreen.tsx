@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/shared/api/QueryState';
+import { Badge } from '@/shared/design-system/Badge';
+import { Banner } from '@/shared/design-system/Banner';
+import { RowGroup } from '@/shared/design-system/Card';
+import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { Screen } from '@/shared/design-system/Screen';
+import { Section } from '@/shared/design-system/Section';
+import { runAction } from '@/shared/design-system/toast';
+import { joinDetails } from '@/shared/i18n/format';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { formatCourseName } from '@/shared/schedule/format';
+import { sumCredits } from '@/shared/sum';
+import { useUpdateAuditSettings } from '../data/settings';
+import { useAudit } from '../data/useAudit';
+import type { Audit } from '../model/audit';
+import { listGroups, type AuditCourse } from '../model/courses';
+import { formatGroup } from '../model/labels';
+
+const TONE_BY_STANDING = { inProgress: 'blue', trial: 'neutral' } as const;
+
+interface GroupSectionProps {
+  title: string;
+  courses: AuditCourse[];
+  onSelect: (course: AuditCourse) => void;
+}
+
+function GroupSection({ title, courses, onSelect }: GroupSectionProps): ReactNode {
+  const { t } = useTranslation();
+  if (courses.length === 0) return null;
+  const earnedCredits = sumCredits(courses.filter(course => course.standing === 'earned'));
+  return (
+    <Section title={title} detail={t('graduation.courses.earned', { credits: earnedCredits })}>
+      <RowGroup>
+        {courses.map(course => (
+          <ListRow
+            key={course.subjectId}
+            title={formatCourseName(course)}
+            subtitle={joinDetails(course.termId, t('schedule.credits', { count: course.credits }))}
+            trailing={
+              course.standing !== 'earned' && (
+                <Badge
+                  tone={TONE_BY_STANDING[course.standing]}
+                  label={t(`graduation.standing.${course.standing}`)}
+                />
+              )
+            }
+            onPress={() => onSelect(course)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function CourseGroups({ audit: { courses, rules } }: { audit: Audit }): ReactNode {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateAuditSettings();
+  const [selectedCourse, setSelectedCourse] = useState<AuditCourse | null>(null);
+  const options = listGroups(rules).map(value => ({ value, label: formatGroup(value, rules) }));
+  if (courses.length === 0) {
+    return (
+      <EmptyState
+        icon="list-outline"
+        title={t('graduation.courses.empty')}
+        message={t('grades.empty.message')}
+      />
+    );
+  }
+
+  function moveCourse({ subjectId }: AuditCourse, group: string): void {
+    runAction(
+      updateSettings(settings => ({
+        groupBySubjectId: { ...settings.groupBySubjectId, [subjectId]: group },
+      })),
+    );
+  }
+
+  return (
+    <>
+      <Banner
+        tone="blue"
+        icon="swap-vertical-outline"
+        title={t('graduation.courses.hint')}
+        message={t('graduation.courses.method')}
+      />
+      <Deferred>
+        {options.map(({ value, label }) => (
+          <GroupSection
+            key={value}
+            title={label}
+            courses={courses.filter(course => course.group === value)}
+            onSelect={setSelectedCourse}
+          />
+        ))}
+      </Deferred>
+      {selectedCourse && (
+        <ChoiceSheet
+          label={t('graduation.courses.countAs', { course: formatCourseName(selectedCourse) })}
+          options={options}
+          value={selectedCourse.group}
+          onChange={group => moveCourse(selectedCourse, group)}
+          onClose={() => setSelectedCourse(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CountedCoursesScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('graduation.courses.title')} isRefreshable>
+      <QueryState result={useAudit()}>{audit => <CourseGroups audit={audit} />}</QueryState>
+    </Screen>
+  );
+}
