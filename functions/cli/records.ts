@@ -1,4 +1,5 @@
 import { toSchoolDate } from '@nextbell/contract';
+import { getOfficialTermRange } from '@nextbell/contract/campus/termRange';
 import type { DocumentKind } from '@nextbell/contract/documents';
 import { fetchConduct, parseConduct } from '../src/records/conduct';
 import { fetchDocument, findPdfPath } from '../src/records/documents';
@@ -11,7 +12,6 @@ import {
   parseLeaveRows,
 } from '../src/records/leavePages';
 import { fetchMilitaryService, parseMilitaryService } from '../src/records/military';
-import { getOfficialTermRange } from '../src/records/rocDate';
 import { fetchRoll, parseRoll } from '../src/records/roll';
 import { openMenuItem } from '../src/sis/menu';
 import { parseSisPage } from '../src/sis/session';

@@ -1,4 +1,5 @@
 import { addDays, AppError, getErrorCode, type SchoolDate } from '@nextbell/contract';
+import { getOfficialTermRange } from '@nextbell/contract/campus/termRange';
 import {
   isBlankMark,
   type CourseGrade,
@@ -15,7 +16,7 @@ import type { SisSession } from '../sis/session';
 import { openTermSelector, splitTermId } from '../sis/terms';
 import { mapConcurrently } from './mapConcurrently';
 import { getNoticeText, parseRecordTable } from './recordTable';
-import { getOfficialTermRange, parseRocDate } from './rocDate';
+import { parseRocDate } from './rocDate';
 
 export const GRADES_TARGET: MenuTarget = { labels: ['學期成績'], id: 'AG008' };
 const SURVEY_MARKER = '教學評量';

@@ -1,6 +1,5 @@
-import { AppError, buildSchoolDate, type DateRange, type SchoolDate } from '@nextbell/contract';
+import { AppError, buildSchoolDate, type SchoolDate } from '@nextbell/contract';
 import { ROC_YEAR_OFFSET } from '@nextbell/contract/campus/calendar';
-import { splitTermId } from '../sis/terms';
 
 const SEPARATED_PATTERN = /^(\d{2,4})[-/.年](\d{1,2})[-/.月](\d{1,2})(?!\d)/;
 const COMPACT_PATTERN = /^(\d{3})(\d\d)(\d\d)(?!\d)/;
@@ -28,14 +27,4 @@ export function toRocParts(date: SchoolDate): [year: string, month: string, day:
 
 export function formatRocDate(date: SchoolDate, separator = ''): string {
   return toRocParts(date).join(separator);
-}
-
-/** The administrative dates of a term. A summer or winter session gets the span of both. */
-export function getOfficialTermRange(termId: string): DateRange {
-  const { year, termNumber } = splitTermId(termId);
-  const startYear = Number(year) + ROC_YEAR_OFFSET;
-  const endYear = startYear + 1;
-  if (termNumber === '1') return { startDate: `${startYear}-08-01`, endDate: `${endYear}-01-31` };
-  if (termNumber === '2') return { startDate: `${endYear}-02-01`, endDate: `${endYear}-07-31` };
-  return { startDate: `${endYear}-01-01`, endDate: `${endYear}-08-31` };
 }

@@ -1,4 +1,5 @@
 import type { RollEntry, TermRoll } from '@nextbell/contract/attendance';
+import { getOfficialTermRange } from '@nextbell/contract/campus/termRange';
 import { getText, type HtmlDocument } from '../parsing/html';
 import type { ParsedTable } from '../parsing/table';
 import { openMenuItem, type MenuTarget } from '../sis/menu';
@@ -7,7 +8,7 @@ import { splitTermId } from '../sis/terms';
 import { mapConcurrently } from './mapConcurrently';
 import { parsePeriodGrid } from './periodGrid';
 import { isEmptyPage } from './recordTable';
-import { formatRocDate, getOfficialTermRange, parseRequiredRocDate, toRocParts } from './rocDate';
+import { formatRocDate, parseRequiredRocDate, toRocParts } from './rocDate';
 
 const ROLL_TARGET: MenuTarget = { labels: ['缺曠'], id: 'AK002' };
 

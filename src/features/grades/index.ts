@@ -5,6 +5,7 @@ export { IncompleteTermsBanner } from './components/IncompleteTermsBanner';
 export { NumberField } from './components/NumberField';
 export { gradesContribution } from './data/contribution';
 export { useCatalog } from './data/useCatalog';
+export { useEnrolledTermIds } from './data/useEnrolledTermIds';
 export { useTranscript } from './data/useTranscript';
 export { completesCourse, earnsCredits } from './model/marks';
 export { isInvalidNumberInput, parseNumberInput } from './model/numberInput';

@@ -1,5 +1,6 @@
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
+export { graduationContribution } from './data/contribution';
 export { useAudit, useGraduationGaps } from './data/useAudit';
 export { findFilledGap, type GraduationGaps } from './model/gaps';
 

@@ -1,6 +1,24 @@
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
 export const recordsScreens = {
+  records: createLazyComponent(
+    async () => (await import('@/features/records/screens/RecordsScreen')).RecordsScreen,
+  ),
+  attendance: createLazyComponent(
+    async () => (await import('@/features/attendance/screens/AttendanceScreen')).AttendanceScreen,
+  ),
+  leave: createLazyComponent(
+    async () => (await import('@/features/leave/screens/LeaveScreen')).LeaveScreen,
+  ),
+  leaveForm: createLazyComponent(
+    async () => (await import('@/features/leave/screens/LeaveFormScreen')).LeaveFormScreen,
+  ),
+  sickLeave: createLazyComponent(
+    async () => (await import('@/features/leave/screens/SickLeaveScreen')).SickLeaveScreen,
+  ),
+  documents: createLazyComponent(
+    async () => (await import('@/features/documents/screens/DocumentsScreen')).DocumentsScreen,
+  ),
   grades: createLazyComponent(
     async () => (await import('@/features/grades/screens/GradesScreen')).GradesScreen,
   ),

@@ -1,4 +1,43 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '出缺勤',
+  view: { courses: '課程', records: '紀錄', allTerms: '歷年' },
+  absences: '缺課額度',
+  absencesLeft_other: '缺課剩 {{count}} 節',
+  overLimit_other: '缺課超過 {{count}} 節',
+  left: '剩 {{periods}} 節',
+  over: '超過 {{periods}} 節',
+  unit: { left: '節可缺', over: '節超出' },
+  used: '已缺 {{used}} 節，上限 {{limit}} 節',
+  ofLimit: '上限 {{limit}}',
+  nearLimit: '接近上限',
+  talkToTeacher: '請盡快與老師聯絡',
+  allClear: '沒有課程接近上限',
+  noLimit: '無上限',
+  byCourse: '各課程缺課額度',
+  ambiguous: '其中 {{periods}} 節可能屬於衝堂課程',
+  unmatched_other: '有 {{count}} 節缺課對不到課表',
+  method:
+    '以節計算。上限為學分 × {{weeks}} 週 ÷ 3，零學分課程改用每週節數。遲到與請假不計。老師的規定可能更嚴格。',
+  periods_other: '第 {{periods}} 節',
+  kind: { absent: '缺曠', late: '遲到', leave: '請假' },
+  periodsOfKind: { absent: '缺曠節數', late: '遲到節數', leave: '請假節數' },
+  noClass: '不在課表中',
+  leaveRequested: '已申請請假',
+  skippedRows_other: '學校頁面有 {{count}} 列無法讀取',
+  nothingOnRecord: '沒有紀錄',
+  noCourses: { title: '目前沒有缺課上限', message: '本學期有行事曆與課程後就會顯示。' },
+  clean: { title: '全勤', message: '本學期沒有缺曠、遲到或請假紀錄。' },
+  military: '兵役',
+  conduct: {
+    title: '獎懲',
+    commendation: '嘉獎',
+    minorMerit: '小功',
+    majorMerit: '大功',
+    reprimand: '申誡',
+    minorDemerit: '小過',
+    majorDemerit: '大過',
+  },
+};

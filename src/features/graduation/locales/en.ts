@@ -14,6 +14,7 @@ export const en = {
   generalEducation: 'General education',
   provisional: 'Some courses couldn’t be looked up, so their categories may be wrong.',
   disclaimer: 'This is an estimate by Nextbell. The registrar’s audit is the official one.',
+  localData: 'Graduation thresholds and settings',
   category: {
     required: 'Required',
     elective: 'Elective',

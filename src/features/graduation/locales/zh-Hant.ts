@@ -15,6 +15,7 @@ export const zhHant: Translation<typeof en> = {
   generalEducation: '通識進度',
   provisional: '部分課程查不到開課資料，類別可能不正確。',
   disclaimer: '這是下一堂的試算，正式結果以註冊組的畢業審查為準。',
+  localData: '畢業門檻與設定',
   category: {
     required: '必修',
     elective: '系選修',

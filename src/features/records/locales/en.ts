@@ -1,1 +1,1 @@
-export const en = {};
+export const en = { title: 'Records', term: 'Term {{term}}', all: 'Records and tools' };

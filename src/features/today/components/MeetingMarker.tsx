@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AbsenceBadge } from '@/features/attendance';
 import { Badge } from '@/shared/design-system/Badge';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
 import type { DayListItem } from '../model/dayList';
 
-export function MeetingMarker({ item: { phase, hasClash } }: { item: DayListItem }): ReactNode {
+export function MeetingMarker({
+  item: { meeting, phase, hasClash },
+}: {
+  item: DayListItem;
+}): ReactNode {
   const { t } = useTranslation();
   if (phase === 'past') {
     return (
@@ -22,6 +27,7 @@ export function MeetingMarker({ item: { phase, hasClash } }: { item: DayListItem
           label={t(`today.list.${phase}`)}
         />
       )}
+      {phase !== 'cancelled' && <AbsenceBadge course={meeting.course} />}
       {hasClash && <Badge tone="red" label={t('today.list.clash')} />}
     </Column>
   );

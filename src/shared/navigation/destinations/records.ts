@@ -1,6 +1,49 @@
 import { defineDestinations } from '../destination';
 
 export const recordsDestinations = defineDestinations({
+  records: {
+    path: 'records',
+    titleKey: 'records.title',
+    icon: 'school-outline',
+    tone: 'green',
+    keywords: 'academic summary 學業 紀錄',
+    tab: { index: 3, selectedIcon: 'school' },
+  },
+  attendance: {
+    path: 'attendance',
+    titleKey: 'attendance.title',
+    icon: 'hand-left-outline',
+    tone: 'orange',
+    keywords: 'absences late merits demerits military 出缺勤 缺曠 遲到 獎懲 兵役',
+  },
+  leave: {
+    path: 'leave',
+    titleKey: 'leave.title',
+    icon: 'document-text-outline',
+    tone: 'blue',
+    keywords: 'requests approval withdraw 請假 假單 撤回',
+  },
+  leaveForm: {
+    path: 'leave/new',
+    titleKey: 'leave.form.title',
+    icon: 'create-outline',
+    tone: 'blue',
+    keywords: 'apply personal official 申請 事假 公假',
+  },
+  sickLeave: {
+    path: 'leave/sick',
+    titleKey: 'leave.sick.title',
+    icon: 'thermometer-outline',
+    tone: 'pink',
+    keywords: 'ill unwell 病假 生病',
+  },
+  documents: {
+    path: 'documents',
+    titleKey: 'documents.title',
+    icon: 'documents-outline',
+    tone: 'yellow',
+    keywords: 'certificate transcript confirmation pdf 在學證明 成績單 選課確認單',
+  },
   grades: {
     path: 'grades',
     titleKey: 'grades.title',

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
+import { Badge } from '@/shared/design-system/Badge';
+import type { ScheduledCourse } from '@/shared/schedule/types';
+import { useRecord } from '@/shared/storage/useRecord';
+import { getRollQuery } from '../data/queries';
+import { listCourseAttendance } from '../model/absences';
+import { formatAbsencesLeft } from '../model/format';
+
+/** Warns if `course` is near its absence limit. Reads the cached roll and makes no request. */
+export function AbsenceBadge({ course }: { course: ScheduledCourse }): ReactNode {
+  useTranslation();
+  const schedule = useSchedule(course.termId);
+  const roll = useRecord(getRollQuery(course.termId).record);
+  const attendance =
+    roll && listCourseAttendance(schedule, roll.entries).find(item => item.course.id === course.id);
+  if (!attendance?.isNearLimit) return null;
+  return <Badge tone="red" label={formatAbsencesLeft(attendance.leftCount)} />;
+}

@@ -1,0 +1,28 @@
+import { DOCUMENT_KINDS } from '@nextbell/contract/documents';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/shared/api/useIsOnline';
+import { Banner } from '@/shared/design-system/Banner';
+import { Footnote } from '@/shared/design-system/Footnote';
+import { Screen } from '@/shared/design-system/Screen';
+import { DocumentCard } from '../components/DocumentCard';
+
+export function DocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Screen title={t('documents.title')}>
+      {!isOnline && (
+        <Banner
+          icon="cloud-offline-outline"
+          title={t('common.offline')}
+          message={t('documents.offline')}
+        />
+      )}
+      {DOCUMENT_KINDS.map(kind => (
+        <DocumentCard key={kind} kind={kind} />
+      ))}
+      <Footnote>{t('documents.note')}</Footnote>
+    </Screen>
+  );
+}

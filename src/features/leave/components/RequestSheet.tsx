@@ -1,0 +1,113 @@
+import type { LeaveRefusal, LeaveRequest } from '@nextbell/contract/leave';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPeriods } from '@/features/attendance';
+import { useSubmission } from '@/shared/api/useSubmission';
+import { Banner } from '@/shared/design-system/Banner';
+import { Button } from '@/shared/design-system/Button';
+import { Card } from '@/shared/design-system/Card';
+import { Footnote } from '@/shared/design-system/Footnote';
+import { Column } from '@/shared/design-system/Layout';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { Text } from '@/shared/design-system/Text';
+import { joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { withdrawRequest } from '../data/schoolWrites';
+import { formatKind, formatLeaveDates, formatRefusal } from '../model/format';
+import type { DetailedRequest } from '../model/requests';
+import { ApprovalTimeline } from './ApprovalTimeline';
+
+function WithdrawalPrompt({
+  request,
+  onDismiss,
+}: {
+  request: LeaveRequest;
+  onDismiss: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { isBusy, errorCode, submit } = useSubmission();
+  const [refusal, setRefusal] = useState<LeaveRefusal | null>(null);
+
+  async function confirmWithdrawal(): Promise<void> {
+    const result = await withdrawRequest(runtime, request);
+    if (result.outcome === 'refused') setRefusal(result);
+    else onDismiss();
+  }
+
+  if (refusal)
+    return (
+      <Banner tone="red" title={t('leave.withdraw.refused')} message={formatRefusal(refusal)} />
+    );
+  return (
+    <Column gap={8}>
+      <Text color="soft">{t('leave.withdraw.warning')}</Text>
+      {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
+      <Button
+        variant="danger"
+        label={t('leave.withdraw.confirm')}
+        isBusy={isBusy}
+        onPress={() => submit(confirmWithdrawal)}
+      />
+      {!isBusy && <Button variant="link" label={t('common.cancel')} onPress={onDismiss} />}
+    </Column>
+  );
+}
+
+export function RequestSheet({
+  request,
+  onClose,
+}: {
+  request: DetailedRequest;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { campusData } = useRuntime();
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const periods = request.days.flatMap(day => day.periods);
+
+  function editRequest(): void {
+    onClose();
+    navigate('leaveForm', {
+      edit: request.id,
+      term: campusData.getOfficialTermId(request.startDate),
+    });
+  }
+
+  return (
+    <Sheet title={formatKind(request.kindLabel)} onClose={onClose}>
+      <Column gap={4}>
+        <Text variant="strong">
+          {joinDetails(formatLeaveDates(request), formatPeriods(periods))}
+        </Text>
+        <Text color="soft" selectable>
+          {request.reason}
+        </Text>
+        <Footnote>{t('leave.slipNumber', { id: request.id })}</Footnote>
+      </Column>
+      <Card>
+        <ApprovalTimeline request={request} />
+      </Card>
+      {isWithdrawing && (
+        <WithdrawalPrompt request={request} onDismiss={() => setIsWithdrawing(false)} />
+      )}
+      {request.canWithdraw && !isWithdrawing && (
+        <Column gap={8}>
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={editRequest}
+          />
+          <Button
+            variant="danger"
+            label={t('leave.withdraw.action')}
+            onPress={() => setIsWithdrawing(true)}
+          />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { getLeaveType } from '@nextbell/contract/leave';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/shared/api/QueryState';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { RowGroup } from '@/shared/design-system/Card';
+import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
+import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { leaveOptionsQuery } from '../data/queries';
+import type { LeaveDraft } from '../model/draft';
+
+interface SchoolOptionRowProps {
+  field: 'officialGround' | 'otherKindLabel';
+  draft: LeaveDraft;
+  onChange: (changes: Partial<LeaveDraft>) => void;
+}
+
+/** A choice whose options come from the school's own form. */
+export function SchoolOptionRow({ field, draft, onChange }: SchoolOptionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const result = useCachedQuery(leaveOptionsQuery);
+  return (
+    <QueryState result={result} skeleton={<SkeletonRows rowCount={1} />}>
+      {({ kindLabels, officialGrounds }) => {
+        const otherKindLabels = kindLabels.filter(label => getLeaveType(label) === 'other');
+        const labels = field === 'officialGround' ? officialGrounds : otherKindLabels;
+        return (
+          <RowGroup>
+            <ChoiceRow
+              label={t(`leave.form.${field}`)}
+              options={labels.map(label => ({ value: label, label }))}
+              value={draft[field]}
+              onChange={value => onChange({ [field]: value })}
+            />
+          </RowGroup>
+        );
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,3 @@
+export { PendingLeaveCard } from './components/PendingLeaveCard';
+export { leaveContribution } from './data/contribution';
+export { useLeaveDays } from './data/useRequests';
