@@ -4,7 +4,7 @@ export { HideMarksButton } from './components/HideMarksButton';
 export { IncompleteTermsBanner } from './components/IncompleteTermsBanner';
 export { NumberField } from './components/NumberField';
 export { gradesContribution } from './data/contribution';
-export { useCatalog } from './data/useCatalog';
+export { useCatalogEntries } from './data/useCatalogEntries';
 export { useEnrolledTermIds } from './data/useEnrolledTermIds';
 export { useTranscript } from './data/useTranscript';
 export { completesCourse, earnsCredits } from './model/marks';

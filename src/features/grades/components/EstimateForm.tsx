@@ -7,7 +7,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
-import { joinList } from '@/shared/i18n/format';
+import { isChineseActive, joinList } from '@/shared/i18n/format';
 import { sumBy } from '@/shared/sum';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';
@@ -44,6 +44,10 @@ export function EstimateForm({
     ? grading.map((item, index) => ({
         ...item,
         id: `${index}:${item.label}`,
+        label:
+          item.examKind && !isChineseActive()
+            ? t(`grades.estimate.part.${item.examKind}`)
+            : item.label,
         isMidterm: item.examKind === 'midterm',
       }))
     : FALLBACK_PARTS.map(id => ({

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { buildTranscript, type Transcript } from '../model/transcript';
 import { gradesQuery } from './gradesQuery';
-import { useCatalog, type Catalog } from './useCatalog';
+import { useCatalogEntries, type Catalog } from './useCatalogEntries';
 
 export interface TranscriptResult extends QueryResult<Transcript> {
   /** English names and general-education fields arrive after the marks. */
@@ -15,7 +15,7 @@ export function useTranscript(): TranscriptResult {
   const courses = (history?.terms ?? []).flatMap(term =>
     term.courses.map(({ name }) => ({ termId: term.termId, name })),
   );
-  const { entries, status } = useCatalog('transcript', courses);
+  const { entries, status } = useCatalogEntries('transcript', courses);
   const transcript = useMemo(
     () => history && buildTranscript(history, entries),
     [history, entries],

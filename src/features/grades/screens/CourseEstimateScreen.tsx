@@ -1,7 +1,7 @@
 import { getCourseKey } from '@nextbell/contract/grades';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchedule } from '@/features/schedule';
+import { useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -55,7 +55,9 @@ function CourseCalculator({ course }: { course: ScheduledCourse }): ReactNode {
 
 export function CourseEstimateScreen(): ReactNode {
   const { t } = useTranslation();
-  const { courses } = useSchedule();
+  const schedule = useSchedule();
+  useScheduleRefresh(schedule);
+  const { courses } = schedule;
   const [courseId, setCourseId] = useState(useDestinationParams().course);
   const course = courses.find(({ id }) => id === courseId) ?? courses[0];
 

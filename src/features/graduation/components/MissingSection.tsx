@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalog } from '@/features/grades';
+import { useCatalogEntries } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
@@ -62,7 +62,7 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
   const courseNames = requirements.flatMap(({ names }) =>
     names.map(name => ({ termId: nextTermId, name })),
   );
-  const { entries } = useCatalog(nextTermId, courseNames, OFFERINGS_MAX_AGE_DAYS);
+  const { entries } = useCatalogEntries(nextTermId, courseNames, OFFERINGS_MAX_AGE_DAYS);
   const courses = requirements.map(course => {
     const offeredIndex = course.keys.findIndex(key => entries[key]);
     const nameEn = course.nameEn ?? entries[course.keys[offeredIndex] ?? '']?.nameEn ?? null;

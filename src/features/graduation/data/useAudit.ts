@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getTermRank, getTermYear, useCatalog, useTranscript } from '@/features/grades';
+import { getTermRank, getTermYear, useCatalogEntries, useTranscript } from '@/features/grades';
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { useTrialCourses } from '@/features/trial';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
@@ -34,7 +34,7 @@ export function useAudit(): AuditResult {
       attempt => attempt.termId !== course.termId || attempt.name !== course.name,
     ),
   );
-  const { entries: catalog, status } = useCatalog('ungraded', ungradedCourses);
+  const { entries: catalog, status } = useCatalogEntries('ungraded', ungradedCourses);
   // Without any category the first figures would be far off, so they wait for the lookup.
   const isAwaitingCatalog =
     catalogStatus === 'loading' && !transcript?.attempts.some(attempt => attempt.catalogEntry);

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useScheduleRefresh } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
@@ -51,6 +52,7 @@ export function LeaveForm({
 }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  useScheduleRefresh(schedule);
   const isHandover = useCachedQuery(getLeaveQuery(schedule.termId)).data?.isInMenu === false;
   const [draft, setDraft] = useState(initialDraft);
   // A file picker resolves long after the render that opened it, so changes apply to this copy.

@@ -9,7 +9,7 @@ import {
 } from '@/features/grades';
 import { CreditsCard, useAudit } from '@/features/graduation';
 import { PendingLeaveCard } from '@/features/leave';
-import { profileQuery, useSchedule } from '@/features/schedule';
+import { profileQuery, useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
@@ -50,14 +50,15 @@ function GraduationSummary(): ReactNode {
 export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useRecord(profileQuery.record);
-  const { termId } = useSchedule();
+  const schedule = useSchedule();
+  useScheduleRefresh(schedule);
   const result = useTranscript();
 
   return (
     <Screen isRefreshable>
       <TabHeader
         title={t('records.title')}
-        subtitle={joinDetails(t('records.term', { term: termId }), profile?.className)}
+        subtitle={joinDetails(t('records.term', { term: schedule.termId }), profile?.className)}
       >
         <HideMarksButton isRaised />
       </TabHeader>

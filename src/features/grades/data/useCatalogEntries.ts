@@ -44,7 +44,7 @@ function getCatalogQuery(
 }
 
 /** Looks `courses` up in their terms' offerings: each one once, or again after `maxAgeDays`. */
-export function useCatalog(
+export function useCatalogEntries(
   cacheName: string,
   courses: CourseName[],
   maxAgeDays = Infinity,
