@@ -7,6 +7,7 @@ export { gradesContribution } from './data/contribution';
 export { useCatalogEntries } from './data/useCatalogEntries';
 export { useEnrolledTermIds } from './data/useEnrolledTermIds';
 export { useTranscript } from './data/useTranscript';
+export { getClassEntryYear } from './model/entryYear';
 export { completesCourse, earnsCredits } from './model/marks';
 export { isInvalidNumberInput, parseNumberInput } from './model/numberInput';
 export { getTermNumber, getTermRank, getTermYear } from './model/terms';

@@ -13,7 +13,7 @@ export const en = {
   ofLimit: 'of {{limit}}',
   nearLimit: 'Near the limit',
   talkToTeacher: 'Talk to your teacher',
-  allClear: 'No course near its limit',
+  allClear: 'All clear',
   noLimit: 'No limit',
   byCourse: 'Absences left',
   ambiguous: '{{periods}} may belong to a clashing course',

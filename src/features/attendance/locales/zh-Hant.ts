@@ -14,7 +14,7 @@ export const zhHant: Translation<typeof en> = {
   ofLimit: '上限 {{limit}}',
   nearLimit: '接近上限',
   talkToTeacher: '請盡快與老師聯絡',
-  allClear: '沒有課程接近上限',
+  allClear: '額度充足',
   noLimit: '無上限',
   byCourse: '各課程缺課額度',
   ambiguous: '其中 {{periods}} 節可能屬於衝堂課程',

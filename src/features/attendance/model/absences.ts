@@ -22,7 +22,7 @@ export interface CourseAttendance {
 }
 
 /** The credits, or for a 0-credit course its periods in an average week. */
-export function getWeeklyLoad({ credits, slots }: ScheduledCourse): number {
+function getWeeklyLoad({ credits, slots }: ScheduledCourse): number {
   if (credits > 0) return credits;
   return sumBy(
     slots,

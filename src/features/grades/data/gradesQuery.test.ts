@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { loadSchedule } from '@/features/schedule';
 import { refreshQuery } from '@/shared/api/queryClient';
 import { test } from '../../../../test/support/signedInTest';
-import { getEarliestEntryYear } from '../model/gradeHistory';
+import { getEarliestEntryYear } from '../model/entryYear';
 import { gradesContribution } from './contribution';
 import { gradesQuery } from './gradesQuery';
 

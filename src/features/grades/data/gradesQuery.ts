@@ -5,12 +5,8 @@ import { profileQuery } from '@/features/schedule';
 import type { Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { defineRecord } from '@/shared/storage/record';
-import {
-  getEarliestEntryYear,
-  gradeHistorySchema,
-  mergeGradeReport,
-  type GradeHistory,
-} from '../model/gradeHistory';
+import { getEarliestEntryYear } from '../model/entryYear';
+import { gradeHistorySchema, mergeGradeReport, type GradeHistory } from '../model/gradeHistory';
 import { getTermYear } from '../model/terms';
 
 const gradeHistoryRecord = defineRecord({

@@ -9,25 +9,12 @@ import * as z from 'zod/mini';
 import { sortBy, uniqueBy } from '@/shared/collections';
 import { getTermRank } from './terms';
 
-const STUDY_YEAR_NUMERALS = '一二三';
-const MAX_SUSPENSION_YEARS = 2;
-/** Four years, two of extension and two of suspension, the current one included. */
-const MAX_ENROLLED_YEARS = 8;
-
 /** All reports so far, merged. */
 export const gradeHistorySchema = z.extend(gradeReportSchema, {
   /** When a refresh last found a mark that the phone had not seen. */
   lastNewMark: z.nullable(z.object({ termId: termIdSchema, foundAt: instantSchema })),
 });
 export type GradeHistory = z.infer<typeof gradeHistorySchema>;
-
-/** No page states the entry year, so the search is bounded by the year in a class name like 資科系三. */
-export function getEarliestEntryYear(className: string, currentYear: number): number {
-  const numeral = /([一二三四])[^一二三四]*$/.exec(className)?.[1] ?? '四';
-  const completedYears = STUDY_YEAR_NUMERALS.indexOf(numeral);
-  if (completedYears < 0) return currentYear - MAX_ENROLLED_YEARS + 1;
-  return currentYear - completedYears - MAX_SUSPENSION_YEARS;
-}
 
 function listMarkKeys(term: TermGrades | undefined): string[] {
   return (term?.courses ?? []).flatMap(course =>

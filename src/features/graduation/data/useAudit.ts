@@ -1,5 +1,11 @@
 import { useMemo } from 'react';
-import { getTermRank, getTermYear, useCatalogEntries, useTranscript } from '@/features/grades';
+import {
+  getClassEntryYear,
+  getTermRank,
+  getTermYear,
+  useCatalogEntries,
+  useTranscript,
+} from '@/features/grades';
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { useTrialCourses } from '@/features/trial';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
@@ -41,9 +47,12 @@ export function useAudit(): AuditResult {
 
   const audit = useMemo(() => {
     if (!transcript || !settings || isAwaitingCatalog) return null;
+    const firstTermYear = getTermYear(transcript.attempts[0]?.termId ?? termId);
+    // A transfer student joins a class that entered earlier.
+    const classEntryYear = getClassEntryYear(profile?.className ?? '', getTermYear(termId));
     const rules = resolveRules(
       profile,
-      getTermYear(transcript.attempts[0]?.termId ?? termId),
+      Math.min(firstTermYear, classEntryYear ?? Infinity),
       settings,
     );
     const courses = listTakenCourses({

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Graduation',
-  projected: 'Projected graduation',
+  projected: 'Projected finish',
   projectedIn: 'Projected graduation: {{month}}',
   projectionMethod:
     'The date assumes that you pass this term, then earn {{credits}} credits a term.',

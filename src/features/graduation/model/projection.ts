@@ -7,6 +7,7 @@ import type { Rules } from './rules';
 
 const MIN_TERM_CREDITS = 9;
 const MAX_TERM_CREDITS = 25;
+const MIN_PACE_TERM_COUNT = 2;
 
 export interface Projection {
   termId: string;
@@ -31,8 +32,8 @@ export function getNextTermId(termId: string): string {
   return toTermId(toTermIndex(termId) + 1);
 }
 
-/** The student's mean over finished regular terms, or an even load before the first one. */
-function estimateCreditsPerTerm(courses: AuditCourse[], rules: Rules): number {
+/** The mean credits of the finished terms. Null until there are enough of them. */
+function measurePace(courses: AuditCourse[]): number | null {
   const openTermIds = courses
     .filter(course => course.standing === 'inProgress')
     .map(course => course.termId);
@@ -40,25 +41,31 @@ function estimateCreditsPerTerm(courses: AuditCourse[], rules: Rules): number {
     ({ standing, termId }) => standing === 'earned' && !openTermIds.includes(termId),
   );
   const termCount = new Set(finishedCourses.map(course => toTermIndex(course.termId))).size;
-  const evenLoad = rules.studyYears > 0 ? rules.totalCredits / (rules.studyYears * 2) : 0;
-  const mean = termCount > 0 ? sumCredits(finishedCourses) / termCount : evenLoad;
-  return Math.min(Math.max(Math.round(mean), MIN_TERM_CREDITS), MAX_TERM_CREDITS);
+  return termCount < MIN_PACE_TERM_COUNT
+    ? null
+    : Math.round(sumCredits(finishedCourses) / termCount);
 }
 
-/** Assumes that the current courses are passed. Never earlier than the programme's last term. */
+/**
+ * Assumes that the current courses are passed, and then the student's pace so far. A student without
+ * a pace is assumed to take the load that finishes on time. Never earlier than the standard term.
+ */
 export function projectGraduation(
   courses: AuditCourse[],
   rules: Rules,
   missingCredits: number,
   currentTermId: string,
 ): Projection {
-  const creditsPerTerm = estimateCreditsPerTerm(courses, rules);
   const enrolledIndexes = courses
     .filter(course => course.standing !== 'trial')
     .map(course => toTermIndex(course.termId));
   // A current term without courses can still take some of the missing credits.
   const lastUsedIndex = Math.max(toTermIndex(currentTermId) - 1, ...enrolledIndexes);
   const standardIndex = (rules.entryYear + rules.studyYears) * 2 - 1;
+  const remainingTermCount = standardIndex - lastUsedIndex;
+  const onTimeLoad = remainingTermCount > 0 ? Math.ceil(missingCredits / remainingTermCount) : 0;
+  const pace = measurePace(courses) ?? onTimeLoad;
+  const creditsPerTerm = Math.min(Math.max(pace, MIN_TERM_CREDITS), MAX_TERM_CREDITS);
   const termIndex = Math.max(
     lastUsedIndex + Math.ceil(missingCredits / creditsPerTerm),
     standardIndex,

@@ -84,10 +84,10 @@ function toRequiredCourses(list: CourseList | undefined, group: string): Require
 
 export function resolveRules(
   profile: Profile | null,
-  firstTermYear: number,
+  inferredEntryYear: number,
   settings: AuditSettings,
 ): Rules {
-  const entryYear = settings.entryYear ?? firstTermYear;
+  const entryYear = settings.entryYear ?? inferredEntryYear;
   const department = profile?.department ?? '';
   const isPostgraduate = POSTGRADUATE_PATTERN.test(profile?.program ?? '');
   const university = isPostgraduate

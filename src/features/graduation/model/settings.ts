@@ -17,7 +17,7 @@ export type OwnRules = z.infer<typeof ownRulesSchema>;
 export const OWN_CURRICULUM_ID = 'own';
 
 export const auditSettingsSchema = z.object({
-  /** Null uses the year of the first term with courses. */
+  /** Null infers the year from the first term with courses and from the class name. */
   entryYear: z.nullable(z.int()),
   /** Null uses the department's curriculum if it has exactly one. */
   curriculumId: z.nullable(z.string()),

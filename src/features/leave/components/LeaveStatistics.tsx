@@ -10,18 +10,20 @@ import { Text } from '@/shared/design-system/Text';
 
 /** Counts the periods in the school's roll, which also holds leave that was granted on paper. */
 export function LeaveStatistics({
+  termId,
   roll,
   requests,
 }: {
-  roll: TermRoll;
+  termId: string;
+  roll: TermRoll | null;
   requests: LeaveRequest[];
 }): ReactNode {
   const { t } = useTranslation();
-  const types = roll.entries
+  const types = (roll?.entries ?? [])
     .filter(({ kind }) => kind === 'leave')
     .map(({ kindLabel }) => getLeaveType(kindLabel));
   const pendingCount = requests.filter(({ status }) => status === 'submitted').length;
-  const label = t('leave.granted', { term: roll.termId });
+  const label = t('leave.granted', { term: termId });
 
   return (
     <GradientCard role="region" aria-label={label}>
@@ -31,7 +33,7 @@ export function LeaveStatistics({
             {label}
           </Text>
           <Text variant="display" color="onGradient">
-            {t('leave.periodCount', { count: types.length })}
+            {roll ? t('leave.periodCount', { count: types.length }) : '–'}
           </Text>
         </Column>
         {pendingCount > 0 && (
@@ -41,7 +43,7 @@ export function LeaveStatistics({
       <GradientStats
         stats={LEAVE_TYPES.map(type => ({
           label: t(`leave.type.${type}`),
-          value: String(types.filter(other => other === type).length),
+          value: roll ? String(types.filter(other => other === type).length) : '–',
         }))}
       />
     </GradientCard>

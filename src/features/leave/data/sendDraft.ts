@@ -4,6 +4,7 @@ import {
   type LeaveApplication,
   type LeaveRefusal,
 } from '@nextbell/contract/leave';
+import { accountRecord } from '@/shared/api/account';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { createSerialQueue, type Enqueue } from '@/shared/runtime/serialQueue';
@@ -78,7 +79,20 @@ async function runSteps(runtime: Runtime, draft: LeaveDraft, progress: Progress)
   }
 }
 
+/** Ignores failures, because the report must reach the student. Resending skips the sent days. */
+async function storeOutcome(
+  runtime: Runtime,
+  draftId: string,
+  { remainingDraft, sentDays: [firstSentDay] }: SendReport,
+): Promise<void> {
+  await Promise.allSettled([
+    remainingDraft ? saveDraft(runtime, remainingDraft) : deleteDraft(runtime, draftId),
+    ...(firstSentDay ? [reloadLeaveList(runtime, firstSentDay.date)] : []),
+  ]);
+}
+
 async function sendNow(runtime: Runtime, draft: LeaveDraft): Promise<SendReport> {
+  const uid = runtime.records.get(accountRecord)?.uid;
   const progress: Progress = {
     original: draft.replaces && 'standing',
     sentDays: [],
@@ -95,13 +109,11 @@ async function sendNow(runtime: Runtime, draft: LeaveDraft): Promise<SendReport>
   const days = subtractDays(draft.days, progress.sentDays);
   const replaces = progress.original === 'withdrawn' ? null : draft.replaces;
   const remainingDraft = days.length > 0 ? { ...draft, days, replaces } : null;
-  const [firstSentDay] = progress.sentDays;
-  // The report must reach the student even if this fails. Resending skips the days already sent.
-  await Promise.allSettled([
-    remainingDraft ? saveDraft(runtime, remainingDraft) : deleteDraft(runtime, draft.id),
-    ...(firstSentDay ? [reloadLeaveList(runtime, firstSentDay.date)] : []),
-  ]);
-  return { ...progress, errorCode, remainingDraft };
+  const report = { ...progress, errorCode, remainingDraft };
+  // After a sign-out the storage may belong to another student.
+  if (runtime.records.get(accountRecord)?.uid === uid)
+    await storeOutcome(runtime, draft.id, report);
+  return report;
 }
 
 /** Withdraws the request that `draft` replaces, then applies for each day. Never rejects. */

@@ -45,7 +45,7 @@ export function LeaveScreen(): ReactNode {
       }}
       isRefreshable
     >
-      {sources.roll && <LeaveStatistics roll={sources.roll} requests={requests} />}
+      <LeaveStatistics termId={termId} roll={sources.roll} requests={requests} />
       <Deferred>
         {termIds.length > 1 && (
           <ChipGroup
