@@ -10,7 +10,7 @@ import { formatCategory, formatGroup, formatRules, formatThresholdProgress } fro
 
 const STYLE_SHEET = `
 @page { size: A4; margin: 36pt }
-body { margin: 0; color: #111827; font: 12px/1.5 -apple-system, "PingFang TC", "Noto Sans CJK TC", sans-serif }
+body { margin: 0; color: #111827; font: 12px/1.5 -apple-system, Roboto, "Noto Sans", "PingFang TC", "Noto Sans CJK TC", sans-serif }
 h1 { margin: 0; color: #047857; font-size: 26px }
 h2 { margin: 22px 0 4px; font-size: 15px; page-break-after: avoid }
 p { margin: 2px 0; color: #4B5563 }

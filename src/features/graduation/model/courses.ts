@@ -1,5 +1,5 @@
 import type { Course } from '@nextbell/contract';
-import { getCourseKey, type CatalogEntries, type CatalogEntry } from '@nextbell/contract/grades';
+import { getCourseKey, type CatalogEntries } from '@nextbell/contract/grades';
 import { completesCourse, earnsCredits, getTermNumber, type Attempt } from '@/features/grades';
 import { sortBy, uniqueBy } from '@/shared/collections';
 import type { Rules } from './rules';
@@ -12,15 +12,8 @@ export type Standing = (typeof STANDINGS)[number];
 /** A course's group is one of these, or the id of a general-education field. */
 export const FIXED_GROUPS = ['required', 'elective', 'free', 'uncounted'] as const;
 
-export interface TakenCourse {
-  subjectId: string;
-  termId: string;
-  name: string;
-  nameEn: string | null;
-  credits: number;
-  isRequired: boolean;
+export interface TakenCourse extends Omit<Attempt, 'category' | 'midterm' | 'final'> {
   isGeneralEducation: boolean;
-  catalogEntry: CatalogEntry | null;
   standing: Standing;
 }
 

@@ -108,8 +108,8 @@ export function resolveRules(
   const requiredCourses = [
     ...toRequiredCourses(curriculum?.requiredCourses, 'required'),
     ...toRequiredCourses(curriculum?.compulsoryElectives, 'elective'),
-    ...toRequiredCourses(university.languageCourses, LANGUAGE_FIELD_ID),
     ...(ownRules?.requiredCourseNames ?? []).map(name => toRequiredCourse(name, null, 'required')),
+    ...toRequiredCourses(university.languageCourses, LANGUAGE_FIELD_ID),
   ];
 
   return {
