@@ -36,7 +36,6 @@ export const en = {
     credits_other: '{{count}} credits after this term',
     noCredits: 'No credits missing after this term',
     offered: 'offered next term',
-    addToTrial: 'Add to trial',
     substitute: 'My department accepted another course instead',
     substituteHint: 'To move that course’s credits, open “How courses count”.',
   },

@@ -36,7 +36,6 @@ export const zhHant: Translation<typeof en> = {
     credits_other: '本學期後還缺 {{count}} 學分',
     noCredits: '本學期後學分已足夠',
     offered: '下學期有開課',
-    addToTrial: '加入試排',
     substitute: '系上已同意用其他課程替代',
     substituteHint: '要調整該課程的學分類別，請到「課程採計」。',
   },
