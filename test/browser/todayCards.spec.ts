@@ -18,11 +18,11 @@ test.describe('exams', () => {
     await expect(app.getSection('Exams')).toContainText('2 h 40 minData Structures');
   });
 
-  test('omit a course marked "No exam"', async ({ app, page }) => {
+  test('omit a removed exam', async ({ app }) => {
     await app.signIn();
     await app.getSection('Exams').getByRole('button', { name: 'Data Structures' }).click();
 
-    await page.getByRole('checkbox', { name: 'No exam' }).click();
+    await app.pressButton('Remove exam');
 
     await expect(app.getSection('Exams')).not.toContainText('Data Structures');
   });

@@ -90,7 +90,16 @@ export class CollectionSync {
         : await this.cloud.compareAndSet(id, replica.serverRevision, document);
 
     if (result === 'written') {
-      await this.updateReplicas(replicas => acknowledgeWrite(id, replica, replicas.get(id)));
+      await this.updateReplicas(replicas => {
+        const updates = acknowledgeWrite(id, replica, replicas.get(id));
+        // An earlier revision that was reported meanwhile can still be current, after a deletion.
+        const hasConcurrentChange = !isSameRevision(
+          getServerRevision(replicas, id),
+          replica.serverRevision,
+        );
+        if (updates.length > 0 && hasConcurrentChange) this.unverifiedIds.add(id);
+        return updates;
+      });
       return;
     }
     await this.fetchDocument(id);

@@ -72,8 +72,8 @@ export function acknowledgeWrite(
   sent: Replica<SyncedItem>,
   current: Replica<SyncedItem> | undefined,
 ): ReplicaUpdates {
-  // The listener has already reported another server revision.
-  if (!current || !isSameRevision(current.serverRevision, sent.serverRevision)) return [];
+  // The listener has already reported this revision or a later one.
+  if (!current || !isLaterRevision(sent.revision, current.serverRevision)) return [];
   if (!sent.item && !current.item) return [[id, null]];
   return [[id, { ...current, serverRevision: sent.item && sent.revision }]];
 }

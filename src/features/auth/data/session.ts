@@ -9,7 +9,11 @@ import { getCurrentTermId } from '@/shared/schedule/calendar';
 
 /** Clears everything that the app keeps outside its record store. */
 async function clearDeviceData({ device }: Runtime): Promise<void> {
-  await Promise.all([device.secureStore.clear(), device.notifier.cancelAll()]);
+  await Promise.all([
+    device.secureStore.clear(),
+    device.notifier.cancelAll(),
+    device.mediaStore.clear(),
+  ]);
 }
 
 /** The iOS keychain outlives an uninstall, and the app can be terminated during a sign-out. */

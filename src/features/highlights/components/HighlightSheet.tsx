@@ -6,11 +6,11 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
-import { formatInterval } from '@/shared/i18n/format';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { DatedItem } from '@/shared/schedule/datedItem';
+import { formatItemTime } from '@/shared/schedule/formatItemTime';
 import { dismissedItemIdsRecord } from '../data/dismissedItems';
 
 const MAX_DISMISSED_ID_COUNT = 1000;
@@ -42,7 +42,7 @@ export function HighlightSheet({
             <ListRow
               icon="time-outline"
               tone={tone}
-              title={interval ? formatInterval(interval, today) : t('highlights.noDate')}
+              title={interval ? formatItemTime(interval, today) : t('highlights.noDate')}
             />
             <ListRow
               icon="megaphone-outline"

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const zhHant: Translation<typeof en> = {
   title: '重要事項',
+  options: '更多選項',
   notice: '公告',
   noDate: '日期請見公告原文',
   dismiss: '不再顯示',

@@ -4,6 +4,7 @@ import { signOut } from '@/features/auth';
 import { Button } from '@/shared/design-system/Button';
 import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { LocalDataWarning } from './LocalDataWarning';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +26,9 @@ export function SignOutButton(): ReactNode {
           confirmLabel={t('settings.signOut.confirm')}
           onConfirm={() => signOut(runtime)}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <LocalDataWarning />
+        </ConfirmSheet>
       )}
     </>
   );

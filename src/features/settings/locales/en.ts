@@ -11,7 +11,9 @@ export const en = {
     action: 'Sign out',
     title: 'Sign out of Nextbell?',
     message:
-      'This erases your password, saved timetable, class changes, settings and reminders from this phone.',
+      'This erases your password and everything Nextbell saved on this phone. Synced tasks and notes return when you sign in again.',
+    localOnly: 'Only on this phone',
+    export: 'Export a copy',
     confirm: 'Sign out and erase',
   },
 };

@@ -13,7 +13,10 @@ export const zhHant: Translation<typeof en> = {
   signOut: {
     action: '登出',
     title: '要登出下一堂嗎？',
-    message: '這會從手機清除你的密碼、課表、調課紀錄、設定和提醒。',
+    message:
+      '這會清除你的密碼和下一堂存在這支手機的所有資料。已同步的待辦和筆記，再次登入就會回來。',
+    localOnly: '只存在這支手機',
+    export: '匯出備份',
     confirm: '登出並清除',
   },
 };

@@ -1,0 +1,1 @@
+export { deadlineContribution } from './data/contribution';

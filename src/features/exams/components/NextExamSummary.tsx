@@ -1,0 +1,47 @@
+import { toSchoolDate } from '@nextbell/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/shared/design-system/Badge';
+import { GradientCard } from '@/shared/design-system/GradientCard';
+import { GradientStats } from '@/shared/design-system/GradientStats';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { formatDateRange, formatRelativeDate, formatTimeRange } from '@/shared/i18n/format';
+import { useNow } from '@/shared/runtime/useNow';
+import type { Exam } from '../model/exams';
+import { formatCountdownText, formatExamOrigin, formatExamTitle } from '../model/format';
+
+export function NextExamSummary({ exam }: { exam: Exam }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const origin = formatExamOrigin(exam);
+  const date = exam.week
+    ? formatDateRange(exam.week)
+    : formatRelativeDate(toSchoolDate(exam.start), toSchoolDate(now));
+
+  return (
+    <GradientCard>
+      <Row wraps justify="space-between">
+        <Text variant="strong" color="onGradientSoft">
+          {t('exams.next')}
+        </Text>
+        {origin ? <Badge tone="onGradient" label={origin} /> : null}
+      </Row>
+      <Column gap={2}>
+        <Text variant="display" color="onGradient" isTabular>
+          {formatCountdownText(exam, now)}
+        </Text>
+        <Text variant="section" color="onGradient">
+          {formatExamTitle(exam)}
+        </Text>
+      </Column>
+      <GradientStats
+        stats={[
+          { label: t('exams.form.date'), value: date },
+          { label: t('exams.time'), value: exam.week ? null : formatTimeRange(exam) },
+          { label: t('exams.form.room'), value: exam.room },
+        ]}
+      />
+    </GradientCard>
+  );
+}

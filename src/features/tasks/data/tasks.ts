@@ -1,0 +1,38 @@
+import { t } from 'i18next';
+import { useMemo } from 'react';
+import { sortBy } from '@/shared/collections';
+import { showToast } from '@/shared/design-system/toast';
+import type { Runtime } from '@/shared/runtime/createRuntime';
+import {
+  deleteSyncedItem,
+  patchSyncedItem,
+  saveSyncedItem,
+  taskCollection,
+  useSyncedItems,
+  type Task,
+} from '@/shared/sync';
+
+/** Soonest first. */
+export function useOpenTasks(): Task[] {
+  const tasks = useSyncedItems(taskCollection);
+  return useMemo(
+    () => sortBy(tasks?.filter(task => task.state === 'open') ?? [], task => task.due),
+    [tasks],
+  );
+}
+
+export async function toggleTask(runtime: Runtime, { id, state }: Task): Promise<void> {
+  await patchSyncedItem(runtime, taskCollection, id, { state: state === 'open' ? 'done' : 'open' });
+  showToast({
+    message: t(state === 'open' ? 'tasks.toast.done' : 'tasks.toast.reopened'),
+    undo: () => patchSyncedItem(runtime, taskCollection, id, { state }),
+  });
+}
+
+export async function deleteTask(runtime: Runtime, task: Task): Promise<void> {
+  await deleteSyncedItem(runtime, taskCollection, task.id);
+  showToast({
+    message: t('tasks.toast.deleted'),
+    undo: () => saveSyncedItem(runtime, taskCollection, task),
+  });
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useHasPainted } from '../runtime/useHasPainted';
+import { Row } from './Layout';
+import { GroupedRow, ListScreen } from './ListScreen';
+import type { ScreenFrameProps } from './ScreenFrame';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { SECTION_GAP, type ForegroundColor } from './tokens';
+
+const FIRST_FRAME_ROW_COUNT = 4;
+
+export interface ListSection<Item> {
+  title: string;
+  detail?: string;
+  color?: ForegroundColor;
+  items: readonly Item[];
+}
+
+interface SectionRow<Item> {
+  section: ListSection<Item>;
+  item: Item;
+}
+
+interface SectionListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
+  header: ReactNode;
+  /** Empty sections are omitted. */
+  sections: ListSection<Item>[];
+  /** `hasPainted` is false for the first frame, in which a row can omit its costly parts. */
+  renderItem: (item: Item, hasPainted: boolean) => ReactNode;
+}
+
+/** A page whose content is a virtualized list of titled cards. */
+export function SectionListScreen<Item extends { id: string }>({
+  sections,
+  renderItem,
+  ...screenProps
+}: SectionListScreenProps<Item>): ReactNode {
+  const styles = useStyles();
+  const hasPainted = useHasPainted();
+  const rows = sections.flatMap(section => section.items.map(item => ({ section, item })));
+
+  return (
+    <ListScreen<SectionRow<Item>>
+      {...screenProps}
+      data={hasPainted ? rows : rows.slice(0, FIRST_FRAME_ROW_COUNT)}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: { section, item }, index }) => (
+        <>
+          {item === section.items[0] && (
+            <Row wraps justify="space-between" style={[styles.title, index > 0 && styles.gap]}>
+              <Text role="heading" variant="section" color={section.color}>
+                {section.title}
+              </Text>
+              {section.detail ? <Text color="quiet">{section.detail}</Text> : null}
+            </Row>
+          )}
+          <GroupedRow isFirst={item === section.items[0]} isLast={item === section.items.at(-1)}>
+            {renderItem(item, hasPainted)}
+          </GroupedRow>
+        </>
+      )}
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  title: { paddingBottom: 10 },
+  gap: { paddingTop: SECTION_GAP },
+}));
