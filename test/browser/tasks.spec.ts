@@ -10,6 +10,7 @@ const listReminderTimes = async (app, title) =>
 
 test.beforeEach(async ({ app, page }) => {
   await app.signIn();
+  await expect(app.statusCard).toContainText('Data Structures');
   await page.getByRole('tab', { name: 'Tasks' }).click();
 });
 

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { useHasPainted } from '../runtime/useHasPainted';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Row } from './Layout';
 import { GroupedRow, ListScreen } from './ListScreen';
 import type { ScreenFrameProps } from './ScreenFrame';
@@ -36,7 +35,9 @@ export function SectionListScreen<Item extends { id: string }>({
   ...screenProps
 }: SectionListScreenProps<Item>): ReactNode {
   const styles = useStyles();
-  const hasPainted = useHasPainted();
+  // Not `useHasPainted`: FlashList reads past the end of `data` if that grows in an interrupted transition.
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => void requestAnimationFrame(() => setTimeout(() => setHasPainted(true), 0)), []);
   const rows = sections.flatMap(section => section.items.map(item => ({ section, item })));
 
   return (

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, {
   SwipeDirection,
@@ -25,7 +25,8 @@ interface SwipeableRowProps {
   leadingAction?: SwipeAction;
   /** Triggered by a swipe to the left. */
   trailingAction?: SwipeAction;
-  children: ReactNode;
+  /** Disable buttons while `isDragging`, so that releasing a swipe does not also press one. */
+  children: ReactNode | ((isDragging: boolean) => ReactNode);
 }
 
 function ActionPanel({ label, icon, tone }: SwipeAction): ReactNode {
@@ -50,8 +51,15 @@ export function SwipeableRow({
   const { system } = useRuntime().device;
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isDragging, setIsDragging] = useState(false);
+
+  /** Waits a frame, because the release is reported before the press that it would cause. */
+  function endDrag(): void {
+    requestAnimationFrame(() => setIsDragging(false));
+  }
 
   function triggerAction(direction: SwipeDirection): void {
+    endDrag();
     system.playHaptic();
     (direction === SwipeDirection.RIGHT ? leadingAction : trailingAction)?.onTrigger();
     // The row stays if the action fails, and a virtualized list reuses it if the action succeeds.
@@ -68,10 +76,12 @@ export function SwipeableRow({
         overshootRight={false}
         renderLeftActions={leadingAction && (() => <ActionPanel {...leadingAction} />)}
         renderRightActions={trailingAction && (() => <ActionPanel {...trailingAction} />)}
+        onSwipeableOpenStartDrag={() => setIsDragging(true)}
+        onSwipeableWillClose={endDrag}
         onSwipeableWillOpen={triggerAction}
         childrenContainerStyle={styles.surface}
       >
-        {children}
+        {typeof children === 'function' ? children(isDragging) : children}
       </Swipeable>
     </GestureHandlerRootView>
   );

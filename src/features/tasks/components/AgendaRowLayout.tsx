@@ -24,10 +24,10 @@ export function AgendaRowLayout(props: AgendaRowLayoutProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const { trailing, isDone } = props;
-  const content = (
+  const renderContent = (isDragging: boolean): ReactNode => (
     <Row gap={0} align="stretch">
       {props.leading}
-      <Touchable onPress={props.onPress} style={styles.content}>
+      <Touchable disabled={isDragging} onPress={props.onPress} style={styles.content}>
         <Column isFlexible gap={2}>
           <Text
             variant="strong"
@@ -46,7 +46,7 @@ export function AgendaRowLayout(props: AgendaRowLayoutProps): ReactNode {
       </Touchable>
     </Row>
   );
-  if (!props.isSwipeable) return content;
+  if (!props.isSwipeable) return renderContent(false);
   return (
     <SwipeableRow
       leadingAction={props.leadingAction}
@@ -57,7 +57,7 @@ export function AgendaRowLayout(props: AgendaRowLayoutProps): ReactNode {
         onTrigger: props.onDelete,
       }}
     >
-      {content}
+      {renderContent}
     </SwipeableRow>
   );
 }
