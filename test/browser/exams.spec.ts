@@ -27,7 +27,7 @@ test.describe('My exams', () => {
     await app.pressButton('Save');
 
     await expect(page.getByRole('button', { name: 'Data Structures midterm' })).toContainText(
-      '18:30 · A101',
+      '18:30 A101',
     );
   });
 

@@ -8,15 +8,14 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
-import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { restoreExam } from '../data/examChanges';
-import type { Exam } from '../model/exams';
+import { getExamDue, type Exam } from '../model/exams';
 import {
   formatCountdownText,
-  formatExamOrigin,
+  formatExamDetails,
   formatExamTime,
   formatExamTitle,
   isExamSoon,
@@ -50,9 +49,11 @@ function ExamRow({ exam }: { exam: Exam }): ReactNode {
   const tone = isUpcoming ? (exam.course?.tone ?? 'pink') : 'neutral';
   return (
     <ListRow
-      leading={<DayTile date={toSchoolDate(exam.start)} tone={tone} />}
+      leading={
+        <DayTile date={toSchoolDate(getExamDue(exam))} tone={exam.week ? 'neutral' : tone} />
+      }
       title={title}
-      subtitle={joinDetails(time, exam.room, formatExamOrigin(exam))}
+      subtitle={formatExamDetails(exam, toSchoolDate(now))}
       trailing={
         isUpcoming && (
           <Badge

@@ -2,26 +2,21 @@ import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatCard } from '@/shared/design-system/StatCard';
-import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Exam } from '../model/exams';
-import { formatCountdown, formatExamOrigin, formatExamTime, isExamSoon } from '../model/format';
+import { formatCountdown, formatExamDetails, isExamSoon } from '../model/format';
 
 export function ExamTile({ exam, title }: { exam: Exam; title: string }): ReactNode {
   useTranslation();
   const navigate = useNavigate();
   const now = useNow();
-  const captionLines = [
-    formatExamTime(exam, toSchoolDate(now)),
-    joinDetails(formatExamOrigin(exam), exam.room),
-  ];
   return (
     <StatCard
       {...formatCountdown(exam, now)}
       color={isExamSoon(exam, now) ? 'orange' : 'main'}
       title={title}
-      caption={captionLines.filter(Boolean).join('\n')}
+      caption={formatExamDetails(exam, toSchoolDate(now))}
       onPress={() => navigate('examForm', { id: exam.id })}
     />
   );

@@ -1,4 +1,4 @@
-import { toSchoolDate } from '@nextbell/contract';
+import { toClockTime, toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
@@ -6,7 +6,7 @@ import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
-import { formatDateRange, formatRelativeDate, formatTimeRange } from '@/shared/i18n/format';
+import { formatDateRange, formatRelativeDate } from '@/shared/i18n/format';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Exam } from '../model/exams';
 import { formatCountdownText, formatExamOrigin, formatExamTitle } from '../model/format';
@@ -38,7 +38,7 @@ export function NextExamSummary({ exam }: { exam: Exam }): ReactNode {
       <GradientStats
         stats={[
           { label: t('exams.form.date'), value: date },
-          { label: t('exams.time'), value: exam.week ? null : formatTimeRange(exam) },
+          { label: t('exams.form.starts'), value: exam.week ? null : toClockTime(exam.start) },
           { label: t('exams.form.room'), value: exam.room },
         ]}
       />

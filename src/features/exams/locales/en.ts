@@ -8,7 +8,6 @@ export const en = {
   upcoming: 'Upcoming',
   past: 'Past',
   removed: 'Removed',
-  time: 'Time',
   origin: { expected: 'Expected', syllabus: 'From the syllabus' },
   kind: { midterm: 'Midterm', final: 'Final', other: 'Exam' },
   named: { midterm: '{{course}} midterm', final: '{{course}} final' },

@@ -47,6 +47,15 @@ describe('automatic exams', () => {
     ]);
   });
 
+  test('keep the school’s make-up day if the syllabus names the school’s exam week', () => {
+    const [midterm] = listCourseExams({
+      weekday: 1,
+      weeklyPlan: [{ week: 8, examKind: 'midterm' }],
+    });
+
+    expect(midterm.start).toBe(parseTaipeiTime('2026-11-02 10:10'));
+  });
+
   test('ignore a syllabus week outside the term', () => {
     expect(listCourseExams({ weeklyPlan: [{ week: 40, examKind: 'midterm' }] })[0].origin).toBe(
       'expected',

@@ -1,6 +1,8 @@
 import {
+  addDays,
   countDaysBetween,
   DAY_MS,
+  isDateInRange,
   MINUTE_MS,
   toDayInterval,
   toSchoolDate,
@@ -53,9 +55,13 @@ function findExamWeek(
   const planItem = syllabus?.weeklyPlan.find(
     item => item.examKind === kind && item.week >= 1 && item.week <= term.weekCount,
   );
-  if (planItem) return { week: getTermWeekRange(term, planItem.week), origin: 'syllabus' };
-  const week = kind === 'midterm' ? term.midterms : term.finals;
-  return week && { week, origin: 'expected' };
+  const schoolWeek = kind === 'midterm' ? term.midterms : term.finals;
+  if (!planItem) return schoolWeek && { week: schoolWeek, origin: 'expected' };
+
+  const planWeek = getTermWeekRange(term, planItem.week);
+  // If both mean the same week, the school's dates are better: they make up for its holidays.
+  const isSameWeek = schoolWeek && isDateInRange(addDays(planWeek.startDate, 2), schoolWeek);
+  return { week: isSameWeek ? schoolWeek : planWeek, origin: 'syllabus' };
 }
 
 /** The school and the syllabuses name only weeks, so an exam is expected at the first class in its week. */

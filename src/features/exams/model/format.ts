@@ -30,6 +30,12 @@ export function formatExamOrigin({ origin }: Exam): string | null {
   return origin === 'expected' || origin === 'syllabus' ? t(`exams.origin.${origin}`) : null;
 }
 
+/** The time, and on a second line the origin and the room. */
+export function formatExamDetails(exam: Exam, today: SchoolDate): string {
+  const lines = [formatExamTime(exam, today), joinDetails(formatExamOrigin(exam), exam.room)];
+  return lines.filter(Boolean).join('\n');
+}
+
 export function formatCountdown(exam: Exam, now: Instant): { value: string; unit?: string } {
   const countdown = getCountdown(exam, now);
   if (countdown.kind === 'started') return { value: t(exam.week ? 'exams.thisWeek' : 'exams.now') };

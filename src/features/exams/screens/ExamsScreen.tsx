@@ -25,7 +25,9 @@ export function ExamsScreen(): ReactNode {
   useEffect(() => void refreshSyllabuses(runtime), [runtime]);
 
   const [nextExam] = upcomingExams;
-  const otherExams = (allExams ?? []).filter(exam => !upcomingExams.includes(exam));
+  const otherExams = (allExams ?? []).filter(
+    exam => !upcomingExams.some(({ id }) => id === exam.id),
+  );
 
   return (
     <Screen
