@@ -15,7 +15,7 @@ const MIN_SCALE_LOAD = 8;
 
 /** From the top of a bar to its bottom. */
 const SERIES = [
-  { id: 'other', tone: 'orange' },
+  { id: 'other', tone: 'blue' },
   { id: 'tasks', tone: 'green' },
   { id: 'exams', tone: 'pink' },
 ] as const satisfies { id: string; tone: Tone }[];

@@ -8,7 +8,7 @@ export const en = {
   upcoming: 'Upcoming',
   past: 'Past',
   removed: 'Removed',
-  origin: { expected: 'Expected', syllabus: 'From the syllabus' },
+  origin: { expected: 'Expected', syllabus: 'Per syllabus' },
   kind: { midterm: 'Midterm', final: 'Final', other: 'Exam' },
   named: { midterm: '{{course}} midterm', final: '{{course}} final' },
   dayUnit_one: 'day',

@@ -23,7 +23,7 @@ export function SyncSection(): ReactNode {
       <RefusalBanner refusedCount={refusedCount} />
       <RowGroup>
         <ListRow
-          icon={isOffline ? 'cloud-offline-outline' : 'cloud-done-outline'}
+          icon={isOffline ? 'cloud-offline-outline' : 'sync-outline'}
           tone={isOffline ? 'neutral' : 'green'}
           title={
             lastSyncedAt === null

@@ -40,7 +40,7 @@ function toDatedItem(task: Task, schedule: Schedule): DatedItem {
     interval: { start: task.due, end: task.due + MINUTE_MS },
     leadDays: 2,
     link: { id: 'taskForm', params: { id: task.id } },
-    icon: 'checkbox-outline',
+    icon: 'document-text-outline',
     tone: 'green',
   };
 }

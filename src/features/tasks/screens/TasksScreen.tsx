@@ -1,7 +1,7 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useUpcomingExams } from '@/features/exams';
+import { refreshSyllabuses, useUpcomingExams } from '@/features/exams';
 import { useSchedule } from '@/features/schedule';
 import { SyncBanner } from '@/features/sync';
 import { ChipGroup } from '@/shared/design-system/Chip';
@@ -14,6 +14,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { destinations } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { taskCollection, useSyncedItems } from '@/shared/sync';
 import { AgendaRow } from '../components/AgendaRow';
@@ -30,12 +31,14 @@ const EMPTY_STATES = {
 
 export function TasksScreen(): ReactNode {
   const { t } = useTranslation();
+  const runtime = useRuntime();
   const navigate = useNavigate();
   const schedule = useSchedule();
   const now = useNow();
   const tasks = useSyncedItems(taskCollection);
   const exams = useUpcomingExams(schedule);
   const [filter, setFilter] = useState<AgendaFilter>('all');
+  useEffect(() => void refreshSyllabuses(runtime), [runtime]);
 
   const groups = useMemo(
     () => buildAgenda(tasks ?? [], exams, filter, now),
