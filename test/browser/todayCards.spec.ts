@@ -8,7 +8,7 @@ test.describe('exams', () => {
     await app.signIn();
 
     await expect(app.getSection('Exams')).toContainText(
-      '7 daysData StructuresTue 27 Oct, 10:10Expected · G312',
+      '7 daysData StructuresTue 27 Oct, 10:10 Expected · G312',
     );
   });
 

@@ -165,6 +165,18 @@ test('an invalid document on the server does not hide the others', async () => {
   expect(listTitles(first)).toEqual(['essay']);
 });
 
+test('a missing Firebase identity causes one session renewal', async () => {
+  const runtime = await launchSignedIn(createMemoryCloud());
+  await (await runtime.loadFirebase()).signOut();
+  const renewSpy = vi.spyOn(runtime.api, 'renewSession').mockResolvedValue();
+
+  await startSync(runtime);
+  retrySync(runtime);
+  await waitForIdle();
+
+  expect(renewSpy).toHaveBeenCalledOnce();
+});
+
 test('a background refresh sends the outbox', async () => {
   const cloud = createMemoryCloud();
   const runtime = await launchSignedIn(cloud);

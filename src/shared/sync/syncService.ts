@@ -20,7 +20,6 @@ interface SyncSession {
 
 const sessionByRuntime = new WeakMap<Runtime, SyncSession>();
 
-/** Never logs in: the app's next call to the school restores a lost identity. */
 async function openCloud(runtime: Runtime): Promise<{ cloud: CloudStore; uid: string }> {
   const firebase = await runtime.loadFirebase();
   const uid = await firebase.getUid();
@@ -38,8 +37,18 @@ function startSession(runtime: Runtime): SyncSession {
     sessionByRuntime.get(runtime) === session &&
     getActiveAccount(runtime.records)?.uid === ownerUid;
   let connections: CollectionConnection[] | undefined;
+  let hasTriedRenewal = false;
+
+  /** The app can end before a sign-in's identity is stored. Tries once, because it logs in to the school. */
+  async function restoreIdentity(): Promise<void> {
+    const hasIdentity = (await (await runtime.loadFirebase()).getUid()) === ownerUid;
+    if (hasIdentity || !(await network.isOnline()) || hasTriedRenewal || !isActive()) return;
+    hasTriedRenewal = true;
+    await runtime.api.renewSession();
+  }
 
   async function connectCollections(): Promise<void> {
+    await restoreIdentity();
     const { cloud, uid } = await openCloud(runtime);
     await cloud.setOnline(await network.isOnline());
     if (!isActive()) return;
