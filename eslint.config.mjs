@@ -11,12 +11,13 @@ const TEST_FILES = ['**/*.test.*', 'test/**', 'bench/**', 'dev/screens/**'];
 
 const NATIVE_ONLY_LIBRARIES = [
   '@notifee/',
-  '@react-native-community/(datetimepicker|geolocation)',
+  '@react-native-community/(datetimepicker|geolocation|image-editor)',
   '@swan-io/react-native-browser',
   'react-native-(background-fetch|bootsplash|device-info|haptic-feedback|keychain)',
   'react-native-(linear-gradient|localize|permissions|share|view-shot|file-access|image-picker)',
   'react-native-(html-to-pdf|maps|nitro|vision-camera|wifi-reborn)',
-  '@react-native-camera-roll/',
+  '@react-native-(camera-roll|clipboard|documents|ml-kit)/',
+  '@nextbell/(?!contract)',
 ];
 
 const TOOLING = {

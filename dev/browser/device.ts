@@ -5,14 +5,19 @@ import { version } from '../../package.json';
 import { clock } from './clock';
 import { DateTimePicker, Gradient } from './components';
 import { documentServices } from './documents';
+import { extensionServices } from './extensions';
+import { keyboardServices } from './keyboard';
 import { location } from './location';
 import { mediaServices } from './media';
 import { createBrowserNotifier } from './notifier';
+import { personalServices } from './personal';
 import { placeServices } from './places';
 import { scanningServices } from './scanning';
 import { getScene } from './scene';
 import { sharingServices } from './sharing';
 import { showSystemToast } from './systemToast';
+import { translationServices } from './translation';
+import { videoServices } from './video';
 
 const KEYCHAIN_PREFIX = 'dev.keychain.';
 
@@ -61,6 +66,11 @@ export function createBrowserDevice(): DeviceServices {
     system,
     DateTimePicker,
     Gradient,
+    ...extensionServices,
+    ...keyboardServices,
+    ...translationServices,
+    ...videoServices,
+    ...personalServices,
     ...placeServices,
     ...scanningServices,
     ...documentServices,

@@ -3,11 +3,16 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { DocumentServices } from './documents';
+import type { ExtensionServices } from './extensions';
+import type { KeyboardServices } from './keyboard';
 import type { MediaServices } from './media';
 import type { Notifier } from './notifier';
+import type { PersonalServices } from './personal';
 import type { PlaceServices } from './places';
 import type { ScanningServices } from './scanning';
 import type { SharingServices } from './sharing';
+import type { TranslationServices } from './translation';
+import type { VideoServices } from './video';
 
 export type Unsubscribe = () => void;
 
@@ -72,7 +77,17 @@ export interface DateTimePickerProps {
 
 /** The phone capabilities that an entry point passes to the app. */
 export interface DeviceServices
-  extends SharingServices, MediaServices, DocumentServices, ScanningServices, PlaceServices {
+  extends
+    ExtensionServices,
+    KeyboardServices,
+    TranslationServices,
+    VideoServices,
+    PersonalServices,
+    SharingServices,
+    MediaServices,
+    DocumentServices,
+    ScanningServices,
+    PlaceServices {
   backgroundRefresh: BackgroundRefresh;
   clock: Clock;
   location: LocationService;

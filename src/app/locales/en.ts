@@ -22,6 +22,7 @@ import { en as highlights } from '@/features/highlights/locales/en';
 import { en as jobs } from '@/features/jobs/locales/en';
 import { en as leave } from '@/features/leave/locales/en';
 import { en as library } from '@/features/library/locales/en';
+import { en as lock } from '@/features/lock/locales/en';
 import { en as lookups } from '@/features/lookups/locales/en';
 import { en as lostFound } from '@/features/lost-found/locales/en';
 import { en as map } from '@/features/map/locales/en';
@@ -30,18 +31,23 @@ import { en as notices } from '@/features/notices/locales/en';
 import { en as offerings } from '@/features/offerings/locales/en';
 import { en as records } from '@/features/records/locales/en';
 import { en as reminders } from '@/features/reminders/locales/en';
+import { en as review } from '@/features/review/locales/en';
 import { en as rooms } from '@/features/rooms/locales/en';
 import { en as scanner } from '@/features/scanner/locales/en';
 import { en as schedule } from '@/features/schedule/locales/en';
+import { en as search } from '@/features/search/locales/en';
 import { en as services } from '@/features/services/locales/en';
 import { en as settings } from '@/features/settings/locales/en';
 import { en as sync } from '@/features/sync/locales/en';
+import { en as tablet } from '@/features/tablet/locales/en';
 import { en as tasks } from '@/features/tasks/locales/en';
 import { en as timer } from '@/features/timer/locales/en';
 import { en as timetable } from '@/features/timetable/locales/en';
 import { en as today } from '@/features/today/locales/en';
 import { en as transit } from '@/features/transit/locales/en';
+import { en as machineTranslation } from '@/features/translation/locales/en';
 import { en as weather } from '@/features/weather/locales/en';
+import { en as widgets } from '@/features/widgets/locales/en';
 import { en as wifi } from '@/features/wifi/locales/en';
 import { en as shared } from '@/shared/i18n/locales/en';
 
@@ -93,5 +99,11 @@ export const translation = {
   today,
   transit,
   weather,
+  widgets,
+  tablet,
+  machineTranslation,
+  review,
+  search,
+  lock,
   wifi,
 };

@@ -22,6 +22,7 @@ import { zhHant as highlights } from '@/features/highlights/locales/zh-Hant';
 import { zhHant as jobs } from '@/features/jobs/locales/zh-Hant';
 import { zhHant as leave } from '@/features/leave/locales/zh-Hant';
 import { zhHant as library } from '@/features/library/locales/zh-Hant';
+import { zhHant as lock } from '@/features/lock/locales/zh-Hant';
 import { zhHant as lookups } from '@/features/lookups/locales/zh-Hant';
 import { zhHant as lostFound } from '@/features/lost-found/locales/zh-Hant';
 import { zhHant as map } from '@/features/map/locales/zh-Hant';
@@ -30,18 +31,23 @@ import { zhHant as notices } from '@/features/notices/locales/zh-Hant';
 import { zhHant as offerings } from '@/features/offerings/locales/zh-Hant';
 import { zhHant as records } from '@/features/records/locales/zh-Hant';
 import { zhHant as reminders } from '@/features/reminders/locales/zh-Hant';
+import { zhHant as review } from '@/features/review/locales/zh-Hant';
 import { zhHant as rooms } from '@/features/rooms/locales/zh-Hant';
 import { zhHant as scanner } from '@/features/scanner/locales/zh-Hant';
 import { zhHant as schedule } from '@/features/schedule/locales/zh-Hant';
+import { zhHant as search } from '@/features/search/locales/zh-Hant';
 import { zhHant as services } from '@/features/services/locales/zh-Hant';
 import { zhHant as settings } from '@/features/settings/locales/zh-Hant';
 import { zhHant as sync } from '@/features/sync/locales/zh-Hant';
+import { zhHant as tablet } from '@/features/tablet/locales/zh-Hant';
 import { zhHant as tasks } from '@/features/tasks/locales/zh-Hant';
 import { zhHant as timer } from '@/features/timer/locales/zh-Hant';
 import { zhHant as timetable } from '@/features/timetable/locales/zh-Hant';
 import { zhHant as today } from '@/features/today/locales/zh-Hant';
 import { zhHant as transit } from '@/features/transit/locales/zh-Hant';
+import { zhHant as machineTranslation } from '@/features/translation/locales/zh-Hant';
 import { zhHant as weather } from '@/features/weather/locales/zh-Hant';
+import { zhHant as widgets } from '@/features/widgets/locales/zh-Hant';
 import { zhHant as wifi } from '@/features/wifi/locales/zh-Hant';
 import { zhHant as shared } from '@/shared/i18n/locales/zh-Hant';
 
@@ -93,5 +99,11 @@ export const translation = {
   today,
   transit,
   weather,
+  widgets,
+  tablet,
+  machineTranslation,
+  review,
+  search,
+  lock,
   wifi,
 };

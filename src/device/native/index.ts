@@ -6,15 +6,20 @@ import type { DeviceServices } from '../types';
 import { backgroundRefresh } from './backgroundRefresh';
 import { DateTimePicker } from './DateTimePicker';
 import { documentServices } from './documents';
+import { extensionServices } from './extensions';
 import { Gradient } from './Gradient';
+import { keyboardServices } from './keyboard';
 import { location } from './location';
 import { mediaServices } from './media';
 import { createNotifier } from './notifier';
+import { personalServices } from './personal';
 import { placeServices } from './places';
 import { scanningServices } from './scanning';
 import { secureStore } from './secureStore';
 import { sharingServices } from './sharing';
 import { system } from './system';
+import { translationServices } from './translation';
+import { videoServices } from './video';
 
 export function createNativeDevice(): DeviceServices {
   return {
@@ -28,6 +33,11 @@ export function createNativeDevice(): DeviceServices {
     system,
     DateTimePicker,
     Gradient,
+    ...extensionServices,
+    ...keyboardServices,
+    ...translationServices,
+    ...videoServices,
+    ...personalServices,
     ...placeServices,
     ...scanningServices,
     ...documentServices,

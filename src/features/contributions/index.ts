@@ -3,10 +3,13 @@ import { campusLifeContributions } from './campusLife';
 import { dailyContributions } from './daily';
 import { foldersContributions } from './folders';
 import { libraryContributions } from './library';
+import { personalContributions } from './personal';
 import { placesContributions } from './places';
 import { planningContributions } from './planning';
 import { recordsContributions } from './records';
+import { reviewContributions } from './review';
 import { studyContributions } from './study';
+import { systemContributions } from './system';
 import { timetableContributions } from './timetable';
 
 const contributions = [
@@ -19,6 +22,9 @@ const contributions = [
   ...libraryContributions,
   ...placesContributions,
   ...campusLifeContributions,
+  ...systemContributions,
+  ...reviewContributions,
+  ...personalContributions,
 ];
 
 export const datedItemSource = combineItemSources(

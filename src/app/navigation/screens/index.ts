@@ -5,10 +5,13 @@ import { campusLifeScreens } from './campusLife';
 import { dailyScreens } from './daily';
 import { foldersScreens } from './folders';
 import { libraryScreens } from './library';
+import { personalScreens } from './personal';
 import { placesScreens } from './places';
 import { planningScreens } from './planning';
 import { recordsScreens } from './records';
+import { reviewScreens } from './review';
 import { studyScreens } from './study';
+import { systemScreens } from './system';
 import { timetableScreens } from './timetable';
 
 export const SignInScreen = createLazyComponent(
@@ -25,4 +28,7 @@ export const screens: Record<DestinationId, ComponentType> = {
   ...libraryScreens,
   ...placesScreens,
   ...campusLifeScreens,
+  ...systemScreens,
+  ...reviewScreens,
+  ...personalScreens,
 };

@@ -3,10 +3,13 @@ import { campusLifeDestinations } from './campusLife';
 import { dailyDestinations } from './daily';
 import { foldersDestinations } from './folders';
 import { libraryDestinations } from './library';
+import { personalDestinations } from './personal';
 import { placesDestinations } from './places';
 import { planningDestinations } from './planning';
 import { recordsDestinations } from './records';
+import { reviewDestinations } from './review';
 import { studyDestinations } from './study';
+import { systemDestinations } from './system';
 import { timetableDestinations } from './timetable';
 
 export const destinations = {
@@ -19,6 +22,9 @@ export const destinations = {
   ...libraryDestinations,
   ...placesDestinations,
   ...campusLifeDestinations,
+  ...systemDestinations,
+  ...reviewDestinations,
+  ...personalDestinations,
 };
 
 export type DestinationId = keyof typeof destinations;

@@ -1,0 +1,3 @@
+import type { ExtensionServices } from '@/device/extensions';
+
+export const extensionServices: ExtensionServices = {};

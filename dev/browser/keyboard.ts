@@ -1,0 +1,3 @@
+import type { KeyboardServices } from '@/device/keyboard';
+
+export const keyboardServices: KeyboardServices = {};

@@ -1,0 +1,3 @@
+import type { PersonalServices } from '@/device/personal';
+
+export const personalServices: PersonalServices = {};

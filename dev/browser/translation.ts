@@ -1,0 +1,3 @@
+import type { TranslationServices } from '@/device/translation';
+
+export const translationServices: TranslationServices = {};

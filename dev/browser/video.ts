@@ -1,0 +1,3 @@
+import type { VideoServices } from '@/device/video';
+
+export const videoServices: VideoServices = {};

@@ -1,0 +1,3 @@
+import type { ExtensionServices } from '../extensions';
+
+export const extensionServices: ExtensionServices = {};

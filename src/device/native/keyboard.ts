@@ -1,0 +1,3 @@
+import type { KeyboardServices } from '../keyboard';
+
+export const keyboardServices: KeyboardServices = {};

@@ -1,0 +1,3 @@
+import type { PersonalServices } from '../personal';
+
+export const personalServices: PersonalServices = {};

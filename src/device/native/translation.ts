@@ -1,0 +1,3 @@
+import type { TranslationServices } from '../translation';
+
+export const translationServices: TranslationServices = {};

@@ -1,0 +1,3 @@
+import type { VideoServices } from '../video';
+
+export const videoServices: VideoServices = {};

@@ -1,0 +1,1 @@
+export type TranslationServices = object;

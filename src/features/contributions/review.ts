@@ -1,0 +1,3 @@
+import type { Contribution } from '@/shared/schedule/contribution';
+
+export const reviewContributions: Contribution[] = [];

@@ -1,0 +1,3 @@
+import { defineDestinations } from '../destination';
+
+export const systemDestinations = defineDestinations({});
