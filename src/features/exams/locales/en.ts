@@ -5,6 +5,7 @@ export const en = {
   new: 'New exam',
   edit: 'Edit exam',
   next: 'Next exam',
+  scope: 'Scope: {{summary}}',
   upcoming: 'Upcoming',
   past: 'Past',
   removed: 'Removed',

@@ -8,6 +8,7 @@ export const zhHant: Translation<typeof en> = {
   new: '新增考試',
   edit: '編輯考試',
   next: '下一場考試',
+  scope: '範圍：{{summary}}',
   upcoming: '即將到來',
   past: '已結束',
   removed: '已移除',

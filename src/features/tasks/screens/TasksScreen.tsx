@@ -20,7 +20,7 @@ import { taskCollection, useSyncedItems } from '@/shared/sync';
 import { AgendaRow } from '../components/AgendaRow';
 import { AGENDA_FILTERS, buildAgenda, type AgendaFilter } from '../model/agenda';
 
-const HEADER_DESTINATION_IDS = ['timer', 'deadlines'] as const;
+const HEADER_DESTINATION_IDS = ['notes', 'timer', 'deadlines'] as const;
 
 const EMPTY_STATES = {
   all: { icon: 'checkmark-done-outline', textKey: 'tasks.empty.open' },
