@@ -20,8 +20,10 @@ import { useFavourites, type Favourites } from '@/shared/sync';
 
 /** The `mail` step has no screen; it sends the student a test message instead. */
 const STEPS = [
+  { id: 'fees', destinationId: 'services' },
   { id: 'mail', destinationId: null },
   { id: 'rooms', destinationId: 'map' },
+  { id: 'wifi', destinationId: 'wifi' },
   { id: 'reminders', destinationId: 'reminders' },
 ] as const satisfies { id: string; destinationId: DestinationId | null }[];
 

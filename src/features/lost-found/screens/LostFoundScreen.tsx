@@ -83,6 +83,7 @@ export function LostFoundScreen(): ReactNode {
                 tone="teal"
                 title={t('lostFound.empty')}
                 message={t('lostFound.emptyHint')}
+                action={{ label: t('lostFound.findOffice'), onPress: () => navigate('directory') }}
               />
             )}
             <FallbackNote feed={result.data} topic="lostFound" />
