@@ -4,6 +4,7 @@ import {
   type Sharing,
   type SharingServices,
 } from '@/device/sharing';
+import { deviceCalendar } from './deviceCalendar';
 import { getScene } from './scene';
 import { showSystemToast } from './systemToast';
 
@@ -50,4 +51,4 @@ const sharing: Sharing = {
   },
 };
 
-export const sharingServices: SharingServices = { sharing };
+export const sharingServices: SharingServices = { deviceCalendar, sharing };

@@ -22,26 +22,28 @@ export interface Sharing {
 }
 
 export interface DeviceCalendarEvent extends Interval {
-  /** Identifies the event across exports. */
-  uid: string;
+  /** The stored event to update. Undefined inserts a new one. */
+  eventId: string | undefined;
+  /** Stored with the event, so that a later export can recognize it. */
+  url: string;
   title: string;
   location: string;
   notes: string;
 }
 
 export interface DeviceCalendar {
-  /**
-   * Makes the app's calendar named `calendarName` hold exactly `events` within `window`: matches
-   * them by `uid`, updates, inserts and deletes. Asks for permission if needed.
-   */
-  syncEvents(
-    calendarName: string,
-    window: Interval,
+  /** Returns the id of the calendar named `name`, created if needed, or null if access is denied. */
+  openCalendar(name: string): Promise<string | null>;
+  listEvents(calendarId: string, window: Interval): Promise<{ id: string; url: string }[]>;
+  applyChanges(
+    calendarId: string,
     events: DeviceCalendarEvent[],
-  ): Promise<'synced' | 'denied'>;
+    deletedIds: string[],
+  ): Promise<void>;
 }
 
 export interface SharingServices {
+  deviceCalendar: DeviceCalendar;
   sharing: Sharing;
 }
 

@@ -18,13 +18,20 @@ export function createCourse(name, slots, fields = {}) {
   return { ...defaults, id: `115-1:${name}`, code: name, name, slots, ...fields };
 }
 
-/** Term 115-1 (2026-09-07 to 2027-01-10), with only the given calendar `events`. */
+/** By default term 115-1 (2026-09-07 to 2027-01-10), with only the given calendar `events`. */
 export function createSchedule(
   courses,
-  { events = [], alerts = [], changes = {}, customizations = {}, profile = null } = {},
+  {
+    termId = '115-1',
+    events = [],
+    alerts = [],
+    changes = {},
+    customizations = {},
+    profile = null,
+  } = {},
 ) {
-  return buildSchedule({ ...campusData, calendar: { ...campusData.calendar, events } }, '115-1', {
-    timetable: { termId: '115-1', courses, skippedRowCount: 0 },
+  return buildSchedule({ ...campusData, calendar: { ...campusData.calendar, events } }, termId, {
+    timetable: { termId, courses, skippedRowCount: 0 },
     pickedCourses: [],
     listings: null,
     profile,
@@ -32,6 +39,22 @@ export function createSchedule(
     changes: { cancelledIds: [], extraMeetings: [], clearedWeeks: [], ...changes },
     customizations: { ownEntries: [], overrideByCourseId: {}, ...customizations },
   });
+}
+
+/** Tuesdays from 18:30 to 21:45. */
+export function createOwnEntry(fields = {}) {
+  return {
+    id: '115-1:own-1',
+    name: 'Job',
+    place: '',
+    weekdays: [2],
+    startTime: '18:30',
+    endTime: '21:45',
+    weeks: 'every',
+    tone: 'teal',
+    followsSchoolCalendar: true,
+    ...fields,
+  };
 }
 
 export function createEvent(kind, date, fields = {}) {

@@ -63,7 +63,10 @@ export function listCalendarNotes(term: Term): MockNote[] {
     startDate: addDays(term.endDate, -13),
     endDate: addDays(term.endDate, -2),
   };
-  const events = calendar.events.filter(event => getOfficialTermId(event.startDate) === term.id);
+  const events = calendar.events
+    .filter(event => getOfficialTermId(event.startDate) === term.id)
+    // The school's PDFs list no other deadline.
+    .filter(event => event.kind === 'holiday' || event.title.zh.includes('休退學'));
   return [
     [term.startDate, `【教】${termName}開學日(開始上課)；註冊日`],
     ...(term.midterms ? [createRangeNote(term.midterms, `${termName}期中考${examRemark}`)] : []),

@@ -1,3 +1,4 @@
+import { parseIsbn } from '@nextbell/contract/isbn';
 import type { GradingItem, Textbook, WeeklyPlanItem } from '@nextbell/contract/syllabus';
 
 const MAX_WEEK = 25;
@@ -88,25 +89,6 @@ export function parseGrading(text: string): GradingItem[] {
   return isComplete ? items : [];
 }
 
-function appendIsbn13CheckDigit(twelveDigits: string): string {
-  const sum = Array.from(twelveDigits, Number).reduce(
-    (total, digit, index) => total + digit * (index % 2 === 0 ? 1 : 3),
-    0,
-  );
-  return `${twelveDigits}${(10 - (sum % 10)) % 10}`;
-}
-
-/** Null if the check digit is wrong. */
-function toIsbn13(text: string): string | null {
-  const isbn = text.replace(/[- ]/g, '').toUpperCase();
-  if (isbn.length === 13) return appendIsbn13CheckDigit(isbn.slice(0, 12)) === isbn ? isbn : null;
-  const sum = Array.from(isbn, digit => (digit === 'X' ? 10 : Number(digit))).reduce(
-    (total, digit, index) => total + digit * (10 - index),
-    0,
-  );
-  return sum % 11 === 0 ? appendIsbn13CheckDigit(`978${isbn.slice(0, 9)}`) : null;
-}
-
 export function parseTextbooks(lines: string[], isRequired: boolean): Textbook[] {
   const citations = lines
     .join('\n')
@@ -118,10 +100,10 @@ export function parseTextbooks(lines: string[], isRequired: boolean): Textbook[]
 
   return [...new Set(citations)].map(citation => {
     const [, labeledIsbn, bareIsbn] = ISBN_PATTERN.exec(citation.normalize('NFKC')) ?? [];
-    const isbnText = labeledIsbn ?? bareIsbn;
+    const { isbn } = parseIsbn(labeledIsbn ?? bareIsbn ?? '');
     const [, quotedTitle, titleAfterYear] = MARKED_TITLE_PATTERN.exec(citation) ?? [];
     const textWithoutIsbn = citation.replace(ISBN_PATTERN, '').replace(/[(（]\s*[)）]/, '');
     const title = cleanLabel(quotedTitle ?? titleAfterYear ?? textWithoutIsbn) || citation;
-    return { title, citation, isbn: isbnText ? toIsbn13(isbnText) : null, isRequired };
+    return { title, citation, isbn, isRequired };
   });
 }

@@ -5,6 +5,7 @@ import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import FileShare from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { sanitizeFileName, type SharedFile, type Sharing, type SharingServices } from '../sharing';
+import { deviceCalendar } from './deviceCalendar';
 
 /** Android 10, from which an app adds to shared storage without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
@@ -37,7 +38,8 @@ async function requestSavePermission(isImage: boolean): Promise<boolean> {
     return (await request(PERMISSIONS.ANDROID.WRITE_EXTERNAL_STORAGE)) === RESULTS.GRANTED;
   }
   if (!isImage) return true;
-  const status = await request(PERMISSIONS.IOS.PHOTO_LIBRARY_ADD_ONLY);
+  // Add-only access is not enough: `saveAsset` reads the new photo back, and fails if it cannot.
+  const status = await request(PERMISSIONS.IOS.PHOTO_LIBRARY);
   return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
 }
 
@@ -87,4 +89,4 @@ const sharing: Sharing = {
   },
 };
 
-export const sharingServices: SharingServices = { sharing };
+export const sharingServices: SharingServices = { deviceCalendar, sharing };

@@ -1,6 +1,9 @@
-export { MeetingSheet } from './components/LazyMeetingSheet';
+export { CourseSettings } from './components/CourseSettings';
+export { MeetingSheet, OwnEntrySheet } from './components/lazySheets';
 export { MeetingRow } from './components/MeetingRow';
+export { TimetableStatus } from './components/TimetableStatus';
 export { getClassesQuery, getClassTimetableQuery, getUnitsQuery } from './data/classQueries';
+export { ownEntryDataSource } from './data/customizations';
 export { setWeekCleared } from './data/meetingChanges';
 export {
   academicCalendarQuery,
@@ -9,7 +12,8 @@ export {
   profileQuery,
   termsQuery,
 } from './data/queries';
-export { getCustomizationsRecord, mutedCourseIdsRecord } from './data/records';
+export { mutedCourseIdsRecord } from './data/records';
 export { refreshSchedule, useScheduleRefresh } from './data/refreshSchedule';
 export { loadSchedule, useSchedule } from './data/useSchedule';
 export { formatSlots } from './model/formatSlots';
+export { getVenueLink } from './model/venueLink';

@@ -2,7 +2,7 @@ import type { BellTimes } from '@nextbell/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { formatWeekday } from '../i18n/format';
+import { formatWeekday, isChineseActive } from '../i18n/format';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { CARD_SHADOW, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';
@@ -17,6 +17,8 @@ const HEADER_HEIGHT = 48;
 const ROW_HEIGHT = 54;
 const AXIS_WIDTH = 40;
 const SCROLLING_LANE_WIDTH = 68;
+/** Chinese wraps between any two characters. Other scripts need room for whole words. */
+const MIN_LANE_WIDTH = { chinese: MIN_TOUCH_SIZE, other: 48 };
 const BORDER_WIDTH = 1;
 
 export interface WeekGridDay {
@@ -107,7 +109,8 @@ export function WeekGrid({ blocks, bellTimes, days, firstWeekday = 1 }: WeekGrid
   const rowHeight = ROW_HEIGHT * scale;
   const totalLaneCount = columns.reduce((sum, column) => sum + column.laneCount, 0);
   const fittingLaneWidth = (width - 2 * BORDER_WIDTH - AXIS_WIDTH * scale) / totalLaneCount;
-  const isScrolling = fittingLaneWidth < MIN_TOUCH_SIZE * scale;
+  const isScrolling =
+    fittingLaneWidth < MIN_LANE_WIDTH[isChineseActive() ? 'chinese' : 'other'] * scale;
   const laneWidth = isScrolling ? SCROLLING_LANE_WIDTH * scale : fittingLaneWidth;
 
   const columnViews = columns.map(({ weekday, placedBlocks, laneCount }) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { formatWeekday, joinDetails } from '../i18n/format';
+import { formatPeriods } from '../schedule/format';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
@@ -73,7 +74,7 @@ export function WeekGridBlockView({
       title,
       caption,
       formatWeekday(block.weekday),
-      t(start === end ? 'schedule.period' : 'schedule.periodRange', { start, end }),
+      formatPeriods(block),
       block.isClashing && t('schedule.clash'),
     ),
     style: [styles.block, frame, block.isDashed && styles.dashed],
@@ -85,7 +86,6 @@ export function WeekGridBlockView({
           numberOfLines={lineCount - captionLineCount}
           style={[styles.title, block.isCancelled && styles.cancelled]}
         >
-          {block.isClashing && <Icon name="warning" size={11} color="red" />}
           {title}
         </Text>
         {caption ? (
@@ -98,6 +98,11 @@ export function WeekGridBlockView({
             {caption}
           </Text>
         ) : null}
+        {block.isClashing && (
+          <View style={styles.warning}>
+            <Icon name="warning" size={12} color="red" />
+          </View>
+        )}
       </>
     ),
   };
@@ -120,5 +125,6 @@ const useStyles = createStyles(() => ({
   dashed: { borderWidth: 1, borderStyle: 'dashed', paddingLeft: 3, paddingRight: 0 },
   title: { letterSpacing: -0.25 },
   caption: { fontWeight: '400', letterSpacing: -0.25 },
+  warning: { position: 'absolute', right: 3, bottom: 3 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -6,9 +6,13 @@ import {
   type AcademicCalendar,
   type CalendarEvent,
   type CampusData,
+  type DateRange,
   type SchoolDate,
   type Term,
 } from '@nextbell/contract';
+
+/** Longer than a degree with suspensions. */
+const RECENT_YEAR_COUNT = 8;
 
 export function findTerm(calendar: AcademicCalendar, termId: string): Term | null {
   return calendar.terms.find(term => term.id === termId) ?? null;
@@ -20,10 +24,33 @@ export function getCurrentTermId(campusData: CampusData, today: SchoolDate): str
   return term?.id ?? campusData.getOfficialTermId(today);
 }
 
+/** From the next regular term back through `RECENT_YEAR_COUNT` years, summer terms included. */
+export function listRecentTermIds(currentTermId: string): string[] {
+  const [year = 0, termNumber] = currentTermId.split('-').map(Number);
+  const years = Array.from({ length: RECENT_YEAR_COUNT + 1 }, (_, index) => year + 1 - index);
+  const termIds = years.flatMap(termYear => [3, 2, 1].map(number => `${termYear}-${number}`));
+  return termIds.slice(termIds.indexOf(termNumber === 1 ? `${year}-2` : `${year + 1}-1`));
+}
+
+export function areRangesOverlapping(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+/** The seven days that contain `date` and start on `firstWeekday`. */
+export function getWeekRange(date: SchoolDate, firstWeekday = 1): DateRange {
+  const startDate = addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+  return { startDate, endDate: addDays(startDate, 6) };
+}
+
+/** Monday to Sunday of the term's `week`. */
+export function getTermWeekRange(term: Term, week: number): DateRange {
+  return getWeekRange(addDays(term.startDate, (week - 1) * 7));
+}
+
 /** Weeks start on Monday. Null outside the term. */
 export function getWeekNumber(term: Term | null, date: SchoolDate): number | null {
   if (!term || !isDateInRange(date, term)) return null;
-  const firstMonday = addDays(term.startDate, 1 - getWeekday(term.startDate));
+  const firstMonday = getWeekRange(term.startDate).startDate;
   return Math.floor(countDaysBetween(firstMonday, date) / 7) + 1;
 }
 

@@ -32,8 +32,31 @@ export function formatFloors(rooms: Room[]): string {
     .join(' / ');
 }
 
+/** `Period 3` or `Periods 3–4`. */
+export function formatPeriods(slot: { periodStart: number; periodEnd: number }): string {
+  const { periodStart: start, periodEnd: end } = slot;
+  return t(start === end ? 'schedule.period' : 'schedule.periodRange', { start, end });
+}
+
+/** `9 courses · 18 credits`. */
+export function formatCourseLoad(courses: readonly { credits: number }[]): string {
+  const totalCredits = courses.reduce((sum, course) => sum + course.credits, 0);
+  return joinDetails(
+    t('schedule.courseCount', { count: courses.length }),
+    t('schedule.credits', { count: totalCredits }),
+  );
+}
+
 /** `G312 · 3F`, with the campus if it is not the student's usual one. */
-export function formatVenue(schedule: Schedule, { campusId, rooms }: Venue): string {
+export function formatVenue(
+  schedule: Schedule,
+  {
+    campusId,
+    rooms,
+    course,
+  }: Venue & { course?: Pick<ScheduledCourse, 'id' | 'isOwnEntry'> | null },
+): string {
+  if (course?.isOwnEntry && rooms.length === 0) return t('schedule.ownEntry.label');
   const campusName = localizeText(schedule.campusData.campuses[campusId].name);
   return joinDetails(
     campusId !== schedule.homeCampusId && campusName,

@@ -1,4 +1,41 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '學校行事曆',
+  view: '檢視方式',
+  mode: { month: '月曆', list: '清單' },
+  weekOf: '第 {{week}} 週，共 {{weekCount}} 週',
+  startsIn_other: '{{count}} 天後開學',
+  progress: '學期進度',
+  nextHoliday: '下次放假',
+  daysLeft: '剩餘天數',
+  weekColumn: '週次',
+  previousMonth: '上個月',
+  nextMonth: '下個月',
+  nothingListed: '行事曆上沒有事項',
+  showEarlier: '顯示較早的日期',
+  staffCount_other: '{{count}} 項教職員行程',
+  search: '搜尋行事曆',
+  noMatches: '沒有符合的日期',
+  noMatchesMessage: '試試「放假」、「期末考」或「退費」。',
+  showingBundled: '目前顯示下一堂內建的主要日期。',
+  termsUnread: '無法讀取 {{terms}} 的行事曆，部分日期可能缺漏',
+  openSource: '開啟學校的行事曆',
+  milestones: {
+    classesStart: '開學日',
+    midterms: '期中考',
+    finals: '期末考',
+    flexibleWeeks: '彈性教學週',
+    vacationStart: '假期開始',
+  },
+  kinds: {
+    closure: '停止上課',
+    holiday: '放假',
+    exam: '考試',
+    term: '學期',
+    deadline: '截止日',
+    other: '校務',
+    staff: '教職員',
+  },
+};

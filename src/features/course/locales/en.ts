@@ -1,1 +1,37 @@
-export const en = { title: 'Course' };
+export const en = {
+  title: 'Course',
+  tabs: { info: 'Info', syllabus: 'Syllabus', folder: 'Folder', tasks: 'Tasks' },
+  nextClass: 'Next class',
+  listedRoom: 'The school lists {{room}}',
+  notices: 'Related notices',
+  choose: 'Choose a course',
+  notFound: 'That course isn’t in your timetable',
+  syllabus: {
+    objectives: 'Objectives',
+    grading: 'Grading',
+    weight: '{{label}} {{percent}}%',
+    gradingLabels: {
+      midterm: 'Midterm',
+      final: 'Final',
+      homework: 'Homework',
+      quizzes: 'Quizzes',
+      attendance: 'Attendance',
+      coursework: 'Coursework',
+    },
+    weeklyPlan: 'Weekly plan',
+    thisWeek: 'This week',
+    officeHours: 'Office hours: {{hours}}',
+    unpublished: 'No syllabus yet',
+    unpublishedMessage: 'The teacher hasn’t published one. Pull down to check again.',
+    textbooks: {
+      title: 'Textbooks',
+      count_one: '{{count}} book',
+      count_other: '{{count}} books',
+      required: 'Required reading',
+      furtherReading: 'Further reading',
+      syllabusesRead: '{{readCount}} of {{totalCount}} syllabuses read',
+      byCourse: 'By course',
+      none: 'No books listed',
+    },
+  },
+};

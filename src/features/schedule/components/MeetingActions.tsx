@@ -14,7 +14,7 @@ import { mutedCourseIdsRecord } from '../data/records';
 interface MeetingActionsProps {
   schedule: Schedule;
   meeting: Meeting;
-  onOpenForm: (mode: 'move' | 'add') => void;
+  onOpenForm: (mode: 'move' | 'add' | 'editEntry') => void;
   onDone: () => void;
 }
 
@@ -27,6 +27,7 @@ export function MeetingActions({
   const { t } = useTranslation();
   const { records } = useRuntime();
   const mutedCourseIds = useRecord(mutedCourseIdsRecord);
+  const { isOwnEntry } = meeting.course;
   const extraMeeting = schedule.changes.extraMeetings.find(({ id }) => id === meeting.id);
 
   function changeCancellation(isCancelled: boolean): void {
@@ -51,18 +52,30 @@ export function MeetingActions({
 
   return (
     <RowGroup>
-      <ListRow
-        icon="swap-horizontal-outline"
-        tone="neutral"
-        title={t('schedule.meeting.move')}
-        onPress={() => onOpenForm('move')}
-      />
-      <ListRow
-        icon="add-outline"
-        tone="neutral"
-        title={t('schedule.meeting.add')}
-        onPress={() => onOpenForm('add')}
-      />
+      {isOwnEntry && (
+        <ListRow
+          icon="create-outline"
+          tone="neutral"
+          title={t('schedule.ownEntry.edit')}
+          onPress={() => onOpenForm('editEntry')}
+        />
+      )}
+      {!isOwnEntry && (
+        <ListRow
+          icon="swap-horizontal-outline"
+          tone="neutral"
+          title={t('schedule.meeting.move')}
+          onPress={() => onOpenForm('move')}
+        />
+      )}
+      {!isOwnEntry && (
+        <ListRow
+          icon="add-outline"
+          tone="neutral"
+          title={t('schedule.meeting.add')}
+          onPress={() => onOpenForm('add')}
+        />
+      )}
       {extraMeeting && (
         <ListRow
           icon="arrow-undo-outline"
@@ -86,14 +99,14 @@ export function MeetingActions({
           icon="close-outline"
           tone="neutral"
           title={t('schedule.meeting.cancel')}
-          subtitle={t('schedule.meeting.cancelHint')}
+          subtitle={isOwnEntry ? undefined : t('schedule.meeting.cancelHint')}
           onPress={() => changeCancellation(true)}
         />
       )}
       <SwitchRow
         icon="notifications-off-outline"
         tone="neutral"
-        title={t('schedule.meeting.mute')}
+        title={t(isOwnEntry ? 'schedule.ownEntry.mute' : 'schedule.meeting.mute')}
         isChecked={mutedCourseIds.includes(meeting.course.id)}
         onChange={changeMuted}
       />

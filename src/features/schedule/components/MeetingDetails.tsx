@@ -9,6 +9,7 @@ import {
   formatBuildingName,
   formatCampusName,
   formatFloors,
+  formatPeriods,
   formatRoomLabels,
 } from '@/shared/schedule/format';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
@@ -22,7 +23,8 @@ export function MeetingDetails({
 }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { course, rooms, periodStart: start, periodEnd: end, cancellation } = meeting;
+  const { course, rooms, cancellation } = meeting;
+  const isOnCampus = !course.isOwnEntry || rooms.some(room => room.campusId !== null);
 
   return (
     <>
@@ -34,17 +36,19 @@ export function MeetingDetails({
           icon="time-outline"
           tone={course.tone}
           title={formatInterval(meeting, today)}
-          subtitle={t(start === end ? 'schedule.period' : 'schedule.periodRange', { start, end })}
+          subtitle={course.isOwnEntry ? t('schedule.ownEntry.label') : formatPeriods(meeting)}
         />
-        <ListRow
-          icon="location-outline"
-          tone={course.tone}
-          title={joinDetails(formatRoomLabels(rooms), formatFloors(rooms))}
-          subtitle={joinDetails(
-            formatBuildingName(campusData, meeting),
-            formatCampusName(campusData, meeting.campusId),
-          )}
-        />
+        {(rooms.length > 0 || !course.isOwnEntry) && (
+          <ListRow
+            icon="location-outline"
+            tone={course.tone}
+            title={joinDetails(formatRoomLabels(rooms), formatFloors(rooms))}
+            subtitle={joinDetails(
+              formatBuildingName(campusData, meeting),
+              isOnCampus && formatCampusName(campusData, meeting.campusId),
+            )}
+          />
+        )}
         {course.teachers.length > 0 && (
           <ListRow
             icon="person-outline"

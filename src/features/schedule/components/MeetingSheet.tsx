@@ -16,18 +16,28 @@ import {
 import { useSchedule } from '../data/useSchedule';
 import { MeetingActions } from './MeetingActions';
 import { MeetingDetails } from './MeetingDetails';
+import { MeetingLinks } from './MeetingLinks';
 import { MeetingSlotForm } from './MeetingSlotForm';
+import { OwnEntryForm } from './OwnEntryForm';
+
+const FORM_TITLE_KEYS = {
+  move: 'schedule.meeting.move',
+  add: 'schedule.meeting.add',
+  editEntry: 'schedule.ownEntry.edit',
+} as const;
 
 interface MeetingSheetProps {
   meeting: Meeting;
+  /** Set by the course's own screen, which needs no link to itself. */
+  hidesLinks?: boolean;
   onClose: () => void;
 }
 
-export function MeetingSheet({ meeting, onClose }: MeetingSheetProps): ReactNode {
+export function MeetingSheet({ meeting, hidesLinks, onClose }: MeetingSheetProps): ReactNode {
   const { t } = useTranslation();
   const { records, device } = useRuntime();
-  const schedule = useSchedule();
-  const [formMode, setFormMode] = useState<'move' | 'add' | null>(null);
+  const schedule = useSchedule(meeting.course.termId);
+  const [formMode, setFormMode] = useState<keyof typeof FORM_TITLE_KEYS | null>(null);
 
   async function saveSlot(slot: MeetingSlot): Promise<void> {
     const { termId, changes } = schedule;
@@ -48,31 +58,36 @@ export function MeetingSheet({ meeting, onClose }: MeetingSheetProps): ReactNode
     });
   }
 
+  function renderContent(closeSheet: () => void): ReactNode {
+    const { id, termId, isOwnEntry } = meeting.course;
+    if (formMode === 'editEntry') {
+      return <OwnEntryForm termId={termId} entryId={id} onDone={closeSheet} />;
+    }
+    if (formMode) {
+      const submitSlot = (slot: MeetingSlot): Promise<void> => saveSlot(slot).then(closeSheet);
+      return <MeetingSlotForm schedule={schedule} meeting={meeting} onSubmit={submitSlot} />;
+    }
+    return (
+      <>
+        <MeetingDetails schedule={schedule} meeting={meeting} />
+        {!hidesLinks && !isOwnEntry && <MeetingLinks meeting={meeting} onLeave={closeSheet} />}
+        <MeetingActions
+          schedule={schedule}
+          meeting={meeting}
+          onOpenForm={setFormMode}
+          onDone={closeSheet}
+        />
+      </>
+    );
+  }
+
   return (
     <Sheet
-      title={formMode ? t(`schedule.meeting.${formMode}`) : formatCourseName(meeting.course)}
+      title={formMode ? t(FORM_TITLE_KEYS[formMode]) : formatCourseName(meeting.course)}
       hasUnsavedInput={formMode !== null}
       onClose={onClose}
     >
-      {closeSheet =>
-        formMode ? (
-          <MeetingSlotForm
-            schedule={schedule}
-            meeting={meeting}
-            onSubmit={slot => saveSlot(slot).then(closeSheet)}
-          />
-        ) : (
-          <>
-            <MeetingDetails schedule={schedule} meeting={meeting} />
-            <MeetingActions
-              schedule={schedule}
-              meeting={meeting}
-              onOpenForm={setFormMode}
-              onDone={closeSheet}
-            />
-          </>
-        )
-      }
+      {renderContent}
     </Sheet>
   );
 }

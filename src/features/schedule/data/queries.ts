@@ -9,8 +9,10 @@ import {
   type Timetable,
 } from '@nextbell/contract';
 import { getAcademicCalendarCall } from '@nextbell/contract/academicCalendar';
+import { getOfficialTermId } from '@nextbell/contract/campus/calendar';
 import { defineQuery, type Query } from '@/shared/api/query';
 import { selectCourses } from '../model/buildSchedule';
+import { mergeCalendars } from '../model/mergeCalendars';
 import { getPickedCoursesRecord } from './records';
 
 export const profileQuery = defineQuery({
@@ -27,6 +29,8 @@ export const academicCalendarQuery = defineQuery({
   call: getAcademicCalendarCall,
   getInput: () => ({}),
   staleTimeMs: DAY_MS,
+  // Keeps the terms whose PDF is no longer linked, or could not be read this time.
+  merge: (response, cached) => mergeCalendars({ calendar: cached, getOfficialTermId }, response),
 });
 
 /** Every term that the SIS offers, including empty and future ones. */

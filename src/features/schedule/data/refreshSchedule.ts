@@ -6,7 +6,12 @@ import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';
-import { getCourseListingsQuery, getTimetableQuery, profileQuery } from './queries';
+import {
+  academicCalendarQuery,
+  getCourseListingsQuery,
+  getTimetableQuery,
+  profileQuery,
+} from './queries';
 import { loadSchedule } from './useSchedule';
 
 export async function refreshSchedule(runtime: Runtime): Promise<void> {
@@ -18,10 +23,12 @@ export async function refreshSchedule(runtime: Runtime): Promise<void> {
 }
 
 /** Refreshes the sources of `schedule` while the screen is focused. Returns the timetable's state. */
-export function useScheduleRefresh({ termId, courses }: Schedule): QueryResult<Timetable> {
+export function useScheduleRefresh({ termId, term, courses }: Schedule): QueryResult<Timetable> {
   const runtime = useRuntime();
   useCachedQuery(profileQuery);
   useCachedQuery(campusStatusQuery);
+  // With known dates, the Timetable tab and background refresh keep the calendar fresh instead.
+  useCachedQuery(academicCalendarQuery, { isEnabled: term === null });
   const listings = useCachedQuery(getCourseListingsQuery(termId), {
     isEnabled: courses.length > 0,
   }).data;

@@ -80,12 +80,15 @@ export async function loadSchedule(runtime: Runtime): Promise<Schedule> {
   return getSchedule(campusData, termId, await records.loadAll(getSourceRecords(termId)));
 }
 
+function useSources(termId: string): ScheduleSources {
+  return useRecords(useMemo(() => getSourceRecords(termId), [termId]));
+}
+
 /** The schedule of `selectedTermId`, or of the current term. `useScheduleRefresh` fetches it. */
 export function useSchedule(selectedTermId?: string): Schedule {
   const published = useRecord(academicCalendarQuery.record);
   const campusData = applyPublishedCalendar(useRuntime().campusData, published);
   const currentTermId = getCurrentTermId(campusData, useToday());
   const termId = selectedTermId ?? currentTermId;
-  const sources = useRecords(useMemo(() => getSourceRecords(termId), [termId]));
-  return getSchedule(campusData, termId, sources);
+  return getSchedule(campusData, termId, useSources(termId));
 }

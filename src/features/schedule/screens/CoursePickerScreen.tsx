@@ -9,8 +9,8 @@ import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
-import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { formatCourseLoad } from '@/shared/schedule/format';
 import { useRecord } from '@/shared/storage/useRecord';
 import { ClassCourseList, PickableCourses } from '../components/ClassCourseList';
 import { getUnitsQuery } from '../data/classQueries';
@@ -31,17 +31,11 @@ export function CoursePickerScreen(): ReactNode {
     unit => profile?.department && unit.name.includes(profile.department),
   );
   const unitId = selectedUnitId ?? ownUnit?.id;
-  const totalCredits = pickedCourses.reduce((sum, course) => sum + course.credits, 0);
 
   return (
     <Screen title={t('schedule.picker.title')} isRefreshable>
       <Column gap={4}>
-        <Text variant="title">
-          {joinDetails(
-            t('schedule.courseCount', { count: pickedCourses.length }),
-            t('schedule.credits', { count: totalCredits }),
-          )}
-        </Text>
+        <Text variant="title">{formatCourseLoad(pickedCourses)}</Text>
         <Text color="quiet">{t('schedule.picker.hint')}</Text>
       </Column>
       <QueryState result={unitsResult}>

@@ -45,8 +45,9 @@ export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardPro
   const { course, rooms, campusId } = meeting;
   const isInClass = status.kind === 'inClass';
   const title = formatCourseName(course);
+  const missingRoomText = course.isOwnEntry ? null : t('today.card.notSet');
   const subtitle = joinDetails(
-    isInClass && !following && overlapping.length === 0
+    isInClass && !course.isOwnEntry && !following && overlapping.length === 0
       ? t('today.card.lastClass')
       : title !== course.name && course.name,
     campusId !== schedule.homeCampusId && formatCampusName(schedule.campusData, campusId),
@@ -62,7 +63,14 @@ export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardPro
   return (
     <GradientCard>
       <Row wraps justify="space-between">
-        <Badge tone="onGradient" label={t(`today.card.${getBadgeKey(status, now)}`)} />
+        <Badge
+          tone="onGradient"
+          label={t(
+            course.isOwnEntry
+              ? 'schedule.ownEntry.label'
+              : `today.card.${getBadgeKey(status, now)}`,
+          )}
+        />
         <Text variant="strong" color="onGradient" isTabular>
           {formatTimeRange(meeting)}
         </Text>
@@ -77,7 +85,7 @@ export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardPro
         stats={[
           {
             label: t('today.card.room'),
-            value: rooms.length > 0 ? formatRoomLabels(rooms) : t('today.card.notSet'),
+            value: rooms.length > 0 ? formatRoomLabels(rooms) : missingRoomText,
           },
           { label: t('today.card.floor'), value: formatFloors(rooms) },
           {

@@ -4,6 +4,7 @@ import { MeetingRow } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
 import { joinList } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useLastBoundary, useToday } from '@/shared/runtime/useNow';
 import { formatCourseName } from '@/shared/schedule/format';
 import { listMeetingsOn } from '@/shared/schedule/meetings';
@@ -16,6 +17,7 @@ import type { TodayCardProps } from './StatusCard';
 
 export function ClassListCard({ schedule, onOpenMeeting }: TodayCardProps): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const now = useLastBoundary(listMeetingsOn(schedule, useToday()));
   const items = buildDayList(schedule, now);
   const untimedCourseNames = schedule.courses
@@ -24,7 +26,10 @@ export function ClassListCard({ schedule, onOpenMeeting }: TodayCardProps): Reac
   if (items.length === 0) return <FlexibleWeekBanner schedule={schedule} />;
 
   return (
-    <Section title={t('today.cards.classes')}>
+    <Section
+      title={t('today.cards.classes')}
+      action={{ label: t('timetable.title'), onPress: () => navigate('timetable', {}) }}
+    >
       <FlexibleWeekBanner schedule={schedule} />
       <RowGroup>
         {items.flatMap(item => {

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/shared/design-system/Sheet';
+import { OwnEntryForm } from './OwnEntryForm';
+
+interface OwnEntrySheetProps {
+  termId: string;
+  entryId?: string;
+  onClose: () => void;
+}
+
+export function OwnEntrySheet({ termId, entryId, onClose }: OwnEntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t(entryId ? 'schedule.ownEntry.edit' : 'schedule.ownEntry.add')}
+      hasUnsavedInput
+      onClose={onClose}
+    >
+      {closeSheet => <OwnEntryForm termId={termId} entryId={entryId} onDone={closeSheet} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { FirstWeekdayRow } from './components/FirstWeekdayRow';
+export { timetableService } from './data/timetableService';
