@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { CourseSettings } from '@/features/schedule';
+import { CourseAbsenceCard } from '@/features/attendance';
+import { NextExamCard } from '@/features/exams';
+import { CourseSettings, useSchedule } from '@/features/schedule';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { Row } from '@/shared/design-system/Layout';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { CourseFacts } from './CourseFacts';
@@ -12,8 +15,15 @@ import type { CourseTabProps } from './tabProps';
 
 export function InfoTab({ schedule, course }: CourseTabProps): ReactNode {
   const result = useCachedQuery(getSyllabusQuery(course));
+  const isCurrentTerm = course.termId === useSchedule().termId;
   return (
     <>
+      {isCurrentTerm && (
+        <Row wraps gap={12} align="stretch">
+          <NextExamCard course={course} />
+          <CourseAbsenceCard course={course} />
+        </Row>
+      )}
       <CourseFacts schedule={schedule} course={course} officeHours={result.data?.officeHours} />
       <Deferred>
         <QueryState result={result} skeleton={<SkeletonRows rowCount={2} />}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
 import type { Syllabus, Textbook } from '@/features/syllabus';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
@@ -9,15 +10,26 @@ import { GradingCard } from './GradingCard';
 import { TextbookRow } from './TextbookRow';
 
 export function GradingSection({
+  course,
   syllabus,
 }: {
   course: ScheduledCourse;
   syllabus: Syllabus;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
+  const isCurrentTerm = course.termId === useSchedule().termId;
   if (syllabus.gradingText === '') return null;
+
+  const estimateAction = {
+    label: t('course.estimate'),
+    onPress: () => navigate('courseEstimate', { course: course.id }),
+  };
   return (
-    <Section title={t('course.syllabus.grading')}>
+    <Section
+      title={t('course.syllabus.grading')}
+      action={isCurrentTerm ? estimateAction : undefined}
+    >
       <GradingCard syllabus={syllabus} />
     </Section>
   );

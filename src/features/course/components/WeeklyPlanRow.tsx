@@ -1,12 +1,15 @@
+import { toInstant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { WeeklyPlanItem } from '@/features/syllabus';
+import { AddTaskButton } from '@/features/tasks';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useToday } from '@/shared/runtime/useNow';
 import { getTermWeekRange } from '@/shared/schedule/calendar';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
 import type { CourseTabProps } from './tabProps';
@@ -25,11 +28,13 @@ export function WeeklyPlanRow({
 }: WeeklyPlanRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const today = useToday();
   const { week, topic, examKind } = item;
   const range = schedule.term && getTermWeekRange(schedule.term, week);
   const meeting = (range ? listMeetings(schedule, range) : []).find(
     candidate => candidate.course.id === course.id && isActiveMeeting(candidate),
   );
+  const due = meeting?.start ?? (range && toInstant(range.endDate, '23:59'));
   const isCurrent = week === currentWeek;
   const isPast = currentWeek !== null && week < currentWeek;
   const color = examKind ? 'orange' : 'soft';
@@ -56,6 +61,9 @@ export function WeeklyPlanRow({
           </Text>
         ) : null}
       </Column>
+      {due !== null && due >= toInstant(today) && (
+        <AddTaskButton course={course} title={topic} due={due} />
+      )}
     </Row>
   );
 }

@@ -1,7 +1,6 @@
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 
-export const COURSE_TABS = ['info', 'syllabus'] as const;
-export type CourseTab = (typeof COURSE_TABS)[number];
+export const COURSE_TABS = ['info', 'syllabus', 'folder', 'tasks'] as const;
 
 export interface CourseTabProps {
   schedule: Schedule;

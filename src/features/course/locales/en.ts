@@ -3,6 +3,7 @@ export const en = {
   tabs: { info: 'Info', syllabus: 'Syllabus', folder: 'Folder', tasks: 'Tasks' },
   nextClass: 'Next class',
   listedRoom: 'The school lists {{room}}',
+  estimate: 'Estimate',
   notices: 'Related notices',
   choose: 'Choose a course',
   notFound: 'That course isn’t in your timetable',

@@ -6,6 +6,7 @@ export const zhHant: Translation<typeof en> = {
   tabs: { info: '資訊', syllabus: '綱要', folder: '資料夾', tasks: '待辦' },
   nextClass: '下一堂',
   listedRoom: '學校列為 {{room}}',
+  estimate: '試算',
   notices: '相關公告',
   choose: '選擇課程',
   notFound: '你的課表沒有這門課',

@@ -1,7 +1,9 @@
 import { termIdSchema } from '@nextbell/contract';
-import type { ComponentType, ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CourseFolder } from '@/features/folders';
 import { formatSlots, useSchedule } from '@/features/schedule';
+import { CourseTasks } from '@/features/tasks';
 import { Badge } from '@/shared/design-system/Badge';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
@@ -13,12 +15,7 @@ import { formatCourseName } from '@/shared/schedule/format';
 import { CourseChooser } from '../components/CourseChooser';
 import { InfoTab } from '../components/InfoTab';
 import { SyllabusTab } from '../components/SyllabusTab';
-import { COURSE_TABS, type CourseTab, type CourseTabProps } from '../components/tabProps';
-
-const TAB_COMPONENTS: Record<CourseTab, ComponentType<CourseTabProps>> = {
-  info: InfoTab,
-  syllabus: SyllabusTab,
-};
+import { COURSE_TABS, type CourseTabProps } from '../components/tabProps';
 
 function CourseHeader({ schedule, course }: CourseTabProps): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +47,6 @@ export function CourseScreen(): ReactNode {
   const schedule = useSchedule(termIdSchema.safeParse(String(params.id).split(':')[0]).data);
   const course = schedule.courses.find(({ id }) => id === params.id);
   const tab = COURSE_TABS.find(name => name === params.tab) ?? 'info';
-  const TabContent = TAB_COMPONENTS[tab];
 
   return (
     <Screen title={t('course.title')} isRefreshable>
@@ -63,7 +59,12 @@ export function CourseScreen(): ReactNode {
             value={tab}
             onChange={name => navigate('course', { ...params, tab: name })}
           />
-          <TabContent key={course.id} schedule={schedule} course={course} />
+          <Fragment key={course.id}>
+            {tab === 'info' && <InfoTab schedule={schedule} course={course} />}
+            {tab === 'syllabus' && <SyllabusTab schedule={schedule} course={course} />}
+            {tab === 'folder' && <CourseFolder course={course} />}
+            {tab === 'tasks' && <CourseTasks course={course} />}
+          </Fragment>
         </>
       ) : (
         <CourseChooser schedule={schedule} hasUnknownId={params.id !== undefined} />

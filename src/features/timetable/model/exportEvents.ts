@@ -22,7 +22,7 @@ export interface ExportEvent extends Interval {
   notes: string;
 }
 
-export function formatLocation(schedule: Schedule, venue: Venue): string {
+function formatLocation(schedule: Schedule, venue: Venue): string {
   if (venue.rooms.length === 0) return '';
   return joinDetails(formatVenue(schedule, venue), formatBuildingName(schedule.campusData, venue));
 }

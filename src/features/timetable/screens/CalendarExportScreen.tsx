@@ -1,6 +1,7 @@
 import type { Term } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTermExams } from '@/features/exams';
 import { TimetableStatus, useSchedule } from '@/features/schedule';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { setMembership } from '@/shared/collections';
@@ -20,6 +21,7 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useTermParam } from '@/shared/schedule/useTermParam';
 import { ActionFeedback } from '../components/ActionFeedback';
 import { syncDeviceCalendar } from '../data/syncDeviceCalendar';
+import { listExamEvents } from '../model/examEvents';
 import {
   buildIcsText,
   EXPORT_KINDS,
@@ -115,7 +117,8 @@ function ExportForm({ term, allEvents }: { term: Term; allEvents: ExportEvent[] 
 export function CalendarExportScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule(useTermParam());
-  const events = listMeetingEvents(schedule);
+  const exams = useTermExams(schedule);
+  const events = [...listMeetingEvents(schedule), ...listExamEvents(exams)];
 
   return (
     <Screen title={t('timetable.export.title')}>

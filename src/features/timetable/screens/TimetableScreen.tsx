@@ -71,7 +71,7 @@ function TimetableContent(): ReactNode {
   }
 
   function openTrial(): void {
-    navigate('trial', { term: termId });
+    navigate('course');
   }
 
   function openItem({ meeting, isTrial }: DayPlanItem): void {
