@@ -1,7 +1,14 @@
 import type { LocationService } from '@/device/types';
+import { replaceArrivalAlerts } from './arrivalAlerts';
 import { getScene } from './scene';
 
 export const location: LocationService = {
+  arrivalAlerts: {
+    getPermission: () => location.getPermission(),
+    requestPermission: () => location.requestPermission(),
+    replaceAll: replaceArrivalAlerts,
+  },
+
   async getPermission() {
     if (getScene('permission') === 'denied') return 'denied';
     const { state } = await navigator.permissions.query({ name: 'geolocation' });

@@ -6,7 +6,7 @@ import type { DocumentServices } from './documents';
 import type { ExtensionServices } from './extensions';
 import type { KeyboardServices } from './keyboard';
 import type { MediaServices } from './media';
-import type { Notifier } from './notifier';
+import type { LocalNotification, Notifier } from './notifier';
 import type { PersonalServices } from './personal';
 import type { PlaceServices } from './places';
 import type { ScanningServices } from './scanning';
@@ -35,7 +35,22 @@ export interface SecureStore {
 /** `denied` can be changed only in the system settings; `undetermined` can be requested. */
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
+/** A notification that is shown each time the phone enters a circle. */
+export interface ArrivalAlert extends Omit<LocalNotification, 'fireAt'> {
+  position: Position;
+  radiusMeters: number;
+}
+
+/** The system watches the regions, even while the app is closed. The app sees no positions. */
+export interface ArrivalAlerts {
+  /** On Android this needs more than `LocationService` does: precise location at all times. */
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  replaceAll(alerts: ArrivalAlert[]): Promise<void>;
+}
+
 export interface LocationService {
+  arrivalAlerts: ArrivalAlerts;
   /** Never prompts. */
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;

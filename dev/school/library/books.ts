@@ -35,8 +35,8 @@ type BookRow = [title: string, author: string, subject: string, copies: MockCopy
 
 const BOOK_ROWS: BookRow[] = [
   [
-    '資料結構：概念與實作',
-    '陳範例',
+    'Fundamentals of Data Structures',
+    'A. Example',
     '資料結構',
     [ON_SHELF, createLentCopy('2026-11-03'), AT_TIANMU],
     '9789860000016',
@@ -48,7 +48,7 @@ const BOOK_ROWS: BookRow[] = [
     [createLentCopy('2026-10-29'), IN_PROCESSING],
     '9789860000023',
   ],
-  ['Linear Algebra by Example', 'A. Sample', '線性代數', [ON_SHELF], '9789860000030'],
+  ['Linear Algebra Step by Step', 'B. Sample', '線性代數', [ON_SHELF], '9789860000030'],
   // Cataloged under its ISBN-10 only.
   ['數位邏輯設計', '李測試', '電路', [ON_SHELF, ON_SHELF], '9860000042'],
   ['藝術與社會十講', '何草圖', '藝術社會學', [AT_TIANMU], '9789860000061'],

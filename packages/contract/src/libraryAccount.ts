@@ -100,15 +100,17 @@ export const cancelHoldCall = defineLibraryCall({
   output: holdResultSchema,
 });
 
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: credentialsSchema.shape.password,
+});
+
 /** A null `refusal` is no confirmation: only a login with `newPassword` confirms the change. */
 export const changeLibraryPasswordCall = defineLibraryCall({
   name: 'changeLibraryPassword',
   system: 'catalog',
   isWrite: true,
-  input: z.object({
-    currentPassword: credentialsSchema.shape.password,
-    newPassword: credentialsSchema.shape.password,
-  }),
+  input: passwordChangeSchema,
   output: z.object({ refusal: refusalSchema }),
 });
 

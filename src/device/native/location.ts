@@ -1,13 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import {
-  check,
-  PERMISSIONS,
-  request,
-  RESULTS,
-  type PermissionStatus,
-} from 'react-native-permissions';
-import type { LocationPermission, LocationService } from '../types';
+import { check, PERMISSIONS, request } from 'react-native-permissions';
+import type { LocationService } from '../types';
+import { arrivalAlerts } from './arrivalAlerts';
+import { toLocationPermission } from './locationPermission';
 
 const POSITION_OPTIONS = { enableHighAccuracy: false, timeout: 20_000, maximumAge: 60_000 };
 
@@ -16,13 +12,8 @@ const FOREGROUND_PERMISSION =
     ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE
     : PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION;
 
-/** The library's DENIED means "can be requested". Android reports BLOCKED only from `request`. */
-export function toLocationPermission(status: PermissionStatus): LocationPermission {
-  if (status === RESULTS.GRANTED) return 'granted';
-  return status === RESULTS.DENIED ? 'undetermined' : 'denied';
-}
-
 export const location: LocationService = {
+  arrivalAlerts,
   getPermission: async () => toLocationPermission(await check(FOREGROUND_PERMISSION)),
   requestPermission: async () => toLocationPermission(await request(FOREGROUND_PERMISSION)),
 

@@ -1,3 +1,5 @@
+import { libraryContribution } from '@/features/library';
+import { roomsContribution } from '@/features/rooms';
 import type { Contribution } from '@/shared/schedule/contribution';
 
-export const libraryContributions: Contribution[] = [];
+export const libraryContributions: Contribution[] = [libraryContribution, roomsContribution];

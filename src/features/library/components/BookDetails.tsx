@@ -1,0 +1,113 @@
+import type { Book } from '@nextbell/contract/libraryCatalog';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/shared/api/QueryState';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { Badge } from '@/shared/design-system/Badge';
+import type { Action } from '@/shared/design-system/Button';
+import { Card, RowGroup } from '@/shared/design-system/Card';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { ListRow } from '@/shared/design-system/ListRow';
+import { Section } from '@/shared/design-system/Section';
+import { Text } from '@/shared/design-system/Text';
+import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { getBookQuery, getIsbnLookupQuery } from '../data/catalogQueries';
+import { describeAvailability, describeCopy } from '../model/format';
+import { BookCover } from './BookCover';
+import { PlaceHoldButton } from './PlaceHoldButton';
+import { SkippedRowsBanner } from './SkippedRowsBanner';
+
+function BookDetails({ book }: { book: Book }): ReactNode {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const facts = [
+    { title: t('library.book.publisher'), value: joinDetails(book.publisher, book.year) },
+    { title: t('library.book.edition'), value: book.edition },
+    { title: t('library.scan.isbn'), value: book.isbn },
+    { title: t('library.search.field.subject'), value: joinList(book.subjects) },
+  ].filter(fact => fact.value);
+
+  return (
+    <>
+      <Card>
+        <Row gap={16}>
+          {!isLargeText && <BookCover title={book.title} isLarge />}
+          <Column isFlexible gap={6}>
+            <Text role="heading" variant="headline" selectable>
+              {book.title}
+            </Text>
+            {book.author ? <Text color="soft">{book.author}</Text> : null}
+            <Row>
+              <Badge {...describeAvailability(book.copies)} />
+            </Row>
+          </Column>
+        </Row>
+      </Card>
+      {book.copies.length > 0 && (
+        <Section title={t('library.book.copies')}>
+          <RowGroup>
+            {book.copies.map((copy, index) => (
+              <ListRow
+                key={index}
+                title={copy.callNumber || copy.barcode}
+                subtitle={copy.location}
+                trailing={<Badge {...describeCopy(copy)} />}
+              />
+            ))}
+          </RowGroup>
+          <SkippedRowsBanner count={book.skippedRowCount} />
+        </Section>
+      )}
+      <PlaceHoldButton book={book} />
+      {facts.length > 0 && (
+        <Section title={t('library.book.details')}>
+          <RowGroup>
+            {facts.map(fact => (
+              <ListRow key={fact.title} {...fact} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function BookById({ bookId }: { bookId: string }): ReactNode {
+  const { catalogUrl } = useRuntime().campusData.library;
+  return (
+    <QueryState result={useCachedQuery(getBookQuery(bookId))} sourceUrl={catalogUrl}>
+      {book => <BookDetails book={book} />}
+    </QueryState>
+  );
+}
+
+export function BookByIsbn({
+  isbn,
+  notFoundAction,
+}: {
+  isbn: string;
+  notFoundAction?: Action;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { catalogUrl } = useRuntime().campusData.library;
+  return (
+    <QueryState result={useCachedQuery(getIsbnLookupQuery(isbn))} sourceUrl={catalogUrl}>
+      {({ book }) =>
+        book ? (
+          <BookDetails book={book} />
+        ) : (
+          <EmptyState
+            icon="barcode-outline"
+            tone="neutral"
+            title={t('library.book.notFound')}
+            message={t('library.book.notFoundMessage', { isbn })}
+            action={notFoundAction}
+          />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
+import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { BookCover } from './BookCover';
+
+/** A row with a cover that opens the book's record, if `bookId` is known. */
+export function BookRow({
+  bookId,
+  ...rowProps
+}: ListRowProps & { bookId: string | null }): ReactNode {
+  const navigate = useNavigate();
+  return (
+    <ListRow
+      leading={!useIsLargeText() && <BookCover title={rowProps.title} />}
+      onPress={bookId === null ? undefined : () => navigate('libraryBook', { id: bookId })}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { Loan } from '@nextbell/contract/libraryAccount';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/design-system/Button';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { ProgressBar } from '@/shared/design-system/ProgressBar';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useToday } from '@/shared/runtime/useNow';
+import { getElapsedFraction } from '../model/account';
+import { describeDueDate } from '../model/format';
+import { BookCover } from './BookCover';
+
+interface LoanRowProps {
+  loan: Loan;
+  isDueOnClosedDay: boolean;
+  isRenewing: boolean;
+  onRenew: () => void;
+}
+
+export function LoanRow({ loan, isDueOnClosedDay, isRenewing, onRenew }: LoanRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = useToday();
+  const isStacked = useIsLargeText();
+  const { title, author, dueDate, renewalCount, renewalRefusal } = loan;
+  const { label, tone } = describeDueDate(dueDate, today);
+  const renewButton = !renewalRefusal && (
+    <Button
+      variant="secondary"
+      label={t('library.loans.renew')}
+      isBusy={isRenewing}
+      onPress={onRenew}
+    />
+  );
+
+  return (
+    <Column role="group" aria-label={title} gap={10} style={styles.row}>
+      <Row gap={12}>
+        {!isStacked && <BookCover title={title} />}
+        <Column isFlexible gap={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" color="quiet">
+            {joinDetails(
+              author,
+              renewalCount ? t('library.loans.renewalCount', { count: renewalCount }) : null,
+            )}
+          </Text>
+        </Column>
+        {!isStacked && renewButton}
+      </Row>
+      <Column gap={6}>
+        <ProgressBar label={label} fraction={getElapsedFraction(loan, today)} tone={tone} />
+        <Row wraps justify="space-between">
+          <Text variant="caption" color="soft">
+            {t('library.loans.dueOn', { date: formatDate(dueDate) })}
+          </Text>
+          <Text variant="label" color={tone}>
+            {label}
+          </Text>
+        </Row>
+        {isDueOnClosedDay && dueDate >= today && (
+          <Text variant="label" color="orange">
+            {t('library.loans.closedThatDay')}
+          </Text>
+        )}
+        {renewalRefusal && (
+          <Text variant="caption" color="quiet">
+            {joinDetails(t('library.loans.notRenewable'), renewalRefusal.reason)}
+          </Text>
+        )}
+      </Column>
+      {isStacked && renewButton}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(() => ({ row: { padding: 16 } }));

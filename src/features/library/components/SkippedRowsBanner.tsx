@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/shared/design-system/Banner';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+
+export function SkippedRowsBanner({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  const { catalogUrl } = useRuntime().campusData.library;
+  const openUrl = useOpenUrl();
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="orange"
+      title={t('library.skippedRows', { count })}
+      action={{ label: t('library.openSite'), onPress: () => openUrl(catalogUrl) }}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { passwordChangeSchema } from '@nextbell/contract/libraryAccount';
+import type { Refusal } from '@nextbell/contract/librarySession';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { useSubmission } from '@/shared/api/useSubmission';
+import { Banner } from '@/shared/design-system/Banner';
+import { Button } from '@/shared/design-system/Button';
+import { Screen } from '@/shared/design-system/Screen';
+import { Text } from '@/shared/design-system/Text';
+import { showToast } from '@/shared/design-system/toast';
+import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { PasswordField } from '../components/PasswordField';
+import { WriteFailure } from '../components/WriteFailure';
+import { changeLibraryPassword } from '../data/accountActions';
+import { formatLibraryError } from '../model/errors';
+
+const passwordFormSchema = z
+  .extend(passwordChangeSchema, { repeatedPassword: z.string() })
+  .check(
+    z.refine(form => form.newPassword === form.repeatedPassword, { path: ['repeatedPassword'] }),
+  );
+
+export function PasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const { isBusy, errorCode, submit } = useSubmission();
+  const [refusal, setRefusal] = useState<Refusal>(null);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: standardSchemaResolver(passwordFormSchema),
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+  });
+
+  function submitForm(): void {
+    setRefusal(null);
+    submit(
+      handleSubmit(async ({ currentPassword, newPassword }) => {
+        const result = await changeLibraryPassword(runtime, { currentPassword, newPassword });
+        setRefusal(result);
+        if (result) return;
+        showToast({ message: t('library.password.changed') });
+        if (navigation.isFocused()) navigation.goBack();
+      }),
+    );
+  }
+
+  return (
+    <Screen title={t('library.password.title')}>
+      <Text color="soft">{t('library.password.message')}</Text>
+      <PasswordField
+        control={control}
+        name="currentPassword"
+        label={t('library.password.current')}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label={t('library.password.new')}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('repeatedPassword')}
+      />
+      <PasswordField
+        control={control}
+        name="repeatedPassword"
+        label={t('library.password.repeat')}
+        error={formState.errors.repeatedPassword && t('library.password.mismatch')}
+        onSubmitEditing={submitForm}
+      />
+      {errorCode && (
+        <Banner
+          tone="red"
+          title={
+            errorCode === 'result-unknown'
+              ? t('library.password.unconfirmed')
+              : formatLibraryError(errorCode)
+          }
+        />
+      )}
+      <WriteFailure errorCode={null} refusal={refusal} />
+      <Button label={t('library.password.submit')} isBusy={isBusy} onPress={submitForm} />
+      <Button
+        variant="link"
+        label={t('library.openSite')}
+        onPress={() => openUrl(runtime.campusData.library.catalogUrl)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { SchoolDate } from '@nextbell/contract';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
+import { Touchable } from '@/shared/design-system/Touchable';
+import { formatDate, joinDetails } from '@/shared/i18n/format';
+
+interface DateStripProps {
+  days: { date: SchoolDate; isClosed: boolean }[];
+  value: SchoolDate;
+  onChange: (date: SchoolDate) => void;
+}
+
+export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** A linked date can lie beyond the first screenful. */
+  function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ x: Math.max(layout.x - 3 * layout.width, 0), animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label={t('rooms.date')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {days.map(({ date, isClosed }) => {
+        const isSelected = date === value;
+        const numberColor = isClosed ? 'quiet' : 'main';
+        return (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={joinDetails(formatDate(date), isClosed && t('library.state.closed'))}
+            hasHaptics
+            onLayout={isSelected ? revealTile : undefined}
+            onPress={() => onChange(date)}
+            style={[styles.tile, isClosed && styles.closed, isSelected && styles.selected]}
+          >
+            <Text variant="micro" color={isSelected ? 'onAccent' : 'quiet'}>
+              {formatDate(date, 'shortWeekday')}
+            </Text>
+            <Text
+              variant="headline"
+              color={isSelected ? 'onAccent' : numberColor}
+              isTabular
+              style={isClosed && styles.closedNumber}
+            >
+              {Number(date.slice(8))}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  strip: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
+  content: { gap: 8, paddingHorizontal: PAGE_MARGIN },
+  tile: {
+    minWidth: 50,
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.card,
+  },
+  closed: { backgroundColor: colors.well },
+  closedNumber: { textDecorationLine: 'line-through' },
+  selected: { backgroundColor: tones.accent.ink, borderColor: tones.accent.ink },
+}));

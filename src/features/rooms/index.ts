@@ -1,0 +1,2 @@
+export { roomsContribution } from './data/contribution';
+export { bookingsQuery } from './data/queries';

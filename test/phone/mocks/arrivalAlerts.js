@@ -1,0 +1,1 @@
+jest.mock('@nextbell/arrival-alerts', () => ({ replaceAll: jest.fn(async () => undefined) }));
