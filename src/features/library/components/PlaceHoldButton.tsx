@@ -48,6 +48,7 @@ export function PlaceHoldButton({ book }: { book: Book }): ReactNode {
       )}
       {!hold && copies.length > 0 && (
         <Button
+          variant={book.copies.some(copy => copy.status === 'onShelf') ? 'secondary' : 'primary'}
           icon="bookmark-outline"
           label={t('library.holds.place')}
           onPress={() => setSelectedCopy(copies[0])}

@@ -56,9 +56,13 @@ export class LibraryClient {
 
   /** Writes run one at a time, so that a repeat finds the first one in the library's list. */
   write<Input, Output>(call: LibraryCall<Input, Output>, input: NoInfer<Input>): Promise<Output> {
-    return this.enqueueWrite(() =>
-      this.callInSession(call, input).finally(() => this.finishedWriteCount++),
-    );
+    return this.enqueueWrite(async () => {
+      // Checked first, so that an offline student is not asked for a password in vain.
+      if (!(await this.runtime.device.network.isOnline())) {
+        throw new AppError('offline', `${call.name} needs a network connection`);
+      }
+      return this.callInSession(call, input).finally(() => this.finishedWriteCount++);
+    });
   }
 
   /** Logs in with a typed password, and stores it only if the library accepts it. */

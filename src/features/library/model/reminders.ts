@@ -1,10 +1,16 @@
-import { addDays, toDayInterval, toInstant, type SchoolDate } from '@nextbell/contract';
+import { addDays, listDates, toDayInterval, toInstant, type SchoolDate } from '@nextbell/contract';
 import type { Hold, LibraryAccount, Loan } from '@nextbell/contract/libraryAccount';
 import { t } from 'i18next';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { buildPath } from '@/shared/navigation/link';
 import type { Reminder, ReminderType } from '@/shared/schedule/reminder';
-import { groupByDueDate, isDueOnClosedDay, listReadyHolds, URGENT_DAYS } from './account';
+import {
+  DUE_SOON_DAYS,
+  groupByDueDate,
+  isDueOnClosedDay,
+  listReadyHolds,
+  URGENT_DAYS,
+} from './account';
 import { HOLDS_LINK, LOANS_LINK } from './datedItems';
 import { formatTitles } from './format';
 import type { LibraryCalendar } from './openingHours';
@@ -38,6 +44,19 @@ export const libraryReminderTypes = {
   },
 } satisfies Record<string, ReminderType>;
 
+/** The last day up to `dueDate` on which the library is open to take `loans` back. */
+function findLastReturnDate(
+  calendar: LibraryCalendar,
+  dueDate: SchoolDate,
+  loans: Loan[],
+): SchoolDate {
+  const dates = listDates({ startDate: addDays(dueDate, -DUE_SOON_DAYS), endDate: dueDate });
+  const openDates = dates.filter(date =>
+    loans.every(loan => !isDueOnClosedDay(calendar, { ...loan, dueDate: date })),
+  );
+  return openDates.at(-1) ?? dueDate;
+}
+
 function planLoanReminders(
   calendar: LibraryCalendar,
   dueDate: SchoolDate,
@@ -46,16 +65,15 @@ function planLoanReminders(
   const count = loans.length;
   const path = buildPath(LOANS_LINK);
   const isClosed = loans.some(loan => isDueOnClosedDay(calendar, loan));
-  // On a closed day the last reminder would come too late to act on.
-  const leadDayCounts = [URGENT_DAYS, isClosed ? 1 : 0];
+  const lastReturnDate = findLastReturnDate(calendar, dueDate, loans);
   return [
-    ...leadDayCounts.map(leadDays => ({
+    ...[URGENT_DAYS, 0].map(leadDays => ({
       id: `loanDue/${dueDate}/${leadDays}`,
       type: libraryReminderTypes.loanDue,
       title: t('library.reminders.dueOn', { count, date: formatDate(dueDate) }),
       body: joinDetails(isClosed && t('library.loans.closedThatDay'), formatTitles(loans)),
       path,
-      fireAt: toInstant(addDays(dueDate, -leadDays), REMINDER_TIME),
+      fireAt: toInstant(addDays(lastReturnDate, -leadDays), REMINDER_TIME),
     })),
     {
       id: `loanOverdue/${dueDate}`,

@@ -64,6 +64,11 @@ export const useTrackStyles = createStyles(({ colors, text, tones }) => ({
   hour: { borderLeftWidth: 1, borderColor: colors.card },
   free: { backgroundColor: tones.accent.tint },
   unavailable: { backgroundColor: colors.well },
-  taken: { backgroundColor: text.quiet, opacity: 0.55, borderRadius: 4 },
+  taken: {
+    backgroundColor: colors.border,
+    borderWidth: 1,
+    borderColor: text.quiet,
+    borderRadius: 4,
+  },
   own: { backgroundColor: tones.blue.ink, borderRadius: 4 },
 }));
