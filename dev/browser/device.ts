@@ -13,7 +13,6 @@ import { createBrowserNotifier } from './notifier';
 import { personalServices } from './personal';
 import { placeServices } from './places';
 import { scanningServices } from './scanning';
-import { getScene } from './scene';
 import { sharingServices } from './sharing';
 import { showSystemToast } from './systemToast';
 import { translationServices } from './translation';

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm/full';
+import { WEB_URL } from '../../dev/environment';
 import { freshmanLogin, thirdYearLogin } from '../support/logins';
 import { expect, test } from './support/fixtures';
 import { connectLibrary, submitLibraryPassword } from './support/library';
@@ -39,7 +40,6 @@ test('acceptance 12: the scanner links to Settings when the camera is denied', a
 
 test('Renew all reports each result, and fails once offline', async ({ app, page, context }) => {
   await connectLibrary({ app, page });
-  await page.waitForLoadState('networkidle');
 
   await app.pressButton('Renew all');
   await expect(app.getSheet('1 of 3 renewed')).toContainText(
@@ -152,10 +152,14 @@ test('both codes of the card decode offline, in dark mode, at 320 points', async
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.setViewportSize({ width: 320, height: 640 });
-  await app.signIn({ path: 'library/card' });
+  await app.signIn();
+  // Only the app's own files load, as they do from the bundle on an offline phone.
+  await context.route(
+    url => url.origin !== WEB_URL,
+    route => route.abort(),
+  );
+  await app.launch({ path: 'library/card' });
   await expect(page.getByRole('img', { name: /^QR code/ }).locator('svg')).toHaveCount(2);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
 
   const codes = await readBarcodes(await page.screenshot());
 

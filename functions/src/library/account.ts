@@ -36,7 +36,7 @@ async function fetchAllPages<Item>(
       nowPage: String(pageNumber),
       pageSize: String(PAGE_SIZE),
     });
-    const { $ } = await fetchAccountPage(session, `personalization/${action}?${query}`);
+    const { $ } = await fetchAccountPage(session, `personalization/${action}?${query.toString()}`);
     const { items, skippedRowCount } = parse($);
     list.items.push(...items);
     list.skippedRowCount += skippedRowCount;

@@ -46,14 +46,16 @@ async function fetchSearchPage(settings: Settings, search: Search): Promise<Sear
     authoriz: '1',
     nowpage: String(search.pageNumber),
   });
-  const framePage = await fetchPage(session, `bookSearchList.do?${query}`);
+  const framePage = await fetchPage(session, `bookSearchList.do?${query.toString()}`);
   if (framePage.$('td.mainconC h3').length > 0) return parseSingleHit(framePage);
   if (parseTotalCount(framePage.$) === 0) return { books: [], totalCount: 0 };
 
   const resultSetId = /resid=(\d+)/.exec(framePage.$.html())?.[1];
   if (!resultSetId) throw new AppError('page-unrecognized', 'The search page has no resid');
   query.set('resid', resultSetId);
-  const page = parseSearchResults((await fetchPage(session, `booksearch.do?${query}`)).$);
+  const page = parseSearchResults(
+    (await fetchPage(session, `booksearch.do?${query.toString()}`)).$,
+  );
   if (search.pageNumber === 1 && page.totalCount > 0 && page.books.length === 0) {
     throw new AppError('page-unrecognized', `None of the ${page.totalCount} hits is parsable`);
   }
