@@ -22,6 +22,8 @@ test('library', async ({ app, page }, testInfo) => {
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
+  // These screens use no synced data, and an open listener keeps the network from going idle.
+  await page.route(/google\.firestore/, route => route.abort());
   await app.signIn({ path: 'library/loans' });
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen(page, testInfo, 'library-connect');

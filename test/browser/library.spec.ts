@@ -48,6 +48,7 @@ test('Renew all reports each result, and fails once offline', async ({ app, page
   await app.pressButton('Done');
 
   await context.setOffline(true);
+  await expect(page.getByText(/^Offline/).last()).toBeVisible();
   await app.pressButton('Renew all');
   await expect(app.getSheet('Renew')).toContainText('You’re offline');
 });
