@@ -22,7 +22,7 @@ test('sorts by distance only with the location permission', async ({ app, contex
 
   await app.pressButton('Enable location');
 
-  await expect(page.getByRole('button', { name: /^Example Hot Pot 10 m/ })).toBeInViewport();
+  await expect(getPlaceRows(page).first()).toContainText('Example Hot Pot10 m');
 });
 
 test('shows only favourites on the map', async ({ app, page }) => {

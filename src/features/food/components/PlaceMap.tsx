@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { MapMarker } from '@/device/places';
 import { CampusMap } from '@/features/map';
-import { RowGroup } from '@/shared/design-system/Card';
 import { localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { getDistanceMeters } from '@/shared/schedule/travel';
 import { CATEGORY_STYLES } from '../model/categories';
-import { PlaceRow, type PlaceRowProps } from './PlaceRow';
+import { PlaceList } from './PlaceList';
+import type { PlaceRowProps } from './PlaceRow';
 
 /** About one pin's width when the whole neighborhood is shown. */
 const CLUSTER_RADIUS_METERS = 170;
@@ -81,11 +81,7 @@ export function PlaceMap({ campusId, places, ...rowProps }: PlaceMapProps): Reac
       />
       {selectedCluster && (
         <ScrollView key={selectedCluster.firstPlace.id} style={{ flexGrow: 0, maxHeight: '32%' }}>
-          <RowGroup>
-            {selectedCluster.places.map(place => (
-              <PlaceRow key={place.id} place={place} {...rowProps} />
-            ))}
-          </RowGroup>
+          <PlaceList places={selectedCluster.places} {...rowProps} />
         </ScrollView>
       )}
     </>

@@ -1,6 +1,6 @@
-import type { CampusId } from '@nextbell/contract';
+import { mapCampuses, type CampusData, type CampusId } from '@nextbell/contract';
 import type { FoodPlace } from '@nextbell/contract/campus/food';
-import { useMemo } from 'react';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { RecordStore } from '@/shared/storage/RecordStore';
 import { useRecord } from '@/shared/storage/useRecord';
@@ -8,13 +8,17 @@ import { useFavourites, type Favourites } from '@/shared/sync';
 import { listCampusPlaces } from '../model/places';
 import { ownPlacesRecord } from './records';
 
+/** Cached across mounts, so that reopening the list does not sort and index it again. */
+const getPlaceSelector = memoizeByKey((campusData: CampusData) =>
+  memoizeByKey((ownPlaces: FoodPlace[]) =>
+    mapCampuses(campusId => listCampusPlaces(campusData, ownPlaces, campusId)),
+  ),
+);
+
 export function useFoodPlaces(campusId: CampusId): FoodPlace[] {
   const { campusData } = useRuntime();
   const ownPlaces = useRecord(ownPlacesRecord);
-  return useMemo(
-    () => listCampusPlaces(campusData, ownPlaces, campusId),
-    [campusData, ownPlaces, campusId],
-  );
+  return getPlaceSelector(campusData)(ownPlaces)[campusId];
 }
 
 export function useFavouritePlaces(): Favourites {

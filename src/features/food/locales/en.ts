@@ -2,6 +2,7 @@ export const en = {
   title: 'Food',
   search: 'Search places',
   showMap: 'Show map',
+  showMore: 'Show more',
   showList: 'Show list',
   placeCount_one: '{{count}} place',
   placeCount_other: '{{count}} places',

@@ -5,6 +5,7 @@ export const zhHant: Translation<typeof en> = {
   title: '美食',
   search: '搜尋店家',
   showMap: '顯示地圖',
+  showMore: '顯示更多',
   showList: '顯示列表',
   placeCount_other: '{{count}} 間店家',
   localPlaces_other: '{{count}} 間自訂店家',

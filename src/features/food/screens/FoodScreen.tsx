@@ -5,19 +5,20 @@ import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { Screen } from '@/shared/design-system/Screen';
 import { ScreenFrame, useContentPadding } from '@/shared/design-system/ScreenFrame';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
-import { MAX_CONTENT_WIDTH } from '@/shared/design-system/tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { usePosition } from '@/shared/runtime/usePosition';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { FilterBar } from '../components/FilterBar';
+import { PlaceList } from '../components/PlaceList';
 import { PlaceMap } from '../components/PlaceMap';
-import { PlaceRow } from '../components/PlaceRow';
 import { PlaceSheet } from '../components/PlaceSheet';
 import { SortControl } from '../components/SortControl';
 import { WheelCard } from '../components/WheelCard';
@@ -76,7 +77,11 @@ export function FoodScreen(): ReactNode {
           onPress={() => setIsMapShown(!isMapShown)}
         />
       </Row>
-      <FilterBar filters={filters} onChange={setFilters} />
+      <Column style={styles.controlRow}>
+        <Deferred>
+          <FilterBar filters={filters} onChange={setFilters} />
+        </Deferred>
+      </Column>
     </Column>
   );
   const emptyState = (
@@ -103,41 +108,39 @@ export function FoodScreen(): ReactNode {
           </Column>
         </ScreenFrame>
       ) : (
-        <ListScreen
+        <Screen
           {...frameProps}
           floatingAction={{
             icon: 'add',
             label: t('food.form.addTitle'),
             onPress: () => navigate('foodPlace', { campus: campusId }),
           }}
-          header={
-            <>
-              <WheelCard campusId={campusId} />
-              {controls}
-              <Row wraps justify="space-between" style={styles.summary}>
-                <Text variant="section">{t('food.placeCount', { count: places.length })}</Text>
+        >
+          <WheelCard campusId={campusId} />
+          <Column gap={8}>
+            {controls}
+            <Row wraps justify="space-between" style={styles.controlRow}>
+              <Text variant="section">{t('food.placeCount', { count: places.length })}</Text>
+              <Deferred>
                 <SortControl
                   {...positionState}
                   isSorted={isSortedByDistance}
                   onChange={setIsSortedByDistance}
                 />
-              </Row>
-            </>
-          }
-          data={places}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <GroupedRow isFirst={index === 0} isLast={index === places.length - 1}>
-              <PlaceRow place={item} {...rowProps} />
-            </GroupedRow>
-          )}
-          ListEmptyComponent={emptyState}
-          ListFooterComponent={
-            <Text variant="caption" color="quiet" style={styles.credit}>
+              </Deferred>
+            </Row>
+            {places.length > 0 ? (
+              <PlaceList key={campusId + JSON.stringify(filters)} places={places} {...rowProps} />
+            ) : (
+              emptyState
+            )}
+          </Column>
+          <Deferred>
+            <Text variant="caption" color="quiet">
               {t('food.credit')}
             </Text>
-          }
-        />
+          </Deferred>
+        </Screen>
       )}
       {openPlace && <PlaceSheet place={openPlace} onClose={() => setOpenPlaceId(null)} />}
     </>
@@ -159,6 +162,6 @@ function PlaceSearchField({
 
 const useStyles = createStyles(() => ({
   mapPage: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  summary: { marginVertical: -8 },
-  credit: { paddingTop: 16 },
+  // Reserves the height of deferred controls.
+  controlRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
 }));

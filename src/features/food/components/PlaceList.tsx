@@ -1,0 +1,38 @@
+import type { FoodPlace } from '@nextbell/contract/campus/food';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/shared/design-system/Button';
+import { RowGroup } from '@/shared/design-system/Card';
+import { Column } from '@/shared/design-system/Layout';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { PlaceRow, type PlaceRowProps } from './PlaceRow';
+
+const FIRST_FRAME_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+interface PlaceListProps extends Omit<PlaceRowProps, 'place'> {
+  places: FoodPlace[];
+}
+
+/** Paged, not virtualized: a virtualized list measures its rows before it paints the first one. */
+export function PlaceList({ places, ...rowProps }: PlaceListProps): ReactNode {
+  const { t } = useTranslation();
+  const hasPainted = useHasPainted();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  return (
+    <Column gap={12}>
+      <RowGroup>
+        {places.slice(0, hasPainted ? rowCount : FIRST_FRAME_ROW_COUNT).map(place => (
+          <PlaceRow key={place.id} place={place} {...rowProps} />
+        ))}
+      </RowGroup>
+      {hasPainted && places.length > rowCount && (
+        <Button
+          variant="secondary"
+          label={t('food.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </Column>
+  );
+}
