@@ -22,6 +22,7 @@ import { useFavourites, type Favourites } from '@/shared/sync';
 const STEPS = [
   { id: 'fees', destinationId: 'services' },
   { id: 'mail', destinationId: null },
+  { id: 'timetable', destinationId: 'timetable' },
   { id: 'rooms', destinationId: 'map' },
   { id: 'wifi', destinationId: 'wifi' },
   { id: 'reminders', destinationId: 'reminders' },
