@@ -35,6 +35,11 @@ export const EMPTY_OFFERING_DETAILS: OfferingDetails = {
 export const offeringSchema = z.extend(courseSchema, offeringDetailsSchema.shape);
 export type Offering = z.infer<typeof offeringSchema>;
 
+/** Null if the school states no limit. */
+export function countSeatsLeft({ capacity, enrolledCount }: OfferingDetails): number | null {
+  return capacity === null || enrolledCount === null ? null : Math.max(capacity - enrolledCount, 0);
+}
+
 /** `rooms` holds the general education courses that only a campus's room timetables list. */
 const catalogSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('unit'), id: sisCodeSchema }),

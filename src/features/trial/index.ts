@@ -1,1 +1,10 @@
-export { addTrialCourse, removeTrialCourse, useTrialCourses } from './data/trialCourses';
+export {
+  removeTrialCourse,
+  reorderTrialCourses,
+  replaceTrialCourse,
+  saveTrialCourse,
+  useTrialCourses,
+} from './data/trialCourses';
+export { findTightCampusChange } from './model/campusChanges';
+export { buildPlan, type Plan, type PlannedCourse, type TrialOffering } from './model/plan';
+export { findAlternativeSection } from './model/sections';

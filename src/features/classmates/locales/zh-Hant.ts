@@ -1,4 +1,45 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '同學課表',
+  unnamed: '同學',
+  view: { code: '我的 QR 碼', scan: '掃描', compare: '比對' },
+  localData_other: '{{count}} 位同學的課表',
+  code: {
+    label: '我的課表 QR 碼',
+    hint: '{{term}} 學期有課的時段',
+    nickname: '暱稱',
+    tooLong: '最多 {{max}} 個字',
+    containsId: '暱稱請不要包含學號',
+    includeNames: '包含課程名稱',
+    privacy: 'QR 碼不含你的學號，也不會經過任何伺服器。',
+    oversizeTitle: '內容太多，放不進 QR 碼',
+    oversizeMessage: '關閉課程名稱就能縮小。',
+  },
+  scan: {
+    hint: '將相機對準同學手機上的 QR 碼。',
+    added: '已加入{{name}}',
+    foreign: '這不是「下一堂」的課表 QR 碼',
+    damaged: '這個 QR 碼已損毀，請同學再出示一次。',
+    oversize: '這個 QR 碼太大，不是有效的課表',
+    newerVersion: '請更新「下一堂」以讀取這個 QR 碼',
+    otherTerm: '這是其他學期的 QR 碼，請同學提供新的。',
+    listFull: '最多可保留 {{max}} 位同學，請先移除一位。',
+  },
+  compare: {
+    emptyTitle: '找出大家都有空的時間',
+    emptyMessage: '掃描同學的 QR 碼，就能看到共同空堂。',
+    scan: '掃描 QR 碼',
+    freePeriods: '共同空堂',
+    noFreePeriods: '白天沒有共同空堂，取消勾選某位同學再試試。',
+    bookRoom: '預約討論室',
+    week: '誰有課',
+    people: '比對對象',
+    me: '我',
+    allFree: '都有空',
+    outdated: '這是 {{term}} 學期的課表，請重新掃描。',
+    remove: '移除{{name}}',
+    removed: '已移除{{name}}',
+  },
+};

@@ -1,4 +1,52 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '選課小幫手',
+  phase: { first: '第一階段選課', second: '第二階段選課', addDrop: '加退選', manual: '人工加退選', other: '選課' },
+  source: { own: '你新增的', notice: '學校公告', calendar: '學校行事曆' },
+  opensIn: '距離開放還有',
+  closesIn: '開放中，距離截止還有',
+  daysHours_other: '{{count}} 天 {{hours}} 小時',
+  phases: '選課階段',
+  addPhase: '新增日期',
+  noPhasesTitle: '還沒有選課日期',
+  noPhasesMessage: '行事曆和公告裡都沒有找到。自行新增就能倒數並收到提醒。',
+  noticesUnavailable: '目前無法查看學校公告，你可以自行新增日期。',
+  openSchoolSite: '前往校務系統選課',
+  openSchoolSiteHint: '「下一堂」只幫你規劃，不會代為選課。',
+  form: {
+    title: '選課日期',
+    startDate: '開放日期',
+    startTime: '開放時間',
+    endDate: '截止日期',
+    endTime: '截止時間',
+    endBeforeStart: '截止時間必須晚於開放時間',
+    alreadyEnded: '這個時間已經過了',
+    tooFarAhead: '請選擇一年內的日期',
+    deleted: '已刪除日期',
+  },
+  reminder: {
+    title: '選課階段',
+    description: '開放前，以及截止前 3 小時',
+    eve: '明天開放，記得檢查志願清單。',
+    opening: '{{time}} 開放，請準備好選課代碼。',
+    closing: '{{time}} 截止。',
+  },
+  wishList: {
+    title: '志願清單',
+    emptyTitle: '還沒有課程',
+    emptyMessage: '試排的課程會列在這裡，可以排序並複製代碼。',
+    moveUp: '將{{course}}往上移',
+    copyAll: '依序複製所有代碼',
+  },
+  checks: {
+    title: '選課檢查',
+    under: '比下限少 {{difference}} 學分',
+    within: '符合上下限',
+    over: '超過上限 {{difference}} 學分',
+    schoolLimits: '學校規定你可修 {{min}} 至 {{max}} 學分',
+    defaultLimits: '暫以 {{min}} 至 {{max}} 學分計算，實際規定可能不同。',
+    noClashes: '志願清單沒有衝堂',
+  },
+};

@@ -1,4 +1,43 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: '課表查詢',
+  kind: { class: '班級', room: '教室', teacher: '教師' },
+  search: { class: '搜尋系所', room: '搜尋教室', teacher: '搜尋教師' },
+  ownDepartment: '你的系所',
+  noMatchTitle: '找不到符合的項目',
+  noMatchMessage: '學校以中文名稱列出，試試只輸入一部分。',
+  noCoursesTitle: '這學期沒有課',
+  noCoursesMessage: '學校在這份課表上沒有列出任何課程。',
+  freeRooms: {
+    title: '空教室',
+    now: '現在',
+    date: '日期',
+    time: '時間',
+    building: '大樓',
+    count_other: '{{count}} 間空教室',
+    hint: '依學校的教室課表推算，教室仍可能上鎖。',
+    until: '空到 {{time}}',
+    restOfDay: '當天之後都沒課',
+    capacity: '{{capacity}} 人',
+    addFavourite: '收藏 {{room}}',
+    removeFavourite: '取消收藏 {{room}}',
+    emptyTitle: '沒有空教室',
+    emptyMessage: '試試其他時間或另一個校區。',
+    suspended: '這段時間沒有正常上課，大樓可能未開放',
+    bookingsUnchecked: '無法確認場地借用，部分教室可能已被借走',
+    roomsUnchecked_other: '{{count}} 間教室的課表沒有載入，因此未列出',
+  },
+  gap: {
+    prompt: '找地方讀書',
+    room: '可到 {{room}} 自習',
+    library: '圖書館',
+    libraryOpen: '圖書館有開',
+    openUntil: '開放到 {{time}}',
+    walk: '走到下一堂課約 {{duration}}',
+    roomsNear: '{{room}} 附近的空教室',
+    task: '可以趁現在做',
+    taskDetails: '{{time}} 到期 · 有 {{duration}}可以做',
+  },
+};

@@ -7,7 +7,7 @@ function toSource({ id }: Unit): CatalogSource {
 }
 
 /** A department's tracks and graduate programs are units whose names start with the department's. */
-export function isOwnUnit(unit: Unit, department: string): boolean {
+export function isOwnUnit(unit: Pick<Unit, 'name'>, department: string): boolean {
   return department !== '' && normalizeText(unit.name).startsWith(normalizeText(department));
 }
 

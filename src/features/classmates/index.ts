@@ -1,0 +1,1 @@
+export { classmatesContribution } from './data/contribution';

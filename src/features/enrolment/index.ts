@@ -1,0 +1,1 @@
+export { enrolmentContribution } from './data/contribution';

@@ -1,0 +1,105 @@
+import {
+  isInInterval,
+  MINUTE_MS,
+  toSchoolDate,
+  type CampusId,
+  type Instant,
+  type Interval,
+  type Room,
+  type SchoolDate,
+} from '@nextbell/contract';
+import type { RoomUsage, VenueBooking } from '@nextbell/contract/lookups';
+import { sortBy, uniqueBy } from '@/shared/collections';
+import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
+import { getPeriodInterval } from '@/shared/schedule/periodInterval';
+import { estimateWalkBetweenVenues, type Venue } from '@/shared/schedule/travel';
+import type { Schedule } from '@/shared/schedule/types';
+
+export const FAVOURITE_ROOM_KIND = 'room';
+/** Excludes rooms that are empty only for the break between two classes. */
+const MIN_FREE_MS = 15 * MINUTE_MS;
+const SPORTS_VENUE_PATTERN = /[場池]|訓練/;
+
+export interface FreeRoom {
+  /** The SIS's id of the room. */
+  id: string;
+  favouriteId: string;
+  campusId: CampusId;
+  room: Room;
+  capacity: number | null;
+  /** Null if the room is free for the rest of the day. */
+  freeUntil: Instant | null;
+  /** The day's classes and bookings. */
+  busyIntervals: Interval[];
+  isFavourite: boolean;
+}
+
+interface FreeRoomSources {
+  schedule: Schedule;
+  campusId: CampusId;
+  usages: RoomUsage[];
+  bookings: VenueBooking[];
+  favouriteIds: string[];
+}
+
+export function isClassroom({ room, name }: RoomUsage): boolean {
+  return room.buildingCode !== null && !SPORTS_VENUE_PATTERN.test(name);
+}
+
+function listClassIntervals({ schedule, campusId }: FreeRoomSources, usage: RoomUsage, date: SchoolDate): Interval[] {
+  const { calendar, campuses } = schedule.campusData;
+  const week = getWeekNumber(schedule.term, date);
+  if (week === null) return [];
+  const weekday = getTimetableWeekday(calendar, date);
+  const otherParity = week % 2 === 1 ? 'even' : 'odd';
+  return (usage.slots ?? [])
+    .filter(slot => slot.weekday === weekday && slot.weeks !== otherParity)
+    .map(slot => {
+      // A room timetable does not say which program's bells apply, so both are covered.
+      const day = getPeriodInterval(campuses[campusId].bellTimes, date, slot);
+      const evening = getPeriodInterval(campuses[campusId].eveningProgramBellTimes, date, slot);
+      return { start: Math.min(day.start, evening.start), end: Math.max(day.end, evening.end) };
+    });
+}
+
+/** The rooms that are known to be free at `instant`: favourites first, then those free for longest. */
+export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeRoom[] {
+  const { campusId, usages, bookings, favouriteIds } = sources;
+  const date = toSchoolDate(instant);
+  const classrooms = uniqueBy(usages.filter(isClassroom), usage => usage.room.label);
+
+  const freeRooms = classrooms.flatMap(({ id, room, capacity }): FreeRoom[] => {
+    // The SIS can list one room under several ids.
+    const roomUsages = usages.filter(usage => usage.room.label === room.label);
+    if (roomUsages.some(usage => usage.slots === null)) return [];
+    const busyIntervals = [
+      ...roomUsages.flatMap(usage => listClassIntervals(sources, usage, date)),
+      ...bookings.filter(booking => booking.room.label === room.label && (booking.room.campusId ?? campusId) === campusId),
+    ];
+    const nextStart = Math.min(...busyIntervals.filter(({ end }) => end > instant).map(({ start }) => start));
+    if (nextStart - instant < MIN_FREE_MS) return [];
+    const favouriteId = `${campusId}/${room.label}`;
+    const freeUntil = nextStart === Infinity ? null : nextStart;
+    return [{ id, favouriteId, campusId, room, capacity, freeUntil, busyIntervals, isFavourite: favouriteIds.includes(favouriteId) }];
+  });
+  const longestFirst = sortBy(freeRooms, ({ freeUntil }) => -(freeUntil ?? Number.MAX_SAFE_INTEGER));
+  return sortBy(longestFirst, ({ isFavourite }) => Number(!isFavourite));
+}
+
+/** True on holidays, outside the term and during a closure, when buildings may be locked. */
+export function areClassesSuspended({ campusData, term, closures }: Schedule, campusId: CampusId, instant: Instant): boolean {
+  const date = toSchoolDate(instant);
+  return (
+    getWeekNumber(term, date) === null ||
+    getTimetableWeekday(campusData.calendar, date) === null ||
+    closures.some(closure => closure.campusId === campusId && isInInterval(instant, closure))
+  );
+}
+
+/** The `freeRooms` that stay free until `gapEnd`, nearest to `nextVenue` first. */
+export function listRoomsForGap(schedule: Schedule, freeRooms: FreeRoom[], gapEnd: Instant, nextVenue: Venue): FreeRoom[] {
+  return sortBy(
+    freeRooms.filter(({ freeUntil }) => freeUntil === null || freeUntil >= gapEnd),
+    ({ campusId, room }) => estimateWalkBetweenVenues(schedule.campusData, { campusId, rooms: [room] }, nextVenue) ?? Number.MAX_SAFE_INTEGER,
+  );
+}

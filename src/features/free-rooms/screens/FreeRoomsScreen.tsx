@@ -1,0 +1,100 @@
+import type { Instant } from '@nextbell/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedule } from '@/features/schedule';
+import { QueryState } from '@/shared/api/QueryState';
+import { ChipGroup } from '@/shared/design-system/Chip';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { GradientCard } from '@/shared/design-system/GradientCard';
+import { Column } from '@/shared/design-system/Layout';
+import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { Segments } from '@/shared/design-system/Segments';
+import { Text } from '@/shared/design-system/Text';
+import { formatDateTime, localizeText } from '@/shared/i18n/format';
+import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { useNow, useToday } from '@/shared/runtime/useNow';
+import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { FreeRoomRow } from '../components/FreeRoomRow';
+import { FreeRoomWarnings } from '../components/FreeRoomWarnings';
+import { TimeChoice } from '../components/TimeChoice';
+import { useFreeRooms } from '../data/useFreeRooms';
+
+export function FreeRoomsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const schedule = useSchedule();
+  const campusChoice = useCampusChoice(schedule);
+  const now = useNow();
+  const today = useToday();
+  const hasPainted = useHasPainted();
+  const [selectedInstant, setSelectedInstant] = useState<Instant | null>(null);
+  const [selectedBuildingId, setSelectedBuildingId] = useState(useDestinationParams().building ?? null);
+  const instant = selectedInstant ?? now;
+  const result = useFreeRooms(campusChoice.value, instant);
+
+  const campusRooms = result.data?.rooms ?? [];
+  const buildingOptions = schedule.campusData.campuses[campusChoice.value].buildings
+    .filter(({ id }) => campusRooms.some(({ room }) => room.buildingCode === id))
+    .map(({ id, name }) => ({ value: id, label: localizeText(name) }));
+  const buildingId = buildingOptions.find(({ value }) => value === selectedBuildingId)?.value ?? null;
+  const rooms = campusRooms.filter(({ room }) => buildingId === null || room.buildingCode === buildingId);
+
+  const summary = (
+    <>
+      <GradientCard>
+        <Column gap={4}>
+          <Text variant="strong" color="onGradientSoft">
+            {formatDateTime(instant, today)}
+          </Text>
+          <Text variant="display" color="onGradient" isTabular>
+            {t('lookups.freeRooms.count', { count: rooms.length })}
+          </Text>
+          <Text variant="caption" color="onGradientSoft">
+            {t('lookups.freeRooms.hint')}
+          </Text>
+        </Column>
+      </GradientCard>
+      <ChipGroup
+        label={t('lookups.freeRooms.building')}
+        options={[{ value: null, label: t('common.all') }, ...buildingOptions]}
+        value={buildingId}
+        onChange={setSelectedBuildingId}
+      />
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('lookups.freeRooms.title')}
+      isRefreshable
+      header={
+        <>
+          <Column gap={8}>
+            <Segments {...campusChoice} />
+            <TimeChoice instant={instant} isNow={selectedInstant === null} onChange={setSelectedInstant} />
+          </Column>
+          <QueryState result={result}>
+            {freeRooms => (
+              <>
+                <FreeRoomWarnings freeRooms={freeRooms} />
+                {rooms.length > 0 ? (
+                  summary
+                ) : (
+                  <EmptyState icon="business-outline" tone="teal" title={t('lookups.freeRooms.emptyTitle')} message={t('lookups.freeRooms.emptyMessage')} />
+                )}
+              </>
+            )}
+          </QueryState>
+        </>
+      }
+      data={hasPainted ? rooms : []}
+      keyExtractor={freeRoom => freeRoom.favouriteId}
+      renderItem={({ item, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === rooms.length - 1}>
+          <FreeRoomRow freeRoom={item} instant={instant} onPress={() => navigate('lookupTimetable', { kind: 'room', id: item.id })} />
+        </GroupedRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { CAMPUS_IDS } from '@nextbell/contract';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip, type ChoiceProps } from '@/shared/design-system/Chip';
+import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
+import { createStyles } from '@/shared/design-system/theme';
+import { PAGE_MARGIN } from '@/shared/design-system/tokens';
+import { listWeekdays } from '@/shared/design-system/weekGridLayout';
+import { formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { formatCampusName } from '@/shared/schedule/format';
+import { getBellTimes } from '@/shared/schedule/meetings';
+import type { Schedule } from '@/shared/schedule/types';
+import type { OfferingFilters } from '../model/searchOfferings';
+
+const CATEGORIES = ['required', 'elective', 'genEd'] as const;
+
+/** Shows its label until a value is selected. Null selects all values. */
+function ChoiceChip<Value>({ label, options, value, onChange }: ChoiceProps<Value | null>): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find(option => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        role="checkbox"
+        icon="chevron-down"
+        label={selectedLabel ?? label}
+        accessibilityLabel={joinDetails(label, selectedLabel)}
+        isSelected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ChoiceSheet
+          label={label}
+          options={[{ value: null, label: t('common.all') }, ...options]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterChipsProps {
+  schedule: Schedule;
+  filters: OfferingFilters;
+  onChange: (filters: OfferingFilters) => void;
+}
+
+export const FilterChips = memo(function FilterChips({ schedule, filters, onChange }: FilterChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        role="checkbox"
+        label={t('offerings.filter.fits')}
+        isSelected={filters.fitsFreePeriods}
+        onPress={() => onChange({ ...filters, fitsFreePeriods: !filters.fitsFreePeriods })}
+      />
+      <ChoiceChip
+        label={t('offerings.filter.category')}
+        options={CATEGORIES.map(value => ({ value, label: t(`offerings.category.${value}`) }))}
+        value={filters.category}
+        onChange={category => onChange({ ...filters, category })}
+      />
+      <ChoiceChip
+        label={t('common.campus')}
+        options={CAMPUS_IDS.map(value => ({ value, label: formatCampusName(schedule.campusData, value) }))}
+        value={filters.campusId}
+        onChange={campusId => onChange({ ...filters, campusId })}
+      />
+      <ChoiceChip
+        label={t('offerings.filter.day')}
+        options={listWeekdays(1).map(value => ({ value, label: formatWeekday(value) }))}
+        value={filters.weekday}
+        onChange={weekday => onChange({ ...filters, weekday })}
+      />
+      <ChoiceChip
+        label={t('offerings.filter.period')}
+        options={getBellTimes(schedule, schedule.homeCampusId).map(([startTime], index) => ({
+          value: index + 1,
+          label: joinDetails(t('schedule.period', { start: index + 1 }), startTime),
+        }))}
+        value={filters.period}
+        onChange={period => onChange({ ...filters, period })}
+      />
+    </ScrollView>
+  );
+});
+
+const useStyles = createStyles(() => ({
+  scroller: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
+  chips: { gap: 8, paddingHorizontal: PAGE_MARGIN },
+}));

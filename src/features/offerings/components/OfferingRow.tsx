@@ -1,0 +1,81 @@
+import type { Offering } from '@nextbell/contract/offerings';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatSlots } from '@/features/schedule';
+import { Banner } from '@/shared/design-system/Banner';
+import { Icon } from '@/shared/design-system/Icon';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { Touchable } from '@/shared/design-system/Touchable';
+import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
+import { formatCourseName } from '@/shared/schedule/format';
+import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
+import { listOfferingIssues } from '../model/offeringIssues';
+
+export const OfferingRow = memo(function OfferingRow({
+  onOpen,
+  ...props
+}: OfferingProps & { onOpen: (offering: Offering) => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { offering, plan } = props;
+  const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
+  const [issue, secondIssue] = isEnrolled ? [] : listOfferingIssues(plan, offering);
+  const name = formatCourseName(offering);
+  const campusName = offering.campusId && localizeText(plan.schedule.campusData.campuses[offering.campusId].name);
+
+  return (
+    <Column>
+      <Row gap={0} align="stretch">
+        <Touchable onPress={() => onOpen(offering)} style={styles.content}>
+          <Text variant="strong" color={offering.isCancelled ? 'quiet' : 'main'} style={offering.isCancelled && styles.cancelled}>
+            {name}
+          </Text>
+          <Text variant="caption" color="soft">
+            {joinDetails(formatSlots(plan.schedule, offering.slots), campusName)}
+          </Text>
+          <Text variant="caption" color="quiet" numberOfLines={2} style={styles.details}>
+            {joinDetails(offering.code, joinList(offering.teachers), offering.className)}
+          </Text>
+          <OfferingBadges offering={offering} />
+          {(isEnrolled || (issue && !isInTrial)) && (
+            <Text variant="label" color={issue?.tone ?? 'accent'} style={styles.status}>
+              {issue?.text ?? t('offerings.enrolled')}
+            </Text>
+          )}
+        </Touchable>
+        {canToggle && (
+          <Touchable
+            aria-label={t(isInTrial ? 'offerings.trial.removeCourse' : 'offerings.trial.addCourse', { course: `${name} ${offering.code}` })}
+            hasHaptics
+            onPress={toggleCourse}
+            style={styles.toggle}
+          >
+            <Icon name={isInTrial ? 'checkmark-circle' : 'add-circle-outline'} size={30} color="accent" />
+          </Touchable>
+        )}
+      </Row>
+      {isInTrial && issue && (
+        <Column style={styles.issue}>
+          <Banner
+            icon={issue.icon}
+            tone={issue.tone}
+            title={issue.text}
+            message={secondIssue?.text}
+            action={{ label: t('offerings.swap.action'), onPress: swapSection }}
+          />
+        </Column>
+      )}
+    </Column>
+  );
+});
+
+const useStyles = createStyles(() => ({
+  content: { flex: 1, gap: 2, paddingLeft: 16, paddingVertical: 12 },
+  cancelled: { textDecorationLine: 'line-through' },
+  details: { marginBottom: 6 },
+  status: { marginTop: 6 },
+  toggle: { width: 56, alignItems: 'center', justifyContent: 'center' },
+  issue: { paddingHorizontal: 12, paddingBottom: 12 },
+}));

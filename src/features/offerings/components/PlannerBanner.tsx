@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryBanner } from '@/shared/api/QueryState';
+import { Banner } from '@/shared/design-system/Banner';
+import type { Planner } from '../data/usePlanner';
+
+/** Explains why the plan on screen may be incomplete or out of date. */
+export function PlannerBanner({ planner }: { planner: Planner }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <QueryBanner result={planner.catalogResult} />
+      {planner.isTimetableMissing && <Banner tone="orange" title={t('offerings.timetableMissing')} />}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { getErrorCode } from '@nextbell/contract';
+import type { CatalogPart } from '@nextbell/contract/offerings';
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { profileQuery } from '@/features/schedule';
+import { getQueryClient, getQueryOptions, refreshQuery } from '@/shared/api/queryClient';
+import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
+import { useIsFocusedDeferred } from '@/shared/navigation/useIsFocusedDeferred';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecord, useRecords, useRecordSelector } from '@/shared/storage/useRecord';
+import { buildCatalog, type Catalog } from '../model/catalog';
+import { listCatalogSources } from '../model/catalogSources';
+import { getCatalogPartQuery, getCatalogUnitsQuery } from './catalogQueries';
+
+export interface CatalogState {
+  /** Holds the parts that have arrived so far. */
+  catalog: Catalog;
+  /** The combined state of all parts. `fetchedAt` is the oldest part's. */
+  catalogResult: QueryResult<Catalog>;
+}
+
+/** With `isEnabled` false, only the stored parts are read. */
+export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogState {
+  const runtime = useRuntime();
+  const isFocused = useIsFocusedDeferred();
+  const unitsResult = useCachedQuery(getCatalogUnitsQuery(termId), { isEnabled });
+  const units = unitsResult.data;
+  const department = useRecord(profileQuery.record)?.department ?? '';
+  const queries = useMemo(
+    () => (units ? listCatalogSources(units, department) : []).map(source => getCatalogPartQuery(termId, source)),
+    [termId, units, department],
+  );
+
+  const parts = useRecords<(CatalogPart | null)[]>(queries.map(query => query.record));
+  const catalog = useMemo(() => buildCatalog(Object.values(parts)), [parts]);
+  const isStorageRead = useRecordSelector(records => queries.every(query => records.getEntry(query.record)));
+  const oldestSavedAt = useRecordSelector(records =>
+    Math.min(...queries.map(query => records.getEntry(query.record)?.savedAt ?? Infinity)),
+  );
+  const partStates = useQueries(
+    { queries: queries.map(query => ({ ...getQueryOptions(runtime, query), enabled: isEnabled && isFocused && isStorageRead })) },
+    getQueryClient(runtime),
+  );
+  const errorCodes = partStates.map(({ error }) => error && getErrorCode(error));
+
+  async function acceptEmptyResult(): Promise<void> {
+    if (unitsResult.errorCode === 'empty-result') return unitsResult.acceptEmptyResult();
+    const emptyQueries = queries.filter((_query, index) => errorCodes[index] === 'empty-result');
+    await Promise.all(emptyQueries.map(query => refreshQuery(runtime, { ...query, staleTimeMs: 0, isEmpty: () => false })));
+  }
+
+  const hasData = catalog.offerings.length > 0 || catalog.isComplete;
+  return {
+    catalog,
+    catalogResult: {
+      data: hasData ? catalog : null,
+      fetchedAt: hasData ? oldestSavedAt : null,
+      errorCode: isStorageRead ? (unitsResult.errorCode ?? errorCodes.find(Boolean) ?? null) : null,
+      isFetching: unitsResult.isFetching || partStates.some(state => state.isFetching),
+      acceptEmptyResult,
+    },
+  };
+}

@@ -1,0 +1,10 @@
+export { CatalogProgress } from './components/CatalogProgress';
+export { OfferingRow } from './components/OfferingRow';
+export { OfferingSheet } from './components/OfferingSheet';
+export { PlannerBanner } from './components/PlannerBanner';
+export { getCatalogUnitsQuery } from './data/catalogQueries';
+export { useCatalog } from './data/useCatalog';
+export { useCopyText } from './data/useCopyText';
+export { usePlanner, type Planner } from './data/usePlanner';
+export { isOwnUnit } from './model/catalogSources';
+export { listOfferingIssues } from './model/offeringIssues';

@@ -1,0 +1,64 @@
+import type { Offering } from '@nextbell/contract/offerings';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfferingRow, OfferingSheet, PlannerBanner, usePlanner } from '@/features/offerings';
+import { RowGroup } from '@/shared/design-system/Card';
+import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Screen } from '@/shared/design-system/Screen';
+import { Section } from '@/shared/design-system/Section';
+import { Segments } from '@/shared/design-system/Segments';
+import { WeekGrid } from '@/shared/design-system/WeekGrid';
+import { DestinationRows } from '@/shared/navigation/DestinationRows';
+import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { getBellTimes } from '@/shared/schedule/meetings';
+import { PlanSummary } from '../components/PlanSummary';
+import type { PlannedCourse } from '../model/plan';
+import { buildPlanBlocks } from '../model/planBlocks';
+
+export function TrialScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const planner = usePlanner();
+  const { plan, catalog, termChoice } = planner;
+  const [openOffering, setOpenOffering] = useState<Offering | null>(null);
+  const findCourses = { label: t('offerings.trial.findCourses'), onPress: () => navigate('offerings') };
+
+  function openCourse({ id }: PlannedCourse): void {
+    const trialCourse = plan.trialCourses.find(course => course.id === id);
+    if (trialCourse) setOpenOffering(trialCourse);
+    else navigate('course', { id });
+  }
+
+  return (
+    <Screen title={t('offerings.trial.title')} floatingAction={{ icon: 'add', ...findCourses }} isRefreshable>
+      <Segments {...termChoice} />
+      <PlannerBanner planner={planner} />
+      {plan.trialCourses.length > 0 ? (
+        <PlanSummary plan={plan} />
+      ) : (
+        <EmptyState
+          icon="flask-outline"
+          tone="purple"
+          title={t('offerings.trial.emptyTitle')}
+          message={t('offerings.trial.emptyMessage')}
+          action={findCourses}
+        />
+      )}
+      <Deferred>
+        <WeekGrid blocks={buildPlanBlocks(plan, openCourse)} bellTimes={getBellTimes(plan.schedule, plan.schedule.homeCampusId)} />
+        {plan.trialCourses.length > 0 && (
+          <Section title={t('offerings.trial.courses')}>
+            <RowGroup>
+              {plan.trialCourses.map(course => (
+                <OfferingRow key={course.id} offering={course} plan={plan} catalog={catalog} onOpen={setOpenOffering} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <DestinationRows ids={['enrolment']} />
+      </Deferred>
+      {openOffering && <OfferingSheet offering={openOffering} plan={plan} catalog={catalog} onClose={() => setOpenOffering(null)} />}
+    </Screen>
+  );
+}
