@@ -12,6 +12,7 @@ import { Section } from '@/shared/design-system/Section';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { getCreditLimitsQuery } from '../data/queries';
 import { checkCredits, DEFAULT_CREDIT_LIMITS } from '../model/creditLimits';
 
 const CREDIT_STYLES = {

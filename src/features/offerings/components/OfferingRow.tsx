@@ -12,6 +12,7 @@ import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
 import { listOfferingIssues } from '../model/offeringIssues';
+import { OfferingBadges } from './OfferingBadges';
 
 export const OfferingRow = memo(function OfferingRow({
   onOpen,
