@@ -21,6 +21,7 @@ test.for(['114-2', '114-3', '115-1'])(
     const expectedCourses = [
       ...loadSampleJson(`sis/terms/${termId}/courses.json`),
       ...loadSampleJson(`sis/terms/${termId}/locations.json`).extraCourses,
+      ...loadSampleJson(`sis/terms/${termId}/teachers.json`).extraCourses,
     ];
 
     const offerings = await fetchSampleTerm(backend, termId);

@@ -63,6 +63,9 @@ export function generateCatalog(termId: string): MockCatalog {
     rooms: groupCourses(courses, 2001, ({ cell }) =>
       [...cell.matchAll(ROOM_PATTERN)].map(([, name = '']) => name),
     ),
-    teacherUnits: [{ id: '0000', name: '全校教師', teachers }],
+    teacherUnits: UNITS.map(({ id, name }) => {
+ const teacherNames = new Set(listCourses(id).flatMap(listTeacherNames));
+ return { id, name, teachers: teachers.filter(teacher => teacherNames.has(teacher.name)) };
+}),
   };
 }

@@ -102,7 +102,6 @@ function listCommonSections(): Section[] {
         {
           ...boai,
           classId: TIANMU_GENERAL_EDUCATION_CLASS_ID,
-          surname: '詹',
           roomNames: TIANMU_ROOMS,
         },
       ];

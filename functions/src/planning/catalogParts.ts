@@ -1,17 +1,17 @@
-import type { CampusId } from '@nextbell/contract';
+import { normalizeText } from '@nextbell/contract';
 import { findCampusId } from '@nextbell/contract/campus/room';
 import type { SchoolClass } from '@nextbell/contract/classes';
 import type { CatalogPart, CatalogSource, Offering } from '@nextbell/contract/offerings';
 import { collapseWhitespace } from '../parsing/html';
 import type { ParsedTable } from '../parsing/table';
-import { loadClassCourses, loadClasses, loadOfferings, loadUnit, loadUnits } from '../sis/catalog';
+import { loadAllUnits, loadClassCourses, loadClasses, loadOfferings, loadUnit, loadUnits } from '../sis/catalog';
 import { GENERAL_EDUCATION_CLASS, type ClassCourseRow } from '../sis/classTimetable';
 import { buildCourseId, isCourseCancelled, toCourse, type CourseRow } from '../sis/course';
 import type { OfferingRow } from '../sis/offerings';
 import type { SisSession } from '../sis/session';
 import { removeStudentReferences } from './courseNotes';
 import type { LookupCourseRow } from './lookups';
-import { loadCampusRoomTables } from './roomUsage';
+import { loadCampusRoomTables, loadCommonTeacherTables, type EntryTable } from './bulkTables';
 
 type CatalogRow = CourseRow & Partial<OfferingRow & ClassCourseRow & LookupCourseRow>;
 type CatalogTable = ParsedTable<CatalogRow>;
@@ -78,31 +78,35 @@ async function loadUnitTables(
   ]);
 }
 
-async function loadRoomTables(
-  session: SisSession,
-  termId: string,
-  campusId: CampusId,
-): Promise<CatalogTable[]> {
-  return (await loadCampusRoomTables(session, termId, campusId)).map(({ result }) => {
+/** Keeps the courses of classes that no unit lists, such as general education at Tianmu. */
+async function selectUnlistedCourses(session: SisSession, termId: string, tables: EntryTable[]): Promise<CatalogTable[]> {
+  const units = await loadAllUnits(session, termId);
+  const classes = await Promise.all(units.map(unit => loadClasses(session, termId, unit)));
+  const listedNames = new Set(classes.flat().map(({ name }) => normalizeText(name)));
+  return tables.map(({ result }) => {
     // A partial result would replace the phone's complete copy.
     if (result.status === 'rejected') throw result.reason;
-    return {
-      ...result.value,
-      items: result.value.items.filter(row => toCourse(termId, row).category === 'genEd'),
-    };
+    const items = result.value.items.filter(({ className = '' }) => !listedNames.has(normalizeText(className)));
+    return { ...result.value, items };
   });
+}
+
+async function loadSourceTables(session: SisSession, termId: string, source: CatalogSource): Promise<CatalogTable[]> {
+  switch (source.kind) {
+    case 'unit':
+      return loadUnitTables(session, termId, source.id);
+    case 'generalEducation':
+      return [await loadClassTable(session, termId, GENERAL_EDUCATION_CLASS)];
+    case 'commonTeachers':
+      return selectUnlistedCourses(session, termId, await loadCommonTeacherTables(session, termId));
+    case 'rooms':
+      return selectUnlistedCourses(session, termId, await loadCampusRoomTables(session, termId, source.id));
+  }
 }
 
 export async function loadCatalogPart(
   session: SisSession,
   { termId, source }: { termId: string; source: CatalogSource },
 ): Promise<CatalogPart> {
-  switch (source.kind) {
-    case 'unit':
-      return mergeTables(termId, await loadUnitTables(session, termId, source.id));
-    case 'generalEducation':
-      return mergeTables(termId, [await loadClassTable(session, termId, GENERAL_EDUCATION_CLASS)]);
-    case 'rooms':
-      return mergeTables(termId, await loadRoomTables(session, termId, source.id));
-  }
+  return mergeTables(termId, await loadSourceTables(session, termId, source));
 }

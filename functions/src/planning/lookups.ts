@@ -112,25 +112,25 @@ function parseEntries($: HtmlDocument, selectName: string): LookupEntry[] {
     .map(option => ({ id: option.value, name: option.label }));
 }
 
-async function fetchEntries(
-  session: SisSession,
-  termId: string,
-  kind: LookupKind,
-): Promise<LookupEntry[]> {
-  const { listPath, idField, extraFields } = PAGES[kind];
-  async function fetchList(unitFields = {}): Promise<HtmlDocument> {
-    const fields = { ...buildLookupFields(termId), ...extraFields, ...unitFields };
-    return (await limitBulkRequest(() => session.fetchPage(listPath, fields))).$;
-  }
+async function fetchListPage(session: SisSession, termId: string, kind: LookupKind, filterFields = {}): Promise<HtmlDocument> {
+  const { listPath, extraFields } = PAGES[kind];
+  const fields = { ...buildLookupFields(termId), ...extraFields, ...filterFields };
+  return (await limitBulkRequest(() => session.fetchPage(listPath, fields))).$;
+}
 
-  const firstPage = await fetchList();
-  if (kind === 'room') return parseEntries(firstPage, idField);
+export function loadUnitTeachers(session: SisSession, termId: string, unitId: string): Promise<LookupEntry[]> {
+  return loadSharedPage(entryCache, session, `${termId}/teacher/${unitId}`, async () => {
+    const $ = await fetchListPage(session, termId, 'teacher', { unit: unitId });
+    return parseEntries($, PAGES.teacher.idField);
+  });
+}
+
+async function fetchEntries(session: SisSession, termId: string, kind: LookupKind): Promise<LookupEntry[]> {
+  const $ = await fetchListPage(session, termId, kind);
+  if (kind === 'room') return parseEntries($, PAGES.room.idField);
   // Teachers are listed per unit, and one teacher can belong to several units.
-  const pages = await Promise.all(
-    parseEntries(firstPage, 'unit').map(({ id }) => fetchList({ unit: id })),
-  );
-  const teachers = pages.flatMap(page => parseEntries(page, idField));
-  return [...new Map(teachers.map(teacher => [teacher.id, teacher])).values()];
+  const teachersByUnit = await Promise.all(parseEntries($, 'unit').map(({ id }) => loadUnitTeachers(session, termId, id)));
+  return [...new Map(teachersByUnit.flat().map(teacher => [teacher.id, teacher])).values()];
 }
 
 export function loadLookupEntries(

@@ -40,10 +40,11 @@ export function countSeatsLeft({ capacity, enrolledCount }: OfferingDetails): nu
   return capacity === null || enrolledCount === null ? null : Math.max(capacity - enrolledCount, 0);
 }
 
-/** `rooms` holds the general education courses that only a campus's room timetables list. */
+/** `commonTeachers` and `rooms` hold the courses that only teacher or room timetables list. */
 const catalogSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('unit'), id: sisCodeSchema }),
   z.object({ kind: z.literal('generalEducation') }),
+  z.object({ kind: z.literal('commonTeachers') }),
   z.object({ kind: z.literal('rooms'), id: campusIdSchema }),
 ]);
 export type CatalogSource = z.infer<typeof catalogSourceSchema>;

@@ -11,12 +11,13 @@ export function isOwnUnit(unit: Pick<Unit, 'name'>, department: string): boolean
   return department !== '' && normalizeText(unit.name).startsWith(normalizeText(department));
 }
 
-/** In loading order. Rooms are last, because they are the slowest and the least detailed source. */
+/** In loading order. Teachers and rooms are last, as the slowest and least detailed sources. */
 export function listCatalogSources(units: Unit[], department: string): CatalogSource[] {
   return [
     ...units.filter(unit => isOwnUnit(unit, department)).map(toSource),
     { kind: 'generalEducation' },
     ...units.filter(unit => !isOwnUnit(unit, department)).map(toSource),
+    { kind: 'commonTeachers' },
     ...CAMPUS_IDS.map((id): CatalogSource => ({ kind: 'rooms', id })),
   ];
 }

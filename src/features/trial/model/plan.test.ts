@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { applyLanguage } from '@/app/locales';
 import { createOffering, listOccupiedCells, slotArbitrary } from '../../../../test/support/offerings';
 import { createCourse, createSchedule, createSlot } from '../../../../test/support/schedule';
 import { findTightCampusChange } from './campusChanges';
@@ -9,6 +10,8 @@ import { findAlternativeSection } from './sections';
 
 const slotListsArbitrary = fc.array(fc.array(slotArbitrary, { maxLength: 2 }), { minLength: 1, maxLength: 4 });
 const mondaySchedule = createSchedule([createCourse('enrolled', [createSlot(1, 3, 4, { weeks: 'odd' })])]);
+
+beforeAll(() => applyLanguage('en'));
 
 function haveCommonCell(firstSlots, secondSlots) {
   return listOccupiedCells(firstSlots).some(cell => listOccupiedCells(secondSlots).includes(cell));
