@@ -1,5 +1,10 @@
 import { expect, test } from '../../test/browser/support/fixtures';
-import { addTrialCourse, createClassmateCode, scanText, searchCatalog } from '../../test/browser/support/planning';
+import {
+  addTrialCourse,
+  createClassmateCode,
+  scanText,
+  searchCatalog,
+} from '../../test/browser/support/planning';
 import { captureScreen } from './capture';
 
 const TIMEOUT_MS = 240_000;
@@ -14,7 +19,10 @@ test('planning a term', async ({ app, page }, testInfo) => {
   await captureScreen(page, testInfo, 'offerings-results');
 
   await app.pressButton(/^(Compilers|編譯器)/);
-  await expect(page.getByRole('button', { name: /Add to trial|加入模擬課表/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /Add to trial|加入模擬課表/ })).toBeInViewport({
+    ratio: 1,
+  });
+  await page.waitForFunction(() => document.getAnimations().length === 0);
   await captureScreen(page, testInfo, 'offerings-sheet');
 
   for (const path of ['offerings/trial', 'enrolment']) {
@@ -38,8 +46,17 @@ test('rooms and classmates', async ({ app, page }, testInfo) => {
   await page.getByLabel(/Nickname|暱稱/).fill('Yu-ting');
   await captureScreen(page, testInfo, 'classmates-code');
   const codes = [
-    createClassmateCode('Mei', [[1, 3, 4], [3, 3, 4], [4, 6, 8], [5, 1, 2]]),
-    createClassmateCode('阿哲', [[2, 1, 2], [2, 6, 7], [5, 6, 7]]),
+    createClassmateCode('Mei', [
+      [1, 3, 4],
+      [3, 3, 4],
+      [4, 6, 8],
+      [5, 1, 2],
+    ]),
+    createClassmateCode('阿哲', [
+      [2, 1, 2],
+      [2, 6, 7],
+      [5, 6, 7],
+    ]),
   ];
   for (const code of codes) {
     await page.getByRole('radio', { name: /Scan|掃描/ }).click();

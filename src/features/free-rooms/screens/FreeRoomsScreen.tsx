@@ -10,7 +10,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
-import { formatDateTime, localizeText } from '@/shared/i18n/format';
+import { formatDateTime, joinDetails, localizeText } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow, useToday } from '@/shared/runtime/useNow';
@@ -29,7 +29,9 @@ export function FreeRoomsScreen(): ReactNode {
   const today = useToday();
   const hasPainted = useHasPainted();
   const [selectedInstant, setSelectedInstant] = useState<Instant | null>(null);
-  const [selectedBuildingId, setSelectedBuildingId] = useState(useDestinationParams().building ?? null);
+  const [selectedBuildingId, setSelectedBuildingId] = useState(
+    useDestinationParams().building ?? null,
+  );
   const instant = selectedInstant ?? now;
   const result = useFreeRooms(campusChoice.value, instant);
 
@@ -37,15 +39,18 @@ export function FreeRoomsScreen(): ReactNode {
   const buildingOptions = schedule.campusData.campuses[campusChoice.value].buildings
     .filter(({ id }) => campusRooms.some(({ room }) => room.buildingCode === id))
     .map(({ id, name }) => ({ value: id, label: localizeText(name) }));
-  const buildingId = buildingOptions.find(({ value }) => value === selectedBuildingId)?.value ?? null;
-  const rooms = campusRooms.filter(({ room }) => buildingId === null || room.buildingCode === buildingId);
+  const buildingOption = buildingOptions.find(({ value }) => value === selectedBuildingId);
+  const buildingId = buildingOption?.value ?? null;
+  const rooms = campusRooms.filter(
+    ({ room }) => buildingId === null || room.buildingCode === buildingId,
+  );
 
   const summary = (
     <>
       <GradientCard>
         <Column gap={4}>
           <Text variant="strong" color="onGradientSoft">
-            {formatDateTime(instant, today)}
+            {joinDetails(formatDateTime(instant, today), buildingOption?.label)}
           </Text>
           <Text variant="display" color="onGradient" isTabular>
             {t('lookups.freeRooms.count', { count: rooms.length })}
@@ -72,7 +77,11 @@ export function FreeRoomsScreen(): ReactNode {
         <>
           <Column gap={8}>
             <Segments {...campusChoice} />
-            <TimeChoice instant={instant} isNow={selectedInstant === null} onChange={setSelectedInstant} />
+            <TimeChoice
+              instant={instant}
+              isNow={selectedInstant === null}
+              onChange={setSelectedInstant}
+            />
           </Column>
           <QueryState result={result}>
             {freeRooms => (
@@ -81,7 +90,12 @@ export function FreeRoomsScreen(): ReactNode {
                 {rooms.length > 0 ? (
                   summary
                 ) : (
-                  <EmptyState icon="business-outline" tone="teal" title={t('lookups.freeRooms.emptyTitle')} message={t('lookups.freeRooms.emptyMessage')} />
+                  <EmptyState
+                    icon="business-outline"
+                    tone="teal"
+                    title={t('lookups.freeRooms.emptyTitle')}
+                    message={t('lookups.freeRooms.emptyMessage')}
+                  />
                 )}
               </>
             )}
@@ -92,7 +106,11 @@ export function FreeRoomsScreen(): ReactNode {
       keyExtractor={freeRoom => freeRoom.favouriteId}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === rooms.length - 1}>
-          <FreeRoomRow freeRoom={item} instant={instant} onPress={() => navigate('lookupTimetable', { kind: 'room', id: item.id })} />
+          <FreeRoomRow
+            freeRoom={item}
+            instant={instant}
+            onPress={() => navigate('lookupTimetable', { kind: 'room', id: item.id })}
+          />
         </GroupedRow>
       )}
     />

@@ -23,14 +23,20 @@ export const OfferingRow = memo(function OfferingRow({
   const { offering, plan } = props;
   const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
   const [issue, secondIssue] = isEnrolled ? [] : listOfferingIssues(plan, offering);
+  const addedIcon = issue ? 'remove-circle-outline' : 'checkmark-circle';
   const name = formatCourseName(offering);
-  const campusName = offering.campusId && localizeText(plan.schedule.campusData.campuses[offering.campusId].name);
+  const campusName =
+    offering.campusId && localizeText(plan.schedule.campusData.campuses[offering.campusId].name);
 
   return (
     <Column>
       <Row gap={0} align="stretch">
         <Touchable onPress={() => onOpen(offering)} style={styles.content}>
-          <Text variant="strong" color={offering.isCancelled ? 'quiet' : 'main'} style={offering.isCancelled && styles.cancelled}>
+          <Text
+            variant="strong"
+            color={offering.isCancelled ? 'quiet' : 'main'}
+            style={offering.isCancelled && styles.cancelled}
+          >
             {name}
           </Text>
           <Text variant="caption" color="soft">
@@ -48,12 +54,19 @@ export const OfferingRow = memo(function OfferingRow({
         </Touchable>
         {canToggle && (
           <Touchable
-            aria-label={t(isInTrial ? 'offerings.trial.removeCourse' : 'offerings.trial.addCourse', { course: `${name} ${offering.code}` })}
+            aria-label={t(
+              isInTrial ? 'offerings.trial.removeCourse' : 'offerings.trial.addCourse',
+              { course: `${name} ${offering.code}` },
+            )}
             hasHaptics
             onPress={toggleCourse}
             style={styles.toggle}
           >
-            <Icon name={isInTrial ? 'checkmark-circle' : 'add-circle-outline'} size={30} color="accent" />
+            <Icon
+              name={isInTrial ? addedIcon : 'add-circle-outline'}
+              size={30}
+              color={isInTrial && issue ? 'quiet' : 'accent'}
+            />
           </Touchable>
         )}
       </Row>
@@ -63,7 +76,7 @@ export const OfferingRow = memo(function OfferingRow({
             icon={issue.icon}
             tone={issue.tone}
             title={issue.text}
-            message={secondIssue?.text}
+            message={issue.details ?? secondIssue?.details}
             action={{ label: t('offerings.swap.action'), onPress: swapSection }}
           />
         </Column>

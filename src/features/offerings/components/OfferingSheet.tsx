@@ -28,15 +28,28 @@ function OfferingFacts({ offering, plan: { schedule } }: OfferingProps): ReactNo
           key={index}
           icon="time-outline"
           title={formatSlots(schedule, [slot])}
-          subtitle={formatVenue(schedule, { campusId: slot.campusId ?? schedule.homeCampusId, rooms: slot.rooms })}
+          subtitle={formatVenue(schedule, {
+            campusId: slot.campusId ?? schedule.homeCampusId,
+            rooms: slot.rooms,
+          })}
         />
       ))}
-      {teachers.length > 0 && <ListRow icon="person-outline" tone="blue" title={joinList(teachers)} />}
-      {capacity !== null && enrolledCount !== null && (
-        <ListRow icon="people-outline" tone="purple" title={t('offerings.seatsTaken', { enrolledCount, capacity })} />
+      {teachers.length > 0 && (
+        <ListRow icon="person-outline" tone="blue" title={joinList(teachers)} />
       )}
-      {offering.isRestricted && <ListRow icon="lock-closed-outline" tone="orange" title={t('offerings.restricted')} />}
-      {note !== '' && <ListRow icon="reader-outline" tone="yellow" title={t('offerings.note')} subtitle={note} />}
+      {capacity !== null && enrolledCount !== null && (
+        <ListRow
+          icon="people-outline"
+          tone="purple"
+          title={t('offerings.seatsTaken', { enrolledCount, capacity })}
+        />
+      )}
+      {offering.isRestricted && (
+        <ListRow icon="lock-closed-outline" tone="orange" title={t('offerings.restricted')} />
+      )}
+      {note !== '' && (
+        <ListRow icon="reader-outline" tone="yellow" title={t('offerings.note')} subtitle={note} />
+      )}
       {code !== '' && (
         <ListRow
           icon="keypad-outline"
@@ -50,7 +63,10 @@ function OfferingFacts({ offering, plan: { schedule } }: OfferingProps): ReactNo
   );
 }
 
-export function OfferingSheet({ onClose, ...props }: OfferingProps & { onClose: () => void }): ReactNode {
+export function OfferingSheet({
+  onClose,
+  ...props
+}: OfferingProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { offering, plan } = props;
   const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
@@ -63,11 +79,19 @@ export function OfferingSheet({ onClose, ...props }: OfferingProps & { onClose: 
         <>
           <Column gap={8}>
             <OfferingBadges offering={offering} />
-            <Text color="quiet">{joinDetails(title !== offering.name && offering.name, offering.className, offering.categoryName)}</Text>
+            <Text color="quiet">
+              {joinDetails(
+                title !== offering.name && offering.name,
+                offering.className,
+                offering.categoryName,
+              )}
+            </Text>
           </Column>
-          {isEnrolled && <Banner icon="checkmark-circle-outline" tone="accent" title={t('offerings.enrolled')} />}
-          {issues.map(({ icon, tone, text }) => (
-            <Banner key={icon} icon={icon} tone={tone} title={text} />
+          {isEnrolled && (
+            <Banner icon="checkmark-circle-outline" tone="accent" title={t('offerings.enrolled')} />
+          )}
+          {issues.map(({ icon, tone, text, details }) => (
+            <Banner key={icon} icon={icon} tone={tone} title={text} message={details} />
           ))}
           <OfferingFacts {...props} />
           {isInTrial && issues.length > 0 && (

@@ -2,7 +2,13 @@ export const en = {
   title: 'Course offerings',
   search: 'Name, teacher, code or Tue 3-4',
   term: { label: 'Term', current: 'This term {{term}}', next: 'Next term {{term}}' },
-  filter: { fits: 'Fits my free periods', category: 'Category', day: 'Day', period: 'Period', clear: 'Clear filters' },
+  filter: {
+    fits: 'Fits my free periods',
+    category: 'Category',
+    day: 'Day',
+    period: 'Period',
+    clear: 'Clear filters',
+  },
   category: { required: 'Required', elective: 'Elective', genEd: 'Gen ed' },
   progress: '{{percent}}% of the catalogue is ready to search',
   skippedRows_one: '{{count}} row unreadable',
@@ -25,7 +31,9 @@ export const en = {
   issue: {
     cancelled: 'Cancelled by the school',
     clash: 'Clashes with {{courses}}',
-    campusChange: 'Only {{gap}} to change campus for {{course}}. The trip takes about {{duration}}.',
+    campusChange: 'Too little time to change campus',
+    campusChangeDetails:
+      '{{course}} is {{gap}} apart, on the other campus. The trip takes about {{duration}}.',
   },
   swap: {
     action: 'Swap section',

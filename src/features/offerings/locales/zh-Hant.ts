@@ -5,7 +5,13 @@ export const zhHant: Translation<typeof en> = {
   title: '開課查詢',
   search: '課名、教師、代碼或「二3-4」',
   term: { label: '學期', current: '本學期 {{term}}', next: '下學期 {{term}}' },
-  filter: { fits: '符合我的空堂', category: '類別', day: '星期', period: '節次', clear: '清除篩選' },
+  filter: {
+    fits: '符合我的空堂',
+    category: '類別',
+    day: '星期',
+    period: '節次',
+    clear: '清除篩選',
+  },
   category: { required: '必修', elective: '選修', genEd: '通識' },
   progress: '已有 {{percent}}% 的開課資料可供搜尋',
   skippedRows_other: '{{count}} 筆無法讀取',
@@ -26,7 +32,8 @@ export const zhHant: Translation<typeof en> = {
   issue: {
     cancelled: '學校已停開',
     clash: '與{{courses}}衝堂',
-    campusChange: '與{{course}}在不同校區，只隔 {{gap}}，車程約需 {{duration}}。',
+    campusChange: '來不及換校區',
+    campusChangeDetails: '與{{course}}在不同校區，只隔 {{gap}}，車程約需 {{duration}}。',
   },
   swap: {
     action: '換班',

@@ -10,25 +10,36 @@ export interface OfferingIssue {
   icon: IconName;
   tone: 'red' | 'orange';
   text: string;
+  details?: string;
 }
 
 /** What keeps `offering` from fitting into `plan`, most serious first. */
 export function listOfferingIssues(plan: Plan, offering: Offering): OfferingIssue[] {
-  if (offering.isCancelled) return [{ icon: 'close-circle-outline', tone: 'red', text: t('offerings.issue.cancelled') }];
+  if (offering.isCancelled)
+    return [{ icon: 'close-circle-outline', tone: 'red', text: t('offerings.issue.cancelled') }];
 
   const issues: OfferingIssue[] = [];
   const clashingNames = listClashingCourses(offering, plan.courses).map(formatCourseName);
   if (clashingNames.length > 0) {
-    issues.push({ icon: 'warning-outline', tone: 'red', text: t('offerings.issue.clash', { courses: joinList(clashingNames) }) });
+    issues.push({
+      icon: 'warning-outline',
+      tone: 'red',
+      text: t('offerings.issue.clash', { courses: joinList(clashingNames) }),
+    });
   }
   const campusChange = findTightCampusChange(plan, offering);
   if (campusChange) {
-    const text = t('offerings.issue.campusChange', {
+    const details = t('offerings.issue.campusChangeDetails', {
       course: formatCourseName(campusChange.otherCourse),
       gap: formatMinutes(campusChange.gapMinutes),
       duration: formatMinutes(campusChange.travelMinutes),
     });
-    issues.push({ icon: 'bus-outline', tone: 'orange', text });
+    issues.push({
+      icon: 'bus-outline',
+      tone: 'orange',
+      text: t('offerings.issue.campusChange'),
+      details,
+    });
   }
   return issues;
 }
