@@ -42,6 +42,14 @@ test('rooms and classmates', async ({ app, page }, testInfo) => {
   await expect(page.getByText(/rooms free|間空教室/)).toBeVisible();
   await captureScreen(page, testInfo, 'free-rooms-building');
 
+  await app.launch({ path: 'today' });
+  await page.getByText(/Study in|自習/).click();
+  await expect(page.getByRole('button', { name: /favourites|收藏/ }).last()).toBeInViewport({
+    ratio: 1,
+  });
+  await page.waitForFunction(() => document.getAnimations().length === 0);
+  await captureScreen(page, testInfo, 'today-gap');
+
   await app.launch({ path: 'classmates' });
   await page.getByLabel(/Nickname|暱稱/).fill('Yu-ting');
   await captureScreen(page, testInfo, 'classmates-code');

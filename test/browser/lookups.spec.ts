@@ -3,7 +3,9 @@ import { expect, test } from './support/fixtures';
 test('a link with a teacher’s name opens that timetable', async ({ app, page }) => {
   await app.signIn({ path: 'lookups?teacher=林示範' });
 
-  await expect(page.getByRole('group', { name: '計算機概論 · G313 · Mon · Periods 2–4' })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: '計算機概論 · G313 · Mon · Periods 2–4' }),
+  ).toBeVisible();
 });
 
 test('another class’s timetable is found through its department', async ({ app, page }) => {
@@ -24,7 +26,9 @@ test('a favourite room moves to the top of the free rooms', async ({ app, page }
 
   await addButtons.nth(2).click();
 
-  await expect.poll(() => getTop(page.getByRole('button', { name: /from favourites$/ }))).toBe(firstRowTop);
+  await expect
+    .poll(() => getTop(page.getByRole('button', { name: /from favourites$/ })))
+    .toBe(firstRowTop);
 });
 
 test('free rooms follow the selected date', async ({ app, page }) => {
@@ -41,4 +45,14 @@ test('free rooms warn when bookings are not in the menu', async ({ app, page, sc
   await app.signIn({ path: 'free-rooms' });
 
   await expect(page.getByText('Bookings couldn’t be checked')).toBeVisible();
+});
+
+test('a gap on Today loads nearby rooms only when it is tapped', async ({ app, page, school }) => {
+  await app.signIn();
+  await expect(page.getByText('Study in the library')).toBeVisible();
+  expect(await school.countRequests('ag310')).toBe(0);
+
+  await app.pressButton('1 h 10 min free');
+
+  await expect(app.getSheet('Free until 13:10')).toContainText(/Open until 21:30.*Qinpu Building/);
 });

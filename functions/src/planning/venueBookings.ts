@@ -11,7 +11,8 @@ import type { SisSession } from '../sis/session';
 import { parseProseIntervals } from '../website/proseIntervals';
 
 const MENU_TARGET = { labels: ['場地借用查詢', '教室借用查詢', '場地借用狀況'] };
-const bookingCache = createSharedCache<VenueBookings>({ ttlMs: 10 * MINUTE_MS });
+// A stale copy would hide new bookings while appearing current.
+const bookingCache = createSharedCache<VenueBookings>({ ttlMs: 10 * MINUTE_MS, allowStale: false });
 
 /** Assumed layout: one row per booking. The borrower and the purpose are not read. */
 export function parseVenueBookings($: HtmlDocument): VenueBookings {

@@ -8,3 +8,4 @@ export { useCopyText } from './data/useCopyText';
 export { usePlanner, type Planner } from './data/usePlanner';
 export { isOwnUnit } from './model/catalogSources';
 export { listOfferingIssues } from './model/offeringIssues';
+export { fitsFreePeriods } from './model/searchOfferings';

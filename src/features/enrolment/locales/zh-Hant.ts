@@ -3,7 +3,13 @@ import type { en } from './en';
 
 export const zhHant: Translation<typeof en> = {
   title: '選課小幫手',
-  phase: { first: '第一階段選課', second: '第二階段選課', addDrop: '加退選', manual: '人工加退選', other: '選課' },
+  phase: {
+    first: '第一階段選課',
+    second: '第二階段選課',
+    addDrop: '加退選',
+    manual: '人工加退選',
+    other: '選課',
+  },
   source: { own: '你新增的', notice: '學校公告', calendar: '學校行事曆' },
   opensIn: '距離開放還有',
   closesIn: '開放中，距離截止還有',
@@ -39,6 +45,17 @@ export const zhHant: Translation<typeof en> = {
     emptyMessage: '試排的課程會列在這裡，可以排序並複製代碼。',
     moveUp: '將{{course}}往上移',
     copyAll: '依序複製所有代碼',
+  },
+  gaps: {
+    title: '畢業還缺',
+    credits_other: '還差 {{count}} 學分',
+    offered_other: '有 {{count}} 門課可選',
+    notOffered: '這個學期沒有開課',
+    elective: '系選修',
+    free: '自由選修',
+    more: '顯示更多',
+    none: '你的規劃已補齊所有學分',
+    noRules: '設定課程規定後，就能看到還缺什麼',
   },
   checks: {
     title: '選課檢查',

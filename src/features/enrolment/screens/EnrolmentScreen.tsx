@@ -11,6 +11,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { GraduationChecks } from '../components/GraduationChecks';
 import { Phases } from '../components/Phases';
 import { PlanChecks } from '../components/PlanChecks';
 import { WishList } from '../components/WishList';
@@ -27,6 +28,7 @@ function PlanSections(): ReactNode {
       <PlannerBanner planner={planner} />
       <WishList plan={plan} />
       <PlanChecks planner={planner} onOpen={setOpenOffering} />
+      <GraduationChecks planner={planner} onOpen={setOpenOffering} />
       <RowGroup>
         <ListRow
           role="link"
@@ -37,7 +39,14 @@ function PlanSections(): ReactNode {
           onPress={() => openUrl(plan.schedule.campusData.links.sis)}
         />
       </RowGroup>
-      {openOffering && <OfferingSheet offering={openOffering} plan={plan} catalog={catalog} onClose={() => setOpenOffering(null)} />}
+      {openOffering && (
+        <OfferingSheet
+          offering={openOffering}
+          plan={plan}
+          catalog={catalog}
+          onClose={() => setOpenOffering(null)}
+        />
+      )}
     </>
   );
 }
@@ -49,7 +58,13 @@ export function EnrolmentScreen(): ReactNode {
     <GestureHandlerRootView>
       <Screen
         title={t('enrolment.title')}
-        actions={<IconButton icon="notifications-outline" label={t('reminders.title')} onPress={() => navigate('reminders')} />}
+        actions={
+          <IconButton
+            icon="notifications-outline"
+            label={t('reminders.title')}
+            onPress={() => navigate('reminders')}
+          />
+        }
         isRefreshable
       >
         <Phases />

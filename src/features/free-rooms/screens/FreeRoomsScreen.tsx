@@ -1,4 +1,4 @@
-import type { Instant } from '@nextbell/contract';
+import { clockTimeSchema, toInstant, type Instant } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
@@ -28,10 +28,12 @@ export function FreeRoomsScreen(): ReactNode {
   const now = useNow();
   const today = useToday();
   const hasPainted = useHasPainted();
-  const [selectedInstant, setSelectedInstant] = useState<Instant | null>(null);
-  const [selectedBuildingId, setSelectedBuildingId] = useState(
-    useDestinationParams().building ?? null,
+  const params = useDestinationParams();
+  const linkedTime = clockTimeSchema.safeParse(params.time).data;
+  const [selectedInstant, setSelectedInstant] = useState<Instant | null>(
+    linkedTime ? toInstant(today, linkedTime) : null,
   );
+  const [selectedBuildingId, setSelectedBuildingId] = useState(params.building ?? null);
   const instant = selectedInstant ?? now;
   const result = useFreeRooms(campusChoice.value, instant);
 

@@ -33,11 +33,10 @@ export const zhHant: Translation<typeof en> = {
     prompt: '找地方讀書',
     room: '可到 {{room}} 自習',
     library: '圖書館',
-    libraryOpen: '圖書館有開',
+    libraryOpen: '可到圖書館自習',
     openUntil: '開放到 {{time}}',
     walk: '走到下一堂課約 {{duration}}',
-    roomsNear: '{{room}} 附近的空教室',
-    task: '可以趁現在做',
+    roomsNear: '下一堂課附近的空教室',
     taskDetails: '{{time}} 到期 · 有 {{duration}}可以做',
   },
 };

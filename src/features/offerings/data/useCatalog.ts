@@ -9,12 +9,14 @@ import { useIsFocusedDeferred } from '@/shared/navigation/useIsFocusedDeferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord, useRecords, useRecordSelector } from '@/shared/storage/useRecord';
 import { buildCatalog, type Catalog } from '../model/catalog';
-import { listCatalogSources } from '../model/catalogSources';
+import { isDepartmentSource, listCatalogSources } from '../model/catalogSources';
 import { getCatalogPartQuery, getCatalogUnitsQuery } from './catalogQueries';
 
 export interface CatalogState {
   /** Holds the parts that have arrived so far. */
   catalog: Catalog;
+  /** The courses of the student's own department. */
+  departmentCourseIds: ReadonlySet<string>;
   /** The combined state of all parts. `fetchedAt` is the oldest part's. */
   catalogResult: QueryResult<Catalog>;
 }
@@ -26,19 +28,36 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   const unitsResult = useCachedQuery(getCatalogUnitsQuery(termId), { isEnabled });
   const units = unitsResult.data;
   const department = useRecord(profileQuery.record)?.department ?? '';
+  const sources = useMemo(
+    () => (units ? listCatalogSources(units, department) : []),
+    [units, department],
+  );
   const queries = useMemo(
-    () => (units ? listCatalogSources(units, department) : []).map(source => getCatalogPartQuery(termId, source)),
-    [termId, units, department],
+    () => sources.map(source => getCatalogPartQuery(termId, source)),
+    [termId, sources],
   );
 
   const parts = useRecords<(CatalogPart | null)[]>(queries.map(query => query.record));
   const catalog = useMemo(() => buildCatalog(Object.values(parts)), [parts]);
-  const isStorageRead = useRecordSelector(records => queries.every(query => records.getEntry(query.record)));
+  const departmentCourseIds = useMemo(() => {
+    const departmentParts = Object.values(parts).filter((_part, index) =>
+      isDepartmentSource(sources[index], units ?? [], department),
+    );
+    return new Set(buildCatalog(departmentParts).offeringById.keys());
+  }, [parts, sources, units, department]);
+  const isStorageRead = useRecordSelector(records =>
+    queries.every(query => records.getEntry(query.record)),
+  );
   const oldestSavedAt = useRecordSelector(records =>
     Math.min(...queries.map(query => records.getEntry(query.record)?.savedAt ?? Infinity)),
   );
   const partStates = useQueries(
-    { queries: queries.map(query => ({ ...getQueryOptions(runtime, query), enabled: isEnabled && isFocused && isStorageRead })) },
+    {
+      queries: queries.map(query => ({
+        ...getQueryOptions(runtime, query),
+        enabled: isEnabled && isFocused && isStorageRead,
+      })),
+    },
     getQueryClient(runtime),
   );
   const errorCodes = partStates.map(({ error }) => error && getErrorCode(error));
@@ -46,12 +65,17 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   async function acceptEmptyResult(): Promise<void> {
     if (unitsResult.errorCode === 'empty-result') return unitsResult.acceptEmptyResult();
     const emptyQueries = queries.filter((_query, index) => errorCodes[index] === 'empty-result');
-    await Promise.all(emptyQueries.map(query => refreshQuery(runtime, { ...query, staleTimeMs: 0, isEmpty: () => false })));
+    await Promise.all(
+      emptyQueries.map(query =>
+        refreshQuery(runtime, { ...query, staleTimeMs: 0, isEmpty: () => false }),
+      ),
+    );
   }
 
   const hasData = catalog.offerings.length > 0 || catalog.isComplete;
   return {
     catalog,
+    departmentCourseIds,
     catalogResult: {
       data: hasData ? catalog : null,
       fetchedAt: hasData ? oldestSavedAt : null,

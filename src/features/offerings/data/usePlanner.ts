@@ -21,7 +21,8 @@ export function usePlanner(): Planner {
   const { termChoice, isLoaded } = useTermChoice();
   const schedule = useSchedule(termChoice.value);
   const timetableResult = useScheduleRefresh(schedule);
-  const { catalog, catalogResult } = useCatalog(termChoice.value, { isEnabled: isLoaded });
+  const catalogState = useCatalog(termChoice.value, { isEnabled: isLoaded });
+  const { catalog, catalogResult } = catalogState;
   const storedCourses = useTrialCourses(termChoice.value);
   const plan = useMemo(
     () => buildPlan(schedule, storedCourses.map(course => ({ ...course, ...catalog.offeringById.get(course.id) }))),
@@ -43,10 +44,9 @@ export function usePlanner(): Planner {
   }, [isCatalogCurrent]);
 
   return {
+    ...catalogState,
     termChoice,
     plan,
-    catalog,
-    catalogResult,
     isTimetableMissing: !schedule.hasTimetable && timetableResult.errorCode !== null,
   };
 }

@@ -11,6 +11,17 @@ export function isOwnUnit(unit: Pick<Unit, 'name'>, department: string): boolean
   return department !== '' && normalizeText(unit.name).startsWith(normalizeText(department));
 }
 
+export function isDepartmentSource(
+  source: CatalogSource | undefined,
+  units: Unit[],
+  department: string,
+): boolean {
+  return (
+    source?.kind === 'unit' &&
+    units.some(unit => unit.id === source.id && isOwnUnit(unit, department))
+  );
+}
+
 /** In loading order. Teachers and rooms are last, as the slowest and least detailed sources. */
 export function listCatalogSources(units: Unit[], department: string): CatalogSource[] {
   return [

@@ -38,7 +38,7 @@ export const planningDestinations = defineDestinations({
     icon: 'albums-outline',
     tone: 'green',
   },
-  /** Accepts `campus` and `building`. */
+  /** Accepts `campus`, `building` and a `time` today (`HH:mm`). */
   freeRooms: {
     path: 'free-rooms',
     titleKey: 'lookups.freeRooms.title',
