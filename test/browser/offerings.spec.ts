@@ -38,7 +38,7 @@ test('Swap section says so when no section fits', async ({ app, page }) => {
 
 test('an abbreviation in simplified Chinese is found offline', async ({ app, page, context }) => {
   await app.signIn({ path: 'offerings' });
-  await expect(page.getByText(/^0101 · /)).toBeVisible();
+  await expect(page.getByText(/^0201 · /)).toBeVisible();
   await context.setOffline(true);
 
   await searchCatalog(page, '网设');
@@ -73,7 +73,7 @@ test('the catalog loads on retry after a connection failure', async ({ app, page
 
   await app.pressButton('Try again');
 
-  await expect(page.getByText(/^0101 · /)).toBeVisible();
+  await expect(page.getByText(/^0201 · /)).toBeVisible();
 });
 
 test('dragging a wish changes the order of the copied codes', async ({ app, page, context }) => {
@@ -116,14 +116,12 @@ test('a phase that the student enters gets a countdown and a reminder', async ({
   await app.pressButton('Save');
 
   await expect(page.getByText('1 day 2 h')).toBeVisible();
-  await expect
-    .poll(app.listNotifications)
-    .toContainEqual(
-      expect.objectContaining({
-        title: 'Enrolment phase 1',
-        fireAt: parseTaipeiTime('2026-10-21 12:20'),
-      }),
-    );
+  await expect.poll(app.listNotifications).toContainEqual(
+    expect.objectContaining({
+      title: 'Enrolment phase 1',
+      fireAt: parseTaipeiTime('2026-10-21 12:20'),
+    }),
+  );
 });
 
 test('a course that fills a graduation gap can be added from the gap', async ({ app, page }) => {

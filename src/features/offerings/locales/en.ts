@@ -1,6 +1,6 @@
 export const en = {
   title: 'Course offerings',
-  search: 'Name, teacher, code or Tue 3-4',
+  search: 'Name, teacher, code, Tue 3',
   term: { label: 'Term', current: 'This term {{term}}', next: 'Next term {{term}}' },
   filter: {
     fits: 'Fits my free periods',

@@ -2,6 +2,7 @@ import type { Offering } from '@nextbell/contract/offerings';
 import { startTransition, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
+import { sortBy } from '@/shared/collections';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
@@ -23,7 +24,13 @@ import { PlannerBanner } from '../components/PlannerBanner';
 import { usePlanner, type Planner } from '../data/usePlanner';
 import { indexOfferings, NO_FILTERS, searchOfferings } from '../model/searchOfferings';
 
-function ResultSummary({ planner, resultCount }: { planner: Planner; resultCount: number }): ReactNode {
+function ResultSummary({
+  planner,
+  resultCount,
+}: {
+  planner: Planner;
+  resultCount: number;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigate = useNavigate();
@@ -38,12 +45,16 @@ function ResultSummary({ planner, resultCount }: { planner: Planner; resultCount
           {joinDetails(
             t('schedule.courseCount', { count: resultCount }),
             t('common.updatedAt', { time: formatTimestamp(catalogResult.fetchedAt, today) }),
-            catalog.skippedRowCount > 0 && t('offerings.skippedRows', { count: catalog.skippedRowCount }),
+            catalog.skippedRowCount > 0 &&
+              t('offerings.skippedRows', { count: catalog.skippedRowCount }),
           )}
         </Text>
         <Button
           variant="link"
-          label={joinDetails(t('offerings.trial.title'), plan.trialCourses.length > 0 && String(plan.trialCourses.length))}
+          label={joinDetails(
+            t('offerings.trial.title'),
+            plan.trialCourses.length > 0 && String(plan.trialCourses.length),
+          )}
           onPress={() => navigate('trial')}
         />
       </Row>
@@ -51,11 +62,24 @@ function ResultSummary({ planner, resultCount }: { planner: Planner; resultCount
   );
 }
 
-function EmptyResults({ planner: { catalog, catalogResult }, onClearFilters }: { planner: Planner; onClearFilters?: () => void }): ReactNode {
+function EmptyResults({
+  planner: { catalog, catalogResult },
+  onClearFilters,
+}: {
+  planner: Planner;
+  onClearFilters?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  if (catalogResult.data === null) return <QueryState result={catalogResult}>{() => null}</QueryState>;
+  if (catalogResult.data === null)
+    return <QueryState result={catalogResult}>{() => null}</QueryState>;
   if (catalog.offerings.length === 0) {
-    return <EmptyState icon="hourglass-outline" title={t('offerings.unpublishedTitle')} message={t('offerings.unpublishedMessage')} />;
+    return (
+      <EmptyState
+        icon="hourglass-outline"
+        title={t('offerings.unpublishedTitle')}
+        message={t('offerings.unpublishedMessage')}
+      />
+    );
   }
   return (
     <EmptyState
@@ -78,14 +102,29 @@ export function OfferingsScreen(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openOffering, setOpenOffering] = useState<Offering | null>(null);
   const hasPainted = useHasPainted();
-  const index = useMemo(() => (hasPainted ? indexOfferings(catalog.offerings) : []), [catalog, hasPainted]);
-  const results = useMemo(() => searchOfferings(index, query, filters, plan.courses), [index, query, filters, plan]);
+  const enrolledCourses = plan.schedule.courses;
+  const index = useMemo(() => {
+    if (!hasPainted) return [];
+    // Enrolled courses cannot be added, so they come last among equal matches.
+    const enrolledIds = new Set(enrolledCourses.map(({ id }) => id));
+    return indexOfferings(sortBy(catalog.offerings, ({ id }) => Number(enrolledIds.has(id))));
+  }, [catalog, enrolledCourses, hasPainted]);
+  const results = useMemo(
+    () => searchOfferings(index, query, filters, plan.courses),
+    [index, query, filters, plan],
+  );
 
   return (
     <>
       <ListScreen
         title={t('offerings.title')}
-        actions={<IconButton icon="list-circle-outline" label={t('enrolment.title')} onPress={() => navigate('enrolment')} />}
+        actions={
+          <IconButton
+            icon="list-circle-outline"
+            label={t('enrolment.title')}
+            onPress={() => navigate('enrolment')}
+          />
+        }
         isRefreshable
         keyboardDismissMode="on-drag"
         header={
@@ -102,7 +141,12 @@ export function OfferingsScreen(): ReactNode {
               {hasPainted && <ResultSummary planner={planner} resultCount={results.length} />}
             </Column>
             {hasPainted && results.length === 0 && (
-              <EmptyResults planner={planner} onClearFilters={Object.values(filters).some(Boolean) ? () => setFilters(NO_FILTERS) : undefined} />
+              <EmptyResults
+                planner={planner}
+                onClearFilters={
+                  Object.values(filters).some(Boolean) ? () => setFilters(NO_FILTERS) : undefined
+                }
+              />
             )}
           </>
         }
@@ -114,7 +158,14 @@ export function OfferingsScreen(): ReactNode {
           </GroupedRow>
         )}
       />
-      {openOffering && <OfferingSheet offering={openOffering} plan={plan} catalog={catalog} onClose={() => setOpenOffering(null)} />}
+      {openOffering && (
+        <OfferingSheet
+          offering={openOffering}
+          plan={plan}
+          catalog={catalog}
+          onClose={() => setOpenOffering(null)}
+        />
+      )}
     </>
   );
 }
@@ -122,5 +173,5 @@ export function OfferingsScreen(): ReactNode {
 const useStyles = createStyles(() => ({
   // Offsets the empty part of the link's 44-point target.
   summary: { marginTop: -6, marginBottom: -14 },
-  summaryText: { flexShrink: 1 },
+  summaryText: { flexGrow: 1, flexBasis: '40%' },
 }));
