@@ -92,6 +92,14 @@ test('the advisor’s number is dialed with its extension', async ({ app, page }
   await expect(page.getByText('tel:0200000000,,9002')).toBeVisible();
 });
 
+test('a teacher’s page opens their timetable', async ({ app, page }) => {
+  await app.signIn({ path: 'department/teacher?name=林示範' });
+
+  await app.pressButton('See timetable');
+
+  await expect(page.getByText(/計算機概論|Introduction to Computer Science/).first()).toBeVisible();
+});
+
 test('a freshman’s checklist survives a relaunch', async ({ app, page }) => {
   await app.signIn({ login: freshmanLogin, path: 'freshman' });
   const step = page.getByRole('checkbox', { name: 'Find your classrooms' });

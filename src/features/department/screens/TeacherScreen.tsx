@@ -82,6 +82,11 @@ export function TeacherScreen(): ReactNode {
           message={t('department.teacher.noContactHint')}
         />
       )}
+      <Button
+        icon="calendar-outline"
+        label={t('department.teacher.timetable')}
+        onPress={() => navigate('lookups', { teacher: name })}
+      />
       {teacher.courses.length > 0 && (
         <Section title={t('department.teacher.courses')}>
           <RowGroup>

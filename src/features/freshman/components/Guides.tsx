@@ -13,6 +13,7 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 const GUIDES = [
   { id: 'rooms', destinationId: 'map' },
   { id: 'campuses', destinationId: 'transit' },
+  { id: 'courses', destinationId: 'offerings' },
   { id: 'term', destinationId: 'calendar' },
   { id: 'support', destinationId: 'directory' },
 ] as const satisfies { id: string; destinationId: DestinationId }[];
