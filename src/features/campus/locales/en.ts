@@ -1,1 +1,1 @@
-export const en = { title: 'Campus', getAround: 'Get around' };
+export const en = { title: 'Campus', study: 'Study', getAround: 'Get around', life: 'Campus life' };

@@ -1,4 +1,9 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = { title: '校園', getAround: '交通與天氣' };
+export const zhHant: Translation<typeof en> = {
+  title: '校園',
+  study: '學習',
+  getAround: '校園周邊',
+  life: '校園生活',
+};

@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
+import { LibraryStatusRow } from '@/features/library';
 import { ClosureStatusRow } from '@/features/notices';
 import { useSchedule } from '@/features/schedule';
 import { TransitSummary } from '@/features/transit';
 import { WeatherSummaryRow } from '@/features/weather';
-import { QueryState } from '@/shared/api/QueryState';
+import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
+import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
+import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
-import { Section } from '@/shared/design-system/Section';
-import { Segments } from '@/shared/design-system/Segments';
 import { TabHeader } from '@/shared/design-system/TabHeader';
-import { localizeText } from '@/shared/i18n/format';
-import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
+import { createStyles } from '@/shared/design-system/theme';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { CampusTiles } from '../components/CampusTiles';
 
 export function CampusScreen(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const schedule = useSchedule();
   const campusChoice = useCampusChoice(schedule);
   const result = useCachedQuery(campusStatusQuery);
@@ -26,25 +28,27 @@ export function CampusScreen(): ReactNode {
 
   return (
     <Screen isRefreshable>
-      <TabHeader
-        title={t('campus.title')}
-        subtitle={localizeText(schedule.campusData.schoolName)}
-      />
-      <Segments {...campusChoice} />
-      <QueryState result={result}>
-        {() => (
-          <RowGroup>
-            <WeatherSummaryRow campusId={campusId} />
-            <ClosureStatusRow schedule={schedule} />
-          </RowGroup>
-        )}
-      </QueryState>
+      <Column>
+        <TabHeader title={t('campus.title')} />
+        <Row style={styles.campusSwitch}>
+          <ChoiceLink {...campusChoice} />
+        </Row>
+      </Column>
+      <QueryBanner result={result} />
+      <RowGroup>
+        <LibraryStatusRow campusId={campusId} />
+        <WeatherSummaryRow campusId={campusId} />
+        <ClosureStatusRow schedule={schedule} />
+      </RowGroup>
       <Deferred>
-        <Section title={t('campus.getAround')}>
-          <DestinationTiles ids={['transit', 'weather']} params={{ campus: campusId }} />
-        </Section>
+        <CampusTiles campusId={campusId} />
         <TransitSummary venue={{ campusId, rooms: [] }} />
       </Deferred>
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // Keeps the 44-point target without making the header taller than one with a subtitle.
+  campusSwitch: { marginTop: -10, marginBottom: -12 },
+}));

@@ -1,4 +1,5 @@
 import {
+  toClockTime,
   toSchoolDate,
   type CampusData,
   type CampusId,
@@ -7,6 +8,7 @@ import {
 } from '@nextbell/contract';
 import { t } from 'i18next';
 import type { EventVenue } from '@/features/events';
+import type { FreeRoom } from '@/features/free-rooms';
 import { uniqueBy } from '@/shared/collections';
 import type { IconName } from '@/shared/design-system/Icon';
 import type { Tone } from '@/shared/design-system/tokens';
@@ -31,6 +33,25 @@ export interface LayerItem {
   stopPosition?: Position;
   /** Opened for an item without a `target`. */
   link?: DestinationLink;
+}
+
+export function listFreeRoomItems(campusData: CampusData, freeRooms: FreeRoom[]): LayerItem[] {
+  return freeRooms.map(({ id, campusId, room, freeUntil }) => {
+    const target = findVenueTarget(campusData, { campusId, rooms: [room] });
+    const availability =
+      freeUntil === null
+        ? t('lookups.freeRooms.restOfDay')
+        : t('lookups.freeRooms.until', { time: toClockTime(freeUntil) });
+    return {
+      id,
+      title: room.label,
+      subtitle: joinDetails(availability, target && formatTargetLocation(target)),
+      icon: 'easel-outline',
+      tone: 'purple',
+      target,
+      link: { id: 'freeRooms', params: { campus: campusId } },
+    };
+  });
 }
 
 /** Omits events that have ended. */

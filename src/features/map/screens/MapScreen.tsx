@@ -2,6 +2,7 @@ import type { CampusId } from '@nextbell/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { FreeRoomWarnings } from '@/features/free-rooms';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
@@ -41,7 +42,7 @@ function MapContent({ params }: { params: DestinationParams }): ReactNode {
   const [search, setSearch] = useState({ query: '', key: 0 });
   const campusId = target?.campusId ?? campusChoice.value;
   const directions = useDirections(schedule, target);
-  const { items, result } = useLayerItems(schedule, campusId, layer);
+  const { items, result, freeRooms } = useLayerItems(schedule, campusId, layer);
   const panelStyle = [useContentPadding({ title: t('map.title') }), styles.panel];
   const isSearching = search.query.trim() !== '';
   const panelRef = useRef<ScrollView>(null);
@@ -139,6 +140,7 @@ function MapContent({ params }: { params: DestinationParams }): ReactNode {
             </Column>
             <Column isFlexible>
               <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
+                {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
                 {renderPanel()}
                 <Text variant="caption" color="quiet">
                   {t('map.estimateNote')}

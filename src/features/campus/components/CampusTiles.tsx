@@ -1,0 +1,52 @@
+import type { CampusId } from '@nextbell/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsFreshman } from '@/features/freshman';
+import { Section } from '@/shared/design-system/Section';
+import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
+
+const SECTIONS = [
+  {
+    name: 'study',
+    ids: [
+      'library',
+      'rooms',
+      'freeRooms',
+      'classmates',
+      'lookups',
+      'offerings',
+      'enrolment',
+      'department',
+    ],
+  },
+  { name: 'getAround', ids: ['map', 'transit', 'weather', 'food'] },
+  {
+    name: 'life',
+    ids: [
+      'freshman',
+      'news',
+      'events',
+      'jobs',
+      'clubs',
+      'lostFound',
+      'wifi',
+      'directory',
+      'emergency',
+      'services',
+      'forms',
+    ],
+  },
+] as const;
+
+export function CampusTiles({ campusId }: { campusId: CampusId }): ReactNode {
+  const { t } = useTranslation();
+  const isFreshman = useIsFreshman();
+  return SECTIONS.map(({ name, ids }) => (
+    <Section key={name} title={t(`campus.${name}`)}>
+      <DestinationTiles
+        ids={ids.filter(id => isFreshman || id !== 'freshman')}
+        params={{ campus: campusId }}
+      />
+    </Section>
+  ));
+}
