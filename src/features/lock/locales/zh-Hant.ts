@@ -1,4 +1,40 @@
 import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
-export const zhHant: Translation<typeof en> = {};
+export const zhHant: Translation<typeof en> = {
+  title: 'App 鎖定',
+  on: 'App 鎖定已開啟',
+  off: 'App 鎖定未開啟',
+  summary: '開啟下一堂時需要輸入解鎖碼，切換 App 時也會遮住畫面。',
+  turnOn: '設定解鎖碼',
+  turnOff: '關閉 App 鎖定',
+  change: '更改解鎖碼',
+  changed: '已更改解鎖碼',
+  timeout: '離開多久後鎖定',
+  immediately: '立即',
+  notificationNote: '提醒仍會顯示，可以到手機的設定隱藏通知預覽。',
+  enter: '輸入解鎖碼',
+  choose: '設定新的解鎖碼',
+  chooseHint: '4 到 6 位數字',
+  repeat: '再輸入一次',
+  next: '下一步',
+  deleteDigit: '刪除最後一位',
+  digitCount: '已輸入 {{digitCount}} 位',
+  mismatch: '兩次輸入不一樣，請重新設定。',
+  wrongPasscode: '解鎖碼錯誤，還可以試 {{remainingCount}} 次',
+  wait: '錯誤次數太多，請在 {{seconds}} 秒後再試。',
+  reset: {
+    action: '忘記解鎖碼？',
+    title: '重設解鎖碼',
+    hint: '請輸入登入時用的校務系統密碼。密碼只在這支手機上核對，所有資料都會保留。',
+    password: '校務系統密碼',
+    wrongPassword: '密碼錯誤，還可以試 {{remainingCount}} 次',
+  },
+  biometrics: {
+    faceId: '用 Face ID 解鎖',
+    touchId: '用 Touch ID 解鎖',
+    generic: '用生物辨識解鎖',
+    prompt: '解鎖下一堂',
+    usePasscode: '改用解鎖碼',
+  },
+};

@@ -1,6 +1,9 @@
 export const en = {
   title: 'Reminders',
   next: 'Next reminder',
+  later: 'After that',
+  scheduled: 'Scheduled reminders',
+  nextAt: 'Next: {{time}}',
   noneScheduled: 'Nothing scheduled',
   noneScheduledHint: 'Reminders that you switch on appear here when something is coming up.',
   permission: {

@@ -4,6 +4,9 @@ import type { en } from './en';
 export const zhHant: Translation<typeof en> = {
   title: '提醒',
   next: '下一則提醒',
+  later: '接下來',
+  scheduled: '已排定的提醒',
+  nextAt: '下次：{{time}}',
   noneScheduled: '沒有排定的提醒',
   noneScheduledHint: '開啟的提醒會在有事情接近時顯示在這裡。',
   permission: {

@@ -1,0 +1,1 @@
+export { lockSettingsRecord } from './data/settings';
