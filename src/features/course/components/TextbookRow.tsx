@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TextbookHoldings } from '@/features/library';
 import type { Textbook } from '@/features/syllabus';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -35,13 +36,14 @@ export function TextbookRow({ textbook, tone, label }: TextbookRowProps): ReactN
             {citation}
           </Text>
         )}
+        <TextbookHoldings textbook={textbook} />
       </Column>
     </Row>
   );
 }
 
 const useStyles = createStyles(() => ({
-  row: { padding: 16 },
+  row: { padding: 16, paddingBottom: 4 },
   cover: {
     width: 42,
     height: 56,

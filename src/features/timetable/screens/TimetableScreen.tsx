@@ -71,7 +71,7 @@ function TimetableContent(): ReactNode {
   }
 
   function openTrial(): void {
-    navigate('course');
+    navigate('trial');
   }
 
   function openItem({ meeting, isTrial }: DayPlanItem): void {
