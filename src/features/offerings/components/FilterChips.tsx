@@ -1,9 +1,9 @@
 import { CAMPUS_IDS } from '@nextbell/contract';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Chip, type ChoiceProps } from '@/shared/design-system/Chip';
-import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
+import { Chip } from '@/shared/design-system/Chip';
+import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
 import { createStyles } from '@/shared/design-system/theme';
 import { PAGE_MARGIN } from '@/shared/design-system/tokens';
 import { listWeekdays } from '@/shared/design-system/weekGridLayout';
@@ -15,41 +15,17 @@ import type { OfferingFilters } from '../model/searchOfferings';
 
 const CATEGORIES = ['required', 'elective', 'genEd'] as const;
 
-/** Shows its label until a value is selected. Null selects all values. */
-function ChoiceChip<Value>({ label, options, value, onChange }: ChoiceProps<Value | null>): ReactNode {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = options.find(option => option.value === value)?.label;
-  return (
-    <>
-      <Chip
-        role="checkbox"
-        icon="chevron-down"
-        label={selectedLabel ?? label}
-        accessibilityLabel={joinDetails(label, selectedLabel)}
-        isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ChoiceSheet
-          label={label}
-          options={[{ value: null, label: t('common.all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
 interface FilterChipsProps {
   schedule: Schedule;
   filters: OfferingFilters;
   onChange: (filters: OfferingFilters) => void;
 }
 
-export const FilterChips = memo(function FilterChips({ schedule, filters, onChange }: FilterChipsProps): ReactNode {
+export const FilterChips = memo(function FilterChips({
+  schedule,
+  filters,
+  onChange,
+}: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -74,7 +50,10 @@ export const FilterChips = memo(function FilterChips({ schedule, filters, onChan
       />
       <ChoiceChip
         label={t('common.campus')}
-        options={CAMPUS_IDS.map(value => ({ value, label: formatCampusName(schedule.campusData, value) }))}
+        options={CAMPUS_IDS.map(value => ({
+          value,
+          label: formatCampusName(schedule.campusData, value),
+        }))}
         value={filters.campusId}
         onChange={campusId => onChange({ ...filters, campusId })}
       />
