@@ -1,4 +1,3 @@
-import { network } from '@/device/network';
 import { storage } from '@/device/storage';
 import type { DeviceServices, SecureStore, SystemServices } from '@/device/types';
 import { version } from '../../package.json';
@@ -9,6 +8,7 @@ import { extensionServices } from './extensions';
 import { keyboardServices } from './keyboard';
 import { location } from './location';
 import { mediaServices } from './media';
+import { network } from './network';
 import { createBrowserNotifier } from './notifier';
 import { personalServices } from './personal';
 import { placeServices } from './places';

@@ -11,7 +11,7 @@ const USER_AGENT = 'Mozilla/5.0 (compatible; Nextbell)';
 
 export interface HttpRequest {
   /** The request is a POST if there is a body. */
-  body?: URLSearchParams | FormData;
+  body?: URLSearchParams | FormData | string;
   headers?: Record<string, string>;
 }
 

@@ -56,7 +56,6 @@ export async function sendOperation<Result>(
   const { type, name, variables = {}, schema } = operation;
   try {
     const { body } = await session.sendRequest('api/HyLibWS/graphql', {
-      // @ts-expect-error `HttpRequest` lists only form bodies; `fetch` also takes a string.
       body: JSON.stringify({ operationName: name, query: buildDocument(operation), variables }),
       headers: { 'Content-Type': 'application/json', 'X-CSRF-Token': session.csrfToken },
     });

@@ -1,6 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
-import { network } from '../network';
 import { storage } from '../storage';
 import type { DeviceServices } from '../types';
 import { backgroundRefresh } from './backgroundRefresh';
@@ -11,6 +10,7 @@ import { Gradient } from './Gradient';
 import { keyboardServices } from './keyboard';
 import { location } from './location';
 import { mediaServices } from './media';
+import { network } from './network';
 import { createNotifier } from './notifier';
 import { personalServices } from './personal';
 import { placeServices } from './places';

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Network } from './types';
+import type { Network } from '../types';
 
 // The default reachability probe contacts a third-party host; a failed call gives the same signal.
 NetInfo.configure({ reachabilityShouldRun: () => false });
