@@ -1,6 +1,7 @@
 import { edgeCaseLogin } from '../support/logins';
 import { parseTaipeiTime } from '../support/time';
 import { expect, test } from './support/fixtures';
+import { addTrialCourse } from './support/planning';
 
 const GRAY_TINT = 'rgb(238, 240, 242)';
 
@@ -71,6 +72,25 @@ test('clashes, Saturday, evening, odd-week and untimed classes are all shown', a
   await expect(getBlock(page, 'Fitness Assessment')).toHaveCount(0);
   await expect(app.getSection('No fixed time')).toContainText('Research Project2 credits');
   for (const block of await getBlock(page, /Clash$/).all()) await block.click({ trial: true });
+});
+
+test('a trial course is dashed, and both sides of its clash are marked', async ({ app, page }) => {
+  await app.signIn({ path: 'offerings' });
+  await addTrialCourse(page, '0901');
+
+  await app.launch({ path: 'timetable' });
+
+  await expect(getBlock(page, /^Web Design · Trial.*Clash$/)).toHaveCSS('border-style', 'dashed');
+  await expect(getBlock(page, /^Digital Logic.*Clash$/)).toBeVisible();
+});
+
+test('a block opens its course at the week on screen', async ({ app, page }) => {
+  await app.signIn({ path: 'timetable' });
+  await app.pressButton('Next week');
+
+  await getBlock(page, 'Linear Algebra').click();
+
+  await expect(page.getByRole('button', { name: 'Tue 27 Oct, 13:10–15:00' })).toBeVisible();
 });
 
 test('the term picker opens a past term, and its courses open', async ({ app, page }) => {

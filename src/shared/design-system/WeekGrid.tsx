@@ -1,5 +1,5 @@
 import type { BellTimes } from '@nextbell/contract';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatWeekday, isChineseActive } from '../i18n/format';
@@ -91,6 +91,18 @@ function DayHeader({ day, height }: { day: WeekGridDay; height: number }): React
   );
 }
 
+/** Keeps one identity across renders, so that a new `onPress` does not render its block again. */
+function useBlockPressHandler(blocks: readonly WeekGridBlock[]): (blockId: string) => void {
+  const blocksRef = useRef(blocks);
+  useEffect(() => {
+    blocksRef.current = blocks;
+  }, [blocks]);
+  return useCallback(
+    blockId => blocksRef.current.find(({ id }) => id === blockId)?.onPress?.(),
+    [],
+  );
+}
+
 /**
  * A week of periods. Weekend columns and evening rows appear when a block uses them. Overlapping
  * blocks sit side by side, and the days scroll sideways when they would become too narrow to read.
@@ -101,6 +113,8 @@ export function WeekGrid({ blocks, bellTimes, days, firstWeekday = 1 }: WeekGrid
   const scale = Math.max(window.fontScale, 1);
   // Starts at the width of a page's content, so that the first frame needs no measurement.
   const [width, setWidth] = useState(Math.min(window.width, MAX_CONTENT_WIDTH) - 2 * PAGE_MARGIN);
+
+  const pressBlock = useBlockPressHandler(blocks);
 
   const usedWeekdays = blocks.map(block => block.weekday);
   const columns = buildColumns(blocks, listVisibleWeekdays(usedWeekdays, firstWeekday));
@@ -124,10 +138,12 @@ export function WeekGrid({ blocks, bellTimes, days, firstWeekday = 1 }: WeekGrid
               {day.note}
             </Text>
           ) : null}
-          {placedBlocks.map(placed => (
+          {placedBlocks.map(({ block, ...lane }) => (
             <WeekGridBlockView
-              key={placed.block.id}
-              {...placed}
+              key={block.id}
+              {...block}
+              {...lane}
+              onPress={block.onPress && pressBlock}
               columnWidth={laneWidth * laneCount}
               rowHeight={rowHeight}
               fontScale={scale}

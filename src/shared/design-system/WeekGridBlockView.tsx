@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { formatWeekday, joinDetails } from '../i18n/format';
@@ -8,7 +8,6 @@ import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { RADIUS, TYPOGRAPHY, type Tone } from './tokens';
 import { Touchable } from './Touchable';
-import type { PlacedBlock } from './weekGridLayout';
 
 export interface WeekGridBlock {
   id: string;
@@ -31,29 +30,34 @@ export interface WeekGridBlock {
 const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
 
-interface WeekGridBlockViewProps extends PlacedBlock<WeekGridBlock> {
+interface WeekGridBlockViewProps extends Omit<WeekGridBlock, 'onPress'> {
+  laneIndex: number;
+  laneCount: number;
   columnWidth: number;
   rowHeight: number;
   fontScale: number;
+  onPress: ((blockId: string) => void) | undefined;
 }
 
-function getBlockTone({ isCancelled, isClashing, tone }: WeekGridBlock): Tone {
+function getBlockTone({ isCancelled, isClashing, tone }: Omit<WeekGridBlock, 'onPress'>): Tone {
   if (isCancelled) return 'neutral';
   return isClashing ? 'red' : tone;
 }
 
-export function WeekGridBlockView({
-  block,
+// Memoized, because most blocks are the same from one week to the next.
+export const WeekGridBlockView = memo(function WeekGridBlockView({
   laneIndex,
   laneCount,
   columnWidth,
   rowHeight,
   fontScale,
+  onPress,
+  ...block
 }: WeekGridBlockViewProps): ReactNode {
   const { t } = useTranslation();
   const { tones, colors } = useTheme();
   const styles = useStyles();
-  const { title, caption, periodStart: start, periodEnd: end, onPress } = block;
+  const { title, caption, periodStart: start, periodEnd: end } = block;
   const tone = getBlockTone(block);
   const laneWidth = columnWidth / laneCount;
   const height = (end - start + 1) * rowHeight - BLOCK_GAP - 1;
@@ -107,11 +111,11 @@ export function WeekGridBlockView({
     ),
   };
   return onPress ? (
-    <Touchable onPress={onPress} {...props} />
+    <Touchable onPress={() => onPress(block.id)} {...props} />
   ) : (
     <View accessible role="group" {...props} />
   );
-}
+});
 
 const useStyles = createStyles(() => ({
   block: {

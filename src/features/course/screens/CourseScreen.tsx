@@ -2,7 +2,7 @@ import { termIdSchema } from '@nextbell/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CourseFolder } from '@/features/folders';
-import { formatSlots, useSchedule } from '@/features/schedule';
+import { formatSlots, useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { CourseTasks } from '@/features/tasks';
 import { Badge } from '@/shared/design-system/Badge';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -45,6 +45,7 @@ export function CourseScreen(): ReactNode {
   const params = useDestinationParams();
   // A course's id starts with its term.
   const schedule = useSchedule(termIdSchema.safeParse(String(params.id).split(':')[0]).data);
+  useScheduleRefresh(schedule);
   const course = schedule.courses.find(({ id }) => id === params.id);
   const tab = COURSE_TABS.find(name => name === params.tab) ?? 'info';
 

@@ -36,6 +36,19 @@ const RefreshStatus = memo(function RefreshStatus({ schedule }: { schedule: Sche
   return <TimetableStatus schedule={schedule} />;
 });
 
+const ModeSegments = memo(function ModeSegments({ mode }: { mode: ViewMode }): ReactNode {
+  const { t } = useTranslation();
+  const { records } = useRuntime();
+  return (
+    <Segments
+      label={t('timetable.view')}
+      options={VIEW_MODES.map(value => ({ value, label: t(`timetable.mode.${value}`) }))}
+      value={mode}
+      onChange={value => runAction(records.patch(viewSettingsRecord, { mode: value }))}
+    />
+  );
+});
+
 function TimetableContent(): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
@@ -61,10 +74,6 @@ function TimetableContent(): ReactNode {
       mode,
       firstWeekday,
     });
-
-  function changeMode(nextMode: ViewMode): void {
-    runAction(records.patch(viewSettingsRecord, { mode: nextMode }));
-  }
 
   function selectDate(date: SchoolDate): void {
     setSelection({ ...selection, date });
@@ -99,12 +108,7 @@ function TimetableContent(): ReactNode {
       )}
       {!isEmpty && term && page && (
         <>
-          <Segments
-            label={t('timetable.view')}
-            options={VIEW_MODES.map(value => ({ value, label: t(`timetable.mode.${value}`) }))}
-            value={mode}
-            onChange={changeMode}
-          />
+          <ModeSegments mode={mode} />
           <DatedTimetable
             schedule={schedule}
             trialSchedule={trialSchedule}
@@ -117,7 +121,7 @@ function TimetableContent(): ReactNode {
             onOpenItem={openItem}
             onOpenDay={date => {
               selectDate(date);
-              changeMode('day');
+              runAction(records.patch(viewSettingsRecord, { mode: 'day' }));
             }}
             onToday={() => setSelection({})}
           />
