@@ -42,6 +42,15 @@ test.describe('My exams', () => {
   });
 });
 
+test('a pinned exam scope shows on the countdown', async ({ app, page }) => {
+  await app.signIn({ now: '2026-10-20 10:30', path: 'notes/edit?pinned=true' });
+  await page.getByRole('textbox').first().fill('Chapters 1-5');
+
+  await app.pressButton(/^Back$/);
+
+  await expect(app.getSection('Exams')).toContainText('Scope: Chapters 1-5');
+});
+
 test.describe('Deadlines', () => {
   test.beforeEach(async ({ app }) => {
     await app.signIn();
