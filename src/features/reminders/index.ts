@@ -1,2 +1,3 @@
 export { ReminderPrompt } from './components/ReminderPrompt';
 export { reminderService } from './data/reminderService';
+export { requestNotificationPermission } from './data/syncReminders';

@@ -1,0 +1,1 @@
+export { ShortcutTiles } from './components/ShortcutTiles';

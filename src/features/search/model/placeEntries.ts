@@ -1,0 +1,109 @@
+import {
+  CAMPUS_IDS,
+  parseRoom,
+  type CampusData,
+  type CampusId,
+  type LocalizedText,
+} from '@nextbell/contract';
+import { gradedOutlets } from '@nextbell/contract/campus/gradedOutlets';
+import { roomNames } from '@nextbell/contract/campus/roomList';
+import { getOfficeVenue } from '@/features/directory';
+import { uniqueBy } from '@/shared/collections';
+import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { buildMapParams } from '@/shared/navigation/mapLink';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
+import { formatBuildingName, formatCampusName, formatFloors } from '@/shared/schedule/format';
+import type { Schedule } from '@/shared/schedule/types';
+import type { SearchEntry, SearchResult } from './entry';
+
+/** The rooms of the student's timetable first, then the bundled ones. */
+export const listRoomEntries = memoizeByKey(({ campusData, courses, homeCampusId }: Schedule) => {
+  const rooms = [
+    ...courses.flatMap(({ slots }) => slots.flatMap(slot => slot.rooms)),
+    ...CAMPUS_IDS.flatMap(id =>
+      roomNames[id].split(/\s+/).flatMap(name => parseRoom(name, id) ?? []),
+    ),
+  ];
+  const entries = rooms.map((room): SearchEntry => {
+    const venue = { campusId: room.campusId ?? homeCampusId, rooms: [room] };
+    return {
+      id: `${venue.campusId}/${room.label}`,
+      fields: { names: [room.label] },
+      formatResult: () => ({
+        title: room.label,
+        subtitle: joinDetails(
+          formatCampusName(campusData, venue.campusId),
+          formatBuildingName(campusData, venue),
+          formatFloors(venue.rooms),
+        ),
+        icon: 'easel-outline',
+        tone: 'purple',
+        target: { link: { id: 'map', params: buildMapParams(venue) } },
+      }),
+    };
+  });
+  return uniqueBy(entries, ({ id }) => id);
+});
+
+interface Place extends Pick<SearchResult, 'icon' | 'tone' | 'target'> {
+  id: string;
+  name: LocalizedText;
+  campusId?: CampusId;
+  address?: string | null;
+}
+
+function listBuildings({ campuses }: CampusData): Place[] {
+  return CAMPUS_IDS.flatMap(campusId =>
+    campuses[campusId].buildings.map(({ id, name }) => ({
+      id: `building/${campusId}/${id}`,
+      name,
+      campusId,
+      icon: 'business-outline',
+      tone: 'green',
+      target: { link: { id: 'map', params: { campus: campusId, building: id } } },
+    })),
+  );
+}
+
+function listOffices({ places }: CampusData): Place[] {
+  return places.offices.map(office => {
+    const venue = getOfficeVenue(office);
+    return {
+      id: `office/${office.id}`,
+      name: office.name,
+      campusId: venue?.campusId,
+      icon: 'briefcase-outline',
+      tone: 'teal',
+      target: { link: venue ? { id: 'map', params: buildMapParams(venue) } : { id: 'directory' } },
+    };
+  });
+}
+
+function listFoodPlaces({ places }: CampusData): Place[] {
+  const outlets = CAMPUS_IDS.flatMap(campusId =>
+    gradedOutlets[campusId].map(([id, zh, address]) => ({ id, name: { zh }, campusId, address })),
+  );
+  return [...places.foodPlaces, ...outlets].map(({ id, name, campusId, address }) => ({
+    id: `food/${id}`,
+    name,
+    campusId,
+    address,
+    icon: 'restaurant-outline',
+    tone: 'orange',
+    target: { link: { id: 'food', params: { campus: campusId, id } } },
+  }));
+}
+
+export const listPlaceEntries = memoizeByKey((campusData: CampusData): SearchEntry[] =>
+  [...listBuildings(campusData), ...listOffices(campusData), ...listFoodPlaces(campusData)].map(
+    ({ id, name, campusId, address, ...result }) => ({
+      id,
+      fields: { names: [name.zh, name.en] },
+      formatResult: () => ({
+        ...result,
+        title: localizeText(name),
+        subtitle: joinDetails(campusId && formatCampusName(campusData, campusId), address),
+      }),
+    }),
+  ),
+);

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Footnote } from '@/shared/design-system/Footnote';
+import { Screen } from '@/shared/design-system/Screen';
+import { SearchField } from '@/shared/design-system/SearchField';
+import { Section } from '@/shared/design-system/Section';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { filterByQuery } from '@/shared/search';
+import { FeatureRows } from '../components/FeatureRows';
+import { NoResults } from '../components/NoResults';
+import { ShortcutTiles } from '../components/ShortcutTiles';
+import {
+  FEATURE_CATEGORIES,
+  FEATURE_IDS,
+  getFeatureFields,
+  listCategoryFeatures,
+} from '../model/features';
+
+function AllFeatures(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Section title={t('search.features.shortcuts')}>
+        <ShortcutTiles />
+        <Footnote>{t('search.features.hint')}</Footnote>
+      </Section>
+      <Deferred>
+        {FEATURE_CATEGORIES.map(category => (
+          <Section key={category} title={t(`search.features.categories.${category}`)}>
+            <FeatureRows ids={listCategoryFeatures(category)} />
+          </Section>
+        ))}
+      </Deferred>
+    </>
+  );
+}
+
+function MatchingFeatures({ query }: { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const ids = filterByQuery(FEATURE_IDS, query, id => getFeatureFields(id, t));
+  return ids.length > 0 ? <FeatureRows ids={ids} /> : <NoResults />;
+}
+
+export function FeaturesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <Screen title={t('search.features.title')}>
+      <SearchField label={t('search.features.field')} onChange={setQuery} />
+      {query.trim() === '' ? <AllFeatures /> : <MatchingFeatures query={query} />}
+    </Screen>
+  );
+}
