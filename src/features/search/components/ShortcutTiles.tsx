@@ -3,9 +3,7 @@ import { DESTINATION_IDS, type DestinationId } from '@/shared/navigation/destina
 import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
 import { useFavouriteFeatures } from '../data/useFavouriteFeatures';
 
-const DEFAULT_SHORTCUT_IDS = ['sickLeave', 'libraryCard', 'freeRooms', 'food'].filter(
-  isDestinationId,
-);
+const DEFAULT_SHORTCUT_IDS: DestinationId[] = ['sickLeave', 'libraryCard', 'freeRooms', 'food'];
 
 function isDestinationId(id: string): id is DestinationId {
   return DESTINATION_IDS.some(destinationId => destinationId === id);

@@ -1,11 +1,6 @@
-import {
-  CAMPUS_IDS,
-  parseRoom,
-  type CampusData,
-  type CampusId,
-  type LocalizedText,
-} from '@nextbell/contract';
+import { CAMPUS_IDS, type CampusData, type CampusId, type LocalizedText } from '@nextbell/contract';
 import { gradedOutlets } from '@nextbell/contract/campus/gradedOutlets';
+import { parseRoom } from '@nextbell/contract/campus/room';
 import { roomNames } from '@nextbell/contract/campus/roomList';
 import { getOfficeVenue } from '@/features/directory';
 import { uniqueBy } from '@/shared/collections';
