@@ -5,3 +5,10 @@ jest.mock('@nextbell/device-calendar', () => ({
   listEvents: jest.fn(async () => []),
   applyChanges: jest.fn(async () => undefined),
 }));
+jest.mock('react-native-file-access', () => ({
+  Dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
+  FileSystem: { exists: jest.fn(async () => false) },
+}));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: { saveAsset: jest.fn() },
+}));
