@@ -22,6 +22,8 @@ interface SectionRow<Item> {
 
 interface SectionListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
   header: ReactNode;
+  /** Change it when all rows are replaced, e.g. by a filter, so that the first rows paint first. */
+  contentKey?: string;
   /** Empty sections are omitted. */
   sections: ListSection<Item>[];
   /** `hasPainted` is false for the first frame, in which a row can omit its costly parts. */
@@ -30,14 +32,19 @@ interface SectionListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'
 
 /** A page whose content is a virtualized list of titled cards. */
 export function SectionListScreen<Item extends { id: string }>({
+  contentKey = '',
   sections,
   renderItem,
   ...screenProps
 }: SectionListScreenProps<Item>): ReactNode {
   const styles = useStyles();
   // Not `useHasPainted`: FlashList reads past the end of `data` if that grows in an interrupted transition.
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => void requestAnimationFrame(() => setTimeout(() => setHasPainted(true), 0)), []);
+  const [paintedKey, setPaintedKey] = useState<string | null>(null);
+  useEffect(
+    () => void requestAnimationFrame(() => setTimeout(() => setPaintedKey(contentKey), 0)),
+    [contentKey],
+  );
+  const hasPainted = paintedKey === contentKey;
   const rows = sections.flatMap(section => section.items.map(item => ({ section, item })));
 
   return (

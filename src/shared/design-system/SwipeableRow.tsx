@@ -29,11 +29,17 @@ interface SwipeableRowProps {
   children: ReactNode | ((isDragging: boolean) => ReactNode);
 }
 
-function ActionPanel({ label, icon, tone }: SwipeAction): ReactNode {
+/** Has no background at rest, where it would tint a card's rounded corners. */
+function ActionPanel({
+  label,
+  icon,
+  tone,
+  isVisible,
+}: SwipeAction & { isVisible: boolean }): ReactNode {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].ink;
   return (
-    <Row aria-hidden gap={6} style={[styles.panel, { backgroundColor }]}>
+    <Row aria-hidden gap={6} style={[styles.panel, isVisible && { backgroundColor }]}>
       <Icon name={icon} color="onAccent" />
       <Text variant="strong" color="onAccent">
         {label}
@@ -74,8 +80,12 @@ export function SwipeableRow({
         rightThreshold={TRIGGER_DISTANCE}
         overshootLeft={false}
         overshootRight={false}
-        renderLeftActions={leadingAction && (() => <ActionPanel {...leadingAction} />)}
-        renderRightActions={trailingAction && (() => <ActionPanel {...trailingAction} />)}
+        renderLeftActions={
+          leadingAction && (() => <ActionPanel {...leadingAction} isVisible={isDragging} />)
+        }
+        renderRightActions={
+          trailingAction && (() => <ActionPanel {...trailingAction} isVisible={isDragging} />)
+        }
         onSwipeableOpenStartDrag={() => setIsDragging(true)}
         onSwipeableWillClose={endDrag}
         onSwipeableWillOpen={triggerAction}

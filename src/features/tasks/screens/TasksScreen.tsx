@@ -93,6 +93,7 @@ export function TasksScreen(): ReactNode {
     <GestureHandlerRootView>
       <SectionListScreen
         header={header}
+        contentKey={filter}
         floatingAction={{
           icon: 'add',
           label: t(filter === 'exams' ? 'exams.add' : 'tasks.add'),
