@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import { LockGate } from '@/features/lock';
 import { ThemeContext } from '@/shared/design-system/theme';
-import { themes } from '@/shared/design-system/tokens';
+import { createTheme } from '@/shared/design-system/tokens';
 import { preferencesRecord } from '@/shared/preferences';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { RuntimeContext } from '@/shared/runtime/RuntimeContext';
@@ -14,14 +15,17 @@ interface AppProps {
 }
 
 function ThemedApp(): ReactNode {
-  const { appearance } = useRecord(preferencesRecord);
+  const { appearance, themeColor } = useRecord(preferencesRecord);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = useMemo(() => createTheme(scheme, themeColor), [scheme, themeColor]);
 
   return (
-    <ThemeContext value={themes[scheme]}>
+    <ThemeContext value={theme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <Navigation />
+      <LockGate>
+        <Navigation />
+      </LockGate>
     </ThemeContext>
   );
 }

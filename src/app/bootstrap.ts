@@ -1,3 +1,4 @@
+import { lockOnLaunch } from '@/features/lock';
 import { loadSchedule } from '@/features/schedule';
 import { accountRecord } from '@/shared/api/account';
 import { resolveLanguage } from '@/shared/i18n/languages';
@@ -20,5 +21,5 @@ export async function bootstrapApp(runtime: Runtime): Promise<void> {
   }
   records.subscribeTo(preferencesRecord, () => void syncLanguage());
 
-  await Promise.all([syncLanguage(), account && loadSchedule(runtime)]);
+  await Promise.all([syncLanguage(), lockOnLaunch(runtime), account && loadSchedule(runtime)]);
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { THEME_COLORS } from './design-system/tokens';
 import { LANGUAGES } from './i18n/languages';
 import { defineRecord } from './storage/record';
 
@@ -12,6 +13,7 @@ export const preferencesRecord = defineRecord({
     /** Null follows the system language. */
     language: z.nullable(z.enum(LANGUAGES)),
     appearance: z.enum(APPEARANCES),
+    themeColor: z._default(z.enum(THEME_COLORS), 'green'),
   }),
-  initialValue: { language: null, appearance: 'system' },
+  initialValue: { language: null, appearance: 'system', themeColor: 'green' },
 });

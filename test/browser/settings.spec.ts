@@ -31,3 +31,39 @@ test('Back from a linked screen opens Today', async ({ app }) => {
 
   await expect(app.statusCard).toBeVisible();
 });
+
+test('the theme color persists across a relaunch', async ({ app, page }) => {
+  await app.pressButton('Colour and icon');
+  await page.getByRole('radio', { name: 'Purple' }).click();
+  await expect(page.getByRole('radio', { name: 'Purple' })).toBeChecked();
+
+  await app.launch({ path: 'settings/feedback' });
+
+  await expect(page.getByRole('button', { name: 'Share feedback' })).toHaveCSS(
+    'background-color',
+    'rgb(126, 34, 206)',
+  );
+});
+
+test('a blocked permission links to the system settings', async ({ app, page }) => {
+  await app.launch({ path: 'settings/permissions', permission: 'denied' });
+
+  await app.pressButton(/^Camera.*Blocked/);
+
+  await expect(page.getByText('System settings')).toBeVisible();
+});
+
+test('deleting cloud data removes a synced favourite', async ({ app, page }) => {
+  await app.pressButton('All features');
+  await app.pressButton('Add Weather to favourites');
+  await app.pressButton(/^Back$/);
+  await expect(app.getSection('Sync')).toContainText(/Last synced.*Nothing is waiting/);
+
+  await app.pressButton(/^Privacy$/);
+  await app.pressButton('Delete my cloud data');
+  await app.pressButton('Delete for good');
+  await expect(page.getByText('Your cloud data was deleted')).toBeVisible();
+
+  await app.launch();
+  await expect(page.getByRole('button', { name: 'Library card' })).toBeVisible();
+});

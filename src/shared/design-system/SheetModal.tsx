@@ -2,11 +2,12 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Coverable, CoverContext } from './Coverable';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -43,6 +44,7 @@ export function SheetModal({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCovered = use(CoverContext) !== null;
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
   const closeSheet = (): void => setIsClosing(true);
@@ -63,55 +65,59 @@ export function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={closeSheet}
+      aria-label={isCovered ? t('common.appName') : title}
+      onRequestClose={() => {
+        if (!isCovered) closeSheet();
+      }}
     >
-      <GestureHandlerRootView>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          disabled={hasUnsavedInput}
-          onPress={closeSheet}
-          style={styles.scrim}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <View style={styles.frame}>
-            <BottomSheet
-              ref={sheetRef}
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              animationConfigs={ANIMATION_CONFIG}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHandle}
-              enablePanDownToClose={!hasUnsavedInput}
-              topInset={insets.top + PAGE_MARGIN}
-              onClose={closeSheet}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <Column
-                  gap={16}
-                  style={[
-                    styles.content,
-                    { paddingBottom: insets.bottom + PAGE_MARGIN },
-                    isClosing && styles.inert,
-                  ]}
-                >
-                  <Row>
-                    <Text role="heading" variant="headline" style={styles.title}>
-                      {title}
-                    </Text>
-                    <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
-                  </Row>
-                  {typeof children === 'function' ? children(closeSheet) : children}
-                </Column>
-              </BottomSheetScrollView>
-            </BottomSheet>
-            <ToastHost bottomInset={insets.bottom} />
-          </View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      <Coverable>
+        <GestureHandlerRootView>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            disabled={hasUnsavedInput}
+            onPress={closeSheet}
+            style={styles.scrim}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+            <View style={styles.frame}>
+              <BottomSheet
+                ref={sheetRef}
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                animationConfigs={ANIMATION_CONFIG}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
+                enablePanDownToClose={!hasUnsavedInput}
+                topInset={insets.top + PAGE_MARGIN}
+                onClose={closeSheet}
+              >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <Column
+                    gap={16}
+                    style={[
+                      styles.content,
+                      { paddingBottom: insets.bottom + PAGE_MARGIN },
+                      isClosing && styles.inert,
+                    ]}
+                  >
+                    <Row>
+                      <Text role="heading" variant="headline" style={styles.title}>
+                        {title}
+                      </Text>
+                      <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+                    </Row>
+                    {typeof children === 'function' ? children(closeSheet) : children}
+                  </Column>
+                </BottomSheetScrollView>
+              </BottomSheet>
+              <ToastHost bottomInset={insets.bottom} />
+            </View>
+          </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+      </Coverable>
     </Modal>
   );
 }

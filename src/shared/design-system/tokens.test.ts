@@ -1,8 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { hex as getContrastRatio } from 'wcag-contrast';
-import { themes } from './tokens';
+import { createTheme, THEME_COLORS } from './tokens';
 
-describe.each(Object.values(themes))('$scheme theme', ({ colors, text, tones, gradient }) => {
+const themes = ['light', 'dark'].flatMap(scheme =>
+  THEME_COLORS.map(color => ({ ...createTheme(scheme, color), color })),
+);
+
+describe.each(themes)('$scheme $color theme', ({ colors, text, tones, gradient }) => {
   const surfaces = [colors.page, colors.card, colors.well];
   const pairs = [
     ...surfaces.flatMap(surface =>

@@ -31,7 +31,26 @@ export interface Theme {
 /** A text or icon color: a text role, or the ink of a tone. */
 export type ForegroundColor = keyof Theme['text'] | Tone;
 
-const GRADIENT = ['#047857', '#0B5563'] as const;
+export const THEME_COLORS = ['green', 'teal', 'blue', 'purple', 'pink', 'orange'] as const;
+export type ThemeColor = (typeof THEME_COLORS)[number];
+
+export const THEME_GRADIENTS: Record<ThemeColor, Theme['gradient']> = {
+  green: ['#047857', '#0B5563'],
+  teal: ['#0E6E85', '#1E3A8A'],
+  blue: ['#1D4ED8', '#312E81'],
+  purple: ['#7E22CE', '#3730A3'],
+  pink: ['#BE185D', '#701A75'],
+  orange: ['#B4400B', '#9D174D'],
+};
+
+/** The backgrounds of the icons in ios/ and android/. */
+export const APP_ICON_GRADIENTS = {
+  Default: THEME_GRADIENTS.green,
+  Midnight: ['#1F2937', '#0B0F14'],
+  Violet: THEME_GRADIENTS.purple,
+  Sunset: ['#C2410C', '#9D174D'],
+} as const;
+
 const GRADIENT_TEXT = { onGradient: '#FFFFFF', onGradientSoft: '#E3F8EE' };
 /** Darkens a panel on the gradient. */
 export const GRADIENT_OVERLAY = 'rgba(0, 0, 0, 0.18)';
@@ -69,7 +88,7 @@ export const themes: Record<Theme['scheme'], Theme> = {
       red: { ink: '#B91C1C', tint: '#FEEBEB' },
       neutral: { ink: '#4B5563', tint: '#EEF0F2' },
     },
-    gradient: GRADIENT,
+    gradient: THEME_GRADIENTS.green,
   },
   dark: {
     scheme: 'dark',
@@ -100,9 +119,24 @@ export const themes: Record<Theme['scheme'], Theme> = {
       red: { ink: '#FCA0A0', tint: '#3A1617' },
       neutral: { ink: '#C3C9D2', tint: '#212832' },
     },
-    gradient: GRADIENT,
+    gradient: THEME_GRADIENTS.green,
   },
 };
+
+/** Style sheets are cached per theme object, so memoize the result. */
+export function createTheme(scheme: Theme['scheme'], color: ThemeColor): Theme {
+  const baseTheme = themes[scheme];
+  return {
+    ...baseTheme,
+    text: {
+      ...baseTheme.text,
+      onAccent: scheme === 'dark' ? baseTheme.tones[color].tint : baseTheme.text.onAccent,
+      onGradientSoft: themes.light.tones[color].tint,
+    },
+    tones: { ...baseTheme.tones, accent: baseTheme.tones[color] },
+    gradient: THEME_GRADIENTS[color],
+  };
+}
 
 export const RADIUS = { block: 8, field: 12, card: 16, largeCard: 20, pill: 999 };
 export const PAGE_MARGIN = 16;

@@ -10,4 +10,19 @@ export const personalScreens = {
   permissions: createLazyComponent(
     async () => (await import('@/features/settings/screens/PermissionsScreen')).PermissionsScreen,
   ),
+  lock: createLazyComponent(
+    async () => (await import('@/features/lock/screens/LockSettingsScreen')).LockSettingsScreen,
+  ),
+  theme: createLazyComponent(
+    async () => (await import('@/features/settings/screens/ThemeScreen')).ThemeScreen,
+  ),
+  privacy: createLazyComponent(
+    async () => (await import('@/features/settings/screens/PrivacyScreen')).PrivacyScreen,
+  ),
+  feedback: createLazyComponent(
+    async () => (await import('@/features/settings/screens/FeedbackScreen')).FeedbackScreen,
+  ),
+  licenses: createLazyComponent(
+    async () => (await import('@/features/settings/screens/LicensesScreen')).LicensesScreen,
+  ),
 };

@@ -17,6 +17,7 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { ReminderStatus } from '../components/ReminderStatus';
 import { ReminderSwitch } from '../components/ReminderSwitch';
+import { ScheduledReminders } from '../components/ScheduledReminders';
 import { reminderSettingsRecord, type ReminderSettings } from '../model/settings';
 import { reminderTypes } from '../model/types';
 
@@ -105,6 +106,7 @@ export function RemindersScreen(): ReactNode {
     <Screen title={t('reminders.title')}>
       <ReminderStatus />
       <Deferred>
+        <ScheduledReminders />
         <ReminderOptions />
       </Deferred>
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FirstWeekdayRow } from '@/features/timetable';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { Section } from '@/shared/design-system/Section';
@@ -30,6 +31,7 @@ export function DisplaySection(): ReactNode {
           value={preferences.appearance}
           onChange={appearance => runAction(records.patch(preferencesRecord, { appearance }))}
         />
+        <FirstWeekdayRow />
       </RowGroup>
     </Section>
   );

@@ -17,9 +17,15 @@ export function SettingsScreen(): ReactNode {
       <ProfileCard />
       <Deferred>
         <Section title={t('settings.day')}>
-          <DestinationRows ids={['reminders', 'commute']} />
+          <DestinationRows ids={['reminders', 'commute', 'calendarExport']} />
+        </Section>
+        <Section title={t('settings.personalization')}>
+          <DestinationRows ids={['theme', 'arrange', 'features']} />
         </Section>
         <DisplaySection />
+        <Section title={t('settings.security')}>
+          <DestinationRows ids={['lock', 'permissions', 'privacy']} />
+        </Section>
         <SyncSection />
         <AboutSection />
         <SignOutButton />

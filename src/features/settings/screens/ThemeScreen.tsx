@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/shared/design-system/Icon';
+import { Screen } from '@/shared/design-system/Screen';
+import { SummaryCard } from '@/shared/design-system/SummaryCard';
+import { runAction } from '@/shared/design-system/toast';
+import { THEME_COLORS, THEME_GRADIENTS } from '@/shared/design-system/tokens';
+import { preferencesRecord } from '@/shared/preferences';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecord } from '@/shared/storage/useRecord';
+import { AppIconPicker } from '../components/AppIconPicker';
+import { SwatchGroup } from '../components/SwatchGroup';
+
+export function ThemeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { records } = useRuntime();
+  const preferences = useRecord(preferencesRecord);
+
+  return (
+    <Screen title={t('settings.theme.title')}>
+      <SummaryCard
+        icon="color-palette-outline"
+        title={t(`settings.theme.colors.${preferences.themeColor}`)}
+        message={t('auth.tagline')}
+      />
+      <SwatchGroup
+        label={t('settings.theme.color')}
+        options={THEME_COLORS.map(value => ({
+          value,
+          label: t(`settings.theme.colors.${value}`),
+          gradient: THEME_GRADIENTS[value],
+        }))}
+        value={preferences.themeColor}
+        columnCount={3}
+        renderGlyph={isSelected =>
+          isSelected && <Icon name="checkmark" size={26} color="onGradient" />
+        }
+        onChange={themeColor => runAction(records.patch(preferencesRecord, { themeColor }))}
+      />
+      <AppIconPicker />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { expect, test } from './support/fixtures';
+import { addTask } from './support/tasks';
+
+const getSearchField = page => page.getByRole('textbox', { name: /^Courses, notes/ });
+
+test('groups the results from stored data while offline', async ({ app, context, page }) => {
+  await app.signIn({ path: 'tasks' });
+  await addTask({ app, page }, { title: 'Data structures homework' });
+  await app.launch({ path: 'search' });
+  await expect(getSearchField(page)).toBeVisible();
+  await context.setOffline(true);
+
+  await getSearchField(page).fill('ＤＡＴＡ struct');
+
+  await expect(app.getSection('Courses')).toContainText('資料結構');
+  await expect(app.getSection('Tasks')).toContainText('Data structures homework');
+  await expect(app.getSection('Teachers')).toContainText('Data Structures');
+});
+
+test('an opened result becomes a recent search', async ({ app, page }) => {
+  await app.signIn({ path: 'search?query=g312' });
+  await app.getSection('Rooms').getByRole('button', { name: 'G312' }).first().click();
+  await expect(page).toHaveURL(/map\?.*room=G312/);
+  await app.pressButton(/^Back$/);
+  await app.pressButton('Clear');
+
+  await app.getSection('Recent searches').getByRole('button', { name: 'g312' }).click();
+
+  await expect(getSearchField(page)).toHaveValue('g312');
+});
+
+test('a favourite feature replaces the default shortcuts on Today', async ({ app, page }) => {
+  await app.signIn({ path: 'features' });
+  await page.getByLabel('Search features').fill('pomodoro');
+  await app.pressButton(/^Add .* to favourites/);
+  await app.pressButton(/^Back$/);
+
+  await expect(page.getByRole('button', { name: 'Study timer', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Library card' })).toHaveCount(0);
+});
