@@ -1,7 +1,7 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-const PRELOAD_PAUSE_MS = 30;
+const PRELOAD_PAUSE_MS = 200;
 const pendingLoaders = new Set<() => Promise<unknown>>();
 
 /**

@@ -1,8 +1,8 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-/** Applies a state update after the next frame, in a render that user input can interrupt. */
+/** Applies a state update after the next frame. */
 export function runAfterPaint(updateState: () => void): void {
-  requestAnimationFrame(() => setTimeout(() => startTransition(updateState), 0));
+  requestAnimationFrame(() => setTimeout(updateState, 0));
 }
 
 /** False until the first frame is on screen. Defers content that is not needed for that frame. */
