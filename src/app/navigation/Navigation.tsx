@@ -1,9 +1,10 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
+  type ParamListBase,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getActiveAccount } from '@/shared/api/account';
@@ -12,12 +13,13 @@ import type { Theme } from '@/shared/design-system/tokens';
 import { destinations, STACK_IDS, TABS_ROUTE } from '@/shared/navigation/destinations';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordSelector } from '@/shared/storage/useRecord';
+import { updateCurrentLink } from './currentLink';
 import { linking, SIGN_IN_ROUTE } from './linking';
 import { renderScreenLayout } from './ScreenLayout';
 import { screens, SignInScreen } from './screens';
+import { SplitStack as Stack } from './SplitStack';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator();
+import { WindowFrame } from './WindowFrame';
 
 function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   return {
@@ -33,14 +35,31 @@ export function Navigation(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const isSignedIn = useRecordSelector(records => getActiveAccount(records) !== null);
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+
+  function handleStateChange(): void {
+    updateCurrentLink(navigationRef.getCurrentRoute());
+  }
+
+  function handleReady(): void {
+    device.system.hideSplashScreen();
+    // `onStateChange` does not report the initial state.
+    handleStateChange();
+  }
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
-      onReady={() => device.system.hideSplashScreen()}
+      onReady={handleReady}
+      onStateChange={handleStateChange}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        layout={({ state, children }) => <WindowFrame state={state}>{children}</WindowFrame>}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen name={TABS_ROUTE} component={Tabs} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { destinations, TAB_IDS } from '@/shared/navigation/destinations';
 import { renderScreenLayout } from './ScreenLayout';
 import { screens } from './screens';
@@ -11,13 +12,14 @@ const Tab = createBottomTabNavigator();
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  const { hasSidebar } = useWindowLayout();
   useSignedInServices();
 
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => !hasSidebar && <TabBar {...props} />}
     >
       {TAB_IDS.map(id => (
         <Tab.Screen

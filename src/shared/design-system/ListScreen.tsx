@@ -19,6 +19,7 @@ export function ListScreen<Item>({
   title,
   actions,
   floatingAction,
+  aside,
   header,
   isRefreshable,
   ...listProps
@@ -27,7 +28,7 @@ export function ListScreen<Item>({
   const refreshControl = useRefreshControl();
   const padding = useContentPadding({ title, floatingAction });
   return (
-    <ScreenFrame title={title} actions={actions} floatingAction={floatingAction}>
+    <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
       <View style={styles.list}>
         <FlashList
           keyboardShouldPersistTaps="handled"

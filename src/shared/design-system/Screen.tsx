@@ -5,6 +5,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 import { createStyles, useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, SECTION_GAP } from './tokens';
+import { MAX_TWO_COLUMN_WIDTH } from './windowLayout';
 
 /** A pull-to-refresh control that refetches the focused screen's queries. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
@@ -30,12 +31,14 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
   );
 }
 
+interface ScreenProps extends ScreenFrameProps {
+  isRefreshable?: boolean;
+  /** Allows the width of two columns. */
+  isWide?: boolean;
+}
+
 /** A scrolling page whose children are sections. */
-export function Screen({
-  isRefreshable,
-  children,
-  ...frameProps
-}: ScreenFrameProps & { isRefreshable?: boolean }): ReactNode {
+export function Screen({ isRefreshable, isWide, children, ...frameProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl();
   const padding = useContentPadding(frameProps);
@@ -48,7 +51,7 @@ export function Screen({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? refreshControl : undefined}
-        contentContainerStyle={[styles.content, padding]}
+        contentContainerStyle={[styles.content, isWide && styles.wide, padding]}
       >
         {children}
       </ScrollView>
@@ -64,4 +67,5 @@ const useStyles = createStyles(() => ({
     alignSelf: 'center',
     gap: SECTION_GAP,
   },
+  wide: { maxWidth: MAX_TWO_COLUMN_WIDTH },
 }));

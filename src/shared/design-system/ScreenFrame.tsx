@@ -2,7 +2,7 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { IconButton } from './IconButton';
@@ -11,6 +11,8 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { ToastHost } from './ToastHost';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from './tokens';
+import { useWindowLayout } from './useWindowLayout';
+import { MAX_TWO_COLUMN_WIDTH } from './windowLayout';
 
 export interface ScreenFrameProps {
   /** Shows the back bar. A tab root omits it and renders a `TabHeader`. */
@@ -18,13 +20,16 @@ export interface ScreenFrameProps {
   /** Icon buttons at the end of the back bar. */
   actions?: ReactNode;
   floatingAction?: FloatingAction;
+  /** A second column that scrolls on its own. Pass it only if the window `hasTwoColumns`. */
+  aside?: ReactNode;
   children: ReactNode;
 }
 
-/** Zero in a tab, where the tab bar already covers the home indicator. */
+/** Zero above the tab bar, which already covers the home indicator. */
 function useBottomInset(): number {
   const insets = useSafeAreaInsets();
-  return use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
+  const { hasSidebar } = useWindowLayout();
+  return use(TabBarLayoutContext) === undefined || hasSidebar ? insets.bottom : 0;
 }
 
 /** The padding that keeps scrolling content clear of the frame's bars and floating button. */
@@ -39,12 +44,16 @@ export function useContentPadding({
   };
 }
 
-function BackBar({ title, actions }: Pick<ScreenFrameProps, 'title' | 'actions'>): ReactNode {
+function BackBar({
+  title,
+  actions,
+  isWide,
+}: Pick<ScreenFrameProps, 'title' | 'actions'> & { isWide: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   return (
-    <Row gap={4} style={styles.backBar}>
+    <Row gap={4} style={[styles.backBar, isWide && styles.wide]}>
       <IconButton
         icon="arrow-back"
         color="main"
@@ -64,20 +73,28 @@ export function ScreenFrame({
   title,
   actions,
   floatingAction,
+  aside,
   children,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const asidePadding = useContentPadding({ title });
+  const hasAside = Boolean(aside);
   return (
     // Android is edge-to-edge, so its window does not resize for the keyboard either.
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {title !== undefined && <BackBar title={title} actions={actions} />}
-      <View style={styles.flexible}>
-        {children}
+      {title !== undefined && <BackBar title={title} actions={actions} isWide={hasAside} />}
+      <View style={[styles.columns, hasAside && styles.wide]}>
+        <View style={styles.flexible}>{children}</View>
+        {hasAside && (
+          <ScrollView style={styles.flexible} contentContainerStyle={asidePadding}>
+            {aside}
+          </ScrollView>
+        )}
         {floatingAction && <FloatingButton {...floatingAction} bottomInset={bottomInset} />}
         <ToastHost bottomInset={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)} />
       </View>
@@ -88,6 +105,8 @@ export function ScreenFrame({
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   flexible: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  wide: { width: '100%', maxWidth: MAX_TWO_COLUMN_WIDTH, alignSelf: 'center' },
   backBar: {
     minHeight: 56,
     width: '100%',

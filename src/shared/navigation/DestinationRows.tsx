@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../design-system/Card';
 import { ListRow } from '../design-system/ListRow';
 import { destinations, type DestinationId } from './destinations';
+import { DraggableDestination } from './DraggableDestination';
 import { useNavigate } from './useNavigate';
 
 export function DestinationRows({ ids }: { ids: readonly DestinationId[] }): ReactNode {
@@ -11,13 +12,18 @@ export function DestinationRows({ ids }: { ids: readonly DestinationId[] }): Rea
   return (
     <RowGroup>
       {ids.map(id => (
-        <ListRow
-          key={id}
-          icon={destinations[id].icon}
-          tone={destinations[id].tone}
-          title={t(destinations[id].titleKey)}
-          onPress={() => navigate(id)}
-        />
+        <DraggableDestination key={id} id={id}>
+          {isDragging => (
+            <ListRow
+              icon={destinations[id].icon}
+              tone={destinations[id].tone}
+              title={t(destinations[id].titleKey)}
+              onPress={() => {
+                if (!isDragging) navigate(id);
+              }}
+            />
+          )}
+        </DraggableDestination>
       ))}
     </RowGroup>
   );

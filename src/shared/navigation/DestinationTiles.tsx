@@ -8,6 +8,7 @@ import { Touchable } from '../design-system/Touchable';
 import { useIsLargeText } from '../design-system/useIsLargeText';
 import type { DestinationParams } from './destination';
 import { destinations, type DestinationId } from './destinations';
+import { DraggableDestination } from './DraggableDestination';
 import { useNavigate } from './useNavigate';
 
 interface DestinationTilesProps {
@@ -24,17 +25,23 @@ export function DestinationTiles({ ids, params }: DestinationTilesProps): ReactN
   return (
     <View style={styles.grid}>
       {ids.map(id => (
-        <Touchable
-          key={id}
-          hasHaptics
-          style={[styles.tile, { width }]}
-          onPress={() => navigate(id, params)}
-        >
-          <IconTile icon={destinations[id].icon} tone={destinations[id].tone} size="large" />
-          <Text variant="label" color="soft" align="center">
-            {t(destinations[id].titleKey)}
-          </Text>
-        </Touchable>
+        <View key={id} style={{ width }}>
+          <DraggableDestination id={id}>
+            {isDragging => (
+              <Touchable
+                disabled={isDragging}
+                hasHaptics
+                style={styles.tile}
+                onPress={() => navigate(id, params)}
+              >
+                <IconTile icon={destinations[id].icon} tone={destinations[id].tone} size="large" />
+                <Text variant="label" color="soft" align="center">
+                  {t(destinations[id].titleKey)}
+                </Text>
+              </Touchable>
+            )}
+          </DraggableDestination>
+        </View>
       ))}
     </View>
   );

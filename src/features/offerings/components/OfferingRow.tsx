@@ -8,16 +8,24 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { Draggable } from '@/shared/drag-drop/Draggable';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
 import { listOfferingIssues } from '../model/offeringIssues';
 import { OfferingBadges } from './OfferingBadges';
 
+interface OfferingRowProps extends OfferingProps {
+  onOpen: (offering: Offering) => void;
+  /** Whether the trial timetable is on screen as a drop target. */
+  isDraggable?: boolean;
+}
+
 export const OfferingRow = memo(function OfferingRow({
   onOpen,
+  isDraggable = false,
   ...props
-}: OfferingProps & { onOpen: (offering: Offering) => void }): ReactNode {
+}: OfferingRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { offering, plan } = props;
@@ -28,10 +36,10 @@ export const OfferingRow = memo(function OfferingRow({
   const campusName =
     offering.campusId && localizeText(plan.schedule.campusData.campuses[offering.campusId].name);
 
-  return (
+  const renderRow = (isDragging: boolean): ReactNode => (
     <Column>
       <Row gap={0} align="stretch">
-        <Touchable onPress={() => onOpen(offering)} style={styles.content}>
+        <Touchable disabled={isDragging} onPress={() => onOpen(offering)} style={styles.content}>
           <Text
             variant="strong"
             color={offering.isCancelled ? 'quiet' : 'main'}
@@ -58,6 +66,7 @@ export const OfferingRow = memo(function OfferingRow({
               isInTrial ? 'offerings.trial.removeCourse' : 'offerings.trial.addCourse',
               { course: `${name} ${offering.code}` },
             )}
+            disabled={isDragging}
             hasHaptics
             onPress={toggleCourse}
             style={styles.toggle}
@@ -82,6 +91,15 @@ export const OfferingRow = memo(function OfferingRow({
         </Column>
       )}
     </Column>
+  );
+
+  return (
+    <Draggable
+      isEnabled={isDraggable && canToggle && !isInTrial}
+      item={{ kind: 'course', id: offering.id, label: name, icon: 'book-outline', tone: 'purple' }}
+    >
+      {renderRow}
+    </Draggable>
   );
 });
 

@@ -12,8 +12,10 @@ import { SearchField } from '@/shared/design-system/SearchField';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
+import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
 import { CatalogProgress } from '../components/CatalogProgress';
@@ -23,6 +25,10 @@ import { OfferingSheet } from '../components/OfferingSheet';
 import { PlannerBanner } from '../components/PlannerBanner';
 import { usePlanner, type Planner } from '../data/usePlanner';
 import { indexOfferings, NO_FILTERS, searchOfferings } from '../model/searchOfferings';
+
+const TrialPane = createOnDemandComponent(
+  async () => (await import('../components/TrialPane')).TrialPane,
+);
 
 function ResultSummary({
   planner,
@@ -102,6 +108,7 @@ export function OfferingsScreen(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openOffering, setOpenOffering] = useState<Offering | null>(null);
   const hasPainted = useHasPainted();
+  const { hasTwoColumns } = useWindowLayout();
   const enrolledCourses = plan.schedule.courses;
   const index = useMemo(() => {
     if (!hasPainted) return [];
@@ -125,6 +132,7 @@ export function OfferingsScreen(): ReactNode {
             onPress={() => navigate('enrolment')}
           />
         }
+        aside={hasTwoColumns && <TrialPane planner={planner} onOpen={setOpenOffering} />}
         isRefreshable
         keyboardDismissMode="on-drag"
         header={
@@ -154,7 +162,13 @@ export function OfferingsScreen(): ReactNode {
         keyExtractor={offering => offering.id}
         renderItem={({ item, index: rowIndex }) => (
           <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
-            <OfferingRow offering={item} plan={plan} catalog={catalog} onOpen={setOpenOffering} />
+            <OfferingRow
+              offering={item}
+              plan={plan}
+              catalog={catalog}
+              isDraggable={hasTwoColumns}
+              onOpen={setOpenOffering}
+            />
           </GroupedRow>
         )}
       />

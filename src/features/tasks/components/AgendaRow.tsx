@@ -11,11 +11,13 @@ import {
 } from '@/features/exams';
 import { Badge } from '@/shared/design-system/Badge';
 import { Icon } from '@/shared/design-system/Icon';
+import { IconButton } from '@/shared/design-system/IconButton';
 import { Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { Draggable } from '@/shared/drag-drop/Draggable';
 import { formatDateTime, joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -50,6 +52,8 @@ interface RowProps {
   schedule: Schedule;
   now: Instant;
   isSwipeable: boolean;
+  /** Makes an open task draggable, and adds the button that does the same. */
+  onMove?: (task: Task) => void;
 }
 
 const TaskRow = memo(function TaskRow({
@@ -57,6 +61,7 @@ const TaskRow = memo(function TaskRow({
   schedule,
   now,
   isSwipeable,
+  onMove,
 }: RowProps & { task: Task }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
@@ -68,13 +73,14 @@ const TaskRow = memo(function TaskRow({
     toSchoolDate(task.due) === today ? toClockTime(task.due) : formatDateTime(task.due, today);
   const handleToggle = (): void => runAction(toggleTask(runtime, task));
 
-  return (
+  const renderRow = (isDragging: boolean): ReactNode => (
     <AgendaRowLayout
       leading={
         <Touchable
           role="checkbox"
           aria-label={task.title}
           aria-checked={isDone}
+          disabled={isDragging}
           hasHaptics
           onPress={handleToggle}
           style={styles.leading}
@@ -89,7 +95,21 @@ const TaskRow = memo(function TaskRow({
       title={task.title}
       subtitle={joinDetails(formatTaskCourse(schedule, task), dueText)}
       trailing={!isDone && <TaskStatus task={task} now={now} />}
+      accessory={
+        onMove &&
+        !isDone && (
+          <IconButton
+            icon="calendar-outline"
+            color="quiet"
+            label={t('tablet.tasks.move', { title: task.title })}
+            onPress={() => {
+              if (!isDragging) onMove(task);
+            }}
+          />
+        )
+      }
       isDone={isDone}
+      isDisabled={isDragging}
       isSwipeable={isSwipeable}
       leadingAction={{
         label: t(isDone ? 'tasks.reopen' : 'common.done'),
@@ -100,6 +120,21 @@ const TaskRow = memo(function TaskRow({
       onDelete={() => runAction(deleteTask(runtime, task))}
       onPress={() => navigate('taskForm', { id: task.id })}
     />
+  );
+
+  return (
+    <Draggable
+      isEnabled={onMove !== undefined && !isDone}
+      item={{
+        kind: 'task',
+        id: task.id,
+        label: task.title,
+        icon: 'checkbox-outline',
+        tone: 'accent',
+      }}
+    >
+      {renderRow}
+    </Draggable>
   );
 });
 

@@ -12,7 +12,10 @@ interface AgendaRowLayoutProps {
   title: string;
   subtitle: string;
   trailing: ReactNode;
+  /** A button at the end of the row. */
+  accessory?: ReactNode;
   isDone?: boolean;
+  isDisabled?: boolean;
   isSwipeable: boolean;
   leadingAction?: SwipeAction;
   onDelete: () => void;
@@ -27,7 +30,11 @@ export function AgendaRowLayout(props: AgendaRowLayoutProps): ReactNode {
   const renderContent = (isDragging: boolean): ReactNode => (
     <Row gap={0} align="stretch">
       {props.leading}
-      <Touchable disabled={isDragging} onPress={props.onPress} style={styles.content}>
+      <Touchable
+        disabled={isDragging || props.isDisabled}
+        onPress={props.onPress}
+        style={styles.content}
+      >
         <Column isFlexible gap={2}>
           <Text
             variant="strong"
@@ -44,6 +51,7 @@ export function AgendaRowLayout(props: AgendaRowLayoutProps): ReactNode {
         </Column>
         {!isStacked && trailing}
       </Touchable>
+      {props.accessory ? <Row style={styles.accessory}>{props.accessory}</Row> : null}
     </Row>
   );
   if (!props.isSwipeable) return renderContent(false);
@@ -71,5 +79,6 @@ const useStyles = createStyles(() => ({
     paddingVertical: 12,
     paddingRight: 16,
   },
+  accessory: { marginLeft: -12, paddingRight: 4 },
   doneTitle: { textDecorationLine: 'line-through' },
 }));

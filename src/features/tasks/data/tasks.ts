@@ -1,7 +1,9 @@
+import type { SchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import { sortBy } from '@/shared/collections';
 import { showToast } from '@/shared/design-system/toast';
+import { formatDate } from '@/shared/i18n/format';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import {
   deleteSyncedItem,
@@ -11,6 +13,7 @@ import {
   useSyncedItems,
   type Task,
 } from '@/shared/sync';
+import { getMovedFields } from '../model/moveTask';
 
 /** Soonest first. */
 export function useOpenTasks(): Task[] {
@@ -26,6 +29,15 @@ export async function toggleTask(runtime: Runtime, { id, state }: Task): Promise
   showToast({
     message: t(state === 'open' ? 'tasks.toast.done' : 'tasks.toast.reopened'),
     undo: () => patchSyncedItem(runtime, taskCollection, id, { state }),
+  });
+}
+
+export async function moveTask(runtime: Runtime, task: Task, date: SchoolDate): Promise<void> {
+  const { id, due, reminders } = task;
+  await patchSyncedItem(runtime, taskCollection, id, getMovedFields(task, date));
+  showToast({
+    message: t('tablet.tasks.moved', { date: formatDate(date) }),
+    undo: () => patchSyncedItem(runtime, taskCollection, id, { due, reminders }),
   });
 }
 

@@ -10,15 +10,24 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { SectionListScreen } from '@/shared/design-system/SectionListScreen';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { TabHeader } from '@/shared/design-system/TabHeader';
+import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { joinDetails } from '@/shared/i18n/format';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { destinations } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
-import { taskCollection, useSyncedItems } from '@/shared/sync';
+import { taskCollection, useSyncedItems, type Task } from '@/shared/sync';
 import { AgendaRow } from '../components/AgendaRow';
 import { AGENDA_FILTERS, buildAgenda, type AgendaFilter } from '../model/agenda';
+
+const DueDatePane = createOnDemandComponent(
+  async () => (await import('../components/DueDatePane')).DueDatePane,
+);
+const MoveTaskSheet = createOnDemandComponent(
+  async () => (await import('../components/MoveTaskSheet')).MoveTaskSheet,
+);
 
 const HEADER_DESTINATION_IDS = ['notes', 'timer', 'deadlines'] as const;
 
@@ -38,6 +47,8 @@ export function TasksScreen(): ReactNode {
   const tasks = useSyncedItems(taskCollection);
   const exams = useUpcomingExams(schedule);
   const [filter, setFilter] = useState<AgendaFilter>('all');
+  const [movingTask, setMovingTask] = useState<Task | null>(null);
+  const { hasTwoColumns } = useWindowLayout();
   useEffect(() => void refreshSyllabuses(runtime), [runtime]);
 
   const groups = useMemo(
@@ -94,6 +105,7 @@ export function TasksScreen(): ReactNode {
       <SectionListScreen
         header={header}
         contentKey={filter}
+        aside={hasTwoColumns && <DueDatePane />}
         floatingAction={{
           icon: 'add',
           label: t(filter === 'exams' ? 'exams.add' : 'tasks.add'),
@@ -105,9 +117,16 @@ export function TasksScreen(): ReactNode {
           items: entries,
         }))}
         renderItem={(entry, hasPainted) => (
-          <AgendaRow entry={entry} schedule={schedule} now={now} isSwipeable={hasPainted} />
+          <AgendaRow
+            entry={entry}
+            schedule={schedule}
+            now={now}
+            isSwipeable={hasPainted}
+            onMove={hasTwoColumns ? setMovingTask : undefined}
+          />
         )}
       />
+      {movingTask && <MoveTaskSheet task={movingTask} onClose={() => setMovingTask(null)} />}
     </GestureHandlerRootView>
   );
 }

@@ -12,6 +12,7 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useClockSelector } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';
 import { useCardList } from '@/shared/sync';
+import { getCardColumn, type CardColumn } from '../model/cardColumns';
 import { listVisibleCards, type CardId } from '../model/cardLayout';
 import { cardComponents } from './cards';
 import type { TodayCardProps } from './StatusCard';
@@ -37,7 +38,11 @@ const IsolatedCard = memo(function IsolatedCard({
   );
 });
 
-export function TodayCards(cardProps: TodayCardProps): ReactNode {
+/** Renders the cards of `column`, or all of them if it is omitted. */
+export function TodayCards({
+  column,
+  ...cardProps
+}: TodayCardProps & { column?: CardColumn }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { schedule } = cardProps;
@@ -46,11 +51,14 @@ export function TodayCards(cardProps: TodayCardProps): ReactNode {
   const isLeavingSoon = useClockSelector(now => findDepartureMeeting(schedule, now) !== null);
   if (!layout) return null;
 
+  const cards = listVisibleCards(layout, isLeavingSoon)
+    .filter(id => column === undefined || getCardColumn(layout, id) === column)
+    .map(id => <IsolatedCard key={id} id={id} {...cardProps} />);
+  if (column === 'leading') return <FadeIn style={{ gap: SECTION_GAP }}>{cards}</FadeIn>;
+
   return (
     <FadeIn style={{ gap: SECTION_GAP }}>
-      {listVisibleCards(layout, isLeavingSoon).map(id => (
-        <IsolatedCard key={id} id={id} {...cardProps} />
-      ))}
+      {cards}
       <ReminderPrompt />
       {schedule.hasTimetable && !timetable?.courses.length && (
         <Button

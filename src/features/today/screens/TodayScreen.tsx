@@ -2,8 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeetingSheet, useSchedule } from '@/features/schedule';
 import { IconButton } from '@/shared/design-system/IconButton';
+import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { TabHeader } from '@/shared/design-system/TabHeader';
+import { SECTION_GAP } from '@/shared/design-system/tokens';
+import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
@@ -29,12 +32,15 @@ export function TodayScreen(): ReactNode {
   const hasPainted = useHasPainted();
   const [openMeeting, setOpenMeeting] = useState<Meeting | null>(null);
   const week = getWeekNumber(schedule.term, today);
+  const { hasSidebar, hasTwoColumns } = useWindowLayout();
+  const cardProps = { schedule, onOpenMeeting: setOpenMeeting };
+  const statusCard = schedule.hasTimetable && <StatusCard {...cardProps} />;
 
   return (
-    <Screen isRefreshable>
+    <Screen isRefreshable isWide={hasTwoColumns}>
       <TabHeader
-        isWordmark
-        title={t('common.appName')}
+        isWordmark={!hasSidebar}
+        title={t(hasSidebar ? 'today.title' : 'common.appName')}
         subtitle={joinDetails(formatDate(today), week !== null && t('format.week', { week }))}
       >
         <IconButton
@@ -45,8 +51,22 @@ export function TodayScreen(): ReactNode {
         />
       </TabHeader>
       {hasPainted && <TimetableStatus schedule={schedule} />}
-      {schedule.hasTimetable && <StatusCard schedule={schedule} onOpenMeeting={setOpenMeeting} />}
-      {hasPainted && <TodayCards schedule={schedule} onOpenMeeting={setOpenMeeting} />}
+      {hasTwoColumns ? (
+        <Row gap={SECTION_GAP} align="flex-start">
+          <Column isFlexible gap={SECTION_GAP}>
+            {statusCard}
+            {hasPainted && <TodayCards column="leading" {...cardProps} />}
+          </Column>
+          <Column isFlexible>
+            {hasPainted && <TodayCards column="trailing" {...cardProps} />}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {statusCard}
+          {hasPainted && <TodayCards {...cardProps} />}
+        </>
+      )}
       {openMeeting && <MeetingSheet meeting={openMeeting} onClose={() => setOpenMeeting(null)} />}
     </Screen>
   );
