@@ -8,12 +8,15 @@ import { TransitSummary } from '@/features/transit';
 import { WeatherSummaryRow } from '@/features/weather';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
+import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { TabHeader } from '@/shared/design-system/TabHeader';
 import { createStyles } from '@/shared/design-system/theme';
+import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { CampusTiles } from '../components/CampusTiles';
@@ -21,6 +24,7 @@ import { CampusTiles } from '../components/CampusTiles';
 export function CampusScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigate = useNavigate();
   const schedule = useSchedule();
   const campusChoice = useCampusChoice(schedule);
   const result = useCachedQuery(campusStatusQuery);
@@ -28,12 +32,20 @@ export function CampusScreen(): ReactNode {
 
   return (
     <Screen isRefreshable>
-      <Column>
-        <TabHeader title={t('campus.title')} />
-        <Row style={styles.campusSwitch}>
-          <ChoiceLink {...campusChoice} />
-        </Row>
-      </Column>
+      <Row>
+        <Column isFlexible>
+          <TabHeader title={t('campus.title')} />
+          <Row style={styles.campusSwitch}>
+            <ChoiceLink {...campusChoice} />
+          </Row>
+        </Column>
+        <IconButton
+          isRaised
+          icon="search-outline"
+          label={t('common.search')}
+          onPress={() => navigate('search')}
+        />
+      </Row>
       <QueryBanner result={result} />
       <RowGroup>
         <LibraryStatusRow campusId={campusId} />
@@ -42,6 +54,12 @@ export function CampusScreen(): ReactNode {
       </RowGroup>
       <Deferred>
         <CampusTiles campusId={campusId} />
+        <Button
+          variant="link"
+          icon="apps-outline"
+          label={t('search.features.title')}
+          onPress={() => navigate('features')}
+        />
         <TransitSummary venue={{ campusId, rooms: [] }} />
       </Deferred>
     </Screen>

@@ -38,6 +38,7 @@ export function useCommandMenus(): CommandMenu[] {
         title: t('tablet.menus.actions'),
         commands: [
           createOpenCommand('n', 'taskForm'),
+          createOpenCommand('k', 'search'),
           {
             key: 'r',
             title: t('tablet.menus.refresh'),

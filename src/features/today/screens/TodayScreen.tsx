@@ -45,6 +45,12 @@ export function TodayScreen(): ReactNode {
       >
         <IconButton
           isRaised
+          icon="search-outline"
+          label={t('common.search')}
+          onPress={() => navigate('search')}
+        />
+        <IconButton
+          isRaised
           icon="person-outline"
           label={t('settings.title')}
           onPress={() => navigate('settings')}
