@@ -1,4 +1,4 @@
-import { MINUTE_MS, toInstant } from '@nextbell/contract';
+import { MINUTE_MS, MINUTES_PER_DAY, toInstant } from '@nextbell/contract';
 import type { Job, PostDetails, Shift } from '@nextbell/contract/boards';
 import { parseProseIntervals } from '../website/proseIntervals';
 import { findCategory, findDeadline, findField, type PostText } from './postText';
@@ -19,7 +19,6 @@ const WEEKDAY_LIST_PATTERN =
   /(週[一二三四五六日](?:[、,及和與至到~-]?週?[一二三四五六日](?![時點]))*)/;
 /** Any date; the prose parser needs one to attach times to. */
 const ANCHOR_DATE = '2024-01-01';
-const MINUTES_PER_DAY = 24 * 60;
 
 function parseWeekdays(text: string): number[] {
   const names = text

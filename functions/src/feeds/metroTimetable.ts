@@ -3,6 +3,7 @@ import {
   getWeekday,
   isDateInRange,
   MINUTE_MS,
+  MINUTES_PER_DAY,
   normalizeText,
   toInstant,
   toSchoolDate,
@@ -20,7 +21,6 @@ import { METRO_STATIONS, removeStationSuffix } from './metroArrivals';
 
 /** Departures before 04:00 belong to the previous service day. */
 const SERVICE_DAY_START_MINUTE = 4 * 60;
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Departures are in minutes after the midnight that starts the service day. */
 export type MetroTimetable = MetroSchedule['services'];

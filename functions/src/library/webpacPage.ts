@@ -1,4 +1,4 @@
-import { AppError, buildSchoolDate, type SchoolDate } from '@nextbell/contract';
+import { AppError, type SchoolDate } from '@nextbell/contract';
 import { decodeText } from '../http/httpClient';
 import {
   collapseWhitespace,
@@ -7,9 +7,9 @@ import {
   type HtmlDocument,
   type HtmlSelection,
 } from '../parsing/html';
+import { parseRocDate } from '../parsing/rocDate';
 import type { LibrarySession } from './session';
 
-const ROC_YEAR_OFFSET = 1911;
 const HOME_REDIRECT_PATTERN =
   /location(?:\.href)?\s*=\s*["'](?:[^"']*(?:index\.jsp|login\.jsp)[^"']*|[^"']*\/)["']/i;
 
@@ -53,10 +53,8 @@ export async function fetchAccountPage(session: LibrarySession, path: string): P
 
 /** The first year-first date in `text`, in the Gregorian or the ROC calendar. */
 export function findDate(text: string): SchoolDate | null {
-  const match = /(\d{3,4})[-/.](\d{1,2})[-/.](\d{1,2})/.exec(text.normalize('NFKC'));
-  if (!match) return null;
-  const [year = 0, month = 0, day = 0] = match.slice(1).map(Number);
-  return buildSchoolDate(year < ROC_YEAR_OFFSET ? year + ROC_YEAR_OFFSET : year, month, day);
+  const [dateText = ''] = /\d{3,4}[-/.]\d{1,2}[-/.]\d{1,2}/.exec(text.normalize('NFKC')) ?? [];
+  return parseRocDate(dateText);
 }
 
 /** The number that `pattern` captures in `text`, which may have thousands separators. */

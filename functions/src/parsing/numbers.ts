@@ -1,5 +1,7 @@
 import { AppError } from '@nextbell/contract';
 
+const CHINESE_DIGITS = '〇一二三四五六七八九';
+
 /** Returns null for anything but a decimal number. `Number('')` would return 0. */
 export function parseOptionalNumber(value: unknown): number | null {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
@@ -17,4 +19,12 @@ export function parseRequiredNumber(value: unknown, fieldName: string): number {
 export function parseNumberInRange(value: unknown, min: number, max: number): number | null {
   const parsed = parseOptionalNumber(value);
   return parsed !== null && parsed >= min && parsed <= max ? parsed : null;
+}
+
+/** Converts a Chinese numeral below 100 (`二十一`) or one written digit by digit (`一一五`). */
+export function toArabicDigits(numeral: string): string {
+  const toDigits = (part: string): string =>
+    part.replace(/./g, digit => String(CHINESE_DIGITS.indexOf(digit)));
+  const [tens = '', ones] = numeral.split('十');
+  return ones === undefined ? toDigits(tens) : `${toDigits(tens) || '1'}${toDigits(ones) || '0'}`;
 }

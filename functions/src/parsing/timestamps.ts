@@ -8,6 +8,7 @@ import {
   type SchoolDate,
 } from '@nextbell/contract';
 
+const HALF_YEAR_DAYS = 183;
 const TIMESTAMP_PATTERN =
   /^(\d{4})[-/]?(\d{1,2})[-/]?(\d{1,2})[ T]?(\d{1,2}):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?$/;
 const UTC_OFFSET_PATTERN = /T.+(Z|[+-]\d\d:\d\d)$/;
@@ -41,7 +42,10 @@ export function inferDate(
   const candidates = [year, year + 1, year - 1].flatMap(
     candidate => buildSchoolDate(candidate, month, day) ?? [],
   );
-  return candidates.find(date => Math.abs(countDaysBetween(referenceDate, date)) <= 183) ?? null;
+  return (
+    candidates.find(date => Math.abs(countDaysBetween(referenceDate, date)) <= HALF_YEAR_DAYS) ??
+    null
+  );
 }
 
 /** Converts an hour that follows a Chinese day part (上午, 下午, …) to the range 0-24. */

@@ -1,13 +1,13 @@
 import type { ConductEntry, ConductReport } from '@nextbell/contract/attendance';
 import type { HtmlDocument } from '../parsing/html';
 import { parseRequiredNumber } from '../parsing/numbers';
+import { parseRequiredRocDate } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import type { MenuTarget } from '../sis/menu';
 import type { SisSession } from '../sis/session';
 import { openTermSelector } from '../sis/terms';
 import { mapConcurrently } from './mapConcurrently';
 import { parseRecordTable } from './recordTable';
-import { parseRequiredRocDate } from './rocDate';
 
 const CONDUCT_TARGET: MenuTarget = { labels: ['獎懲'], id: 'AK010' };
 

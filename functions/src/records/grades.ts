@@ -9,6 +9,7 @@ import {
 } from '@nextbell/contract/grades';
 import { getVisibleText, type HtmlDocument } from '../parsing/html';
 import { parseNumberInRange } from '../parsing/numbers';
+import { parseRocDate } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import { COURSE_COLUMNS } from '../sis/course';
 import type { MenuTarget } from '../sis/menu';
@@ -16,7 +17,6 @@ import type { SisSession } from '../sis/session';
 import { openTermSelector, splitTermId } from '../sis/terms';
 import { mapConcurrently } from './mapConcurrently';
 import { getNoticeText, parseRecordTable } from './recordTable';
-import { parseRocDate } from './rocDate';
 
 export const GRADES_TARGET: MenuTarget = { labels: ['學期成績'], id: 'AG008' };
 const SURVEY_MARKER = '教學評量';

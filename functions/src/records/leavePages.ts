@@ -1,12 +1,12 @@
 import { AppError, type DateRange, type SchoolDate } from '@nextbell/contract';
 import type { ApprovalStep, LeaveList, LeaveRequest } from '@nextbell/contract/leave';
 import { getClickArguments, getText, type HtmlDocument } from '../parsing/html';
+import { formatRocDate, parseRequiredRocDate, parseRocDate } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import { findMenuItem, openMenuItem, type MenuTarget } from '../sis/menu';
 import type { SisSession } from '../sis/session';
 import { parsePeriodGrid } from './periodGrid';
 import { parseRecordTable } from './recordTable';
-import { formatRocDate, parseRequiredRocDate, parseRocDate } from './rocDate';
 
 export const LEAVE_TARGET: MenuTarget = { labels: ['請假作業', '線上請假'], id: 'CK001' };
 

@@ -6,6 +6,7 @@ import {
   type LeaveRequest,
   type LeaveResult,
 } from '@nextbell/contract/leave';
+import { formatRocDate } from '../parsing/rocDate';
 import { openMenuItem } from '../sis/menu';
 import type { SisRequestBody, SisSession } from '../sis/session';
 import { hasFileSignature } from './fileSignature';
@@ -18,7 +19,6 @@ import {
   type LeaveForm,
   type LeaveRow,
 } from './leavePages';
-import { formatRocDate } from './rocDate';
 
 const SUCCESS_PATTERN = /(?<![未不]|無法)(完成|成功)/;
 

@@ -1,10 +1,10 @@
 import type { MilitaryEntry } from '@nextbell/contract/attendance';
 import type { HtmlDocument } from '../parsing/html';
+import { parseRocDate } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import { openMenuItem, type MenuTarget } from '../sis/menu';
 import type { SisSession } from '../sis/session';
 import { parseRecordTable } from './recordTable';
-import { parseRocDate } from './rocDate';
 
 const MILITARY_TARGET: MenuTarget = { labels: ['兵役申辦紀錄', '兵役'] };
 

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { renderPage, renderTable } from '../../../dev/school/sis/markup';
 import { parseHtml } from '../parsing/html';
+import { formatRocDate, parseRocDate } from '../parsing/rocDate';
 import { findPdfPath } from './documents';
 import { parseGradePage } from './grades';
 import { parseAlert, parseLeaveRows } from './leavePages';
-import { formatRocDate, parseRocDate } from './rocDate';
 import { parseRoll } from './roll';
 
 const createPage = (headers, rows, extraHtml = '') =>

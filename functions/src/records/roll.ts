@@ -1,6 +1,7 @@
 import type { RollEntry, TermRoll } from '@nextbell/contract/attendance';
 import { getOfficialTermRange } from '@nextbell/contract/campus/termRange';
 import { getText, type HtmlDocument } from '../parsing/html';
+import { formatRocDate, parseRequiredRocDate, toRocParts } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import { openMenuItem, type MenuTarget } from '../sis/menu';
 import type { SisSession } from '../sis/session';
@@ -8,7 +9,6 @@ import { splitTermId } from '../sis/terms';
 import { mapConcurrently } from './mapConcurrently';
 import { parsePeriodGrid } from './periodGrid';
 import { isEmptyPage } from './recordTable';
-import { formatRocDate, parseRequiredRocDate, toRocParts } from './rocDate';
 
 const ROLL_TARGET: MenuTarget = { labels: ['缺曠'], id: 'AK002' };
 

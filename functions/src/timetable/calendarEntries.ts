@@ -1,12 +1,12 @@
-import { buildSchoolDate, countDaysBetween, type SchoolDate } from '@nextbell/contract';
+import { type SchoolDate } from '@nextbell/contract';
 import type { CalendarEntry } from '@nextbell/contract/calendarEntries';
+import { inferDate } from '../parsing/timestamps';
 import type { DayNote } from './calendarPdf';
 import { getEntryTitle } from './calendarTitles';
 
 /** A semicolon outside parentheses. */
 const SEPARATOR_PATTERN = /[;；](?![^(（]*[)）])/;
 const RANGE_PATTERN = /^(?:\d+月)?\d+日\s*[-–—~～至]\s*(?:(?<month>\d+)月)?(?<day>\d+)日/;
-const HALF_YEAR_DAYS = 183;
 
 /** In order of precedence. `[^(]*` skips a remark such as 畢業典禮(於4月2日彈性放假). */
 const KIND_PATTERNS: [CalendarEntry['kind'], RegExp][] = [
@@ -21,24 +21,9 @@ const KIND_PATTERNS: [CalendarEntry['kind'], RegExp][] = [
   ['deadline', /截止/],
 ];
 
-/** The date with `month` and `day` that is nearest to `reference`. Notes state no year. */
-export function findNearestDate(
-  month: number,
-  day: number,
-  reference: SchoolDate,
-): SchoolDate | null {
-  const year = Number(reference.slice(0, 4));
-  const candidates = [year - 1, year, year + 1].flatMap(
-    candidateYear => buildSchoolDate(candidateYear, month, day) ?? [],
-  );
-  return (
-    candidates.find(date => Math.abs(countDaysBetween(reference, date)) <= HALF_YEAR_DAYS) ?? null
-  );
-}
-
 function findEndDate(text: string, startDate: SchoolDate): SchoolDate {
   const { month = startDate.slice(5, 7), day } = RANGE_PATTERN.exec(text)?.groups ?? {};
-  const endDate = day ? findNearestDate(Number(month), Number(day), startDate) : null;
+  const endDate = day ? inferDate(Number(month), Number(day), startDate) : null;
   return endDate && endDate > startDate ? endDate : startDate;
 }
 

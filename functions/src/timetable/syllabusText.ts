@@ -1,9 +1,9 @@
 import { parseIsbn } from '@nextbell/contract/isbn';
 import type { GradingItem, Textbook, WeeklyPlanItem } from '@nextbell/contract/syllabus';
+import { toArabicDigits } from '../parsing/numbers';
 
 const MAX_WEEK = 25;
-const CHINESE_DIGITS = '一二三四五六七八九';
-const WEEK_NUMBER = `(\\d{1,2}|[${CHINESE_DIGITS}十]{1,3})`;
+const WEEK_NUMBER = '(\\d{1,2}|[一二三四五六七八九十]{1,3})';
 const WEEK_RANGE = `${WEEK_NUMBER}(?:\\s*[-~–至]\\s*${WEEK_NUMBER})?`;
 const WEEK_CELL_PATTERN = new RegExp(`^(?:第|weeks?|w)?\\s*${WEEK_RANGE}(?![\\d/])`, 'i');
 const WEEK_LINE_PATTERN = new RegExp(
@@ -30,10 +30,8 @@ const NO_BOOK_PATTERN =
 
 function parseWeekNumber(text: string): number {
   if (/^\d+$/.test(text)) return Number(text);
-  const toDigit = (digit: string): number => (digit ? CHINESE_DIGITS.indexOf(digit) + 1 : 0);
-  if (!text.includes('十')) return toDigit(text);
-  const [tens = '', units = ''] = text.split('十');
-  return (toDigit(tens) || 1) * 10 + toDigit(units);
+  // Adjacent digits list weeks: 第一二週 starts in week 1, not week 12.
+  return Number(toArabicDigits(text.replace(/([^十])[^十]+/, '$1')));
 }
 
 export function findExamKind(text: string): WeeklyPlanItem['examKind'] {

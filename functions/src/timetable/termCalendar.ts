@@ -10,7 +10,8 @@ import {
   type Term,
 } from '@nextbell/contract';
 import type { CalendarEntry } from '@nextbell/contract/calendarEntries';
-import { findNearestDate, parseEntries } from './calendarEntries';
+import { inferDate } from '../parsing/timestamps';
+import { parseEntries } from './calendarEntries';
 import { readCalendarPdf } from './calendarPdf';
 import { getEventTitle } from './calendarTitles';
 
@@ -54,7 +55,7 @@ function toEvent({ kind, startDate, endDate, title }: CalendarEntry): CalendarEv
   if (kind === 'holiday') return { ...fields, kind, isNational: !title.zh.startsWith('彈性放假') };
   if (kind !== 'makeupDay') return null;
   const [, month, day] = /(\d+)月(\d+)日/.exec(title.zh) ?? [];
-  const replacedDate = findNearestDate(Number(month), Number(day), startDate);
+  const replacedDate = inferDate(Number(month), Number(day), startDate);
   return replacedDate ? { ...fields, title, kind, followsWeekday: getWeekday(replacedDate) } : null;
 }
 

@@ -1,26 +1,25 @@
 import type { CampusStatus, Notice } from '@nextbell/contract/campusStatus';
-import createLimiter from 'p-limit';
 import type { Context } from '../handler';
 import { loadOptional } from '../http/loadOptional';
 import { createSharedCache } from '../http/sharedCache';
 import type { Settings } from '../settings';
-import { ARTICLE_PATH_PATTERN, type BoardItem } from './board';
 import { DISRUPTION_TITLE_PATTERN, extractDisruption } from './disruption';
-import { listBoardSources, loadArticle, loadBoard, type BoardSource } from './sources';
+import {
+  createArticleUrlFilter,
+  listBoardSources,
+  loadArticle,
+  loadBoard,
+  type BoardSource,
+} from './sources';
 
-const limitArticleRequest = createLimiter(4);
 const noticeCache = createSharedCache<Notice[]>({ ttlMs: 60_000 });
 
 /** Returns no paragraphs if the article is unavailable; the title alone is then used. */
-async function loadParagraphs(
-  settings: Settings,
-  source: BoardSource,
-  { url }: BoardItem,
-): Promise<string[]> {
+async function loadParagraphs(settings: Settings, url: string): Promise<string[]> {
   // Items can link to any host, but only configured hosts are fetched.
-  if (new URL(url).origin !== new URL(source.url).origin || !ARTICLE_PATH_PATTERN.test(url))
-    return [];
-  const article = await limitArticleRequest(() => loadArticle(settings, url)).catch(() => null);
+  const isArticleUrl = createArticleUrlFilter(settings);
+  if (!isArticleUrl(url)) return [];
+  const article = await loadArticle(settings, url).catch(() => null);
   return article?.paragraphs ?? [];
 }
 
@@ -30,7 +29,7 @@ async function loadBoardNotices(settings: Settings, source: BoardSource): Promis
     items
       .filter(item => DISRUPTION_TITLE_PATTERN.test(item.title))
       .map(async item => {
-        const paragraphs = await loadParagraphs(settings, source, item);
+        const paragraphs = await loadParagraphs(settings, item.url);
         const disruption = extractDisruption({ title: item.title, paragraphs }, item.publishedDate);
         return disruption && { ...item, ...disruption, boardId: source.id, source: source.name };
       }),

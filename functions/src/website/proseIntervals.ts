@@ -1,7 +1,9 @@
 import {
   countDaysBetween,
+  DAY_MS,
   listDates,
   MINUTE_MS,
+  MINUTES_PER_DAY,
   toDayInterval,
   toInstant,
   type DateRange,
@@ -10,7 +12,6 @@ import {
 } from '@nextbell/contract';
 import { tokenizeProse, type ProseToken } from './proseTokens';
 
-const MINUTES_PER_DAY = 24 * 60;
 const MAX_RANGE_DAYS = 120;
 const MAX_TOKEN_COUNT = 60;
 
@@ -92,7 +93,7 @@ function removeRepeatedMentions(intervals: Interval[]): Interval[] {
     ...new Map(intervals.map(interval => [`${interval.start}-${interval.end}`, interval])).values(),
   ];
   return distinct.filter(outer => {
-    const isWholeDay = outer.end - outer.start === MINUTES_PER_DAY * MINUTE_MS;
+    const isWholeDay = outer.end - outer.start === DAY_MS;
     return (
       !isWholeDay ||
       !distinct.some(

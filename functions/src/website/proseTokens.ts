@@ -1,5 +1,6 @@
 import { buildSchoolDate, getWeekday, type SchoolDate } from '@nextbell/contract';
 import { ROC_YEAR_OFFSET } from '@nextbell/contract/campus/calendar';
+import { toArabicDigits } from '../parsing/numbers';
 import { inferDate, toHourOfDay } from '../parsing/timestamps';
 
 /** `isRangeEnd` is true if only a word for "to" separates the token from the previous one. */
@@ -9,7 +10,6 @@ export type ProseToken = { isRangeEnd: boolean } & (
 
 type Groups = Record<string, string | undefined>;
 
-const CHINESE_DIGITS = '〇一二三四五六七八九';
 const WEEKDAY_NAMES = '一二三四五六日';
 
 const DATE_FORMS = [
@@ -25,13 +25,6 @@ const TOKEN_PATTERN = new RegExp(
 );
 const RANGE_CONNECTOR_PATTERN = /^起?,?[至到迄~-]+([翌隔次當][日天])?$/;
 
-function parseChineseNumber(text: string): string {
-  const toDigits = (part: string): string =>
-    part.replace(/./g, digit => String(CHINESE_DIGITS.indexOf(digit)));
-  const [tens = '', ones] = text.split('十');
-  return ones === undefined ? toDigits(tens) : `${toDigits(tens) || '1'}${toDigits(ones) || '0'}`;
-}
-
 function normalizeProse(text: string): string {
   return (
     text
@@ -41,7 +34,7 @@ function normalizeProse(text: string): string {
       .replace(/\s+/g, ' ')
       .replace(/(?<!\d) | (?!\d)/g, '')
       .replace(/[本今明翌]\((\d+)\)/g, '$1')
-      .replace(/(?<!星期|[週周])[〇一二三四五六七八九十]+(?=[年月日時點分])/g, parseChineseNumber)
+      .replace(/(?<!星期|[週周])[〇一二三四五六七八九十]+(?=[年月日時點分])/g, toArabicDigits)
       // 10/24~25 becomes 10/24~25日, and 0800-1200 becomes 08:00-12:00.
       .replace(/(\/\d\d?(?:\(.{1,3}\))?[至~、-]\d\d?)(?![\d/.:年月日時點])/g, '$1日')
       .replace(

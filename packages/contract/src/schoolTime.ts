@@ -1,9 +1,15 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInDay,
+} from 'date-fns/constants';
 import * as z from 'zod/mini';
 
 export const MINUTE_MS = millisecondsInMinute;
 export const HOUR_MS = millisecondsInHour;
 export const DAY_MS = millisecondsInDay;
+export const MINUTES_PER_DAY = minutesInDay;
 
 // Taiwan has no daylight saving time, so a fixed offset is exact and needs no Intl data.
 const SCHOOL_UTC_OFFSET_MS = 8 * HOUR_MS;

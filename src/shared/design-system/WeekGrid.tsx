@@ -3,6 +3,7 @@ import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatWeekday, isChineseActive } from '../i18n/format';
+import { sumBy } from '../sum';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { CARD_SHADOW, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';
@@ -121,7 +122,7 @@ export function WeekGrid({ blocks, bellTimes, days, firstWeekday = 1 }: WeekGrid
   const periodCount = countVisiblePeriods(blocks);
   const headerHeight = HEADER_HEIGHT * scale;
   const rowHeight = ROW_HEIGHT * scale;
-  const totalLaneCount = columns.reduce((sum, column) => sum + column.laneCount, 0);
+  const totalLaneCount = sumBy(columns, column => column.laneCount);
   const fittingLaneWidth = (width - 2 * BORDER_WIDTH - AXIS_WIDTH * scale) / totalLaneCount;
   const isScrolling =
     fittingLaneWidth < MIN_LANE_WIDTH[isChineseActive() ? 'chinese' : 'other'] * scale;

@@ -24,12 +24,18 @@ export function getCurrentTermId(campusData: CampusData, today: SchoolDate): str
   return term?.id ?? campusData.getOfficialTermId(today);
 }
 
+/** The regular term after `termId`, skipping summer and winter sessions. */
+export function getNextTermId(termId: string): string {
+  const [year = 0, termNumber] = termId.split('-').map(Number);
+  return termNumber === 1 ? `${year}-2` : `${year + 1}-1`;
+}
+
 /** From the next regular term back through `RECENT_YEAR_COUNT` years, summer terms included. */
 export function listRecentTermIds(currentTermId: string): string[] {
-  const [year = 0, termNumber] = currentTermId.split('-').map(Number);
+  const year = Number.parseInt(currentTermId, 10);
   const years = Array.from({ length: RECENT_YEAR_COUNT + 1 }, (_, index) => year + 1 - index);
   const termIds = years.flatMap(termYear => [3, 2, 1].map(number => `${termYear}-${number}`));
-  return termIds.slice(termIds.indexOf(termNumber === 1 ? `${year}-2` : `${year + 1}-1`));
+  return termIds.slice(termIds.indexOf(getNextTermId(currentTermId)));
 }
 
 export function areRangesOverlapping(first: DateRange, second: DateRange): boolean {

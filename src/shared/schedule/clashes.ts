@@ -22,7 +22,10 @@ interface SlottedCourse {
   slots: readonly WeeklySlot[];
 }
 
-function haveCommonWeeks(first: WeekParity = 'every', second: WeekParity = 'every'): boolean {
+export function haveCommonWeeks(
+  first: WeekParity = 'every',
+  second: WeekParity = 'every',
+): boolean {
   return first === 'every' || second === 'every' || first === second;
 }
 

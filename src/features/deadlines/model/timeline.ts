@@ -8,8 +8,9 @@ import {
   type Term,
 } from '@nextbell/contract';
 import { sortBy, uniqueBy } from '@/shared/collections';
+import { getTermWeekRange, getWeekRange } from '@/shared/schedule/calendar';
 import type { DatedItem } from '@/shared/schedule/datedItem';
-import { getTermWeekRange, getWeekRange } from '@/shared/schedule/weeks';
+import { sumBy } from '@/shared/sum';
 
 export const CATEGORIES = ['tasks', 'exams', 'school', 'library', 'activities', 'notices'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -96,7 +97,7 @@ export function listUpcomingWeeks(deadlines: Deadline[], now: Instant): Deadline
 }
 
 export function sumLoad(deadlines: Deadline[]): number {
-  return deadlines.reduce((sum, { category }) => sum + LOAD_BY_CATEGORY[category], 0);
+  return sumBy(deadlines, ({ category }) => LOAD_BY_CATEGORY[category]);
 }
 
 export function listTermWeeks(term: Term, deadlines: Deadline[]): TermWeek[] {

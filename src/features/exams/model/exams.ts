@@ -12,9 +12,9 @@ import {
 } from '@nextbell/contract';
 import type { Syllabus } from '@/features/syllabus';
 import { sortBy } from '@/shared/collections';
+import { getTermWeekRange } from '@/shared/schedule/calendar';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
-import { getTermWeekRange } from '@/shared/schedule/weeks';
 import type { StoredExam } from '@/shared/sync';
 
 const EXAM_KINDS = ['midterm', 'final'] as const;

@@ -1,45 +1,14 @@
 import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { setMembership } from '@/shared/collections';
-import { Chip, type ChoiceProps } from '@/shared/design-system/Chip';
-import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
+import { Chip } from '@/shared/design-system/Chip';
+import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
 import { createStyles } from '@/shared/design-system/theme';
 import { PAGE_MARGIN } from '@/shared/design-system/tokens';
 import { formatPriceLevel } from '../model/categories';
 import { FILTER_FLAGS, type FoodFilters } from '../model/filters';
-
-/** A chip that opens a list of `options`, headed by "All", which is the value null. */
-function ChoiceChip<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value | null>): ReactNode {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        role="checkbox"
-        icon="chevron-down"
-        label={options.find(option => option.value === value)?.label ?? label}
-        isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ChoiceSheet
-          label={label}
-          options={[{ value: null, label: t('common.all') }, ...options]}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface FilterBarProps {
   filters: FoodFilters;

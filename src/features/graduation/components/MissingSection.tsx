@@ -12,11 +12,11 @@ import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { joinDetails } from '@/shared/i18n/format';
+import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useUpdateAuditSettings } from '../data/settings';
 import { isOutstanding, type Audit, type CourseRequirement } from '../model/audit';
 import { formatCategory } from '../model/labels';
-import { getNextTermId } from '../model/projection';
 
 const COLLAPSED_COURSE_COUNT = 4;
 /** Next term's offerings can be published at any time. */

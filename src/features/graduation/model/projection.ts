@@ -28,10 +28,6 @@ function toTermId(termIndex: number): string {
   return `${Math.floor(termIndex / 2)}-${(termIndex % 2) + 1}`;
 }
 
-export function getNextTermId(termId: string): string {
-  return toTermId(toTermIndex(termId) + 1);
-}
-
 /** The mean credits of the finished terms. Null until there are enough of them. */
 function measurePace(courses: AuditCourse[]): number | null {
   const openTermIds = courses

@@ -1,6 +1,7 @@
 import {
   addDays,
   areOverlapping,
+  DAY_MS,
   MINUTE_MS,
   toInstant,
   toSchoolDate,
@@ -19,10 +20,9 @@ export type JobFit = 'fits' | 'flexible' | 'clashes';
 /** Shifts are clock times and classes are periods, so both are placed in this arbitrary week. */
 const REFERENCE_MONDAY = '2024-01-01';
 const REFERENCE_WEEK_START = toInstant(REFERENCE_MONDAY);
-const MINUTES_PER_DAY = 24 * 60;
 
 export function toShiftInterval({ weekday, startMinute, endMinute }: Shift): Interval {
-  const midnight = REFERENCE_WEEK_START + (weekday - 1) * MINUTES_PER_DAY * MINUTE_MS;
+  const midnight = REFERENCE_WEEK_START + (weekday - 1) * DAY_MS;
   return { start: midnight + startMinute * MINUTE_MS, end: midnight + endMinute * MINUTE_MS };
 }
 

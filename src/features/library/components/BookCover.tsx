@@ -3,11 +3,12 @@ import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { COURSE_TONES, RADIUS } from '@/shared/design-system/tokens';
+import { sumBy } from '@/shared/sum';
 
 /** A drawn cover with the title's first character. A title has the same color on every screen. */
 export function BookCover({ title, isLarge }: { title: string; isLarge?: boolean }): ReactNode {
   const styles = useStyles();
-  const codeSum = Array.from(title).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const codeSum = sumBy(Array.from(title), character => character.charCodeAt(0));
   const tone = COURSE_TONES[codeSum % COURSE_TONES.length] ?? 'blue';
   const { ink, tint } = useTheme().tones[tone];
   return (

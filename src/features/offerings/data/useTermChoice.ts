@@ -5,9 +5,10 @@ import { useSchedule } from '@/features/schedule';
 import type { ChoiceProps } from '@/shared/design-system/Chip';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
+import { getNextTermId } from '@/shared/schedule/calendar';
 import { defineRecord } from '@/shared/storage/record';
 import { useRecordEntry } from '@/shared/storage/useRecord';
-import { getDefaultPlanningTermId, getNextTermId } from '../model/planningTerms';
+import { getDefaultPlanningTermId } from '../model/planningTerms';
 
 const planningTermRecord = defineRecord({
   key: 'planningTerm',
@@ -33,7 +34,9 @@ export function useTermChoice(): { termChoice: ChoiceProps<string>; isLoaded: bo
     termChoice: {
       label: t('offerings.term.label'),
       options,
-      value: options.find(option => option.value === entry?.value)?.value ?? getDefaultPlanningTermId(schedule, today),
+      value:
+        options.find(option => option.value === entry?.value)?.value ??
+        getDefaultPlanningTermId(schedule, today),
       onChange: termId => void records.cache(planningTermRecord, termId),
     },
   };

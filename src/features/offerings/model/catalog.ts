@@ -1,4 +1,5 @@
 import type { CatalogPart, Offering } from '@nextbell/contract/offerings';
+import { sumBy } from '@/shared/sum';
 
 export interface Catalog {
   /** Distinct, with the student's own department first. */
@@ -25,6 +26,6 @@ export function buildCatalog(parts: (CatalogPart | null)[]): Catalog {
     offeringById,
     loadedFraction,
     isComplete: loadedFraction === 1,
-    skippedRowCount: loadedParts.reduce((sum, part) => sum + part.skippedRowCount, 0),
+    skippedRowCount: sumBy(loadedParts, part => part.skippedRowCount),
   };
 }

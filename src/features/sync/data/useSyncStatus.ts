@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
+import { sumBy } from '@/shared/sum';
 import { getSyncStatusStore, lastSyncedAtRecord } from '@/shared/sync/status';
 
 interface SyncStatus {
@@ -18,7 +19,7 @@ export function useSyncStatus(): SyncStatus {
     Object.values(statuses).some(status => !status.isConnected),
   );
   const refusedCount = useStore(store, statuses =>
-    Object.values(statuses).reduce((sum, status) => sum + status.refusedCount, 0),
+    sumBy(Object.values(statuses), status => status.refusedCount),
   );
   const lastSyncedAt = useRecord(lastSyncedAtRecord);
   return { isOffline: !isOnline || isDisconnected, refusedCount, lastSyncedAt };

@@ -1,6 +1,7 @@
 import {
   HOUR_MS,
   instantSchema,
+  MINUTES_PER_DAY,
   toClockTime,
   toInstant,
   toSchoolDate,
@@ -10,7 +11,6 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
-import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Chip } from '@/shared/design-system/Chip';
@@ -22,15 +22,11 @@ import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
 import { formatDateTime, formatMinutes } from '@/shared/i18n/format';
+import { NotificationSettingsBanner } from '@/shared/runtime/NotificationSettingsBanner';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { SYNC_LIMITS } from '@/shared/sync';
-import {
-  listReminderTimes,
-  MINUTES_PER_DAY,
-  REMINDER_LEAD_MINUTES,
-  type ReminderChoice,
-} from '../model/taskForm';
+import { listReminderTimes, REMINDER_LEAD_MINUTES, type ReminderChoice } from '../model/taskForm';
 import { DateRow } from './EditorRows';
 
 function formatLeadTime(minutes: number): string {
@@ -88,7 +84,7 @@ interface ReminderFieldProps {
 
 export function ReminderField({ due, choice, onChange }: ReminderFieldProps): ReactNode {
   useTranslation();
-  const { notifier, system } = useRuntime().device;
+  const { notifier } = useRuntime().device;
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isOverLimit, setIsOverLimit] = useState(false);
@@ -149,17 +145,7 @@ export function ReminderField({ due, choice, onChange }: ReminderFieldProps): Re
           {t('tasks.reminders.past', { count: pastCount })}
         </Text>
       )}
-      {isDenied && (
-        <Banner
-          icon="notifications-off-outline"
-          tone="orange"
-          title={t('reminders.permission.off')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => runAction(system.openAppSettings()),
-          }}
-        />
-      )}
+      {isDenied && <NotificationSettingsBanner title={t('reminders.permission.off')} />}
       {isSheetOpen && (
         <FixedTimeSheet
           onAdd={time => changeChoice({ fixedTimes: setMembership(fixedTimes, time, true) })}

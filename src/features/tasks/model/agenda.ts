@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, toInstant, toSchoolDate, type Instant } from '@nextbell/contract';
 import { getExamDue, type Exam } from '@/features/exams';
 import { sortBy } from '@/shared/collections';
-import { getWeekRange } from '@/shared/schedule/weeks';
+import { getWeekRange } from '@/shared/schedule/calendar';
 import type { Task } from '@/shared/sync';
 
 /** Among the tasks, a whole term of automatic exams would bury what is due. */

@@ -3,6 +3,7 @@ import {
   clockTimeSchema,
   instantSchema,
   MINUTE_MS,
+  MINUTES_PER_DAY,
   toClockTime,
   toInstant,
   toSchoolDate,
@@ -15,7 +16,6 @@ import type { Schedule } from '@/shared/schedule/types';
 import { taskSchema, type Task } from '@/shared/sync';
 
 const END_OF_DAY = '23:59';
-export const MINUTES_PER_DAY = 24 * 60;
 export const REMINDER_LEAD_MINUTES = [
   0,
   60,

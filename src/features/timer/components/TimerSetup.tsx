@@ -2,7 +2,7 @@ import { MINUTE_MS, toClockTime } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
-import { sortBy } from '@/shared/collections';
+import { useOpenTasks } from '@/features/tasks';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
@@ -14,7 +14,6 @@ import { formatMinutes } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';
-import { taskCollection, useSyncedItems } from '@/shared/sync';
 import { timerSettingsRecord } from '../data/records';
 import { startTimer } from '../data/timerActions';
 import { formatSubject } from '../model/presentation';
@@ -34,10 +33,7 @@ export function TimerSetup({ choice, onChoiceChange }: TimerSetupProps): ReactNo
   const runtime = useRuntime();
   const now = useNow();
   const { courses } = useSchedule();
-  const tasks = sortBy(
-    (useSyncedItems(taskCollection) ?? []).filter(({ state }) => state === 'open'),
-    ({ due }) => due,
-  );
+  const tasks = useOpenTasks();
   const { mode, focusMinutes } = useRecord(timerSettingsRecord);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -1,7 +1,8 @@
 import { MINUTE_MS, toDayInterval } from '@nextbell/contract';
 import { expect, test } from 'vitest';
+import { getWeekRange } from '@/shared/schedule/calendar';
 import { parseTaipeiTime } from '../../../../test/support/time';
-import { getStreak, getWeekRange, listCourseTotals, sumMinutes } from './statistics';
+import { getStreak, listCourseTotals, sumMinutes } from './statistics';
 
 function createSession(startTime, minutes, course = null) {
   const start = parseTaipeiTime(startTime);

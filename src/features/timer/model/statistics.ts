@@ -1,10 +1,8 @@
 import {
   addDays,
-  getWeekday,
   listDates,
   MINUTE_MS,
   toSchoolDate,
-  type DateRange,
   type Interval,
   type SchoolDate,
 } from '@nextbell/contract';
@@ -21,12 +19,6 @@ export interface CourseTotal {
 export interface Streak {
   currentDays: number;
   longestDays: number;
-}
-
-/** Monday to Sunday. */
-export function getWeekRange(date: SchoolDate): DateRange {
-  const startDate = addDays(date, 1 - getWeekday(date));
-  return { startDate, endDate: addDays(startDate, 6) };
 }
 
 /** Counts only the part of each session that lies within `bounds`. */

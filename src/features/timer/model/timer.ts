@@ -7,6 +7,7 @@ import {
   type Interval,
 } from '@nextbell/contract';
 import * as z from 'zod/mini';
+import { sumBy } from '@/shared/sum';
 
 /** Ends a stopwatch that was left running. */
 export const STOPWATCH_LIMIT_MS = 12 * HOUR_MS;
@@ -44,7 +45,7 @@ export type TimerPlan = Pick<Timer, 'mode' | 'subject' | 'round' | 'targetMs'>;
 export type TimerStatus = 'running' | 'paused' | 'finished';
 
 export function sumDurations(intervals: readonly Interval[]): number {
-  return intervals.reduce((totalMs, { start, end }) => totalMs + end - start, 0);
+  return sumBy(intervals, ({ start, end }) => end - start);
 }
 
 /** When the timer reaches its target. Null while paused. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { sumBy } from '@/shared/sum';
 import { ImageText, type ImageSize, type TimetableImageProps } from './parts';
 
 const PAPER = '#FAF5EA';
@@ -19,7 +20,7 @@ function getDayHeight(classCount: number): number {
 }
 
 export function getAgendaSize({ columns }: TimetableImageProps): ImageSize {
-  const listHeight = columns.reduce((sum, day) => sum + getDayHeight(day.placedBlocks.length), 0);
+  const listHeight = sumBy(columns, day => getDayHeight(day.placedBlocks.length));
   return { width: WIDTH, height: 2 * MARGIN + HEADER_HEIGHT + listHeight };
 }
 

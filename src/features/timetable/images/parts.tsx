@@ -2,6 +2,7 @@ import type { BellTimes } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { WeekGridColumn } from '@/shared/design-system/weekGridLayout';
+import { sumBy } from '@/shared/sum';
 import type { PatternBlock } from '../model/weeklyPattern';
 
 export interface ImageSize {
@@ -28,5 +29,5 @@ export function toPercent(fraction: number): `${number}%` {
 }
 
 export function countLanes({ columns }: TimetableImageProps): number {
-  return columns.reduce((sum, column) => sum + column.laneCount, 0);
+  return sumBy(columns, column => column.laneCount);
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type ClassSlot } from '@nextbell/contract';
-import { areSlotsClashing } from '@/shared/schedule/clashes';
+import { areSlotsClashing, haveCommonWeeks } from '@/shared/schedule/clashes';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import { getPeriodInterval } from '@/shared/schedule/periodInterval';
 import { estimateTravelMinutes } from '@/shared/schedule/travel';
@@ -18,20 +18,40 @@ interface CampusChange {
 /** Infinity unless the slots follow each other on the same day, on different campuses. */
 function getCampusChangeMinutes(schedule: Schedule, first: ClassSlot, second: ClassSlot): number {
   if (!first.campusId || !second.campusId || first.campusId === second.campusId) return Infinity;
-  const hasCommonWeeks = first.weeks === second.weeks || [first.weeks, second.weeks].includes('every');
-  if (first.weekday !== second.weekday || !hasCommonWeeks || areSlotsClashing(first, second)) return Infinity;
-  const firstInterval = getPeriodInterval(getBellTimes(schedule, first.campusId), REFERENCE_DATE, first);
-  const secondInterval = getPeriodInterval(getBellTimes(schedule, second.campusId), REFERENCE_DATE, second);
-  return Math.max(firstInterval.start - secondInterval.end, secondInterval.start - firstInterval.end) / MINUTE_MS;
+  if (
+    first.weekday !== second.weekday ||
+    !haveCommonWeeks(first.weeks, second.weeks) ||
+    areSlotsClashing(first, second)
+  )
+    return Infinity;
+  const firstInterval = getPeriodInterval(
+    getBellTimes(schedule, first.campusId),
+    REFERENCE_DATE,
+    first,
+  );
+  const secondInterval = getPeriodInterval(
+    getBellTimes(schedule, second.campusId),
+    REFERENCE_DATE,
+    second,
+  );
+  return (
+    Math.max(firstInterval.start - secondInterval.end, secondInterval.start - firstInterval.end) /
+    MINUTE_MS
+  );
 }
 
 /** A course on the other campus that is too close to `course` for the trip between them. */
-export function findTightCampusChange({ schedule, courses }: Plan, course: PlannedCourse): CampusChange | null {
+export function findTightCampusChange(
+  { schedule, courses }: Plan,
+  course: PlannedCourse,
+): CampusChange | null {
   const { campuses } = schedule.campusData;
   const travelMinutes = estimateTravelMinutes(campuses.A.position, campuses.B.position);
   for (const otherCourse of courses.filter(({ id }) => id !== course.id)) {
     const gapMinutes = Math.min(
-      ...course.slots.flatMap(slot => otherCourse.slots.map(otherSlot => getCampusChangeMinutes(schedule, slot, otherSlot))),
+      ...course.slots.flatMap(slot =>
+        otherCourse.slots.map(otherSlot => getCampusChangeMinutes(schedule, slot, otherSlot)),
+      ),
     );
     if (gapMinutes < travelMinutes) return { otherCourse, gapMinutes, travelMinutes };
   }

@@ -1,5 +1,6 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
+import { sumCredits } from '@/shared/sum';
 
 export interface TrialOffering extends Offering {
   /** The sort key of the wish list. */
@@ -22,6 +23,6 @@ export function buildPlan(schedule: Schedule, storedTrialCourses: TrialOffering[
   const enrolledIds = new Set(schedule.courses.map(course => course.id));
   const trialCourses = storedTrialCourses.filter(course => !enrolledIds.has(course.id));
   const courses = [...schedule.courses, ...trialCourses.filter(course => !course.isCancelled)];
-  const totalCredits = courses.reduce((sum, course) => sum + course.credits, 0);
+  const totalCredits = sumCredits(courses);
   return { schedule, trialCourses, courses, totalCredits };
 }
