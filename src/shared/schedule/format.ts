@@ -4,11 +4,14 @@ import { joinDetails, localizeText } from '../i18n/format';
 import { findBuilding, type Venue } from './travel';
 import type { Schedule, ScheduledCourse } from './types';
 
-export function formatCourseName({
-  name,
-  nameEn,
-}: Pick<ScheduledCourse, 'name' | 'nameEn'>): string {
-  return localizeText({ zh: name, en: nameEn });
+export interface CourseNames extends Pick<ScheduledCourse, 'name' | 'nameEn'> {
+  /** A machine translation of `name`, for display only. */
+  nameTranslated?: string;
+}
+
+/** The school's own English name takes precedence over a machine translation. */
+export function formatCourseName({ name, nameEn, nameTranslated }: CourseNames): string {
+  return localizeText({ zh: name, en: nameEn ?? nameTranslated ?? null });
 }
 
 export function formatCampusName(campusData: CampusData, campusId: CampusId): string {

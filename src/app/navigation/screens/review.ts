@@ -1,1 +1,7 @@
-export const reviewScreens = {};
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+
+export const reviewScreens = {
+  review: createLazyComponent(
+    async () => (await import('@/features/review/screens/ReviewScreen')).ReviewScreen,
+  ),
+};

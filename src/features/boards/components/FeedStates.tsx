@@ -8,6 +8,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Text } from '@/shared/design-system/Text';
 import { joinList, localizeText } from '@/shared/i18n/format';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 
 function IncompleteFeedBanner({ boards }: { boards: BoardStatus[] }): ReactNode {
   const { t } = useTranslation();
@@ -39,18 +40,21 @@ interface FeedStatusProps {
   topic?: BoardTopic;
 }
 
-/** The loading, error, offline and partly failed states of a feed. Empty for a healthy feed. */
+/** The loading, error, offline and partly failed states of a feed, and its translation mark. */
 export function FeedStatus({ result, topic }: FeedStatusProps): ReactNode {
   return (
-    <QueryState result={result}>
-      {feed =>
-        result.errorCode === null && (
-          <IncompleteFeedBanner
-            boards={feed.boards.filter(board => !topic || board.topic === topic)}
-          />
-        )
-      }
-    </QueryState>
+    <>
+      <QueryState result={result}>
+        {feed =>
+          result.errorCode === null && (
+            <IncompleteFeedBanner
+              boards={feed.boards.filter(board => !topic || board.topic === topic)}
+            />
+          )
+        }
+      </QueryState>
+      <TranslationNotice />
+    </>
   );
 }
 

@@ -5,12 +5,14 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { useContact } from '@/shared/navigation/useContact';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { useTranslatedSpans } from '@/shared/translation/useTranslatedSpans';
 
 export function RichText({
   spans,
   ...textProps
 }: { spans: TextSpan[] } & ComponentProps<typeof Text>): ReactNode {
   const styles = useStyles();
+  const displaySpans = useTranslatedSpans(spans);
   const openUrl = useOpenUrl();
   const { openContactUrl } = useContact();
   const openLink = (url: string): void =>
@@ -18,7 +20,7 @@ export function RichText({
 
   return (
     <Text selectable {...textProps}>
-      {spans.map(({ text, isBold, url }, index) => (
+      {displaySpans.map(({ text, isBold, url }, index) => (
         // Unlike `Text`, the native component inherits its parent's typography.
         <NativeText
           key={index}

@@ -10,6 +10,7 @@ import type { Tone } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 
 const APPEARANCE_BY_CATEGORY: Record<Club['category'], { icon: IconName; tone: Tone }> = {
   music: { icon: 'musical-notes-outline', tone: 'purple' },
@@ -37,11 +38,11 @@ export function ClubRow({ club, saved }: { club: Club; saved: SavedPosts<Club> }
         <Row gap={12}>
           {!isLargeText && <IconTile {...APPEARANCE_BY_CATEGORY[club.category]} size="large" />}
           <Column isFlexible gap={2}>
-            <Text variant="section">{club.title}</Text>
+            <TranslatedText variant="section">{club.title}</TranslatedText>
             {club.introduction !== null && (
-              <Text color="soft" numberOfLines={2}>
+              <TranslatedText color="soft" numberOfLines={2}>
                 {club.introduction}
-              </Text>
+              </TranslatedText>
             )}
             {details !== '' && (
               <Text variant="caption" color="quiet">

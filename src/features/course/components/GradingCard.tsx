@@ -9,6 +9,8 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, type CourseTone } from '@/shared/design-system/tokens';
 import { isChineseActive } from '@/shared/i18n/format';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 
 const SEGMENT_TONES: CourseTone[] = ['blue', 'purple', 'green', 'orange', 'teal', 'pink', 'yellow'];
 
@@ -32,18 +34,19 @@ export function GradingCard({ syllabus }: { syllabus: Syllabus }): ReactNode {
   useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
+  const labels = useTranslatedTexts(syllabus.grading.map(formatLabel));
   const segments = syllabus.grading.map((item, index) => ({
     percent: item.percent,
-    text: t('course.syllabus.weight', { label: formatLabel(item), percent: item.percent }),
+    text: t('course.syllabus.weight', { label: labels[index], percent: item.percent }),
     backgroundColor: tones[SEGMENT_TONES[index % SEGMENT_TONES.length] ?? 'blue'].ink,
   }));
 
   if (segments.length === 0) {
     return (
       <Card>
-        <Text selectable color="soft">
+        <TranslatedText selectable color="soft">
           {syllabus.gradingText}
-        </Text>
+        </TranslatedText>
       </Card>
     );
   }

@@ -8,6 +8,7 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Row } from '@/shared/design-system/Layout';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CourseFacts } from './CourseFacts';
 import { RelatedNotices } from './RelatedNotices';
 import { GradingSection, TextbookSection } from './SyllabusSections';
@@ -29,6 +30,7 @@ export function InfoTab({ schedule, course }: CourseTabProps): ReactNode {
         <QueryState result={result} skeleton={<SkeletonRows rowCount={2} />}>
           {syllabus => (
             <>
+              <TranslationNotice />
               <GradingSection course={course} syllabus={syllabus} />
               <TextbookSection
                 course={course}

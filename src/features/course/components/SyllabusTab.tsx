@@ -6,10 +6,11 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Section } from '@/shared/design-system/Section';
-import { Text } from '@/shared/design-system/Text';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useToday } from '@/shared/runtime/useNow';
 import { getWeekNumber } from '@/shared/schedule/calendar';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { GradingSection, TextbookSection } from './SyllabusSections';
 import type { CourseTabProps } from './tabProps';
 import { WeeklyPlanRow } from './WeeklyPlanRow';
@@ -34,12 +35,13 @@ function SyllabusContent({
 
   return (
     <>
+      <TranslationNotice />
       {objectives !== '' && (
         <Section title={t('course.syllabus.objectives')}>
           <Card>
-            <Text selectable color="soft">
+            <TranslatedText selectable color="soft">
               {objectives}
-            </Text>
+            </TranslatedText>
           </Card>
         </Section>
       )}

@@ -12,6 +12,7 @@ import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
 import { useToday } from '@/shared/runtime/useNow';
 import { getTermWeekRange } from '@/shared/schedule/calendar';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import type { CourseTabProps } from './tabProps';
 
 interface WeeklyPlanRowProps extends CourseTabProps {
@@ -52,9 +53,9 @@ export function WeeklyPlanRow({
         </Text>
       </View>
       <Column accessible isFlexible gap={2}>
-        <Text variant={isPast ? 'body' : 'strong'} color={isPast ? 'quiet' : 'main'}>
+        <TranslatedText variant={isPast ? 'body' : 'strong'} color={isPast ? 'quiet' : 'main'}>
           {topic}
-        </Text>
+        </TranslatedText>
         {caption ? (
           <Text variant="caption" color={isCurrent ? 'accent' : 'quiet'}>
             {caption}

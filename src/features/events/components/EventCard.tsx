@@ -15,6 +15,7 @@ import { formatDate, formatInterval, localizeText } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { findNextSession, getSignUpStatus, listEventClashes } from '../model/events';
 
 const FEW_SEATS_THRESHOLD = 10;
@@ -97,15 +98,15 @@ export function EventCard({ event, followed, schedule, now }: EventCardProps): R
         <Row gap={12} align="flex-start">
           {!isLargeText && tile}
           <Column isFlexible gap={2}>
-            <Text variant="section" numberOfLines={3}>
+            <TranslatedText variant="section" numberOfLines={3}>
               {event.title}
-            </Text>
+            </TranslatedText>
             <Text variant="label" color="soft">
               {session ? formatInterval(session, toSchoolDate(now)) : t('events.undated')}
             </Text>
-            <Text variant="caption" color="quiet" numberOfLines={2}>
+            <TranslatedText variant="caption" color="quiet" numberOfLines={2}>
               {event.venue ?? localizeText(event.source)}
-            </Text>
+            </TranslatedText>
           </Column>
         </Row>
       }

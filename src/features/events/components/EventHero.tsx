@@ -7,6 +7,7 @@ import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { formatInterval } from '@/shared/i18n/format';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { findNextSession } from '../model/events';
 
 interface EventHeroProps {
@@ -25,9 +26,9 @@ export function EventHero({ event, label, now }: EventHeroProps): ReactNode {
         <Badge label={label ?? t(`events.category.${event.category}`)} tone="onGradient" />
       </Row>
       <Column gap={4}>
-        <Text variant="title" color="onGradient">
+        <TranslatedText variant="title" color="onGradient">
           {event.title}
-        </Text>
+        </TranslatedText>
         <Text variant="strong" color="onGradientSoft">
           {session ? formatInterval(session, toSchoolDate(now)) : t('events.undated')}
         </Text>

@@ -14,6 +14,7 @@ import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { formatCourseName } from '@/shared/schedule/format';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { EventFacts } from '../components/EventFacts';
 import { EventHero } from '../components/EventHero';
 import { eventsTopic } from '../data/eventsTopic';
@@ -41,6 +42,7 @@ export function EventScreen(): ReactNode {
   return (
     <Screen title={t('events.detailTitle')} isRefreshable>
       <EventHero event={event} now={now} />
+      <TranslationNotice />
       <Deferred>
         {listEventClashes(schedule, event, now).map(meeting => (
           <Banner

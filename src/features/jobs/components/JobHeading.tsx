@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 
 export function JobHeading({
   job,
@@ -15,7 +16,7 @@ export function JobHeading({
   const { t } = useTranslation();
   return (
     <Column gap={2}>
-      <Text variant={variant}>{job.title}</Text>
+      <TranslatedText variant={variant}>{job.title}</TranslatedText>
       <Text color="quiet">
         {joinDetails(
           job.employer ?? localizeText(job.source),

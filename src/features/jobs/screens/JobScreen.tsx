@@ -18,6 +18,7 @@ import { formatDateTime } from '@/shared/i18n/format';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { JobBadges } from '../components/JobBadges';
 import { JobHeading } from '../components/JobHeading';
 import { ShiftRows } from '../components/Shifts';
@@ -51,6 +52,7 @@ export function JobScreen(): ReactNode {
         <JobHeading job={job} variant="title" />
         <JobBadges job={job} schedule={schedule} now={now} />
       </Column>
+      <TranslationNotice />
       <FactRows
         facts={[
           { label: t('jobs.pay'), value: job.pay, icon: 'cash-outline', tone: 'yellow' },

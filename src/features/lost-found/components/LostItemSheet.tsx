@@ -5,6 +5,8 @@ import { FactRows, useOpenPost } from '@/features/boards';
 import { Button } from '@/shared/design-system/Button';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDate } from '@/shared/i18n/format';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 
 export function LostItemSheet({
   item,
@@ -15,6 +17,7 @@ export function LostItemSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const openPost = useOpenPost();
+  const title = useTranslatedText(item.title);
 
   function openNotice(): void {
     onClose();
@@ -22,7 +25,8 @@ export function LostItemSheet({
   }
 
   return (
-    <Sheet title={item.title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
+      <TranslationNotice />
       <FactRows
         facts={[
           {

@@ -12,6 +12,7 @@ import type { Tone } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatRelativeDate } from '@/shared/i18n/format';
 import { useToday } from '@/shared/runtime/useNow';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 
 const APPEARANCE_BY_CATEGORY: Record<LostItem['category'], { icon: IconName; tone: Tone }> = {
   card: { icon: 'card-outline', tone: 'blue' },
@@ -45,13 +46,13 @@ export function LostItemTile({
           {isMatch && <Badge label={t('lostFound.match')} />}
         </Row>
         <Column gap={2}>
-          <Text variant="strong" numberOfLines={3}>
+          <TranslatedText variant="strong" numberOfLines={3}>
             {item.title}
-          </Text>
+          </TranslatedText>
           {item.foundLocation !== null && (
-            <Text variant="caption" color="soft" numberOfLines={2}>
+            <TranslatedText variant="caption" color="soft" numberOfLines={2}>
               {item.foundLocation}
-            </Text>
+            </TranslatedText>
           )}
           {date !== null && (
             <Text variant="caption" color="quiet">

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { SaveButton } from '@/features/boards';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Row } from '@/shared/design-system/Layout';
-import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import type { News } from '../data/useNews';
 import { PostByline } from './PostByline';
 
@@ -22,13 +22,13 @@ export function NewsRow({ post, news }: { post: Post; news: News }): ReactNode {
         <PostByline post={post} feed={news.result.data}>
           {isUnread && <View role="img" aria-label={t('news.unread')} style={styles.unreadDot} />}
         </PostByline>
-        <Text
+        <TranslatedText
           variant={isUnread ? 'strong' : 'body'}
           color={isUnread ? 'main' : 'soft'}
           numberOfLines={3}
         >
           {post.title}
-        </Text>
+        </TranslatedText>
       </Touchable>
       <SaveButton post={post} saved={news.saved} />
     </Row>

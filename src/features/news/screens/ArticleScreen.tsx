@@ -13,12 +13,13 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
-import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { PostByline } from '../components/PostByline';
 import { newsTopic } from '../data/newsTopic';
 import { markPostsRead } from '../data/readPosts';
@@ -68,11 +69,12 @@ export function ArticleScreen(): ReactNode {
       {title !== undefined && (
         <Column gap={12}>
           {post && <PostByline post={post} feed={feed} />}
-          <Text role="heading" variant="title" selectable>
+          <TranslatedText role="heading" variant="title" selectable>
             {title}
-          </Text>
+          </TranslatedText>
         </Column>
       )}
+      <TranslationNotice />
       <QueryState result={result} sourceUrl={url}>
         {article => <ArticleBody article={article} />}
       </QueryState>

@@ -9,7 +9,9 @@ import { useToday } from '@/shared/runtime/useNow';
 import { getCurrentTermId } from '@/shared/schedule/calendar';
 import type { Schedule } from '@/shared/schedule/types';
 import type { RecordsOf } from '@/shared/storage/record';
-import { useRecord, useRecords } from '@/shared/storage/useRecord';
+import type { RecordStore } from '@/shared/storage/RecordStore';
+import { useRecord, useRecords, useRecordSelector } from '@/shared/storage/useRecord';
+import { translatedCourseNamesRecord, type Translations } from '@/shared/translation/records';
 import { buildSchedule, type ScheduleSources } from '../model/buildSchedule';
 import { mergeCalendars } from '../model/mergeCalendars';
 import {
@@ -53,17 +55,29 @@ function applyPublishedCalendar(
 
 const getScheduleCache = memoizeByKey<
   CampusData,
-  Map<string, { sources: ScheduleSources; schedule: Schedule }>
+  Map<string, { sources: ScheduleSources; translatedNames: Translations; schedule: Schedule }>
 >(() => new Map());
 
 /** Returns the same object until a source changes, so that all screens share computed meetings. */
-function getSchedule(campusData: CampusData, termId: string, sources: ScheduleSources): Schedule {
+function getSchedule(
+  campusData: CampusData,
+  termId: string,
+  sources: ScheduleSources,
+  translatedNames: Translations,
+): Schedule {
   const cache = getScheduleCache(campusData);
   const cached = cache.get(termId);
-  if (cached && shallow(cached.sources, sources)) return cached.schedule;
-  const schedule = buildSchedule(campusData, termId, sources);
-  cache.set(termId, { sources, schedule });
+  if (cached?.translatedNames === translatedNames && shallow(cached.sources, sources)) {
+    return cached.schedule;
+  }
+  const schedule = buildSchedule(campusData, termId, sources, translatedNames);
+  cache.set(termId, { sources, translatedNames, schedule });
   return schedule;
+}
+
+/** Never reads storage: the translation service sets the names after launch. */
+function getTranslatedNames(records: RecordStore): Translations {
+  return records.get(translatedCourseNamesRecord);
 }
 
 /** The current term's schedule, from the phone's storage only. */
@@ -77,7 +91,8 @@ export async function loadSchedule(runtime: Runtime): Promise<Schedule> {
   ]);
   const campusData = applyPublishedCalendar(runtime.campusData, published);
   const termId = getCurrentTermId(campusData, today);
-  return getSchedule(campusData, termId, await records.loadAll(getSourceRecords(termId)));
+  const sources = await records.loadAll(getSourceRecords(termId));
+  return getSchedule(campusData, termId, sources, getTranslatedNames(records));
 }
 
 function useSources(termId: string): ScheduleSources {
@@ -90,5 +105,5 @@ export function useSchedule(selectedTermId?: string): Schedule {
   const campusData = applyPublishedCalendar(useRuntime().campusData, published);
   const currentTermId = getCurrentTermId(campusData, useToday());
   const termId = selectedTermId ?? currentTermId;
-  return getSchedule(campusData, termId, useSources(termId));
+  return getSchedule(campusData, termId, useSources(termId), useRecordSelector(getTranslatedNames));
 }

@@ -13,8 +13,10 @@ import { COURSE_TONES } from '@/shared/design-system/tokens';
 import { findTerm } from '@/shared/schedule/calendar';
 import { resolveClosures } from '@/shared/schedule/closures';
 import type { Customizations } from '@/shared/schedule/customizations';
+import type { CourseNames } from '@/shared/schedule/format';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import type { MeetingChanges, Schedule } from '@/shared/schedule/types';
+import type { Translations } from '@/shared/translation/records';
 import { applyOverride, toOwnEntryCourse } from './customizeCourses';
 
 export interface ScheduleSources {
@@ -45,6 +47,7 @@ export function buildSchedule(
   campusData: CampusData,
   termId: string,
   sources: ScheduleSources,
+  translatedNames: Translations = {},
 ): Schedule {
   // Courses with a fixed time come first, so that they get the distinct colors.
   const courses = sortBy(selectCourses(sources.timetable, sources.pickedCourses), course =>
@@ -60,9 +63,13 @@ export function buildSchedule(
     term: findTerm(campusData.calendar, termId),
     hasTimetable: sources.timetable !== null || courses.length > 0,
     courses: courses.map((course, index) => {
-      const nameEn = sources.listings?.[course.id]?.nameEn ?? null;
+      const names: CourseNames = {
+        name: course.name,
+        nameEn: sources.listings?.[course.id]?.nameEn ?? null,
+        nameTranslated: translatedNames[course.name],
+      };
       const tone = COURSE_TONES[index % COURSE_TONES.length] ?? 'green';
-      return applyOverride({ ...course, nameEn, tone }, overrideByCourseId[course.id]);
+      return applyOverride({ ...course, ...names, tone }, overrideByCourseId[course.id]);
     }),
     ownEntries: ownEntries.map(entry => toOwnEntryCourse(entry, termId, homeCampusId, bellTimes)),
     homeCampusId,

@@ -1,0 +1,128 @@
+import { clamp } from 'es-toolkit/math';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/shared/design-system/IconButton';
+import { Column, Row } from '@/shared/design-system/Layout';
+import { createStyles } from '@/shared/design-system/theme';
+import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
+import { CARD_SIZE } from '../cards/canvas';
+import { CardCanvas } from '../cards/CardCanvas';
+import type { ReviewExport } from '../data/useReviewExport';
+import { formatCardLabel } from '../model/describeCard';
+import type { ReviewCard } from '../model/types';
+
+const CARD_GAP = 12;
+/** The window height that is left for the bars, the pager's controls and the share button. */
+const RESERVED_HEIGHT = 290;
+/** Keeps the smallest text on a card at 11 points. */
+const MIN_SCALE = 0.79;
+
+interface StoryPagerProps {
+  cards: ReviewCard[];
+  termId: string;
+  cardIndex: number;
+  onCardIndexChange: (cardIndex: number) => void;
+  setCardView: ReviewExport['setCardView'];
+}
+
+/** Every card stays mounted, because an export captures them all. */
+export function StoryPager({
+  cards,
+  termId,
+  cardIndex,
+  onCardIndexChange,
+  setCardView,
+}: StoryPagerProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const windowSize = useWindowDimensions();
+  const [pagerWidth, setPagerWidth] = useState(windowSize.width);
+  const fittingScale = Math.min(
+    (pagerWidth - 2 * PAGE_MARGIN) / CARD_SIZE.width,
+    (windowSize.height - RESERVED_HEIGHT) / CARD_SIZE.height,
+  );
+  const scale = clamp(fittingScale, MIN_SCALE, 1);
+  const frameSize = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale };
+  const pageWidth = frameSize.width + CARD_GAP;
+
+  /** Wraps around at both ends. */
+  async function scrollByCards(offset: number): Promise<void> {
+    const targetIndex = (cardIndex + offset + cards.length) % cards.length;
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    scrollRef.current?.scrollTo({ x: targetIndex * pageWidth, animated: !isMotionReduced });
+  }
+
+  return (
+    <Column gap={4} style={styles.pager}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={pageWidth}
+        decelerationRate="fast"
+        disableIntervalMomentum
+        scrollEventThrottle={32}
+        onLayout={event => setPagerWidth(event.nativeEvent.layout.width)}
+        onScroll={({ nativeEvent }) =>
+          onCardIndexChange(
+            clamp(Math.round(nativeEvent.contentOffset.x / pageWidth), 0, cards.length - 1),
+          )
+        }
+        contentContainerStyle={{
+          gap: CARD_GAP,
+          paddingHorizontal: (pagerWidth - frameSize.width) / 2,
+        }}
+      >
+        {cards.map(card => (
+          <View
+            key={card.kind}
+            accessible
+            role="img"
+            aria-label={formatCardLabel(card)}
+            style={[styles.frame, frameSize]}
+          >
+            <View style={[styles.scaledCanvas, { transform: [{ scale }] }]}>
+              <View ref={view => setCardView(card.kind, view)} collapsable={false}>
+                <CardCanvas card={card} termId={termId} />
+              </View>
+            </View>
+          </View>
+        ))}
+      </ScrollView>
+      <Row justify="center">
+        <IconButton
+          icon="chevron-back"
+          label={t('review.previous')}
+          onPress={() => void scrollByCards(-1)}
+        />
+        <Row
+          accessible
+          role="img"
+          aria-live="polite"
+          aria-label={t('review.position', { number: cardIndex + 1, total: cards.length })}
+          gap={6}
+        >
+          {cards.map((card, index) => (
+            <View key={card.kind} style={[styles.dot, index === cardIndex && styles.currentDot]} />
+          ))}
+        </Row>
+        <IconButton
+          icon="chevron-forward"
+          label={t('review.next')}
+          onPress={() => void scrollByCards(1)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  pager: { marginHorizontal: -PAGE_MARGIN, marginBottom: -12 },
+  frame: { borderRadius: RADIUS.largeCard, overflow: 'hidden' },
+  scaledCanvas: { ...CARD_SIZE, transformOrigin: 'left top' },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  currentDot: { width: 20, backgroundColor: tones.accent.ink },
+}));

@@ -1,0 +1,2 @@
+export { TranslationSettings } from './components/TranslationSettings';
+export { translationService } from './data/translationService';

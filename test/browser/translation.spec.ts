@@ -1,0 +1,57 @@
+import { expect, test } from './support/fixtures';
+
+const ORIGINAL_TITLE = '115-1 期中考試注意事項';
+const TRANSLATED_TITLE = '115-1 midterm exam guidelines';
+
+const getSwitch = page => page.getByRole('switch', { name: 'Translate school content' });
+
+test.beforeEach(({ app }) => app.signIn({ path: 'settings' }));
+
+test('a download that failed offline can be retried', async ({ app, context, page }) => {
+  await expect(getSwitch(page)).toBeVisible();
+  await context.setOffline(true);
+  await getSwitch(page).click();
+  await expect(page.getByText('The download failed')).toBeVisible();
+
+  await context.setOffline(false);
+  await app.pressButton('Try again');
+
+  await expect(page.getByText('Ready, even offline')).toBeVisible();
+});
+
+test.describe('with translation on', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await getSwitch(page).click();
+    await expect(page.getByText('Ready, even offline')).toBeVisible();
+    await app.launch({ path: 'news' });
+    await expect(page.getByText(TRANSLATED_TITLE)).toBeVisible();
+  });
+
+  test('an article is translated and marked as translated', async ({ page }) => {
+    await page.getByText(TRANSLATED_TITLE).click();
+
+    await expect(page.getByText('This term’s midterms are held in class')).toBeVisible();
+    await expect(page.getByText('Translated by Google').last()).toBeVisible();
+  });
+
+  test('"Show original" restores the original text', async ({ app, page }) => {
+    await app.pressButton('Show original');
+
+    await expect(page.getByText(ORIGINAL_TITLE)).toBeVisible();
+  });
+
+  test('search matches the original text', async ({ page }) => {
+    await page.getByLabel('Search news').fill('期中考試');
+
+    await expect(page.getByRole('button', { name: /^Save / })).toHaveCount(1);
+    await expect(page.getByText(TRANSLATED_TITLE)).toBeVisible();
+  });
+
+  test('removing the language pack turns translation off', async ({ app, page }) => {
+    await app.launch({ path: 'settings' });
+
+    await app.pressButton('Remove the language pack');
+
+    await expect(getSwitch(page)).not.toBeChecked();
+  });
+});
