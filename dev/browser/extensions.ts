@@ -1,3 +1,13 @@
 import type { ExtensionServices } from '@/device/extensions';
+import { saveTimeline } from './timelineStorage';
 
-export const extensionServices: ExtensionServices = {};
+const CURRENT_SCREEN_KEY = 'dev.currentScreen';
+
+/** Stores the timeline for the preview frame, which draws the widgets. */
+export const extensionServices: ExtensionServices = {
+  extensions: {
+    publish: saveTimeline,
+    clear: () => saveTimeline(null),
+    setCurrentScreen: screen => localStorage.setItem(CURRENT_SCREEN_KEY, JSON.stringify(screen)),
+  },
+};

@@ -1,9 +1,11 @@
 import { DAY_MS } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { URL_PREFIX } from '@/device/timeline';
 import { getScene, setScene } from '../browser/scene';
 import logins from '../logins.json';
 import { sceneGroups, type Scene } from './scenes';
+import { SystemSurfaces } from './SystemSurfaces';
 
 const FRAME_SIZES = {
   Phone: { width: 390, height: 844 },
@@ -13,18 +15,23 @@ const FRAME_SIZES = {
 
 function Preview(): ReactNode {
   const [frameSize, setFrameSize] = useState(FRAME_SIZES.Phone);
-  const [launch, setLaunch] = useState({ count: 0, query: '' });
+  const [launch, setLaunch] = useState({ count: 0, path: '' });
+
+  function launchApp(path: string): void {
+    setLaunch(({ count }) => ({ count: count + 1, path }));
+  }
 
   async function playScene({ prepare, params, makesCacheStale }: Scene): Promise<void> {
     await prepare?.();
     if (makesCacheStale)
       setScene('clockOffsetMs', String(Number(getScene('clockOffsetMs')) + DAY_MS));
-    setLaunch(({ count }) => ({ count: count + 1, query: new URLSearchParams(params).toString() }));
+    launchApp(`?${new URLSearchParams(params).toString()}`);
   }
 
   return (
     <main>
-      <iframe key={launch.count} title="Nextbell" src={`/?${launch.query}`} {...frameSize} />
+      <iframe key={launch.count} title="Nextbell" src={`/${launch.path}`} {...frameSize} />
+      <SystemSurfaces onOpenUrl={url => launchApp(url.slice(URL_PREFIX.length))} />
       <aside>
         <h1>Nextbell preview</h1>
         {Object.entries(FRAME_SIZES).map(([label, size]) => (

@@ -31,3 +31,15 @@ export interface Notifier {
   /** Also reports a tap that happened before subscribing, e.g. one that launched the app. */
   subscribeToTaps(listener: (path: string) => void): () => void;
 }
+
+/** The channels that the iOS Focus filter "Study reminders only" lets through. */
+export const STUDY_CHANNEL_IDS: readonly string[] = [
+  'class',
+  'leaveHome',
+  'closure',
+  'examEvening',
+  'examStart',
+  'task',
+  'deadline',
+  'timer',
+];

@@ -1,3 +1,5 @@
+import type { Instant } from '@nextbell/contract';
+import NativeSystemExtensions from '@nextbell/system-extensions';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -9,13 +11,22 @@ import notifee, {
   type Event,
   type Notification,
   type NotificationSettings,
+  type TimestampTrigger,
 } from '@notifee/react-native';
 import { escapeText } from 'entities/escape';
 import { Platform } from 'react-native';
-import type { LocalNotification, NotificationPermission, Notifier } from '../notifier';
+import {
+  STUDY_CHANNEL_IDS,
+  type LocalNotification,
+  type NotificationPermission,
+  type Notifier,
+} from '../notifier';
 
 /** Notifee rejects a trigger whose timestamp is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 2000;
+/** Notifee's limit on Android, which reminders and countdowns share. */
+const MAX_ANDROID_TRIGGERS = 50;
+export const MAX_PENDING_COUNTDOWNS = 10;
 
 function toPermission(
   settings: NotificationSettings,
@@ -32,6 +43,25 @@ function toPermission(
   return { status: isDenied ? 'denied' : 'undetermined', allowsExactTiming };
 }
 
+/** Notifee renders titles and bodies as HTML on Android. */
+export function encodeNotificationText(text: string): string {
+  return Platform.OS === 'android' ? escapeText(text).replaceAll('\n', '<br>') : text;
+}
+
+export async function createTrigger(fireAt: Instant): Promise<TimestampTrigger> {
+  const { allowsExactTiming } = toPermission(await notifee.getNotificationSettings(), true);
+  return {
+    type: TriggerType.TIMESTAMP,
+    timestamp: Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS),
+    // Notifee silently drops an exact alarm that the system does not permit.
+    alarmManager: {
+      type: allowsExactTiming
+        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
+  };
+}
+
 async function scheduleNotification({
   id,
   title,
@@ -41,38 +71,30 @@ async function scheduleNotification({
   fireAt,
 }: LocalNotification): Promise<void> {
   await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
-  // Notifee renders titles and bodies as HTML on Android.
-  const encode = (text: string): string =>
-    Platform.OS === 'android' ? escapeText(text).replaceAll('\n', '<br>') : text;
   const notification: Notification = {
     id,
-    title: encode(title),
-    body: encode(body),
+    title: encodeNotificationText(title),
+    body: encodeNotificationText(body),
     data: { path },
     ios: { sound: 'default' },
     android: {
       channelId: channel.id,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
-      style: { type: AndroidStyle.BIGTEXT, text: encode(body || title) },
+      style: { type: AndroidStyle.BIGTEXT, text: encodeNotificationText(body || title) },
     },
   };
-  if (fireAt === null) {
+  const isIos = Platform.OS === 'ios';
+  const filterCriteria = STUDY_CHANNEL_IDS.includes(channel.id) ? 'study' : 'other';
+  // Only a pending notification can be tagged, and a Focus filter lets untagged ones through.
+  const needsTrigger = fireAt !== null || (isIos && filterCriteria === 'other');
+  if (!needsTrigger) {
     await notifee.displayNotification(notification);
     return;
   }
 
-  const { allowsExactTiming } = toPermission(await notifee.getNotificationSettings(), true);
-  await notifee.createTriggerNotification(notification, {
-    type: TriggerType.TIMESTAMP,
-    timestamp: Math.max(fireAt, Date.now() + MIN_TRIGGER_DELAY_MS),
-    // Notifee silently drops an exact alarm that the system does not permit.
-    alarmManager: {
-      type: allowsExactTiming
-        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
-    },
-  });
+  await notifee.createTriggerNotification(notification, await createTrigger(fireAt ?? Date.now()));
+  if (isIos) await NativeSystemExtensions.setFilterCriteria(id, filterCriteria);
 }
 
 /** Call once from the entry point: Notifee needs its background handler before any UI exists. */
@@ -96,7 +118,7 @@ export function createNotifier(): Notifier {
   notifee.onBackgroundEvent(event => Promise.resolve(event).then(handleEvent));
 
   return {
-    maxPendingCount: Platform.OS === 'ios' ? 64 : 50,
+    maxPendingCount: Platform.OS === 'ios' ? 64 : MAX_ANDROID_TRIGGERS - MAX_PENDING_COUNTDOWNS,
     schedule: scheduleNotification,
     cancel: id => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),

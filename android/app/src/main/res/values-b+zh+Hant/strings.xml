@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">下一堂</string>
+</resources>

@@ -1,0 +1,88 @@
+import { areOverlapping, MINUTE_MS } from '@nextbell/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { Countdown } from '@/device/timeline';
+import { Banner } from '@/shared/design-system/Banner';
+import { RowGroup } from '@/shared/design-system/Card';
+import { Footnote } from '@/shared/design-system/Footnote';
+import { Column } from '@/shared/design-system/Layout';
+import { Section } from '@/shared/design-system/Section';
+import { runAction } from '@/shared/design-system/toast';
+import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { formatDuration } from '@/shared/i18n/format';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useAreNotificationsDenied } from '@/shared/runtime/useAreNotificationsDenied';
+import { useNow } from '@/shared/runtime/useNow';
+import { useRecord } from '@/shared/storage/useRecord';
+import { countdownSettingsRecord } from '../data/timelineInputs';
+import type { CountdownKind } from '../model/buildTimeline';
+import { CLASS_LEAD_MS, EXAM_LEAD_MS } from '../model/countdowns';
+import { CountdownCard } from './CountdownCard';
+
+export function CountdownSection({ countdowns }: { countdowns: Countdown[] }): ReactNode {
+  const { t } = useTranslation();
+  const { device, records } = useRuntime();
+  const settings = useRecord(countdownSettingsRecord);
+  const areNotificationsDenied = useAreNotificationsDenied();
+  const now = useNow();
+  const currentMinute = { start: now, end: now + MINUTE_MS };
+  const running = countdowns.filter(countdown => areOverlapping(countdown, currentMinute));
+  const usesLiveActivities = Platform.OS === 'ios';
+
+  async function setEnabled(kind: CountdownKind, isEnabled: boolean): Promise<void> {
+    if (isEnabled && !usesLiveActivities) await device.notifier.requestPermission();
+    await records.patch(countdownSettingsRecord, { [kind]: isEnabled });
+  }
+
+  return (
+    <Section title={t('widgets.countdowns.title')}>
+      <Column gap={12}>
+        {areNotificationsDenied && !usesLiveActivities && (
+          <Banner
+            tone="orange"
+            icon="notifications-off-outline"
+            title={t('widgets.countdowns.notificationsOff')}
+            action={{
+              label: t('common.openSettings'),
+              onPress: () => runAction(device.system.openAppSettings()),
+            }}
+          />
+        )}
+        {running.map(countdown => (
+          <CountdownCard key={countdown.id} countdown={countdown} />
+        ))}
+        <RowGroup>
+          <SwitchRow
+            icon="school-outline"
+            tone="green"
+            title={t('widgets.countdowns.class')}
+            subtitle={t('widgets.countdowns.classHint', {
+              duration: formatDuration(CLASS_LEAD_MS),
+            })}
+            isChecked={settings.class}
+            onChange={isEnabled => runAction(setEnabled('class', isEnabled))}
+          />
+          <SwitchRow
+            icon="create-outline"
+            tone="pink"
+            title={t('widgets.countdowns.exam')}
+            subtitle={t('widgets.countdowns.examHint', { duration: formatDuration(EXAM_LEAD_MS) })}
+            isChecked={settings.exam}
+            onChange={isEnabled => runAction(setEnabled('exam', isEnabled))}
+          />
+          <SwitchRow
+            icon="timer-outline"
+            tone="orange"
+            title={t('widgets.countdowns.timer')}
+            subtitle={t('widgets.countdowns.timerHint')}
+            isChecked={settings.timer}
+            onChange={isEnabled => runAction(setEnabled('timer', isEnabled))}
+          />
+        </RowGroup>
+        {running.length === 0 && <Footnote>{t('widgets.countdowns.none')}</Footnote>}
+        {usesLiveActivities && <Footnote>{t('widgets.countdowns.iosNote')}</Footnote>}
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { handoffService } from './data/handoffService';
+export { timelineService } from './data/timelineService';

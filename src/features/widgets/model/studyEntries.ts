@@ -1,0 +1,71 @@
+import {
+  countDaysBetween,
+  DAY_MS,
+  toClockTime,
+  toSchoolDate,
+  type Instant,
+  type Interval,
+} from '@nextbell/contract';
+import { t } from 'i18next';
+import type { WidgetRow } from '@/device/timeline';
+import { formatDateTime, formatInterval, joinDetails } from '@/shared/i18n/format';
+import { getRowColors, MAX_ROW_COUNT, type EntryContent, type TimelineItem } from './entries';
+
+/** An exam of which only the week is known spans that week. */
+export function hasKnownTime({ start, end }: Interval): boolean {
+  return end - start < DAY_MS;
+}
+
+function formatExamValue(exam: TimelineItem, instant: Instant): string {
+  if (exam.start <= instant) return t(hasKnownTime(exam) ? 'exams.now' : 'exams.thisWeek');
+  const dayCount = countDaysBetween(toSchoolDate(instant), toSchoolDate(exam.start));
+  return dayCount === 0 ? toClockTime(exam.start) : t('widgets.dayCount', { count: dayCount });
+}
+
+function toExamRow(exam: TimelineItem, instant: Instant): WidgetRow {
+  const today = toSchoolDate(instant);
+  const time = hasKnownTime(exam) ? formatDateTime(exam.start, today) : formatInterval(exam, today);
+  return {
+    title: exam.title,
+    // `exam.detail` marks an unconfirmed date, so it comes first, where truncation cannot hide it.
+    detail: joinDetails(exam.detail, time),
+    value: formatExamValue(exam, instant),
+    url: exam.url,
+    ...getRowColors('pink'),
+  };
+}
+
+/** `exams` must be sorted by `start`. */
+export function getExamContent(exams: readonly TimelineItem[], instant: Instant): EntryContent {
+  const rows = exams
+    .filter(({ end }) => end > instant)
+    .slice(0, MAX_ROW_COUNT)
+    .map(exam => toExamRow(exam, instant));
+  const [firstRow] = rows;
+  if (!firstRow) return { title: t('widgets.noExams') };
+  return { value: firstRow.value, title: firstRow.title, detail: firstRow.detail, rows };
+}
+
+function toTaskRow(task: TimelineItem, instant: Instant): WidgetRow {
+  const isOverdue = task.end <= instant;
+  return {
+    title: task.title,
+    detail: task.detail,
+    value: isOverdue ? t('widgets.overdue') : formatDateTime(task.start, toSchoolDate(instant)),
+    url: task.url,
+    ...getRowColors(isOverdue ? 'red' : 'green'),
+  };
+}
+
+/** `tasks` must be sorted by `start`. */
+export function getTaskContent(tasks: readonly TimelineItem[], instant: Instant): EntryContent {
+  const rows = tasks.slice(0, MAX_ROW_COUNT).map(task => toTaskRow(task, instant));
+  const [firstRow] = rows;
+  if (!firstRow) return { title: t('widgets.noTasks') };
+  return {
+    value: t('widgets.openCount', { total: tasks.length }),
+    title: firstRow.title,
+    detail: firstRow.value,
+    rows,
+  };
+}
