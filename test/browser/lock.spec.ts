@@ -61,14 +61,15 @@ test('an open sheet is hidden by the lock, and returns after it', async ({ app, 
   await expect(page.getByRole('radiogroup')).toBeVisible();
 });
 
-test('the SIS password resets a forgotten passcode without a login request', async ({
+test('the SIS password resets a forgotten passcode without contacting the school', async ({
   app,
   context,
   page,
 }) => {
-  await app.launch();
+  await page.reload();
+  await expect(page.getByText('App lock is on')).toBeAttached();
   await app.pressButton('Forgot passcode?');
-  await context.route('**/auth', route => route.abort());
+  await context.setOffline(true);
   await page.getByLabel('School password').fill('wrong');
   await app.pressButton(/^Next$/);
   await expect(page.getByRole('alert')).toHaveText('Wrong password. Tries left: 4');
@@ -77,7 +78,7 @@ test('the SIS password resets a forgotten passcode without a login request', asy
   await app.pressButton(/^Next$/);
   await choosePasscode({ app, page }, '135790');
 
-  await expect(app.statusCard).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'App lock' })).toBeVisible();
 });
 
 test('biometrics unlock the app after a failed first prompt', async ({ app, page }) => {

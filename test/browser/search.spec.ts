@@ -4,7 +4,9 @@ import { addTask } from './support/tasks';
 const getSearchField = page => page.getByRole('textbox', { name: /^Courses, notes/ });
 
 test('groups the results from stored data while offline', async ({ app, context, page }) => {
-  await app.signIn({ path: 'tasks' });
+  await app.signIn();
+  await expect(app.statusCard).toContainText('Data Structures');
+  await page.getByRole('tab', { name: 'Tasks' }).click();
   await addTask({ app, page }, { title: 'Data structures homework' });
   await app.launch({ path: 'search' });
   await expect(getSearchField(page)).toBeVisible();
@@ -37,4 +39,13 @@ test('a favourite feature replaces the default shortcuts on Today', async ({ app
 
   await expect(page.getByRole('button', { name: 'Study timer', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Library card' })).toHaveCount(0);
+});
+
+test('finds the news that an earlier screen cached', async ({ app }) => {
+  await app.signIn({ path: 'news' });
+  await expect.poll(async () => JSON.stringify(await app.listStoredRecords())).toContain('獎學金');
+
+  await app.launch({ path: 'search?query=奖学金' });
+
+  await expect(app.getSection('News')).toContainText('獎學金');
 });

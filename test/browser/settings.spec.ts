@@ -67,3 +67,15 @@ test('deleting cloud data removes a synced favourite', async ({ app, page }) => 
   await app.launch();
   await expect(page.getByRole('button', { name: 'Library card' })).toBeVisible();
 });
+
+test('unsent feedback is kept and previewed', async ({ app, page }) => {
+  await app.pressButton(/^Feedback$/);
+  await page.getByRole('textbox').fill('The map is slow');
+  await app.pressButton(/^Back$/);
+
+  await app.pressButton(/^Feedback$/);
+
+  await expect(app.getSection('Exactly what is sent')).toContainText(
+    /The map is slow\s+Nextbell [\d.]+ · Web browser/,
+  );
+});

@@ -25,6 +25,7 @@ export function useAttempts(
   const submission = useSubmission();
   const [loadErrorCode, setLoadErrorCode] = useState<ErrorCode | null>(null);
   const [{ attempts, now }, setState] = useState({ attempts: NO_ATTEMPTS, now: 0 });
+  const [hasFailed, setHasFailed] = useState(false);
   const seconds = getWaitSeconds(attempts, now);
   const isWaiting = seconds > 0;
 
@@ -53,6 +54,7 @@ export function useAttempts(
     submission.submit(async () => {
       const verification = await verify();
       setState({ attempts: verification.attempts, now: device.clock.getNow() });
+      setHasFailed(!verification.isAccepted);
       if (verification.isAccepted) onAccepted();
     });
   }
@@ -61,7 +63,7 @@ export function useAttempts(
     const errorCode = submission.errorCode ?? loadErrorCode;
     if (errorCode) return t(`errors.${errorCode}`);
     if (isWaiting) return t('lock.wait', { seconds });
-    if (attempts.failureCount === 0) return undefined;
+    if (!hasFailed || attempts.failureCount === 0) return undefined;
     return t(failureKey, { remainingCount: MAX_FAILURE_COUNT - attempts.failureCount });
   }
 

@@ -61,7 +61,7 @@ export function SwatchGroup<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ tones }) => ({
+const useStyles = createStyles(({ colors, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, columnGap: 0, paddingHorizontal: 8 },
   option: { alignItems: 'center', gap: 4 },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.largeCard },
@@ -71,6 +71,8 @@ const useStyles = createStyles(({ tones }) => ({
     justifyContent: 'center',
     width: 56,
     height: 56,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: RADIUS.card,
   },
 }));

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import type { DeviceServices } from '@/device/types';
 import { joinDetails } from '@/shared/i18n/format';
 import { buildMailtoUrl } from '@/shared/navigation/contactUrl';
+import { defineRecord } from '@/shared/storage/record';
 
 export const MAX_FEEDBACK_LENGTH = 5000;
 
@@ -10,6 +11,14 @@ export const feedbackFormSchema = z.object({
   text: z
     .string()
     .check(z.trim(), z.minLength(1, 'required'), z.maxLength(MAX_FEEDBACK_LENGTH, 'tooLong')),
+});
+
+/** Keeps unsent text when the student leaves the screen. */
+export const feedbackDraftRecord = defineRecord({
+  key: 'feedbackDraft',
+  version: 1,
+  schema: z.string(),
+  initialValue: '',
 });
 
 /** The complete message. The screen previews this same string. */

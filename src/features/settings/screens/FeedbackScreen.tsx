@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
@@ -12,28 +12,40 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecordEntry } from '@/shared/storage/useRecord';
 import config from '../config.json';
 import {
   buildFeedbackBody,
+  feedbackDraftRecord,
   feedbackFormSchema,
   MAX_FEEDBACK_LENGTH,
   sendFeedback,
 } from '../data/feedback';
 
-export function FeedbackScreen(): ReactNode {
+function FeedbackForm({ draft }: { draft: string }): ReactNode {
   const { t } = useTranslation();
-  const { device } = useRuntime();
+  const { device, records } = useRuntime();
   const { isBusy, errorCode, submit } = useSubmission();
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(feedbackFormSchema),
-    defaultValues: { text: '' },
+    defaultValues: { text: draft },
   });
-  const body = buildFeedbackBody(device, useWatch({ control, name: 'text' }));
+  const text = useWatch({ control, name: 'text' });
+  const body = buildFeedbackBody(device, text);
   const fieldError = formState.errors.text;
   const hasAddress = config.feedbackAddress !== '';
 
+  useEffect(() => {
+    void records.cache(feedbackDraftRecord, text);
+  }, [records, text]);
+
+  async function sendBody(): Promise<void> {
+    await sendFeedback(device, config.feedbackAddress, body);
+    await records.cache(feedbackDraftRecord, '');
+  }
+
   return (
-    <Screen title={t('settings.feedback.title')}>
+    <>
       <FormTextField
         multiline
         control={control}
@@ -56,10 +68,18 @@ export function FeedbackScreen(): ReactNode {
         icon={hasAddress ? 'mail-outline' : 'share-outline'}
         label={t(hasAddress ? 'settings.feedback.sendMail' : 'settings.feedback.share')}
         isBusy={isBusy}
-        onPress={() =>
-          submit(handleSubmit(() => sendFeedback(device, config.feedbackAddress, body)))
-        }
+        onPress={() => submit(handleSubmit(sendBody))}
       />
+    </>
+  );
+}
+
+export function FeedbackScreen(): ReactNode {
+  const { t } = useTranslation();
+  const draftEntry = useRecordEntry(feedbackDraftRecord);
+  return (
+    <Screen title={t('settings.feedback.title')}>
+      {draftEntry && <FeedbackForm draft={draftEntry.value} />}
     </Screen>
   );
 }
