@@ -1,4 +1,3 @@
-import { basename } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { SCHOOL_URL } from '../../../dev/environment';
 import { createSchoolControl } from '../../../dev/school/control';
@@ -15,11 +14,8 @@ export const test = baseTest.extend({
     { auto: true },
   ],
 
-  app: async ({ context, page }, provide, { project }) => {
+  app: async ({ page }, provide) => {
     await clearFirestore();
-    // Screenshots wait for an idle network, and a Firestore listener always has a request open.
-    if (basename(project.testDir) === 'screens')
-      await context.addInitScript(() => localStorage.setItem('dev.isSyncPaused', 'true'));
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
     await provide(createAppDriver(page));

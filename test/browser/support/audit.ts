@@ -1,0 +1,52 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { destinations } from '../../../src/shared/navigation/destinations';
+
+/** Lets deferred content mount after a screen's first frame. */
+const SETTLE_DELAY_MS = 150;
+
+/** Runs in the page: texts that are raw translation keys, or that overflow the window. */
+function listTextDefects() {
+  const isInScroller = element =>
+    element &&
+    (getComputedStyle(element).overflowX === 'auto' || isInScroller(element.parentElement));
+  const isOverflowing = element =>
+    element.getBoundingClientRect().right > window.innerWidth + 1 && !isInScroller(element);
+  const isRawKey = ({ textContent }) =>
+    /^[a-z]+[A-Za-z]*(\.[a-z]\w*)*\.(?!tw$|edu$|js$)[a-z]\w*$|{{/.test(textContent);
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(element => element.checkVisibility() && (isOverflowing(element) || isRawKey(element)))
+    .map(element => `text: ${element.textContent}`);
+}
+
+async function listAccessibilityDefects(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+}
+
+/** Opens every destination of a signed-in app, and returns the defects found. */
+export async function auditDestinations(app, page, { checksAccessibility }) {
+  const defects = [];
+  for (const { path } of Object.values(destinations)) {
+    await app.launch({ path });
+    await expect(page.getByRole('heading').first(), path).toBeVisible();
+    // A progress bar without a value is a loading skeleton.
+    await expect(
+      page.locator('[role="progressbar"]:not([aria-valuenow]):visible'),
+      path,
+    ).toHaveCount(0);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+
+    const pageDefects = [
+      ...(await page.evaluate(listTextDefects)),
+      ...(checksAccessibility ? await listAccessibilityDefects(page) : []),
+    ];
+    defects.push(...pageDefects.map(defect => `${path}: ${defect}`));
+  }
+  return defects;
+}
