@@ -4,14 +4,18 @@ import { useCatalogEntries } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
+import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
+import { Column } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
+import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { joinDetails } from '@/shared/i18n/format';
+import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useUpdateAuditSettings } from '../data/settings';
@@ -51,6 +55,8 @@ function SubstitutionSheet({
 
 export function MissingSection({ audit }: { audit: Audit }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigate = useNavigate();
   const nextTermId = getNextTermId(useSchedule().termId);
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedName, setSelectedName] = useState<string | null>(null);
@@ -73,6 +79,11 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
   const missingByCategory = audit.categories
     .filter(({ missing }) => missing > 0)
     .map(({ category, missing }) => `${formatCategory(category, audit.rules)} ${missing}`);
+
+  function openOfferings(name: string): void {
+    // The offerings may spell the course's number differently, so the search omits it.
+    navigate('offerings', { term: nextTermId, query: name.replace(/[(（].*$/, '') });
+  }
 
   return (
     <Section
@@ -108,6 +119,18 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
                   <Badge tone="neutral" label={t(`graduation.standing.${course.standing}`)} />
                 )
               }
+              accessory={
+                offeredName !== undefined &&
+                course.standing === 'missing' && (
+                  <Column style={styles.action}>
+                    <Button
+                      variant="link"
+                      label={t('offerings.trial.add')}
+                      onPress={() => openOfferings(offeredName)}
+                    />
+                  </Column>
+                )
+              }
             />
           ))}
       </RowGroup>
@@ -117,3 +140,5 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
     </Section>
   );
 }
+
+const useStyles = createStyles(() => ({ action: { maxWidth: 140, paddingHorizontal: 12 } }));

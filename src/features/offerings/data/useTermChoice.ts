@@ -1,4 +1,6 @@
 import { termIdSchema } from '@nextbell/contract';
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { useSchedule } from '@/features/schedule';
@@ -6,6 +8,7 @@ import type { ChoiceProps } from '@/shared/design-system/Chip';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { getNextTermId } from '@/shared/schedule/calendar';
+import { useTermParam } from '@/shared/schedule/useTermParam';
 import { defineRecord } from '@/shared/storage/record';
 import { useRecordEntry } from '@/shared/storage/useRecord';
 import { getDefaultPlanningTermId } from '../model/planningTerms';
@@ -17,6 +20,21 @@ const planningTermRecord = defineRecord({
   initialValue: null,
 });
 
+/** Stores the `term` parameter as the choice, then clears it so that later choices apply. */
+function useLinkedTermId(): string | undefined {
+  const { records } = useRuntime();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const termId = useTermParam();
+
+  useEffect(() => {
+    if (!termId) return;
+    void records.cache(planningTermRecord, termId);
+    navigation.setParams({ term: undefined });
+  }, [navigation, records, termId]);
+
+  return termId;
+}
+
 /** The term that all planning screens show. `isLoaded` is false until the stored choice is read. */
 export function useTermChoice(): { termChoice: ChoiceProps<string>; isLoaded: boolean } {
   const { t } = useTranslation();
@@ -24,6 +42,7 @@ export function useTermChoice(): { termChoice: ChoiceProps<string>; isLoaded: bo
   const schedule = useSchedule();
   const today = useToday();
   const entry = useRecordEntry(planningTermRecord);
+  const selectedTermId = useLinkedTermId() ?? entry?.value;
   const nextTermId = getNextTermId(schedule.termId);
   const options = [
     { value: schedule.termId, label: t('offerings.term.current', { term: schedule.termId }) },
@@ -35,7 +54,7 @@ export function useTermChoice(): { termChoice: ChoiceProps<string>; isLoaded: bo
       label: t('offerings.term.label'),
       options,
       value:
-        options.find(option => option.value === entry?.value)?.value ??
+        options.find(option => option.value === selectedTermId)?.value ??
         getDefaultPlanningTermId(schedule, today),
       onChange: termId => void records.cache(planningTermRecord, termId),
     },

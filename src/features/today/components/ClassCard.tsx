@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
-import { Row } from '@/shared/design-system/Layout';
+import { Column, Row } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDuration, formatTimeRange, joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import {
   formatBuildingName,
   formatCampusName,
@@ -21,6 +25,11 @@ import type { Meeting, Schedule } from '@/shared/schedule/types';
 import { listClassHints } from '../model/classHints';
 import { MAX_BREAK_MS, type ClassStatus } from '../model/dayStatus';
 import { HintRow } from './HintRow';
+
+// Importing the folders feature statically would add it to the modules that launch loads.
+const TakeClassPhotoButton = createLazyComponent(
+  async () => (await import('@/features/folders')).TakeClassPhotoButton,
+);
 
 interface ClassCardProps {
   schedule: Schedule;
@@ -40,6 +49,7 @@ function getBadgeKey(
 
 export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigate = useNavigate();
   const { meeting, previous, following, overlapping } = status;
   const { course, rooms, campusId } = meeting;
@@ -75,12 +85,23 @@ export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardPro
           {formatTimeRange(meeting)}
         </Text>
       </Row>
-      <Touchable hitSlop={8} onPress={() => onOpenMeeting(meeting)}>
-        <Text variant="title" color="onGradient" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? <Text color="onGradientSoft">{subtitle}</Text> : null}
-      </Touchable>
+      <Row>
+        <Column isFlexible>
+          <Touchable hitSlop={8} onPress={() => onOpenMeeting(meeting)}>
+            <Text variant="title" color="onGradient" numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle ? <Text color="onGradientSoft">{subtitle}</Text> : null}
+          </Touchable>
+        </Column>
+        {isInClass && !course.isOwnEntry && (
+          <Column style={styles.cameraSlot}>
+            <Deferred>
+              <TakeClassPhotoButton course={course} iconColor="onGradient" />
+            </Deferred>
+          </Column>
+        )}
+      </Row>
       <GradientStats
         stats={[
           {
@@ -107,3 +128,8 @@ export function ClassCard({ schedule, status, now, onOpenMeeting }: ClassCardPro
     </GradientCard>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // Reserves the button's size, so that the title does not move when the button mounts.
+  cameraSlot: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+}));
