@@ -4,7 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 // All books, people and ISBNs are fictional.
 
 export const BOAI_STACKS = '博愛館 3F 書庫';
-export const TIANMU_STACKS = '天母館 書庫';
+const TIANMU_STACKS = '天母館 書庫';
 
 export interface MockCopy {
   location: string;

@@ -6,7 +6,7 @@ export interface MockTextbook {
   isbn: string;
 }
 
-export const TEXTBOOKS = {
+const TEXTBOOKS = {
   dataStructures: {
     title: 'Fundamentals of Data Structures',
     author: 'A. Example',

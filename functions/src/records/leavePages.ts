@@ -86,7 +86,7 @@ export function parseLeaveRows($: HtmlDocument): ParsedTable<LeaveRow> {
   });
 }
 
-export function parseLeaveOptions($: HtmlDocument): Omit<LeaveForm, 'columns'> {
+function parseLeaveOptions($: HtmlDocument): Omit<LeaveForm, 'columns'> {
   const kinds = $('input[name="rdo1"]')
     .toArray()
     .flatMap(({ attribs }) => {

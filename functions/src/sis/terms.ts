@@ -20,7 +20,7 @@ export function splitTermId(termId: string): { year: string; termNumber: string 
   return { year, termNumber };
 }
 
-export function parseTermOptions($: HtmlDocument, selectName: string): TermOption[] {
+function parseTermOptions($: HtmlDocument, selectName: string): TermOption[] {
   return parseSelectOptions($, selectName)
     .filter(option => /^\d{2,3}[,#]\d$/.test(option.value))
     .map(option => ({

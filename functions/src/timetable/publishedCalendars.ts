@@ -17,7 +17,7 @@ interface CalendarLink {
 }
 
 /** One link per term, in chronological order. */
-export function parseCalendarLinks($: HtmlDocument): CalendarLink[] {
+function parseCalendarLinks($: HtmlDocument): CalendarLink[] {
   const linkByTermId = new Map<string, CalendarLink>();
   for (const anchor of $('a[href]')) {
     const [, year, half] = LINK_TEXT_PATTERN.exec(normalizeText($(anchor).text())) ?? [];

@@ -5,7 +5,7 @@ import { profileSchema } from './student';
 
 export const MAX_PASSWORD_LENGTH = 256;
 
-export function normalizeStudentId(studentId: string): string {
+function normalizeStudentId(studentId: string): string {
   // \p{Cf} matches the zero-width characters that pasted text often contains.
   return studentId
     .normalize('NFKC')
@@ -14,7 +14,7 @@ export function normalizeStudentId(studentId: string): string {
 }
 
 // Issue messages are keys of the `validation` translations, so the form and the server share rules.
-export const studentIdSchema = z
+const studentIdSchema = z
   .string()
   .check(
     z.overwrite(normalizeStudentId),

@@ -31,7 +31,6 @@ const calendarEntriesSchema = z.object({
   /** The terms whose PDF is linked but could not be downloaded or parsed. */
   failedTermIds: z.array(termIdSchema),
 });
-export type CalendarEntries = z.infer<typeof calendarEntriesSchema>;
 
 export const listCalendarEntriesCall = defineCall({
   name: 'listCalendarEntries',

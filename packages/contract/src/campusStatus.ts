@@ -6,7 +6,7 @@ import { intervalSchema, schoolDateSchema } from './schoolTime';
 import { localizedTextSchema } from './text';
 import { weatherSchema } from './weather';
 
-export const disruptionSchema = z.object({
+const disruptionSchema = z.object({
   kind: z.enum(['water', 'power', 'waterAndPower', 'library']),
   /** Empty when the text has no parsable date. */
   intervals: z.array(intervalSchema),
@@ -15,7 +15,7 @@ export const disruptionSchema = z.object({
 });
 export type Disruption = z.infer<typeof disruptionSchema>;
 
-export const noticeSchema = z.extend(disruptionSchema, {
+const noticeSchema = z.extend(disruptionSchema, {
   id: z.string(),
   boardId: z.string(),
   source: localizedTextSchema,
@@ -25,7 +25,7 @@ export const noticeSchema = z.extend(disruptionSchema, {
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-export const campusStatusSchema = z.object({
+const campusStatusSchema = z.object({
   weather: weatherSchema,
   closures: closureFeedSchema,
   notices: z.array(noticeSchema),

@@ -13,7 +13,7 @@ export const unitSchema = z.object({
 export type Unit = z.infer<typeof unitSchema>;
 
 /** A cohort that shares a timetable, e.g. 資科系三. */
-export const schoolClassSchema = z.object({ id: sisCodeSchema, name: z.string() });
+const schoolClassSchema = z.object({ id: sisCodeSchema, name: z.string() });
 export type SchoolClass = z.infer<typeof schoolClassSchema>;
 
 export const listUnitsCall = defineCall({

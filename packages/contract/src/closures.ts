@@ -5,7 +5,7 @@ import { instantSchema, intervalSchema } from './schoolTime';
 const closureDecisionSchema = z.extend(intervalSchema, { isClosed: z.boolean() });
 export type ClosureDecision = z.infer<typeof closureDecisionSchema>;
 
-export const closureAlertSchema = z.object({
+const closureAlertSchema = z.object({
   id: z.string(),
   announcedAt: instantSchema,
   /** The agency's original wording. */

@@ -73,7 +73,7 @@ export const listTermsCall = defineCall({
 const MAX_LOOKUP_COURSE_COUNT = 200;
 const lookupTextSchema = z.string().check(z.maxLength(200));
 
-export const courseListingSchema = z.object({
+const courseListingSchema = z.object({
   nameEn: z.nullable(z.string()),
   syllabusKey: z.nullable(z.string()),
 });

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { defineCall } from './call';
 
 export const DOCUMENT_KINDS = ['certificate', 'transcript', 'confirmation'] as const;
-export const documentKindSchema = z.enum(DOCUMENT_KINDS);
+const documentKindSchema = z.enum(DOCUMENT_KINDS);
 export type DocumentKind = z.infer<typeof documentKindSchema>;
 
 /** Returns the school's own PDF, unchanged. */

@@ -22,7 +22,7 @@ const courseGradeSchema = z.object({
 });
 export type CourseGrade = z.infer<typeof courseGradeSchema>;
 
-export const termGradesSchema = z.object({
+const termGradesSchema = z.object({
   termId: termIdSchema,
   courses: z.array(courseGradeSchema),
   average: z.nullable(z.number()),

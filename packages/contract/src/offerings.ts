@@ -32,7 +32,7 @@ export const EMPTY_OFFERING_DETAILS: OfferingDetails = {
   note: '',
 };
 
-export const offeringSchema = z.extend(courseSchema, offeringDetailsSchema.shape);
+const offeringSchema = z.extend(courseSchema, offeringDetailsSchema.shape);
 export type Offering = z.infer<typeof offeringSchema>;
 
 /** Null if the school states no limit. */

@@ -3,7 +3,7 @@ import { defineCall } from './call';
 import { instantSchema } from './schoolTime';
 import { localizedTextSchema } from './text';
 
-export const bikeFeedSchema = z.object({
+const bikeFeedSchema = z.object({
   updatedAt: instantSchema,
   stations: z.array(
     z.object({
@@ -16,7 +16,7 @@ export const bikeFeedSchema = z.object({
 });
 export type BikeFeed = z.infer<typeof bikeFeedSchema>;
 
-export const busStateSchema = z.enum(['notDeparted', 'skipped', 'ended', 'noService', 'unknown']);
+const busStateSchema = z.enum(['notDeparted', 'skipped', 'ended', 'noService', 'unknown']);
 export type BusState = z.infer<typeof busStateSchema>;
 
 const busArrivalSchema = z.object({
@@ -29,13 +29,13 @@ const busArrivalSchema = z.object({
 });
 export type BusArrival = z.infer<typeof busArrivalSchema>;
 
-export const busFeedSchema = z.object({
+const busFeedSchema = z.object({
   updatedAt: instantSchema,
   arrivalsByPole: z.record(z.string(), z.array(busArrivalSchema)),
 });
 export type BusFeed = z.infer<typeof busFeedSchema>;
 
-export const metroScheduleSchema = z.object({
+const metroScheduleSchema = z.object({
   from: instantSchema,
   services: z.array(
     z.object({
@@ -51,13 +51,13 @@ export type MetroSchedule = z.infer<typeof metroScheduleSchema>;
 /** The span of `MetroSchedule`. The first later departure is included, for the night. */
 export const METRO_WINDOW_MINUTES = 60;
 
-export const metroArrivalsSchema = z.array(
+const metroArrivalsSchema = z.array(
   z.object({ station: z.string(), to: z.string(), at: instantSchema }),
 );
 export type MetroArrivals = z.infer<typeof metroArrivalsSchema>;
 
 /** Each part is null when its feed is unavailable. */
-export const transitSchema = z.object({
+const transitSchema = z.object({
   bikes: z.nullable(bikeFeedSchema),
   buses: z.nullable(busFeedSchema),
   metroSchedule: z.nullable(metroScheduleSchema),

@@ -16,7 +16,7 @@ export const conditionSchema = z.enum([
 ]);
 export type Condition = z.infer<typeof conditionSchema>;
 
-export const forecastSchema = z.object({
+const forecastSchema = z.object({
   temperatures: z.array(z.object({ at: instantSchema, celsius: z.number() })),
   /** Three-hour blocks. */
   blocks: z.array(
@@ -28,7 +28,7 @@ export const forecastSchema = z.object({
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
-export const observationSchema = z.object({
+const observationSchema = z.object({
   observedAt: instantSchema,
   celsius: measurementSchema,
   humidityPercent: measurementSchema,
@@ -37,7 +37,7 @@ export const observationSchema = z.object({
 });
 export type Observation = z.infer<typeof observationSchema>;
 
-export const airQualitySchema = z.object({
+const airQualitySchema = z.object({
   observedAt: instantSchema,
   siteName: z.string(),
   aqi: z.number(),

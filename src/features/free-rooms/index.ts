@@ -1,6 +1,5 @@
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
-export { FreeRoomRow } from './components/FreeRoomRow';
 export { FreeRoomWarnings } from './components/FreeRoomWarnings';
 export { useFreeRooms, type FreeRooms } from './data/useFreeRooms';
 export { useGapSuggestions, type GapProps } from './data/useGapSuggestions';

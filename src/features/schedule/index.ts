@@ -2,7 +2,7 @@ export { CourseSettings } from './components/CourseSettings';
 export { MeetingSheet, OwnEntrySheet } from './components/lazySheets';
 export { MeetingRow } from './components/MeetingRow';
 export { TimetableStatus } from './components/TimetableStatus';
-export { getClassesQuery, getClassTimetableQuery, getUnitsQuery } from './data/classQueries';
+export { getClassesQuery, getClassTimetableQuery } from './data/classQueries';
 export { ownEntryDataSource } from './data/customizations';
 export { setWeekCleared } from './data/meetingChanges';
 export {

@@ -26,7 +26,7 @@ export function findBuilding(
   return campusData.campuses[campusId].buildings.find(({ id }) => id === rooms[0]?.buildingCode);
 }
 
-export function getVenuePosition(campusData: CampusData, venue: Venue): Position {
+function getVenuePosition(campusData: CampusData, venue: Venue): Position {
   return (findBuilding(campusData, venue) ?? campusData.campuses[venue.campusId]).position;
 }
 

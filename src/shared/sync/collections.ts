@@ -46,7 +46,6 @@ export const examDetailsSchema = z.object({
   end: instantSchema,
   room: createTextSchema(SYNC_LIMITS.roomLength),
 });
-export type ExamDetails = z.infer<typeof examDetailsSchema>;
 
 /** Automatic exams are derived. Only the student's additions, edits and removals are stored. */
 const storedExamSchema = z.object({
@@ -61,7 +60,7 @@ const storedExamSchema = z.object({
 export type StoredExam = z.infer<typeof storedExamSchema>;
 export const examCollection = defineCollection({ name: 'exams', itemSchema: storedExamSchema });
 
-export const checklistItemSchema = z.object({
+const checklistItemSchema = z.object({
   text: createTextSchema(SYNC_LIMITS.checklistTextLength),
   done: z.boolean(),
 });

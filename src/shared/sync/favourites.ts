@@ -14,7 +14,7 @@ export interface Favourites {
 }
 
 /** `replicas` is the value of `favouriteCollection.record`. */
-export function listFavouriteIds(replicas: Replicas<Favourite>, kind: string): string[] {
+function listFavouriteIds(replicas: Replicas<Favourite>, kind: string): string[] {
   const favourites = listSyncedItems(replicas).filter(favourite => favourite.kind === kind);
   return sortBy(favourites, ({ savedAt }) => savedAt).map(({ itemId }) => itemId);
 }

@@ -66,7 +66,7 @@ export function listSavedItems<Snapshot>(
 }
 
 /** A null `snapshot` removes the item. */
-export function setSavedItem<Snapshot>(
+function setSavedItem<Snapshot>(
   runtime: Runtime,
   kind: SavedKind<Snapshot>,
   itemId: string,

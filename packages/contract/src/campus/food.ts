@@ -15,14 +15,14 @@ export const FOOD_CATEGORIES = [
   'drinks',
   'other',
 ] as const;
-export const foodCategorySchema = z.enum(FOOD_CATEGORIES);
+const foodCategorySchema = z.enum(FOOD_CATEGORIES);
 export type FoodCategory = z.infer<typeof foodCategorySchema>;
 
 export const PRICE_LEVELS = [1, 2, 3, 4] as const;
 export type PriceLevel = (typeof PRICE_LEVELS)[number];
 
 /** If `closesAt` is not later than `opensAt`, the period ends on the next day. */
-export const openingPeriodSchema = z.object({
+const openingPeriodSchema = z.object({
   /** The days on which the period starts. */
   weekdays: z.array(weekdaySchema).check(z.minLength(1)),
   opensAt: clockTimeSchema,

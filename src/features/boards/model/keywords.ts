@@ -11,7 +11,7 @@ export const keywordSchema = z.object({ text: z.string(), addedAt: z.number() })
 export type Keyword = z.infer<typeof keywordSchema>;
 
 /** Splits typed input at commas, and drops quotation marks and zero-width characters. */
-export function splitKeywordInput(input: string): string[] {
+function splitKeywordInput(input: string): string[] {
   return input
     .replace(/[\p{Cf}"“”「」]/gu, '')
     .split(/[,，、;；\n]/)

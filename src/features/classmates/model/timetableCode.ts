@@ -7,7 +7,7 @@ const CODE_PREFIX = 'NEXTBELL:';
 const CODE_VERSION = 1;
 const CODE_PATTERN = /^NEXTBELL:(\d+):(\w+):(.*)$/s;
 /** A larger QR code is too dense to scan from a small phone's screen. */
-export const MAX_CODE_BYTES = 1200;
+const MAX_CODE_BYTES = 1200;
 export const MAX_NICKNAME_LENGTH = 30;
 
 const busySlotSchema = z
@@ -46,11 +46,19 @@ export function computeChecksum(text: string): string {
 
 export function isOversize(code: string): boolean {
   // Each escape sequence stands for one UTF-8 byte.
-  return code.length > MAX_CODE_BYTES || encodeURI(code).replace(/%../g, '.').length > MAX_CODE_BYTES;
+  return (
+    code.length > MAX_CODE_BYTES || encodeURI(code).replace(/%../g, '.').length > MAX_CODE_BYTES
+  );
 }
 
 export function encodeTimetable({ id, nickname, termId, slots }: SharedTimetable): string {
-  const rows = slots.map(slot => [slot.weekday, slot.periodStart, slot.periodEnd, WEEK_PARITIES.indexOf(slot.weeks), slot.courseName]);
+  const rows = slots.map(slot => [
+    slot.weekday,
+    slot.periodStart,
+    slot.periodEnd,
+    WEEK_PARITIES.indexOf(slot.weeks),
+    slot.courseName,
+  ]);
   const json = JSON.stringify([id, nickname, termId, rows]);
   return `${CODE_PREFIX}${CODE_VERSION}:${computeChecksum(json)}:${json}`;
 }
@@ -67,13 +75,17 @@ function parsePayload(json: string): SharedTimetable {
   return sharedTimetableSchema.parse({ id, nickname, termId, slots });
 }
 
-export function decodeTimetable(code: string): { timetable: SharedTimetable } | { error: CodeError } {
+export function decodeTimetable(
+  code: string,
+): { timetable: SharedTimetable } | { error: CodeError } {
   if (!code.startsWith(CODE_PREFIX)) return { error: 'foreign' };
   const [, version, checksum, json = ''] = CODE_PATTERN.exec(code) ?? [];
   if (Number(version) > CODE_VERSION) return { error: 'newerVersion' };
   try {
     if (isOversize(code)) return { error: 'oversize' };
-    return checksum === computeChecksum(json) ? { timetable: parsePayload(json) } : { error: 'damaged' };
+    return checksum === computeChecksum(json)
+      ? { timetable: parsePayload(json) }
+      : { error: 'damaged' };
   } catch {
     return { error: 'damaged' };
   }

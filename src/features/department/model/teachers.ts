@@ -15,7 +15,7 @@ export interface Teacher {
 /** The timetable's words for "various teachers" and "not assigned". */
 const PLACEHOLDER_NAME_PATTERN = /各教師|未定|待聘/;
 
-export function isSameName(first: string, second: string): boolean {
+function isSameName(first: string, second: string): boolean {
   return normalizeText(first) === normalizeText(second);
 }
 

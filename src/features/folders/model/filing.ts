@@ -6,7 +6,7 @@ import type { Meeting, Schedule, ScheduledCourse } from '@/shared/schedule/types
 import type { Photo } from './photo';
 
 /** The board is often photographed just before or after the bell. */
-export const CLASS_MARGIN_MS = 10 * MINUTE_MS;
+const CLASS_MARGIN_MS = 10 * MINUTE_MS;
 
 export interface ImportGroup {
   meeting: Meeting;

@@ -21,7 +21,7 @@ interface Progress {
 }
 
 /** (target × total weight − points so far) / remaining weight. Null if there is no weight at all. */
-export function solveTarget(target: number, progress: Progress): Requirement | null {
+function solveTarget(target: number, progress: Progress): Requirement | null {
   const { points, completedWeight, remainingWeight } = progress;
   const totalWeight = completedWeight + remainingWeight;
   if (totalWeight === 0) return null;

@@ -4,7 +4,7 @@ import { listSlotTimes } from '@/shared/schedule/meetings';
 import type { Schedule, ScheduledSlot } from '@/shared/schedule/types';
 
 /** `10:10–12:00`. */
-export function formatSlotTimes(schedule: Schedule, slot: ScheduledSlot): string {
+function formatSlotTimes(schedule: Schedule, slot: ScheduledSlot): string {
   const times = listSlotTimes(schedule, slot).flat();
   return [times[0], times.at(-1)].join('–');
 }

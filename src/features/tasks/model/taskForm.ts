@@ -85,7 +85,7 @@ export function listReminderTimes(
   return sortBy([...times], time => time);
 }
 
-export function toReminderChoice(times: Instant[], due: Instant): ReminderChoice {
+function toReminderChoice(times: Instant[], due: Instant): ReminderChoice {
   const getLeadMinutes = (time: Instant): number => (due - time) / MINUTE_MS;
   return {
     leadMinutes: times

@@ -16,7 +16,6 @@ const LONG_BREAK_MS = 15 * MINUTE_MS;
 const ROUNDS_PER_LONG_BREAK = 4;
 
 export const studyModeSchema = z.enum(['pomodoro', 'stopwatch']);
-export type StudyMode = z.infer<typeof studyModeSchema>;
 
 /** Holds copies of the names, so that the history outlives the course and the task. */
 export const studySubjectSchema = z.object({

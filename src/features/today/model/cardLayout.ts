@@ -1,7 +1,7 @@
 import type { CardOrder } from '@/shared/sync';
 
 /** In default order. */
-export const CARD_IDS = [
+const CARD_IDS = [
   'shortcuts',
   'classes',
   'exams',
