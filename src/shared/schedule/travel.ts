@@ -26,6 +26,14 @@ export function findBuilding(
   return campusData.campuses[campusId].buildings.find(({ id }) => id === rooms[0]?.buildingCode);
 }
 
+export function findLibraryBuilding(
+  { campuses, library }: CampusData,
+  campusId: CampusId,
+): Landmark | undefined {
+  const { buildingId } = library.branches[campusId];
+  return campuses[campusId].buildings.find(({ id }) => id === buildingId);
+}
+
 function getVenuePosition(campusData: CampusData, venue: Venue): Position {
   return (findBuilding(campusData, venue) ?? campusData.campuses[venue.campusId]).position;
 }

@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedStatus, listUniquePosts } from '@/features/boards';
-import { formatSlots, useSchedule } from '@/features/schedule';
+import { CourseListSection } from '@/features/course';
+import { useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
-import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
-import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
-import { formatCourseName } from '@/shared/schedule/format';
 import { SyllabusOfficeHours } from '../components/SyllabusOfficeHours';
 import { TeacherContacts } from '../components/TeacherContacts';
 import { TeacherAvatar } from '../components/TeacherRow';
@@ -87,22 +84,11 @@ export function TeacherScreen(): ReactNode {
         label={t('department.teacher.timetable')}
         onPress={() => navigate('lookups', { teacher: name })}
       />
-      {teacher.courses.length > 0 && (
-        <Section title={t('department.teacher.courses')}>
-          <RowGroup>
-            {teacher.courses.map(course => (
-              <ListRow
-                key={course.id}
-                icon="book-outline"
-                tone={course.tone}
-                title={formatCourseName(course)}
-                subtitle={formatSlots(schedule, course.slots)}
-                onPress={() => navigate('course', { id: course.id })}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      <CourseListSection
+        title={t('department.teacher.courses')}
+        schedule={schedule}
+        courses={teacher.courses}
+      />
     </Screen>
   );
 }

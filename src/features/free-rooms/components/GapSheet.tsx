@@ -12,17 +12,14 @@ import type { DestinationParams } from '@/shared/navigation/destination';
 import type { DestinationId } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { estimateWalkFromVenue, type Venue } from '@/shared/schedule/travel';
+import { estimateWalkFromVenue, findLibraryBuilding, type Venue } from '@/shared/schedule/travel';
 import { useGapSuggestions, type GapProps } from '../data/useGapSuggestions';
 import { FreeRoomRow } from './FreeRoomRow';
 import { FreeRoomWarnings } from './FreeRoomWarnings';
 
 /** Null if the library's building is unknown. */
 function estimateLibraryWalkMinutes(campusData: CampusData, venue: Venue): number | null {
-  const { buildingId } = campusData.library.branches[venue.campusId];
-  const building = campusData.campuses[venue.campusId].buildings.find(
-    ({ id }) => id === buildingId,
-  );
+  const building = findLibraryBuilding(campusData, venue.campusId);
   return building ? estimateWalkFromVenue(campusData, venue, building.position) : null;
 }
 

@@ -3,6 +3,7 @@ import type { LibraryAccount } from '@nextbell/contract/libraryAccount';
 import { t } from 'i18next';
 import type { ArrivalAlert } from '@/device/types';
 import { buildPath } from '@/shared/navigation/link';
+import { findLibraryBuilding } from '@/shared/schedule/travel';
 import { findCampusId, listLoansDueWithin, listReadyHolds, URGENT_DAYS } from './account';
 import { formatTitles } from './format';
 
@@ -11,11 +12,11 @@ const BUILDING_RADIUS_METERS = 100;
 const CAMPUS_RADIUS_METERS = 300;
 
 function getLibraryRegion(
-  { campuses, library }: CampusData,
+  campusData: CampusData,
   campusId: CampusId,
 ): Pick<ArrivalAlert, 'position' | 'radiusMeters'> {
-  const campus = campuses[campusId];
-  const building = campus.buildings.find(({ id }) => id === library.branches[campusId].buildingId);
+  const campus = campusData.campuses[campusId];
+  const building = findLibraryBuilding(campusData, campusId);
   return building
     ? { position: building.position, radiusMeters: BUILDING_RADIUS_METERS }
     : { position: campus.position, radiusMeters: CAMPUS_RADIUS_METERS };

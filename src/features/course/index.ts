@@ -1,0 +1,1 @@
+export { CourseListSection } from './components/CourseListSection';
