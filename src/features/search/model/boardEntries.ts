@@ -11,8 +11,8 @@ import { formatCourseName } from '@/shared/schedule/format';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import type { SearchEntry } from './entry';
 
-/** The school lists this, "various teachers", in place of a name. */
-const PLACEHOLDER_TEACHER_NAME = '各教師';
+/** The school lists "various teachers" or "undecided" in place of a name. */
+const PLACEHOLDER_NAME_PATTERN = /各教師|未定|待聘/;
 
 /** The student's own teachers first, then the rest of the department. */
 export function listTeacherEntries(
@@ -22,7 +22,7 @@ export function listTeacherEntries(
   const names = [
     ...courses.flatMap(({ teachers }) => teachers),
     ...faculty.map(({ name }) => name),
-  ].filter(name => name !== PLACEHOLDER_TEACHER_NAME);
+  ].filter(name => !PLACEHOLDER_NAME_PATTERN.test(name));
   return uniqueBy(names, name => name).map(name => {
     const member = faculty.find(candidate => candidate.name === name);
     const taughtCourses = courses.filter(({ teachers }) => teachers.includes(name));

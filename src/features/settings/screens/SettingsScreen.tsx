@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncSection } from '@/features/sync';
+import { TranslationSettings } from '@/features/translation';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
@@ -16,13 +17,15 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')}>
       <ProfileCard />
       <Deferred>
+        <DestinationRows ids={['review']} />
         <Section title={t('settings.day')}>
           <DestinationRows ids={['reminders', 'commute', 'calendarExport']} />
         </Section>
         <Section title={t('settings.personalization')}>
-          <DestinationRows ids={['theme', 'arrange', 'features']} />
+          <DestinationRows ids={['theme', 'arrange', 'features', 'widgets']} />
         </Section>
         <DisplaySection />
+        <TranslationSettings />
         <Section title={t('settings.security')}>
           <DestinationRows ids={['lock', 'permissions', 'privacy']} />
         </Section>
