@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { Countdown } from '@/device/timeline';
-import { Banner } from '@/shared/design-system/Banner';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Column } from '@/shared/design-system/Layout';
@@ -11,6 +10,7 @@ import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { formatDuration } from '@/shared/i18n/format';
+import { NotificationSettingsBanner } from '@/shared/runtime/NotificationSettingsBanner';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useAreNotificationsDenied } from '@/shared/runtime/useAreNotificationsDenied';
 import { useNow } from '@/shared/runtime/useNow';
@@ -39,15 +39,7 @@ export function CountdownSection({ countdowns }: { countdowns: Countdown[] }): R
     <Section title={t('widgets.countdowns.title')}>
       <Column gap={12}>
         {areNotificationsDenied && !usesLiveActivities && (
-          <Banner
-            tone="orange"
-            icon="notifications-off-outline"
-            title={t('widgets.countdowns.notificationsOff')}
-            action={{
-              label: t('common.openSettings'),
-              onPress: () => runAction(device.system.openAppSettings()),
-            }}
-          />
+          <NotificationSettingsBanner title={t('widgets.countdowns.notificationsOff')} />
         )}
         {running.map(countdown => (
           <CountdownCard key={countdown.id} countdown={countdown} />
