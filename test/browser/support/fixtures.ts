@@ -18,6 +18,11 @@ export const test = baseTest.extend({
     await clearFirestore();
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
+    // React logs the errors that an error boundary catches.
+    page.on(
+      'console',
+      message => /^\w*Error\b/.test(message.text()) && pageErrors.push(message.text()),
+    );
     await provide(createAppDriver(page));
     expect(pageErrors).toEqual([]);
   },
