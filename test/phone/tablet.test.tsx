@@ -6,6 +6,12 @@ import { renderSignedInApp } from './support/renderApp';
 
 const TABLET_DIMENSIONS = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
+// Preloading would outlast this test and import modules after Jest's teardown.
+jest.mock('@/shared/runtime/lazyComponent', () => ({
+  ...jest.requireActual('@/shared/runtime/lazyComponent'),
+  preloadLazyComponents: async () => undefined,
+}));
+
 configure({ asyncUtilTimeout: 60_000 });
 
 let stopBackend;
