@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { TYPOGRAPHY } from '@/shared/design-system/tokens';
+import { Text } from '@/shared/design-system/Text';
 import { formatMinutes } from '@/shared/i18n/format';
 import { describeCard, type CardText } from '../model/describeCard';
 import { fitFontSize } from '../model/fitText';
@@ -12,6 +12,8 @@ import { CanvasText } from './CanvasText';
 import { BookStack, RankingBars, WeekdayBars } from './charts';
 import { BellOrbits, Checkboxes, DayDots, DayRays } from './illustrations';
 import { SummaryTiles } from './SummaryTiles';
+
+const WORDMARK_STYLE = { flex: 1, fontSize: 18, lineHeight: 24, letterSpacing: -0.5 };
 
 function CardArtwork({ card }: { card: Exclude<ReviewCard, { kind: 'summary' }> }): ReactNode {
   switch (card.kind) {
@@ -82,9 +84,13 @@ export const CardCanvas = memo(function CardCanvas({
         </Column>
       )}
       <Row>
-        <CanvasText size={18} weight="normal" color={palette.ink} style={styles.wordmark}>
+        <Text
+          variant="wordmark"
+          allowFontScaling={false}
+          style={{ ...WORDMARK_STYLE, color: palette.ink }}
+        >
           {t('common.appName')}
-        </CanvasText>
+        </Text>
         <CanvasText size={15} color={palette.ink} style={styles.term}>
           {termId}
         </CanvasText>
@@ -95,6 +101,5 @@ export const CardCanvas = memo(function CardCanvas({
 
 const styles = StyleSheet.create({
   canvas: { ...CARD_SIZE, padding: CARD_PADDING, paddingTop: 40, paddingBottom: 24 },
-  wordmark: { flex: 1, fontFamily: TYPOGRAPHY.wordmark.fontFamily, letterSpacing: -0.5 },
   term: { flex: 1, textAlign: 'right' },
 });

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   centered: { textAlign: 'center' },
   weekdayBar: { borderRadius: 28 },
-  rankingBar: { height: 22, borderRadius: 11 },
+  rankingBar: { height: 34, borderRadius: 17 },
   spine: { borderRadius: 7, paddingHorizontal: 12 },
   spineBand: {
     width: 5,

@@ -17,6 +17,8 @@ const CARD_GAP = 12;
 const RESERVED_HEIGHT = 290;
 /** Keeps the smallest text on a card at 11 points. */
 const MIN_SCALE = 0.79;
+/** Leaves the edge of the next card visible on a phone. */
+const MAX_SCALE = 0.9;
 
 interface StoryPagerProps {
   cards: ReviewCard[];
@@ -43,7 +45,7 @@ export function StoryPager({
     (pagerWidth - 2 * PAGE_MARGIN) / CARD_SIZE.width,
     (windowSize.height - RESERVED_HEIGHT) / CARD_SIZE.height,
   );
-  const scale = clamp(fittingScale, MIN_SCALE, 1);
+  const scale = clamp(fittingScale, MIN_SCALE, MAX_SCALE);
   const frameSize = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale };
   const pageWidth = frameSize.width + CARD_GAP;
 
@@ -66,6 +68,10 @@ export function StoryPager({
         disableIntervalMomentum
         scrollEventThrottle={32}
         onLayout={event => setPagerWidth(event.nativeEvent.layout.width)}
+        // Keeps the current card centered when the window is resized.
+        onContentSizeChange={() =>
+          scrollRef.current?.scrollTo({ x: cardIndex * pageWidth, animated: false })
+        }
         onScroll={({ nativeEvent }) =>
           onCardIndexChange(
             clamp(Math.round(nativeEvent.contentOffset.x / pageWidth), 0, cards.length - 1),
