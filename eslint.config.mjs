@@ -15,7 +15,8 @@ const NATIVE_ONLY_LIBRARIES = [
   '@swan-io/react-native-browser',
   'react-native-(background-fetch|bootsplash|device-info|haptic-feedback|keychain)',
   'react-native-(linear-gradient|localize|permissions|share|view-shot|file-access|image-picker)',
-  'react-native-(html-to-pdf|maps|nitro|vision-camera|wifi-reborn)',
+  'react-native-(change-icon|html-to-pdf|maps|nitro|vision-camera)',
+  '@sbaiahmed1/',
   '@react-native-(camera-roll|clipboard|documents|ml-kit)/',
   '@nextbell/(?!contract)',
 ];

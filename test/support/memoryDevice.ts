@@ -1,4 +1,5 @@
 import { DEFAULT_NOW } from '../../dev/environment';
+import { createMemoryExtensions } from './memoryExtensions';
 import { createMemoryMediaStore } from './memoryMediaStore';
 import { createMemoryNotifier } from './memoryNotifier';
 
@@ -38,6 +39,8 @@ export function createMemoryDevice() {
   };
   return {
     clock,
+    location: { arrivalAlerts: { replaceAll: async () => undefined } },
+    extensions: createMemoryExtensions(),
     mediaStore: createMemoryMediaStore(),
     network,
     notifier: createMemoryNotifier(),

@@ -1,6 +1,7 @@
 import { getErrorCode, type ErrorCode, type Instant } from '@nextbell/contract';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { useIsBesideDetail } from '../navigation/listPane';
 import { useIsFocusedDeferred } from '../navigation/useIsFocusedDeferred';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordEntry } from '../storage/useRecord';
@@ -32,9 +33,13 @@ export function useCachedQuery<Output>(
   const runtime = useRuntime();
   const entry = useRecordEntry(query.record);
   const isFocused = useIsFocusedDeferred();
+  const isBesideDetail = useIsBesideDetail();
   const isOnline = useIsOnline();
   const { error, isFetching } = useQuery(
-    { ...getQueryOptions(runtime, query), enabled: isEnabled && isFocused && entry !== undefined },
+    {
+      ...getQueryOptions(runtime, query),
+      enabled: isEnabled && (isFocused || isBesideDetail) && entry !== undefined,
+    },
     getQueryClient(runtime),
   );
 

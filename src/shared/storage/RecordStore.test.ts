@@ -72,3 +72,7 @@ test('writes requested during a clear are discarded', async () => {
 
   expect(device.storage.values.size).toBe(0);
 });
+
+test('getAll returns an array for an array of definitions', () => {
+  expect(openStore(createMemoryDevice()).getAll([counterRecord])).toStrictEqual([0]);
+});

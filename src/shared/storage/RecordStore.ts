@@ -55,7 +55,13 @@ export class RecordStore {
     return entry ? entry.value : definition.initialValue;
   }
 
+  /** Returns an array for an array of definitions, and an object for an object. */
   getAll<Values>(definitions: RecordsOf<Values>): Values {
+    if (Array.isArray(definitions)) {
+      return definitions.map((definition: RecordDefinition<unknown>) =>
+        this.get(definition),
+      ) as Values;
+    }
     const entries = Object.entries<RecordDefinition<unknown>>(definitions);
     return Object.fromEntries(
       entries.map(([name, definition]) => [name, this.get(definition)]),

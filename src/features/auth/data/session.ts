@@ -13,6 +13,8 @@ async function clearDeviceData({ device }: Runtime): Promise<void> {
     device.secureStore.clear(),
     device.notifier.cancelAll(),
     device.mediaStore.clear(),
+    device.location.arrivalAlerts.replaceAll([]),
+    device.extensions.clear(),
   ]);
 }
 

@@ -11,7 +11,7 @@ import { SearchField } from '@/shared/design-system/SearchField';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
-import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { usePosition } from '@/shared/runtime/usePosition';
@@ -41,7 +41,7 @@ export function FoodScreen(): ReactNode {
   const [searchKey, setSearchKey] = useState(0);
   const [isSortedByDistance, setIsSortedByDistance] = useState(true);
   const [isMapShown, setIsMapShown] = useState(false);
-  const [openPlaceId, setOpenPlaceId] = useState<string | null>(null);
+  const [openPlaceId, setOpenPlaceId] = useState(useDestinationParams().id ?? null);
 
   const sortOrigin = isSortedByDistance ? positionState.position : null;
   const places = useMemo(() => {
