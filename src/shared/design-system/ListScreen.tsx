@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './Screen';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 import { createStyles } from './theme';
@@ -31,6 +32,7 @@ export function ListScreen<Item>({
     <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
       <View style={styles.list}>
         <FlashList
+          CellRendererComponent={ListCell}
           keyboardShouldPersistTaps="handled"
           // The default keeps the old first row in view, which hides new results after filtering.
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { runAfterPaint } from '../runtime/useHasPainted';
 import { Row } from './Layout';
 import { GroupedRow, ListScreen } from './ListScreen';
 import type { ScreenFrameProps } from './ScreenFrame';
@@ -38,12 +39,8 @@ export function SectionListScreen<Item extends { id: string }>({
   ...screenProps
 }: SectionListScreenProps<Item>): ReactNode {
   const styles = useStyles();
-  // Not `useHasPainted`: FlashList reads past the end of `data` if that grows in an interrupted transition.
   const [paintedKey, setPaintedKey] = useState<string | null>(null);
-  useEffect(
-    () => void requestAnimationFrame(() => setTimeout(() => setPaintedKey(contentKey), 0)),
-    [contentKey],
-  );
+  useEffect(() => runAfterPaint(() => setPaintedKey(contentKey)), [contentKey]);
   const hasPainted = paintedKey === contentKey;
   const rows = sections.flatMap(section => section.items.map(item => ({ section, item })));
 

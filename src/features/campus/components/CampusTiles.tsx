@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsFreshman } from '@/features/freshman';
 import { Section } from '@/shared/design-system/Section';
 import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
+import { useNavigate } from '@/shared/navigation/useNavigate';
 
 const SECTIONS = [
   {
@@ -41,8 +42,14 @@ const SECTIONS = [
 export function CampusTiles({ campusId }: { campusId: CampusId }): ReactNode {
   const { t } = useTranslation();
   const isFreshman = useIsFreshman();
+  const navigate = useNavigate();
+  const featuresAction = { label: t('search.features.title'), onPress: () => navigate('features') };
   return SECTIONS.map(({ name, ids }) => (
-    <Section key={name} title={t(`campus.${name}`)}>
+    <Section
+      key={name}
+      title={t(`campus.${name}`)}
+      action={name === 'life' ? featuresAction : undefined}
+    >
       <DestinationTiles
         ids={ids.filter(id => isFreshman || id !== 'freshman')}
         params={{ campus: campusId }}

@@ -8,7 +8,6 @@ import { TransitSummary } from '@/features/transit';
 import { WeatherSummaryRow } from '@/features/weather';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
-import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { IconButton } from '@/shared/design-system/IconButton';
@@ -54,12 +53,6 @@ export function CampusScreen(): ReactNode {
       </RowGroup>
       <Deferred>
         <CampusTiles campusId={campusId} />
-        <Button
-          variant="link"
-          icon="apps-outline"
-          label={t('search.features.title')}
-          onPress={() => navigate('features')}
-        />
         <TransitSummary venue={{ campusId, rooms: [] }} />
       </Deferred>
     </Screen>
