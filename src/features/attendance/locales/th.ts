@@ -1,0 +1,43 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'การเข้าเรียน',
+  view: { courses: 'รายวิชา', records: 'ประวัติ', allTerms: 'ทุกเทอม' },
+  absences: 'ขาดเรียน',
+  absencesLeft_other: 'ขาดได้อีก {{count}} คาบ',
+  overLimit_other: 'ขาดเกิน {{count}} คาบ',
+  left: 'เหลือ {{periods}}',
+  over: 'เกิน {{periods}}',
+  unit: { left: 'ที่เหลือ', over: 'ที่เกิน' },
+  used: 'ขาด {{used}} จากสูงสุด {{limit}} คาบ',
+  ofLimit: 'จาก {{limit}}',
+  nearLimit: 'ใกล้เกินเกณฑ์',
+  talkToTeacher: 'ควรคุยกับอาจารย์',
+  allClear: 'ยังปกติ',
+  noLimit: 'ไม่จำกัด',
+  byCourse: 'คาบที่ยังขาดได้',
+  ambiguous: '{{periods}} คาบอาจเป็นของวิชาที่เวลาชนกัน',
+  unmatched_other: 'คาบที่ขาด {{count}} คาบไม่ตรงกับตารางเรียน',
+  method:
+    'นับเป็นคาบ ขาดได้ไม่เกินหน่วยกิต × {{weeks}} สัปดาห์ ÷ 3 วิชา 0 หน่วยกิตใช้จำนวนคาบต่อสัปดาห์ ไม่นับการมาสายและการลา อาจารย์อาจใช้เกณฑ์ที่เข้มกว่านี้',
+  periods_other: 'คาบ {{periods}}',
+  kind: { absent: 'ขาด', late: 'สาย', leave: 'ลา' },
+  periodsOfKind: { absent: 'คาบที่ขาด', late: 'คาบที่สาย', leave: 'คาบที่ลา' },
+  noClass: 'ไม่อยู่ในตารางเรียน',
+  leaveRequested: 'ยื่นลาแล้ว',
+  skippedRows_other: 'อ่านข้อมูลจากมหาวิทยาลัยไม่ได้ {{count}} แถว',
+  nothingOnRecord: 'ไม่มีประวัติ',
+  noCourses: { title: 'ยังไม่มีเกณฑ์', message: 'จะแสดงเมื่อเทอมนี้มีกำหนดการและวิชาเรียน' },
+  clean: { title: 'เข้าเรียนครบ', message: 'เทอมนี้ไม่มีประวัติขาด ลา หรือมาสาย' },
+  military: 'การเกณฑ์ทหาร',
+  conduct: {
+    title: 'ความดีและโทษ',
+    commendation: 'ชมเชย',
+    minorMerit: 'ความดีขั้นต้น',
+    majorMerit: 'ความดีขั้นสูง',
+    reprimand: 'ตักเตือน',
+    minorDemerit: 'โทษสถานเบา',
+    majorDemerit: 'โทษสถานหนัก',
+  },
+};

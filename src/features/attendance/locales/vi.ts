@@ -1,0 +1,43 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Chuyên cần',
+  view: { courses: 'Môn học', records: 'Lịch sử', allTerms: 'Mọi kỳ' },
+  absences: 'Tiết vắng',
+  absencesLeft_other: 'Được vắng {{count}} tiết nữa',
+  overLimit_other: 'Vắng quá {{count}} tiết',
+  left: 'Còn {{periods}}',
+  over: 'Quá {{periods}}',
+  unit: { left: 'còn lại', over: 'vượt' },
+  used: 'Đã vắng {{used}}, tối đa {{limit}}',
+  ofLimit: 'trên {{limit}}',
+  nearLimit: 'Gần giới hạn',
+  talkToTeacher: 'Hãy gặp giảng viên',
+  allClear: 'Vẫn ổn',
+  noLimit: 'Không giới hạn',
+  byCourse: 'Còn được vắng',
+  ambiguous: '{{periods}} tiết có thể thuộc môn trùng lịch',
+  unmatched_other: '{{count}} tiết vắng không khớp lịch học của bạn',
+  method:
+    'Tính theo tiết. Giới hạn là số tín chỉ × {{weeks}} tuần ÷ 3; môn 0 tín chỉ dùng số tiết mỗi tuần. Không tính đi muộn và nghỉ phép. Giảng viên có thể quy định chặt hơn.',
+  periods_other: 'Tiết {{periods}}',
+  kind: { absent: 'Vắng', late: 'Muộn', leave: 'Có phép' },
+  periodsOfKind: { absent: 'Tiết vắng', late: 'Tiết đi muộn', leave: 'Tiết nghỉ phép' },
+  noClass: 'Không có trong lịch học',
+  leaveRequested: 'Đã xin nghỉ',
+  skippedRows_other: 'Không đọc được {{count}} dòng trên trang của trường',
+  nothingOnRecord: 'Chưa có ghi nhận',
+  noCourses: { title: 'Chưa có giới hạn', message: 'Sẽ hiện khi học kỳ này có lịch và môn học.' },
+  clean: { title: 'Đi học đầy đủ', message: 'Kỳ này chưa ghi nhận vắng, muộn hay nghỉ phép.' },
+  military: 'Nghĩa vụ quân sự',
+  conduct: {
+    title: 'Khen thưởng, kỷ luật',
+    commendation: 'Biểu dương',
+    minorMerit: 'Thành tích nhỏ',
+    majorMerit: 'Thành tích lớn',
+    reprimand: 'Khiển trách',
+    minorDemerit: 'Vi phạm nhẹ',
+    majorDemerit: 'Vi phạm nặng',
+  },
+};

@@ -1,0 +1,41 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Kalender kampus',
+  view: 'Tampilan',
+  mode: { month: 'Bulan', list: 'Daftar' },
+  weekOf: 'Pekan {{week}} dari {{weekCount}}',
+  startsIn_other: 'Kuliah mulai {{count}} hari lagi',
+  progress: 'Progres semester',
+  nextHoliday: 'Libur terdekat',
+  daysLeft: 'Sisa hari',
+  weekColumn: 'Pkn',
+  previousMonth: 'Bulan sebelumnya',
+  nextMonth: 'Bulan berikutnya',
+  nothingListed: 'Tidak ada agenda',
+  showEarlier: 'Lihat yang lalu',
+  staffCount_other: '{{count}} agenda staf',
+  search: 'Cari di kalender',
+  noMatches: 'Tidak ada hasil',
+  noMatchesMessage: 'Coba “放假” (libur), “期末考” (UAS), atau “退費” (refund).',
+  showingBundled: 'Menampilkan tanggal utama bawaan Nextbell.',
+  termsUnread: 'Kalender {{terms}} tidak terbaca, tanggal mungkin tidak lengkap',
+  openSource: 'Buka kalender kampus',
+  milestones: {
+    classesStart: 'Mulai kuliah',
+    midterms: 'UTS',
+    finals: 'UAS',
+    flexibleWeeks: 'Pekan kuliah fleksibel',
+    vacationStart: 'Mulai libur',
+  },
+  kinds: {
+    closure: 'Kuliah ditiadakan',
+    holiday: 'Libur',
+    exam: 'Ujian',
+    term: 'Semester',
+    deadline: 'Tenggat',
+    other: 'Kampus',
+    staff: 'Untuk staf',
+  },
+};

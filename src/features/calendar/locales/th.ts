@@ -1,0 +1,41 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'ปฏิทินการศึกษา',
+  view: 'มุมมอง',
+  mode: { month: 'เดือน', list: 'รายการ' },
+  weekOf: 'สัปดาห์ {{week}} จาก {{weekCount}}',
+  startsIn_other: 'เปิดเรียนในอีก {{count}} วัน',
+  progress: 'ความคืบหน้าเทอม',
+  nextHoliday: 'วันหยุดถัดไป',
+  daysLeft: 'วันที่เหลือ',
+  weekColumn: 'สป.',
+  previousMonth: 'เดือนก่อน',
+  nextMonth: 'เดือนถัดไป',
+  nothingListed: 'ไม่มีกำหนดการ',
+  showEarlier: 'แสดงวันก่อนหน้า',
+  staffCount_other: 'ของบุคลากร {{count}} รายการ',
+  search: 'ค้นหาในปฏิทิน',
+  noMatches: 'ไม่พบกำหนดการ',
+  noMatchesMessage: 'ลอง “放假” (วันหยุด) “期末考” (ปลายภาค) หรือ “退費” (คืนเงิน)',
+  showingBundled: 'แสดงกำหนดการหลักที่มากับ Nextbell',
+  termsUnread: 'อ่านปฏิทิน {{terms}} ไม่ได้ กำหนดการอาจไม่ครบ',
+  openSource: 'เปิดปฏิทินมหาวิทยาลัย',
+  milestones: {
+    classesStart: 'เปิดเรียน',
+    midterms: 'สอบกลางภาค',
+    finals: 'สอบปลายภาค',
+    flexibleWeeks: 'สัปดาห์เรียนแบบยืดหยุ่น',
+    vacationStart: 'เริ่มปิดเทอม',
+  },
+  kinds: {
+    closure: 'งดเรียน',
+    holiday: 'วันหยุด',
+    exam: 'สอบ',
+    term: 'เทอม',
+    deadline: 'ครบกำหนด',
+    other: 'มหาวิทยาลัย',
+    staff: 'บุคลากร',
+  },
+};

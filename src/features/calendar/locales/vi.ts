@@ -1,0 +1,41 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Lịch năm học',
+  view: 'Kiểu xem',
+  mode: { month: 'Tháng', list: 'Danh sách' },
+  weekOf: 'Tuần {{week}}/{{weekCount}}',
+  startsIn_other: 'Vào học sau {{count}} ngày',
+  progress: 'Tiến độ học kỳ',
+  nextHoliday: 'Ngày nghỉ tới',
+  daysLeft: 'Ngày còn lại',
+  weekColumn: 'Tuần',
+  previousMonth: 'Tháng trước',
+  nextMonth: 'Tháng sau',
+  nothingListed: 'Không có gì trên lịch',
+  showEarlier: 'Hiện ngày trước đó',
+  staffCount_other: '{{count}} lịch cán bộ',
+  search: 'Tìm trong lịch',
+  noMatches: 'Không có kết quả',
+  noMatchesMessage: 'Thử “放假” (nghỉ), “期末考” (thi cuối kỳ) hoặc “退費” (hoàn phí).',
+  showingBundled: 'Đang hiện các mốc chính có sẵn trong Nextbell.',
+  termsUnread: 'Không đọc được lịch {{terms}} nên có thể thiếu ngày',
+  openSource: 'Mở lịch của trường',
+  milestones: {
+    classesStart: 'Bắt đầu học',
+    midterms: 'Thi giữa kỳ',
+    finals: 'Thi cuối kỳ',
+    flexibleWeeks: 'Tuần học linh hoạt',
+    vacationStart: 'Bắt đầu kỳ nghỉ',
+  },
+  kinds: {
+    closure: 'Nghỉ học',
+    holiday: 'Nghỉ lễ',
+    exam: 'Thi',
+    term: 'Học kỳ',
+    deadline: 'Hạn chót',
+    other: 'Trường',
+    staff: 'Cán bộ',
+  },
+};

@@ -1,0 +1,9 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Kampus',
+  study: 'Belajar',
+  getAround: 'Jelajah',
+  life: 'Kehidupan kampus',
+};

@@ -1,0 +1,9 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'แคมปัส',
+  study: 'การเรียน',
+  getAround: 'เดินทาง',
+  life: 'ชีวิตนักศึกษา',
+};

@@ -1,0 +1,9 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Trường',
+  study: 'Học tập',
+  getAround: 'Đi lại',
+  life: 'Đời sống',
+};

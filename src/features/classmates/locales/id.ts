@@ -1,0 +1,45 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Teman',
+  unnamed: 'Teman',
+  view: { code: 'Kodeku', scan: 'Pindai', compare: 'Cocokkan' },
+  localData_other: 'Jadwal {{count}} teman',
+  code: {
+    label: 'Kode jadwalku',
+    hint: 'Jam sibuk semester {{term}}',
+    nickname: 'Panggilan',
+    tooLong: 'Maksimal {{max}} karakter',
+    containsId: 'Jangan cantumkan NIM di nama panggilan',
+    includeNames: 'Sertakan nama matkul',
+    privacy: 'Kode tidak memuat NIM, dan tidak ada data yang melewati server.',
+    oversizeTitle: 'Tak muat di satu kode',
+    oversizeMessage: 'Matikan nama matkul agar lebih ringkas.',
+  },
+  scan: {
+    hint: 'Arahkan kamera ke kode di ponsel temanmu.',
+    added: '{{name}} ditambahkan',
+    foreign: 'Itu bukan kode jadwal Nextbell',
+    damaged: 'Kode rusak. Minta temanmu menampilkannya lagi.',
+    oversize: 'Kode itu terlalu besar untuk jadwal',
+    newerVersion: 'Perbarui Nextbell untuk membacanya',
+    otherTerm: 'Itu kode semester lain. Minta kode baru.',
+    listFull: 'Maksimal {{max}} teman. Hapus satu dulu.',
+  },
+  compare: {
+    emptyTitle: 'Cari waktu yang pas untuk semua',
+    emptyMessage: 'Pindai kode temanmu untuk tahu kapan semua luang.',
+    scan: 'Pindai kode',
+    freePeriods: 'Semua luang',
+    noFreePeriods: 'Tidak ada sesi siang yang pas. Coba hapus centang seseorang.',
+    bookRoom: 'Pesan ruang',
+    week: 'Siapa sibuk',
+    people: 'Cocokkan dengan',
+    me: 'Aku',
+    allFree: 'Semua luang',
+    outdated: 'Dari semester {{term}}. Pindai kode baru.',
+    remove: 'Hapus {{name}}',
+    removed: '{{name}} dihapus',
+  },
+};

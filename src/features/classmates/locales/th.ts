@@ -1,0 +1,45 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'เพื่อนร่วมชั้น',
+  unnamed: 'เพื่อน',
+  view: { code: 'QR ของฉัน', scan: 'สแกน', compare: 'เทียบ' },
+  localData_other: 'ตารางเรียนของเพื่อน {{count}} คน',
+  code: {
+    label: 'QR ตารางเรียนของฉัน',
+    hint: 'เวลาที่ไม่ว่างในเทอม {{term}}',
+    nickname: 'ชื่อเล่น',
+    tooLong: 'ไม่เกิน {{max}} ตัวอักษร',
+    containsId: 'อย่าใส่รหัสนักศึกษาในชื่อเล่น',
+    includeNames: 'ใส่ชื่อวิชาด้วย',
+    privacy: 'QR ไม่มีรหัสนักศึกษาของคุณ และไม่มีข้อมูลผ่านเซิร์ฟเวอร์',
+    oversizeTitle: 'ข้อมูลมากเกินจะใส่ใน QR',
+    oversizeMessage: 'ปิดชื่อวิชาเพื่อลดขนาด',
+  },
+  scan: {
+    hint: 'หันกล้องไปที่ QR บนโทรศัพท์ของเพื่อน',
+    added: 'เพิ่ม {{name}} แล้ว',
+    foreign: 'นี่ไม่ใช่ QR ตารางเรียนของ Nextbell',
+    damaged: 'QR นี้เสียหาย ขอให้เพื่อนแสดงอีกครั้ง',
+    oversize: 'QR นี้ใหญ่เกินกว่าจะเป็นตารางเรียน',
+    newerVersion: 'อัปเดต Nextbell เพื่ออ่าน QR นี้',
+    otherTerm: 'QR นี้เป็นของเทอมอื่น โปรดขอ QR ใหม่',
+    listFull: 'เก็บเพื่อนได้ {{max}} คน โปรดลบออกก่อนหนึ่งคน',
+  },
+  compare: {
+    emptyTitle: 'หาเวลาที่ทุกคนสะดวก',
+    emptyMessage: 'สแกน QR ของเพื่อนเพื่อดูเวลาที่ว่างตรงกัน',
+    scan: 'สแกน QR',
+    freePeriods: 'ว่างตรงกันทุกคน',
+    noFreePeriods: 'ช่วงกลางวันไม่มีคาบว่างตรงกัน ลองเอาบางคนออก',
+    bookRoom: 'จองห้อง',
+    week: 'ใครไม่ว่าง',
+    people: 'เทียบกับ',
+    me: 'ฉัน',
+    allFree: 'ว่างทุกคน',
+    outdated: 'ของเทอม {{term}} โปรดสแกน QR ใหม่',
+    remove: 'ลบ {{name}}',
+    removed: 'ลบ {{name}} แล้ว',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Bạn học',
+  unnamed: 'Bạn học',
+  view: { code: 'Mã của tôi', scan: 'Quét', compare: 'So lịch' },
+  localData_other: 'Lịch học của {{count}} bạn',
+  code: {
+    label: 'Mã lịch học của tôi',
+    hint: 'Giờ bận trong kỳ {{term}}',
+    nickname: 'Biệt danh',
+    tooLong: 'Tối đa {{max}} ký tự',
+    containsId: 'Đừng đưa mã sinh viên vào biệt danh',
+    includeNames: 'Kèm tên môn học',
+    privacy: 'Mã này không chứa mã sinh viên và không đi qua máy chủ nào.',
+    oversizeTitle: 'Quá nhiều cho một mã',
+    oversizeMessage: 'Tắt tên môn học để mã gọn hơn.',
+  },
+  scan: {
+    hint: 'Hướng camera vào mã trên máy của bạn học.',
+    added: 'Đã thêm {{name}}',
+    foreign: 'Đây không phải mã lịch học Nextbell',
+    damaged: 'Mã bị lỗi. Hãy nhờ bạn học mở lại mã.',
+    oversize: 'Mã này quá lớn, không phải lịch học',
+    newerVersion: 'Cập nhật Nextbell để đọc mã này',
+    otherTerm: 'Mã này của học kỳ khác. Hãy xin mã mới.',
+    listFull: 'Chỉ lưu được {{max}} bạn. Hãy xóa bớt một bạn.',
+  },
+  compare: {
+    emptyTitle: 'Tìm giờ hợp với cả nhóm',
+    emptyMessage: 'Quét mã của các bạn để xem khi nào cả nhóm rảnh.',
+    scan: 'Quét mã',
+    freePeriods: 'Cả nhóm đều rảnh',
+    noFreePeriods: 'Ban ngày không có tiết rảnh chung. Hãy bỏ chọn bớt một bạn.',
+    bookRoom: 'Đặt phòng',
+    week: 'Ai đang bận',
+    people: 'So lịch với',
+    me: 'Tôi',
+    allFree: 'Đều rảnh',
+    outdated: 'Của kỳ {{term}}. Hãy quét mã mới.',
+    remove: 'Xóa {{name}}',
+    removed: 'Đã xóa {{name}}',
+  },
+};

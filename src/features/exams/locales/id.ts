@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Ujian',
+  myExams: 'Ujianku',
+  add: 'Tambah ujian',
+  new: 'Ujian baru',
+  edit: 'Edit ujian',
+  next: 'Ujian berikut',
+  scope: 'Materi: {{summary}}',
+  upcoming: 'Mendatang',
+  past: 'Lewat',
+  removed: 'Dihapus',
+  origin: { expected: 'Perkiraan', syllabus: 'Dari silabus' },
+  kind: { midterm: 'UTS', final: 'UAS', other: 'Ujian' },
+  named: { midterm: 'UTS {{course}}', final: 'UAS {{course}}' },
+  dayUnit_other: 'hari',
+  now: 'Sekarang',
+  thisWeek: 'Pekan ini',
+  dayUnknown: '{{range}}, tanya dosenmu',
+  explanation:
+    'Hanya pekan ujian yang diumumkan, jadi Nextbell memakai jam kuliah biasa. Edit setelah dosen memastikannya.',
+  noExam: 'Tanpa ujian',
+  remove: 'Hapus ujian',
+  removedToast: 'Ujian dihapus',
+  restore: 'Pulihkan {{title}}',
+  reset: 'Urungkan editan',
+  resetToast: 'Kembali ke jadwal perkiraan',
+  empty: {
+    title: 'Belum ada ujian',
+    message: 'Tambah kuis atau tes untuk hitung mundur dan pengingat.',
+  },
+  form: {
+    title: 'Judul',
+    titleExample: 'Kuis 2',
+    date: 'Tanggal',
+    starts: 'Mulai',
+    ends: 'Selesai',
+    room: 'Ruang',
+    endBeforeStart: 'Jam selesai harus setelah jam mulai',
+  },
+  reminders: {
+    evening: 'Malam sebelumnya',
+    eveningHint: 'Pukul 20:00, berisi jam dan ruang',
+    start: 'Sebelum mulai',
+    startHint: 'Sejam sebelumnya',
+    startsAt: 'Mulai pukul {{time}}',
+  },
+};

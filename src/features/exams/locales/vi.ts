@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Lịch thi',
+  myExams: 'Lịch thi của tôi',
+  add: 'Thêm bài thi',
+  new: 'Bài thi mới',
+  edit: 'Sửa bài thi',
+  next: 'Bài thi tới',
+  scope: 'Phạm vi: {{summary}}',
+  upcoming: 'Sắp tới',
+  past: 'Đã qua',
+  removed: 'Đã xóa',
+  origin: { expected: 'Dự kiến', syllabus: 'Theo đề cương' },
+  kind: { midterm: 'Giữa kỳ', final: 'Cuối kỳ', other: 'Thi' },
+  named: { midterm: 'Giữa kỳ {{course}}', final: 'Cuối kỳ {{course}}' },
+  dayUnit_other: 'ngày',
+  now: 'Đang thi',
+  thisWeek: 'Tuần này',
+  dayUnknown: '{{range}}, hỏi giảng viên',
+  explanation:
+    'Trường chỉ công bố tuần thi nên Nextbell hiện giờ học thường lệ. Hãy sửa khi giảng viên xác nhận.',
+  noExam: 'Không thi',
+  remove: 'Xóa bài thi',
+  removedToast: 'Đã xóa bài thi',
+  restore: 'Khôi phục {{title}}',
+  reset: 'Bỏ chỉnh sửa',
+  resetToast: 'Đã về lịch thi dự kiến',
+  empty: {
+    title: 'Chưa có bài thi sắp tới',
+    message: 'Thêm bài kiểm tra để được đếm ngược và nhắc.',
+  },
+  form: {
+    title: 'Tên',
+    titleExample: 'Kiểm tra 2',
+    date: 'Ngày',
+    starts: 'Bắt đầu',
+    ends: 'Kết thúc',
+    room: 'Phòng',
+    endBeforeStart: 'Giờ kết thúc phải sau giờ bắt đầu',
+  },
+  reminders: {
+    evening: 'Tối hôm trước',
+    eveningHint: 'Lúc 20:00, kèm giờ và phòng thi',
+    start: 'Trước giờ thi',
+    startHint: 'Trước một giờ',
+    startsAt: 'Bắt đầu lúc {{time}}',
+  },
+};

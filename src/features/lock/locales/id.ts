@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Kunci aplikasi',
+  on: 'Kunci aktif',
+  off: 'Kunci nonaktif',
+  summary: 'Meminta PIN saat Nextbell dibuka, dan menutupinya di pengalih aplikasi.',
+  turnOn: 'Buat PIN',
+  turnOff: 'Matikan kunci',
+  change: 'Ganti PIN',
+  changed: 'PIN diganti',
+  timeout: 'Kunci setelah ditinggal',
+  immediately: 'Segera',
+  notificationNote: 'Pengingat tetap muncul. Sembunyikan pratinjaunya di pengaturan ponsel.',
+  enter: 'Masukkan PIN',
+  choose: 'Tentukan PIN',
+  chooseHint: '4–6 digit',
+  repeat: 'Masukkan lagi',
+  next: 'Lanjut',
+  deleteDigit: 'Hapus digit terakhir',
+  digitCount: 'Digit terisi: {{digitCount}}',
+  mismatch: 'PIN tidak sama. Ulangi dari awal.',
+  wrongPasscode: 'PIN salah. Sisa percobaan: {{remainingCount}}',
+  wait: 'Terlalu sering salah. Coba {{seconds}} dtk lagi.',
+  reset: {
+    action: 'Lupa PIN?',
+    title: 'Atur ulang PIN',
+    hint: 'Masukkan sandi kampus yang kamu pakai untuk masuk. Sandi dicek di ponsel ini, dan datamu tetap ada.',
+    password: 'Sandi kampus',
+    wrongPassword: 'Sandi salah. Sisa percobaan: {{remainingCount}}',
+  },
+  biometrics: {
+    faceId: 'Buka dengan Face ID',
+    touchId: 'Buka dengan Touch ID',
+    generic: 'Buka dengan biometrik',
+    prompt: 'Buka Nextbell',
+    usePasscode: 'Pakai PIN',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'ล็อกแอป',
+  on: 'เปิดล็อกแอปอยู่',
+  off: 'ปิดล็อกแอปอยู่',
+  summary: 'ถาม PIN เมื่อเปิด Nextbell และซ่อนเนื้อหาในหน้าสลับแอป',
+  turnOn: 'ตั้ง PIN',
+  turnOff: 'ปิดล็อกแอป',
+  change: 'เปลี่ยน PIN',
+  changed: 'เปลี่ยน PIN แล้ว',
+  timeout: 'ล็อกหลังออกจากแอป',
+  immediately: 'ทันที',
+  notificationNote: 'การเตือนยังแสดงอยู่ ซ่อนตัวอย่างได้ในการตั้งค่าของเครื่อง',
+  enter: 'กรอก PIN',
+  choose: 'ตั้ง PIN ใหม่',
+  chooseHint: '4 ถึง 6 หลัก',
+  repeat: 'กรอกอีกครั้ง',
+  next: 'ถัดไป',
+  deleteDigit: 'ลบหลักสุดท้าย',
+  digitCount: 'กรอกแล้ว {{digitCount}} หลัก',
+  mismatch: 'PIN ไม่ตรงกัน โปรดเริ่มใหม่',
+  wrongPasscode: 'PIN ผิด ลองได้อีก {{remainingCount}} ครั้ง',
+  wait: 'ผิดหลายครั้งเกินไป ลองใหม่ใน {{seconds}} วินาที',
+  reset: {
+    action: 'ลืม PIN?',
+    title: 'รีเซ็ต PIN',
+    hint: 'กรอกรหัสผ่านมหาวิทยาลัยที่ใช้เข้าสู่ระบบ ระบบจะตรวจในเครื่องนี้ และข้อมูลของคุณจะอยู่ครบ',
+    password: 'รหัสผ่านมหาวิทยาลัย',
+    wrongPassword: 'รหัสผ่านผิด ลองได้อีก {{remainingCount}} ครั้ง',
+  },
+  biometrics: {
+    faceId: 'ปลดล็อกด้วย Face ID',
+    touchId: 'ปลดล็อกด้วย Touch ID',
+    generic: 'ปลดล็อกด้วยไบโอเมตริก',
+    prompt: 'ปลดล็อก Nextbell',
+    usePasscode: 'ใช้ PIN',
+  },
+};

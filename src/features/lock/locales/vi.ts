@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Khóa ứng dụng',
+  on: 'Đã bật khóa',
+  off: 'Chưa bật khóa',
+  summary: 'Hỏi mã PIN khi mở Nextbell và che nội dung khi chuyển ứng dụng.',
+  turnOn: 'Đặt mã PIN',
+  turnOff: 'Tắt khóa ứng dụng',
+  change: 'Đổi mã PIN',
+  changed: 'Đã đổi mã PIN',
+  timeout: 'Khóa sau khi thoát',
+  immediately: 'Ngay',
+  notificationNote: 'Lời nhắc vẫn hiện. Hãy ẩn bản xem trước trong cài đặt của máy.',
+  enter: 'Nhập mã PIN',
+  choose: 'Chọn mã PIN',
+  chooseHint: '4 đến 6 chữ số',
+  repeat: 'Nhập lại',
+  next: 'Tiếp',
+  deleteDigit: 'Xóa số cuối',
+  digitCount: 'Đã nhập {{digitCount}} chữ số',
+  mismatch: 'Mã PIN không khớp. Hãy làm lại.',
+  wrongPasscode: 'Sai mã PIN. Còn {{remainingCount}} lần thử',
+  wait: 'Sai quá nhiều. Thử lại sau {{seconds}} giây.',
+  reset: {
+    action: 'Quên mã PIN?',
+    title: 'Đặt lại mã PIN',
+    hint: 'Nhập mật khẩu trường bạn đã dùng để đăng nhập. Mật khẩu được kiểm tra trên máy này, dữ liệu vẫn còn nguyên.',
+    password: 'Mật khẩu trường',
+    wrongPassword: 'Sai mật khẩu. Còn {{remainingCount}} lần thử',
+  },
+  biometrics: {
+    faceId: 'Mở bằng Face ID',
+    touchId: 'Mở bằng Touch ID',
+    generic: 'Mở bằng sinh trắc học',
+    prompt: 'Mở khóa Nextbell',
+    usePasscode: 'Dùng mã PIN',
+  },
+};

@@ -1,0 +1,42 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Cari jadwal',
+  kind: { class: 'Kelas', room: 'Ruang', teacher: 'Dosen' },
+  search: { class: 'Cari jurusan', room: 'Cari ruang', teacher: 'Cari dosen' },
+  ownDepartment: 'Jurusanmu',
+  noMatchTitle: 'Tidak ada hasil',
+  noMatchMessage: 'Kampus memakai nama Mandarin. Coba sebagian namanya.',
+  noCoursesTitle: 'Semester ini tanpa kelas',
+  noCoursesMessage: 'Kampus tidak mencatat apa pun di jadwal ini.',
+  freeRooms: {
+    title: 'Ruang kosong',
+    now: 'Sekarang',
+    date: 'Tanggal',
+    time: 'Jam',
+    building: 'Gedung',
+    count_other: '{{count}} ruang kosong',
+    hint: 'Dari jadwal ruang kampus. Ruang bisa saja terkunci.',
+    until: 'Kosong s.d. {{time}}',
+    restOfDay: 'Kosong sampai akhir hari',
+    capacity: '{{capacity}} kursi',
+    addFavourite: 'Tambah {{room}} ke favorit',
+    removeFavourite: 'Hapus {{room}} dari favorit',
+    emptyTitle: 'Tak ada ruang kosong',
+    emptyMessage: 'Coba jam lain atau kampus satunya.',
+    suspended: 'Tidak ada kuliah reguler, jadi gedung mungkin tutup',
+    bookingsUnchecked: 'Pemesanan gagal dicek, jadi sebagian ruang mungkin terpakai',
+    roomsUnchecked_other: '{{count}} ruang tidak tampil karena jadwalnya gagal dimuat',
+  },
+  gap: {
+    prompt: 'Cari tempat belajar',
+    room: 'Belajar di {{room}}',
+    library: 'Perpus',
+    libraryOpen: 'Belajar di perpus',
+    openUntil: 'Buka sampai {{time}}',
+    walk: 'Jalan {{duration}} ke kelas',
+    roomsNear: 'Ruang dekat kelas berikut',
+    taskDetails: 'Tenggat {{time}} · ada waktu {{duration}}',
+  },
+};

@@ -1,0 +1,42 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'ค้นตารางเรียน',
+  kind: { class: 'ชั้นเรียน', room: 'ห้อง', teacher: 'อาจารย์' },
+  search: { class: 'ค้นหาภาควิชา', room: 'ค้นหาห้อง', teacher: 'ค้นหาอาจารย์' },
+  ownDepartment: 'ภาควิชาของคุณ',
+  noMatchTitle: 'ไม่พบผลลัพธ์',
+  noMatchMessage: 'มหาวิทยาลัยใช้ชื่อภาษาจีน ลองพิมพ์บางส่วนของชื่อ',
+  noCoursesTitle: 'เทอมนี้ไม่มีคาบเรียน',
+  noCoursesMessage: 'มหาวิทยาลัยไม่ได้ลงวิชาใดในตารางนี้',
+  freeRooms: {
+    title: 'ห้องว่าง',
+    now: 'ตอนนี้',
+    date: 'วันที่',
+    time: 'เวลา',
+    building: 'อาคาร',
+    count_other: 'ว่าง {{count}} ห้อง',
+    hint: 'อิงตารางใช้ห้องของมหาวิทยาลัย ห้องอาจล็อกอยู่',
+    until: 'ว่างถึง {{time}}',
+    restOfDay: 'ว่างจนหมดวัน',
+    capacity: '{{capacity}} ที่นั่ง',
+    addFavourite: 'เพิ่ม {{room}} ในรายการโปรด',
+    removeFavourite: 'ลบ {{room}} จากรายการโปรด',
+    emptyTitle: 'ไม่มีห้องว่าง',
+    emptyMessage: 'ลองเวลาอื่นหรืออีกวิทยาเขต',
+    suspended: 'ช่วงนี้ไม่มีการเรียนปกติ อาคารอาจปิด',
+    bookingsUnchecked: 'ตรวจการจองไม่ได้ บางห้องอาจมีคนใช้อยู่',
+    roomsUnchecked_other: 'ไม่แสดง {{count}} ห้องเพราะโหลดตารางไม่ได้',
+  },
+  gap: {
+    prompt: 'หาที่อ่านหนังสือ',
+    room: 'อ่านหนังสือที่ {{room}}',
+    library: 'ห้องสมุด',
+    libraryOpen: 'อ่านหนังสือที่ห้องสมุด',
+    openUntil: 'เปิดถึง {{time}}',
+    walk: 'เดิน {{duration}} ถึงห้องเรียน',
+    roomsNear: 'ห้องใกล้คาบถัดไป',
+    taskDetails: 'ส่ง {{time}} · มีเวลาทำ {{duration}}',
+  },
+};

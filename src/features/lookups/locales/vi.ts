@@ -1,0 +1,42 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Tra lịch học',
+  kind: { class: 'Lớp', room: 'Phòng', teacher: 'Giảng viên' },
+  search: { class: 'Tìm khoa', room: 'Tìm phòng', teacher: 'Tìm giảng viên' },
+  ownDepartment: 'Khoa của bạn',
+  noMatchTitle: 'Không có kết quả',
+  noMatchMessage: 'Trường ghi tên bằng tiếng Trung. Hãy thử một phần tên.',
+  noCoursesTitle: 'Kỳ này không có lớp',
+  noCoursesMessage: 'Trường không ghi môn nào trong lịch này.',
+  freeRooms: {
+    title: 'Phòng trống',
+    now: 'Bây giờ',
+    date: 'Ngày',
+    time: 'Giờ',
+    building: 'Tòa nhà',
+    count_other: '{{count}} phòng trống',
+    hint: 'Theo lịch phòng của trường. Phòng vẫn có thể bị khóa.',
+    until: 'Trống đến {{time}}',
+    restOfDay: 'Trống đến hết ngày',
+    capacity: '{{capacity}} chỗ',
+    addFavourite: 'Thêm {{room}} vào yêu thích',
+    removeFavourite: 'Bỏ {{room}} khỏi yêu thích',
+    emptyTitle: 'Hết phòng trống',
+    emptyMessage: 'Thử giờ khác hoặc cơ sở còn lại.',
+    suspended: 'Đang không có lịch học nên các tòa nhà có thể đóng cửa',
+    bookingsUnchecked: 'Không xem được lịch đặt nên vài phòng có thể đã có người dùng',
+    roomsUnchecked_other: 'Bỏ qua {{count}} phòng vì không tải được lịch',
+  },
+  gap: {
+    prompt: 'Tìm chỗ tự học',
+    room: 'Tự học ở {{room}}',
+    library: 'Thư viện',
+    libraryOpen: 'Tự học ở thư viện',
+    openUntil: 'Mở đến {{time}}',
+    walk: 'Đi bộ {{duration}} đến lớp',
+    roomsNear: 'Phòng gần buổi học tới',
+    taskDetails: 'Hạn {{time}} · có {{duration}} để làm',
+  },
+};

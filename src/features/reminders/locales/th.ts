@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'การเตือน',
+  next: 'การเตือนถัดไป',
+  later: 'หลังจากนั้น',
+  scheduled: 'การเตือนที่ตั้งไว้',
+  nextAt: 'ถัดไป: {{time}}',
+  noneScheduled: 'ยังไม่มีการเตือน',
+  noneScheduledHint: 'การเตือนที่เปิดไว้จะแสดงที่นี่เมื่อใกล้มีกำหนดการ',
+  permission: {
+    off: 'การแจ้งเตือนปิดอยู่',
+    allow: 'เปิดการเตือน',
+    reason: 'รู้ห้องก่อนเริ่มทุกคาบ และรู้ทันทีเมื่องดเรียน',
+  },
+  inexact: {
+    title: 'การเตือนอาจล่าช้า',
+    message: 'Android อาจเตือนช้า หาก Nextbell ไม่มีสิทธิ์ตั้งการปลุกและการช่วยเตือน',
+    action: 'อนุญาตให้เตือนตรงเวลา',
+  },
+  group: { classes: 'คาบเรียน', travel: 'การเดินทาง', summaries: 'สรุป', notices: 'ประกาศมหาวิทยาลัย' },
+  leadTime: 'เตือนก่อนเรียน',
+  morningTime: 'เวลาช่วงเช้า',
+  eveningTime: 'เวลาช่วงค่ำ',
+  needsCommute: 'ต้องใช้เพื่อเตือนเวลาออกเดินทาง',
+  type: {
+    class: { title: 'ก่อนเรียน', description: 'พร้อมห้องและชั้น' },
+    leaveHome: { title: 'เวลาออกจากที่พัก', description: 'เร็วขึ้น 15 นาทีหากฝนน่าจะตก' },
+    rainGear: { title: 'พกร่ม', description: 'เมื่อฝนน่าจะตกระหว่างเดินทาง' },
+    morningDigest: { title: 'สรุปตอนเช้า', description: 'คาบเรียนและเรื่องสำคัญของวัน' },
+    tomorrowPreview: { title: 'สรุปวันพรุ่งนี้', description: 'ค่ำวันก่อนหน้า' },
+    sundayPreview: { title: 'สรุปวันอาทิตย์', description: 'สัปดาห์ที่จะถึง' },
+    closure: { title: 'การหยุดเรียน', description: 'ไต้ฝุ่นและภัยพิบัติอื่น' },
+    cut: { title: 'งดจ่ายน้ำและไฟ', description: 'ค่ำวันก่อนหน้า' },
+    library: { title: 'ห้องสมุดปิด', description: 'ค่ำวันก่อนหน้า' },
+  },
+  message: {
+    class: '{{course}} เวลา {{time}}',
+    leave: 'ได้เวลาออกแล้ว',
+    leaveEarly: 'ฝนน่าจะตก ออกเร็วหน่อย',
+    leaveBody: '{{course}} เริ่ม {{time}} ใช้เวลาเดินทางราว {{duration}}',
+    morningDigest: 'วันนี้: {{classes}}',
+    tomorrowPreview: 'พรุ่งนี้: {{classes}}',
+    sundayPreview: 'สัปดาห์ที่จะถึง: {{classes}}',
+    classCount_other: 'เรียน {{count}} ครั้ง',
+    noClasses: 'ไม่มีเรียน',
+    firstClass: 'คาบแรก: {{weekday}} {{line}}',
+  },
+};

@@ -1,0 +1,55 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Lời nhắc',
+  next: 'Lời nhắc tới',
+  later: 'Sau đó',
+  scheduled: 'Lời nhắc đã hẹn',
+  nextAt: 'Tiếp: {{time}}',
+  noneScheduled: 'Chưa có lời nhắc',
+  noneScheduledHint: 'Lời nhắc bạn bật sẽ hiện ở đây khi sắp có việc.',
+  permission: {
+    off: 'Thông báo đang tắt',
+    allow: 'Bật lời nhắc',
+    reason: 'Biết phòng trước mỗi buổi học và được báo ngay khi nghỉ học.',
+  },
+  inexact: {
+    title: 'Lời nhắc có thể trễ',
+    message: 'Android có thể báo trễ nếu Nextbell chưa được phép đặt chuông báo và lời nhắc.',
+    action: 'Cho phép báo đúng giờ',
+  },
+  group: {
+    classes: 'Buổi học',
+    travel: 'Đi lại',
+    summaries: 'Tóm tắt',
+    notices: 'Thông báo trường',
+  },
+  leadTime: 'Nhắc trước giờ học',
+  morningTime: 'Giờ buổi sáng',
+  eveningTime: 'Giờ buổi tối',
+  needsCommute: 'Cần để nhắc giờ ra khỏi nhà',
+  type: {
+    class: { title: 'Trước giờ học', description: 'Kèm phòng và tầng' },
+    leaveHome: { title: 'Giờ ra khỏi nhà', description: 'Sớm hơn 15 phút khi dễ có mưa' },
+    rainGear: { title: 'Đồ đi mưa', description: 'Khi dễ có mưa lúc bạn đi lại' },
+    morningDigest: { title: 'Bản tin sáng', description: 'Buổi học và việc đáng chú ý trong ngày' },
+    tomorrowPreview: { title: 'Lịch ngày mai', description: 'Vào tối hôm trước' },
+    sundayPreview: { title: 'Bản tin Chủ Nhật', description: 'Lịch tuần tới' },
+    closure: { title: 'Báo nghỉ học', description: 'Bão và thiên tai khác' },
+    cut: { title: 'Cắt điện, nước', description: 'Vào tối hôm trước' },
+    library: { title: 'Thư viện đóng cửa', description: 'Vào tối hôm trước' },
+  },
+  message: {
+    class: '{{course}} lúc {{time}}',
+    leave: 'Đến giờ đi rồi',
+    leaveEarly: 'Dễ có mưa, hãy đi sớm',
+    leaveBody: '{{course}} bắt đầu lúc {{time}}. Đi mất khoảng {{duration}}.',
+    morningDigest: 'Hôm nay: {{classes}}',
+    tomorrowPreview: 'Ngày mai: {{classes}}',
+    sundayPreview: 'Tuần tới: {{classes}}',
+    classCount_other: '{{count}} buổi học',
+    noClasses: 'không có tiết',
+    firstClass: 'Buổi đầu: {{weekday}} {{line}}',
+  },
+};

@@ -1,0 +1,37 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Kilas semester',
+  term: 'Semester',
+  empty: 'Belum ada kilas balik',
+  emptyHint: 'Dimulai setelah kelas pertama semester ini.',
+  openTimetable: 'Buka jadwal',
+  previous: 'Kartu sebelumnya',
+  next: 'Kartu berikutnya',
+  position: 'Kartu {{number}} dari {{total}}',
+  shareCard: 'Bagikan kartu ini',
+  shareAll: 'Bagikan semua gambar',
+  shareVideo: 'Bagikan video',
+  videoLength: '{{seconds}} dtk, dibuat di ponsel ini',
+  preparing: 'Menyiapkan… {{percent}}%',
+  exportFailed: 'Gagal dibuat. Biarkan Nextbell terbuka, lalu coba lagi.',
+  includeGrades: 'Sertakan nilaiku',
+  includeGradesHint: 'Semua penerima bisa melihatnya',
+  noGrades: 'Belum ada nilai akhir semester ini',
+  basis: 'Jam kuliah mengikuti jadwalmu, tanpa hari libur dan kelas batal.',
+  cover: { finished: 'Inilah semesterku', ongoing: 'Semesterku sejauh ini' },
+  classHours: { heading: 'Jam kuliah', caption_other: '{{count}} kelas. Satu sinar, satu hari.' },
+  busiestDay: { heading: 'Hari tersibuk' },
+  topCourse: { heading: 'Paling lama di' },
+  classTime: 'Total kuliah {{duration}}',
+  streak: {
+    heading: 'Rekor belajar beruntun',
+    figure_other: '{{count}} hari',
+    caption: 'Total fokus {{duration}}',
+  },
+  tasks: { heading: 'Tugas selesai', caption: 'Dari {{total}} di daftarku' },
+  books: { heading: 'Buku perpus', caption: 'Yang kupinjam untuk dibaca' },
+  grades: { average: 'Rata-rata', best: 'Nilai terbaik', caption: 'Matkul terbaikku' },
+  summary: { heading: 'Sekilas semesterku' },
+};

@@ -1,0 +1,37 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'ย้อนดูเทอม',
+  term: 'เทอม',
+  empty: 'ยังไม่มีอะไรให้ย้อนดู',
+  emptyHint: 'จะเริ่มหลังคาบแรกของเทอม',
+  openTimetable: 'เปิดตารางเรียน',
+  previous: 'การ์ดก่อนหน้า',
+  next: 'การ์ดถัดไป',
+  position: 'การ์ด {{number}} จาก {{total}}',
+  shareCard: 'แชร์การ์ดนี้',
+  shareAll: 'แชร์ทั้งหมดเป็นรูป',
+  shareVideo: 'แชร์เป็นวิดีโอ',
+  videoLength: '{{seconds}} วินาที สร้างในเครื่องนี้',
+  preparing: 'กำลังเตรียม… {{percent}}%',
+  exportFailed: 'สร้างไม่สำเร็จ เปิด Nextbell ค้างไว้แล้วลองอีกครั้ง',
+  includeGrades: 'ใส่คะแนนของฉัน',
+  includeGradesHint: 'ทุกคนที่คุณแชร์ให้จะเห็นคะแนน',
+  noGrades: 'เทอมนี้ยังไม่มีคะแนนรวม',
+  basis: 'ชั่วโมงเรียนนับตามตารางเรียน ไม่รวมวันหยุดและคาบที่งด',
+  cover: { finished: 'นี่แหละเทอมของฉัน', ongoing: 'เทอมของฉันจนถึงวันนี้' },
+  classHours: { heading: 'ชั่วโมงเรียน', caption_other: 'เรียน {{count}} ครั้ง หนึ่งเส้นคือหนึ่งวัน' },
+  busiestDay: { heading: 'วันที่ยุ่งที่สุด' },
+  topCourse: { heading: 'วิชาที่เรียนนานที่สุด' },
+  classTime: 'เรียนรวม {{duration}}',
+  streak: {
+    heading: 'อ่านต่อเนื่องนานที่สุด',
+    figure_other: '{{count}} วัน',
+    caption: 'โฟกัสรวม {{duration}}',
+  },
+  tasks: { heading: 'งานที่ทำเสร็จ', caption: 'จากทั้งหมด {{total}} งาน' },
+  books: { heading: 'หนังสือห้องสมุด', caption: 'ที่ฉันยืมกลับไปอ่าน' },
+  grades: { average: 'เฉลี่ยของเทอม', best: 'คะแนนสูงสุด', caption: 'วิชาที่ทำได้ดีที่สุด' },
+  summary: { heading: 'สรุปเทอมของฉัน' },
+};

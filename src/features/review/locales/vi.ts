@@ -1,0 +1,37 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Nhìn lại kỳ học',
+  term: 'Học kỳ',
+  empty: 'Chưa có gì để nhìn lại',
+  emptyHint: 'Sẽ có sau buổi học đầu tiên của kỳ.',
+  openTimetable: 'Mở lịch học',
+  previous: 'Thẻ trước',
+  next: 'Thẻ sau',
+  position: 'Thẻ {{number}} trên {{total}}',
+  shareCard: 'Chia sẻ thẻ này',
+  shareAll: 'Chia sẻ tất cả ảnh',
+  shareVideo: 'Chia sẻ video',
+  videoLength: '{{seconds}} giây, tạo trên máy này',
+  preparing: 'Đang tạo… {{percent}}%',
+  exportFailed: 'Không tạo được. Hãy để Nextbell mở và thử lại.',
+  includeGrades: 'Kèm điểm của tôi',
+  includeGradesHint: 'Người được chia sẻ sẽ thấy điểm',
+  noGrades: 'Kỳ này chưa có điểm tổng kết',
+  basis: 'Giờ học tính theo lịch học, trừ ngày lễ và buổi đã hủy.',
+  cover: { finished: 'Một học kỳ của tôi', ongoing: 'Kỳ học đến giờ' },
+  classHours: { heading: 'Giờ lên lớp', caption_other: '{{count}} buổi học. Mỗi tia là một ngày.' },
+  busiestDay: { heading: 'Ngày bận nhất' },
+  topCourse: { heading: 'Môn học nhiều nhất' },
+  classTime: 'Tổng {{duration}} lên lớp',
+  streak: {
+    heading: 'Chuỗi học dài nhất',
+    figure_other: '{{count}} ngày',
+    caption: 'Tổng {{duration}} tập trung',
+  },
+  tasks: { heading: 'Việc đã xong', caption: 'Trong {{total}} việc của tôi' },
+  books: { heading: 'Sách thư viện', caption: 'Sách tôi mượn về đọc' },
+  grades: { average: 'Điểm TB kỳ', best: 'Cao nhất', caption: 'Môn tôi học tốt nhất' },
+  summary: { heading: 'Toàn cảnh học kỳ' },
+};

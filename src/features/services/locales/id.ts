@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Layanan',
+  localData: 'Data biaya kuliah dan kebugaran',
+  topic: {
+    study: 'Kuliah dan aturan',
+    money: 'Pinjaman dan beasiswa',
+    living: 'Hidup dan bantuan',
+    international: 'Ke luar negeri',
+  },
+  tuition: {
+    title: 'Hitung biaya kuliah',
+    summary: 'Total dua tagihan semester ini',
+    amount: 'NT${{amount, number}}',
+    total: 'Total semester ini',
+    checkFields: 'Periksa isian bertanda',
+    firstBill: 'Tagihan awal',
+    secondBill: 'Tagihan SKS',
+    presets: 'Isi tarif',
+    noPresets: 'Masukkan jumlah dari tagihan atau tabel biaya kampus.',
+    field: {
+      tuition: 'Uang kuliah',
+      fees: 'Biaya umum',
+      extras: 'Asrama, dll.',
+      reduction: 'Potongan, hibah',
+      creditFee: 'Biaya per SKS',
+      credits: 'SKS ditagih',
+    },
+    invalidAmount: 'Masukkan bilangan bulat 0 sampai 9999999',
+    invalidCredits: 'Masukkan angka, mis. 3 atau 1.5',
+    note: 'Ini perkiraan. Bayar sesuai tagihan kampus.',
+  },
+  fitness: {
+    title: 'Skor kebugaran',
+    summary: 'Bandingkan dengan norma nasional',
+    empty: 'Masukkan hasil',
+    lowestBand_other: 'Tingkat terendahmu dari {{count}} tes',
+    sex: { label: 'Gender', female: 'Wanita', male: 'Pria' },
+    age: 'Usia',
+    test: {
+      curlUps: 'Curl-up',
+      sitUps: 'Sit-up',
+      sitAndReach: 'Duduk raih (cm)',
+      standingJump: 'Lompat tanpa awalan (cm)',
+      run: 'Lari {{meters}} m (mnt:dtk)',
+      shuttleRun: 'Lari bolak-balik (kali)',
+    },
+    band: {
+      needsWork: 'Kurang',
+      average: 'Sedang',
+      bronze: 'Perunggu',
+      silver: 'Perak',
+      gold: 'Emas',
+    },
+    invalidNumber: 'Masukkan angka 0 sampai 999',
+    invalidTime: 'Masukkan menit dan detik, mis. 4:35',
+    note: 'Norma nasional hanya sampai usia 23. Penilaian dosen olahraga bisa beda.',
+  },
+};

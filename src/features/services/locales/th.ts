@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'บริการ',
+  localData: 'ข้อมูลค่าเทอมและสมรรถภาพ',
+  topic: {
+    study: 'รายวิชาและระเบียบ',
+    money: 'เงินกู้และทุนการศึกษา',
+    living: 'ความเป็นอยู่และการดูแล',
+    international: 'ไปต่างประเทศ',
+  },
+  tuition: {
+    title: 'คำนวณค่าเทอม',
+    summary: 'รวมสองงวดของเทอมนี้',
+    amount: 'NT${{amount, number}}',
+    total: 'รวมเทอมนี้',
+    checkFields: 'ตรวจช่องที่ทำเครื่องหมาย',
+    firstBill: 'งวดแรก',
+    secondBill: 'งวดค่าหน่วยกิต',
+    presets: 'ใส่อัตราให้',
+    noPresets: 'กรอกจำนวนเงินจากใบแจ้งหนี้หรือตารางค่าธรรมเนียม',
+    field: {
+      tuition: 'ค่าเล่าเรียน',
+      fees: 'ค่าธรรมเนียม',
+      extras: 'หอพักและอื่นๆ',
+      reduction: 'ส่วนลดและทุน',
+      creditFee: 'ราคาต่อหน่วยกิต',
+      credits: 'หน่วยกิตที่คิดเงิน',
+    },
+    invalidAmount: 'กรอกจำนวนเต็ม 0 ถึง 9,999,999',
+    invalidCredits: 'กรอกตัวเลข เช่น 3 หรือ 1.5',
+    note: 'นี่เป็นค่าประมาณ โปรดชำระตามใบแจ้งหนี้ของมหาวิทยาลัย',
+  },
+  fitness: {
+    title: 'สมรรถภาพกาย',
+    summary: 'เทียบกับเกณฑ์ระดับประเทศ',
+    empty: 'กรอกผลทดสอบ',
+    lowestBand_other: 'ระดับต่ำสุดจาก {{count}} รายการ',
+    sex: { label: 'เพศ', female: 'หญิง', male: 'ชาย' },
+    age: 'อายุ',
+    test: {
+      curlUps: 'เคิร์ลอัป',
+      sitUps: 'ลุกนั่ง',
+      sitAndReach: 'นั่งงอตัว (ซม.)',
+      standingJump: 'ยืนกระโดดไกล (ซม.)',
+      run: 'วิ่ง {{meters}} ม. (นาที:วินาที)',
+      shuttleRun: 'วิ่งกลับตัว (เที่ยว)',
+    },
+    band: {
+      needsWork: 'ควรพัฒนา',
+      average: 'ปานกลาง',
+      bronze: 'ทองแดง',
+      silver: 'เงิน',
+      gold: 'ทอง',
+    },
+    invalidNumber: 'กรอกตัวเลข 0 ถึง 999',
+    invalidTime: 'กรอกนาทีและวินาที เช่น 4:35',
+    note: 'เกณฑ์ระดับประเทศมีถึงอายุ 23 ปี อาจารย์พละอาจให้คะแนนต่างไป',
+  },
+};

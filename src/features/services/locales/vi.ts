@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Dịch vụ',
+  localData: 'Số liệu học phí và thể lực',
+  topic: {
+    study: 'Môn học, quy chế',
+    money: 'Vay vốn và học bổng',
+    living: 'Đời sống và hỗ trợ',
+    international: 'Du học',
+  },
+  tuition: {
+    title: 'Tính học phí',
+    summary: 'Cộng hai đợt thu của kỳ này',
+    amount: 'NT${{amount, number}}',
+    total: 'Tổng kỳ này',
+    checkFields: 'Kiểm tra ô được đánh dấu',
+    firstBill: 'Đợt đầu',
+    secondBill: 'Phí tín chỉ',
+    presets: 'Điền mức phí',
+    noPresets: 'Nhập số tiền theo phiếu thu hoặc biểu phí của trường.',
+    field: {
+      tuition: 'Học phí',
+      fees: 'Tạp phí',
+      extras: 'Chỗ ở, khác',
+      reduction: 'Miễn giảm, trợ cấp',
+      creditFee: 'Phí mỗi tín chỉ',
+      credits: 'Tín chỉ tính phí',
+    },
+    invalidAmount: 'Nhập số nguyên từ 0 đến 9999999',
+    invalidCredits: 'Nhập một số, như 3 hoặc 1.5',
+    note: 'Đây là ước tính. Hãy đóng theo phiếu thu của trường.',
+  },
+  fitness: {
+    title: 'Điểm thể lực',
+    summary: 'So với chuẩn quốc gia',
+    empty: 'Nhập kết quả',
+    lowestBand_other: 'Mức thấp nhất trong {{count}} nội dung',
+    sex: { label: 'Giới tính', female: 'Nữ', male: 'Nam' },
+    age: 'Tuổi',
+    test: {
+      curlUps: 'Cuộn bụng',
+      sitUps: 'Gập bụng',
+      sitAndReach: 'Ngồi gập thân (cm)',
+      standingJump: 'Bật xa tại chỗ (cm)',
+      run: 'Chạy {{meters}} m (phút:giây)',
+      shuttleRun: 'Chạy con thoi (lượt)',
+    },
+    band: {
+      needsWork: 'Cần cố gắng',
+      average: 'Trung bình',
+      bronze: 'Đồng',
+      silver: 'Bạc',
+      gold: 'Vàng',
+    },
+    invalidNumber: 'Nhập số từ 0 đến 999',
+    invalidTime: 'Nhập phút và giây, như 4:35',
+    note: 'Chuẩn quốc gia chỉ đến 23 tuổi. Giảng viên thể dục có thể chấm khác.',
+  },
+};

@@ -1,0 +1,110 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Pengaturan',
+  student: 'Mahasiswa',
+  profileUnavailable: 'Profilmu gagal dibaca dari kampus.',
+  display: 'Tampilan',
+  appearance: { title: 'Tema', light: 'Terang', dark: 'Gelap' },
+  day: 'Harimu',
+  about: 'Tentang',
+  version: 'Nextbell {{version}}',
+  personalization: 'Personalisasi',
+  security: 'Privasi dan keamanan',
+  theme: {
+    title: 'Warna dan ikon',
+    color: 'Warna tema',
+    icon: 'Ikon aplikasi',
+    iconRestart: 'Mengganti ikon akan menutup Nextbell. Buka lagi dari daftar aplikasi.',
+    colors: {
+      green: 'Hijau',
+      teal: 'Toska',
+      blue: 'Biru',
+      purple: 'Ungu',
+      pink: 'Pink',
+      orange: 'Oranye',
+    },
+    icons: { Default: 'Klasik', Midnight: 'Malam', Violet: 'Violet', Sunset: 'Senja' },
+  },
+  permissions: {
+    title: 'Izin akses',
+    summary: '{{grantedCount}}/{{totalCount}} diizinkan',
+    hint: 'Semua opsional. Nextbell hanya meminta saat diperlukan.',
+    states: {
+      granted: 'Diizinkan',
+      limited: 'Terbatas',
+      denied: 'Diblokir',
+      undetermined: 'Mati',
+      unavailable: 'Tak tersedia',
+    },
+    notifications: { title: 'Notifikasi', reason: 'Pengingat kelas, tenggat, dan peliburan' },
+    location: { title: 'Lokasi', reason: 'Jarak, rute, dan pengingat saat tiba di perpus' },
+    camera: { title: 'Kamera', reason: 'Foto kuliah, barcode buku, dan kode QR' },
+    photos: { title: 'Foto', reason: 'Impor foto kuliah dan simpan gambar' },
+    calendar: { title: 'Kalender', reason: 'Ekspor jadwalmu' },
+  },
+  privacy: {
+    title: 'Privasi',
+    summary: 'Datamu tetap milikmu',
+    hint: 'Nextbell tanpa iklan dan tanpa analitik sendiri.',
+    phone: {
+      title: 'Di ponsel ini',
+      body: 'Sandi, jadwal, nilai, foto, dan lokasi rumahmu. Dihapus saat kamu keluar.',
+    },
+    cloud: {
+      title: 'Di cloud',
+      body: 'Tugas, ujian, catatan, matkul simulasi, urutan kartu, favorit, dan item tersimpan ada di Google Firebase untuk sinkronisasi perangkat.',
+    },
+    server: {
+      title: 'Hanya lewat',
+      body: 'Data kampus dan perpustakaanmu melewati server Nextbell tanpa disimpan.',
+    },
+    google: {
+      title: 'Alat Google',
+      body: 'Peta, terjemahan, dan pemindai memakai pustaka Google, yang bisa mengirim data penggunaan ke Google.',
+    },
+    deletion: {
+      action: 'Hapus data cloud',
+      title: 'Hapus datamu di cloud?',
+      message:
+        'Semua yang disinkronkan, termasuk tugas dan catatan, dihapus dari cloud dan semua perangkatmu. Ini tidak bisa diurungkan. Data di kampus tidak terpengaruh.',
+      confirm: 'Hapus permanen',
+      done: 'Datamu di cloud dihapus',
+    },
+  },
+  licenses: {
+    title: 'Lisensi dan sumber',
+    data: 'Data',
+    software: 'Software sumber terbuka',
+    openData: 'Lisensi Data Terbuka Pemerintah 1.0',
+    sources: {
+      school: 'Matkul, kalender, berita',
+      transit: 'Sepeda, bus, dan MRT',
+      weather: 'Cuaca',
+      air: 'Kualitas udara',
+      closures: 'Peliburan kuliah',
+      hygiene: 'Nilai higiene',
+      map: 'Peta kampus',
+    },
+  },
+  feedback: {
+    title: 'Masukan',
+    field: 'Ada masalah atau saran apa?',
+    tooLong: 'Maksimal {{maxLength}} karakter',
+    preview: 'Persis yang dikirim',
+    note: 'Nama, NIM, dan datamu tidak pernah disertakan.',
+    subject: 'Masukan Nextbell',
+    sendMail: 'Kirim via email',
+    share: 'Bagikan masukan',
+  },
+  signOut: {
+    action: 'Keluar',
+    title: 'Keluar dari Nextbell?',
+    message:
+      'Sandi dan semua data Nextbell di ponsel ini akan dihapus. Tugas dan catatan yang tersinkron kembali saat kamu masuk lagi.',
+    localOnly: 'Hanya di ponsel ini',
+    export: 'Ekspor salinan',
+    confirm: 'Keluar dan hapus',
+  },
+};

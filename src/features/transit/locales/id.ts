@@ -1,0 +1,52 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Angkutan',
+  whenClassEnds: 'Seusai kelas',
+  leavingNow: 'Berangkat sekarang',
+  pinnedRoutes: 'Rute tersemat',
+  mode: { label: 'Moda', bus: 'Bus', metro: 'MRT', bike: 'YouBike', shuttle: 'Shuttle' },
+  routeTo: '{{route}} ke {{destination}}',
+  toward: 'Ke {{destination}}',
+  bikeStation: 'YouBike, {{name}}',
+  walk: 'Jalan {{minutes}} mnt',
+  inDuration: '{{duration}} lagi',
+  arriving: 'segera tiba',
+  trainArriving: 'Kereta sedang masuk',
+  scheduled: 'terjadwal',
+  beforeBell: 'pergi sebelum kelas usai',
+  tooSoon: 'tak terkejar',
+  notLive: 'Data lama',
+  state: {
+    notDeparted: 'Belum berangkat',
+    skipped: 'Dilewati: rekayasa lalu lintas',
+    ended: 'Bus terakhir lewat',
+    noService: 'Hari ini tak jalan',
+    unknown: 'Tanpa estimasi',
+    lastTrainGone: 'Kereta terakhir lewat',
+  },
+  bikes_other: '{{count}} sepeda',
+  docks_other: '{{count}} slot',
+  noCount: 'Tanpa data',
+  stationClosed: 'Stasiun tutup',
+  pin: 'Sematkan {{title}}',
+  unpin: 'Lepas {{title}}',
+  unavailable: 'Belum ada info langsung',
+  unavailableHint: 'Tarik untuk coba lagi',
+  shuttle: {
+    next: 'Berikutnya {{time}}',
+    noneToday: 'Hari ini habis',
+    days: 'Masa kuliah, tiap {{days}}',
+    signUp: 'Pesan kursi',
+    unknown: 'Tak ada jadwal shuttle',
+    unknownHint: 'Nextbell belum punya jadwal shuttle yang pasti. Kampus mengumumkannya di situs.',
+  },
+  agency: {
+    bus: 'Kantor Angkutan Umum Kota Taipei',
+    metro: 'Perusahaan MRT Taipei',
+    bike: 'Dinas Perhubungan Kota Taipei',
+  },
+  credit:
+    'Rute tersemat tampil di Hari ini. Waktu jalan kaki hanya perkiraan. Data: {{agency}}, dengan Lisensi Data Terbuka Pemerintah 1.0.',
+};

@@ -1,0 +1,48 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const th: Translation<typeof en> = {
+  title: 'ขนส่ง',
+  whenClassEnds: 'หลังเลิกเรียน',
+  leavingNow: 'ออกเดินทางตอนนี้',
+  pinnedRoutes: 'สายที่ปักหมุด',
+  mode: { label: 'วิธีเดินทาง', bus: 'รถเมล์', metro: 'MRT', bike: 'YouBike', shuttle: 'รถรับส่ง' },
+  routeTo: '{{route}} ไป {{destination}}',
+  toward: 'ไป {{destination}}',
+  bikeStation: 'YouBike {{name}}',
+  walk: 'เดิน {{minutes}} นาที',
+  inDuration: 'อีก {{duration}}',
+  arriving: 'กำลังถึง',
+  trainArriving: 'รถกำลังเข้าสถานี',
+  scheduled: 'ตามตาราง',
+  beforeBell: 'ออกก่อนเลิกเรียน',
+  tooSoon: 'ไปไม่ทัน',
+  notLive: 'ข้อมูลเก่า',
+  state: {
+    notDeparted: 'รถยังไม่ออก',
+    skipped: 'ไม่จอดเพราะควบคุมจราจร',
+    ended: 'รถหมดแล้ว',
+    noService: 'วันนี้ไม่มีรถ',
+    unknown: 'ไม่ทราบเวลา',
+    lastTrainGone: 'ขบวนสุดท้ายออกแล้ว',
+  },
+  bikes_other: '{{count}} คัน',
+  docks_other: '{{count}} ช่องจอด',
+  noCount: 'ไม่มีข้อมูล',
+  stationClosed: 'สถานีปิด',
+  pin: 'ปักหมุด {{title}}',
+  unpin: 'เลิกปักหมุด {{title}}',
+  unavailable: 'ตอนนี้ไม่มีข้อมูลเรียลไทม์',
+  unavailableHint: 'ดึงลงเพื่อลองอีกครั้ง',
+  shuttle: {
+    next: 'รอบถัดไป {{time}}',
+    noneToday: 'วันนี้หมดรอบแล้ว',
+    days: 'วิ่งช่วงเปิดเทอม {{days}}',
+    signUp: 'ลงชื่อจองที่นั่ง',
+    unknown: 'ไม่มีตารางรถรับส่ง',
+    unknownHint: 'Nextbell ไม่มีเวลารถรับส่งที่ยืนยันแล้ว โปรดดูประกาศที่เว็บมหาวิทยาลัย',
+  },
+  agency: { bus: 'สำนักงานขนส่งสาธารณะนครไทเป', metro: 'บริษัทรถไฟฟ้าไทเป', bike: 'สำนักการขนส่งนครไทเป' },
+  credit:
+    'สายที่ปักหมุดจะแสดงในหน้าวันนี้ เวลาเดินเป็นค่าประมาณ ข้อมูล: {{agency}} ตามสัญญาอนุญาตข้อมูลเปิดภาครัฐ 1.0',
+};

@@ -1,0 +1,52 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const vi: Translation<typeof en> = {
+  title: 'Đi lại',
+  whenClassEnds: 'Khi tan học',
+  leavingNow: 'Rời trường bây giờ',
+  pinnedRoutes: 'Tuyến đã ghim',
+  mode: { label: 'Phương tiện', bus: 'Buýt', metro: 'MRT', bike: 'YouBike', shuttle: 'Đưa đón' },
+  routeTo: '{{route}} đi {{destination}}',
+  toward: 'Đi {{destination}}',
+  bikeStation: 'YouBike, {{name}}',
+  walk: 'Đi bộ {{minutes}} phút',
+  inDuration: 'sau {{duration}}',
+  arriving: 'sắp đến',
+  trainArriving: 'Tàu đang vào ga',
+  scheduled: 'theo lịch',
+  beforeBell: 'chạy trước giờ tan học',
+  tooSoon: 'không kịp đến',
+  notLive: 'Dữ liệu cũ',
+  state: {
+    notDeparted: 'Chưa xuất bến',
+    skipped: 'Bỏ trạm do phân luồng',
+    ended: 'Đã hết chuyến',
+    noService: 'Hôm nay không chạy',
+    unknown: 'Chưa rõ giờ',
+    lastTrainGone: 'Đã hết tàu',
+  },
+  bikes_other: '{{count}} xe',
+  docks_other: '{{count}} chỗ trả',
+  noCount: 'Chưa rõ',
+  stationClosed: 'Trạm tạm đóng',
+  pin: 'Ghim {{title}}',
+  unpin: 'Bỏ ghim {{title}}',
+  unavailable: 'Hiện không có dữ liệu trực tiếp',
+  unavailableHint: 'Kéo xuống để thử lại',
+  shuttle: {
+    next: 'Chuyến tới {{time}}',
+    noneToday: 'Hôm nay hết xe',
+    days: 'Trong kỳ chạy vào {{days}}',
+    signUp: 'Đăng ký chỗ',
+    unknown: 'Chưa có lịch đưa đón',
+    unknownHint: 'Nextbell chưa có giờ xe đưa đón chính thức. Hãy xem trên trang của trường.',
+  },
+  agency: {
+    bus: 'Phòng Vận tải Công cộng Đài Bắc',
+    metro: 'Công ty Metro Đài Bắc',
+    bike: 'Sở Giao thông Đài Bắc',
+  },
+  credit:
+    'Tuyến đã ghim hiện ở Hôm nay. Thời gian đi bộ là ước tính. Dữ liệu: {{agency}}, theo Giấy phép Dữ liệu Chính phủ Mở 1.0.',
+};
