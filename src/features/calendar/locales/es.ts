@@ -1,0 +1,46 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Calendario',
+  view: 'Vista',
+  mode: {
+    month: 'Mes',
+    list: 'Lista',
+  },
+  weekOf: 'Semana {{week}} de {{weekCount}}',
+  startsIn_one: 'Las clases empiezan mañana',
+  startsIn_other: 'Las clases empiezan en {{count}} días',
+  progress: 'Avance del semestre',
+  nextHoliday: 'Próximo festivo',
+  daysLeft: 'Días restantes',
+  weekColumn: 'Sem',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  nothingListed: 'Nada en el calendario',
+  showEarlier: 'Ver fechas anteriores',
+  staffCount_one: '{{count}} fecha del personal',
+  staffCount_other: '{{count}} fechas del personal',
+  search: 'Buscar en el calendario',
+  noMatches: 'Sin resultados',
+  noMatchesMessage: 'Prueba «festivo» o «finales».',
+  showingBundled: 'Se muestran las fechas clave incluidas en Nextbell.',
+  termsUnread: 'No se pudo leer el calendario de {{terms}}; pueden faltar fechas',
+  openSource: 'Abrir el calendario oficial',
+  milestones: {
+    classesStart: 'Inicio de clases',
+    midterms: 'Parciales',
+    finals: 'Finales',
+    flexibleWeeks: 'Semanas flexibles',
+    vacationStart: 'Inicio de vacaciones',
+  },
+  kinds: {
+    closure: 'Clases suspendidas',
+    holiday: 'Festivo',
+    exam: 'Exámenes',
+    term: 'Semestre',
+    deadline: 'Plazo',
+    other: 'Académico',
+    staff: 'Personal',
+  },
+};

@@ -1,0 +1,9 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Campus',
+  study: 'Estudio',
+  getAround: 'Alrededores',
+  life: 'Vida estudiantil',
+};

@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Compañeros',
+  unnamed: 'Compañero',
+  view: {
+    code: 'Mi código',
+    scan: 'Escanear',
+    compare: 'Comparar',
+  },
+  localData_one: '{{count}} horario de compañero',
+  localData_other: '{{count}} horarios de compañeros',
+  code: {
+    label: 'Código de mi horario',
+    hint: 'Horas ocupadas del semestre {{term}}',
+    nickname: 'Apodo',
+    tooLong: 'Máximo {{max}} caracteres',
+    containsId: 'No pongas tu ID en el apodo',
+    includeNames: 'Incluir las materias',
+    privacy: 'El código nunca incluye tu ID y nada pasa por un servidor.',
+    oversizeTitle: 'No cabe en un código',
+    oversizeMessage: 'Quita los nombres de las materias para reducirlo.',
+  },
+  scan: {
+    hint: 'Apunta la cámara al código de tu compañero.',
+    added: 'Se añadió a {{name}}',
+    foreign: 'No es un código de horario de Nextbell',
+    damaged: 'El código está dañado. Pide que te lo muestren otra vez.',
+    oversize: 'El código es muy grande para ser un horario',
+    newerVersion: 'Actualiza Nextbell para leerlo',
+    otherTerm: 'El código es de otro semestre. Pide uno nuevo.',
+    listFull: 'Puedes guardar {{max}} compañeros. Quita uno antes.',
+  },
+  compare: {
+    emptyTitle: 'Busca una hora para todos',
+    emptyMessage: 'Escanea los códigos de tus compañeros y ve los huecos en común.',
+    scan: 'Escanear código',
+    freePeriods: 'Huecos en común',
+    noFreePeriods: 'No hay huecos en común de día. Desmarca a alguien para ver más.',
+    bookRoom: 'Reservar',
+    week: 'Quién tiene clase',
+    people: 'Comparar con',
+    me: 'Yo',
+    allFree: 'Libres',
+    outdated: 'Del semestre {{term}}. Escanea su nuevo código.',
+    remove: 'Quitar a {{name}}',
+    removed: 'Se quitó a {{name}}',
+  },
+};

@@ -1,0 +1,47 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Eventos',
+  detailTitle: 'Evento',
+  search: 'Buscar evento u organizador',
+  next: 'Próximamente',
+  nextFollowed: 'Tu próximo evento',
+  categoryLabel: 'Categoría',
+  category: {
+    talk: 'Charlas',
+    workshop: 'Talleres',
+    career: 'Empleo',
+    arts: 'Arte',
+    sports: 'Deporte',
+    other: 'Otros',
+  },
+  noClash: 'Sin cruces',
+  clash: 'Se cruza con {{course}}',
+  undated: 'Mira la fecha en el aviso',
+  venue: 'Lugar',
+  organizer: 'Organiza',
+  seats: 'Plazas anunciadas',
+  seatCount_one: 'Queda {{count}} plaza',
+  seatCount_other: 'Quedan {{count}} plazas',
+  capacity: '{{capacity}} en total',
+  status: {
+    full: 'Lleno',
+    closed: 'Plazo cerrado',
+  },
+  signUp: 'Inscribirse',
+  signUpBy: 'Fin de inscripción: {{date}}',
+  signUpCloses: 'Fin de inscripción',
+  follow: 'Seguir',
+  unfollow: 'No seguir',
+  followNamed: 'Seguir {{title}}',
+  unfollowNamed: 'Dejar de seguir {{title}}',
+  following: 'Siguiendo',
+  followHint: 'Seguir crea recordatorios, pero no te inscribe.',
+  empty: 'No hay eventos próximos',
+  emptyHint: 'Verás charlas, talleres y espectáculos cuando la universidad los publique.',
+  reminder: {
+    title: 'Eventos que sigues',
+    description: 'Antes del inicio y del fin de inscripción',
+  },
+};

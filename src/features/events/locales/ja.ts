@@ -1,0 +1,46 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: 'イベント',
+  detailTitle: 'イベント',
+  search: 'イベントや主催者を検索',
+  next: '近日開催',
+  nextFollowed: '次のイベント',
+  categoryLabel: 'カテゴリ',
+  category: {
+    talk: '講演',
+    workshop: '体験講座',
+    career: 'キャリア',
+    arts: '芸術',
+    sports: 'スポーツ',
+    other: 'その他',
+  },
+  noClash: '重複なし',
+  clash: '{{course}}と重複',
+  undated: '日程はお知らせを参照',
+  venue: '会場',
+  organizer: '主催',
+  seats: '定員（掲載時点）',
+  seatCount_other: '残り{{count}}名',
+  capacity: '定員{{capacity}}名',
+  status: {
+    full: '満員',
+    closed: '受付終了',
+  },
+  signUp: '申し込む',
+  signUpBy: '申込は{{date}}まで',
+  signUpCloses: '申込締切',
+  follow: 'フォロー',
+  unfollow: 'フォロー解除',
+  followNamed: '{{title}}をフォロー',
+  unfollowNamed: '{{title}}のフォローを解除',
+  following: 'フォロー中',
+  followHint: 'フォローは通知の設定のみで、申し込みにはなりません。',
+  empty: '今後のイベントはありません',
+  emptyHint: '大学が講演・体験講座・公演を告知すると表示されます。',
+  reminder: {
+    title: 'フォロー中のイベント',
+    description: '開始前と申込締切前',
+  },
+};

@@ -1,0 +1,46 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '행사',
+  detailTitle: '행사',
+  search: '행사·주최 검색',
+  next: '다가오는 행사',
+  nextFollowed: '내 다음 행사',
+  categoryLabel: '분류',
+  category: {
+    talk: '강연',
+    workshop: '워크숍',
+    career: '진로',
+    arts: '예술',
+    sports: '스포츠',
+    other: '기타',
+  },
+  noClash: '안 겹침',
+  clash: '{{course}} 수업과 겹침',
+  undated: '날짜는 공지 참고',
+  venue: '장소',
+  organizer: '주최',
+  seats: '공지된 정원',
+  seatCount_other: '{{count}}자리 남음',
+  capacity: '총 {{capacity}}명',
+  status: {
+    full: '마감',
+    closed: '신청 마감',
+  },
+  signUp: '신청',
+  signUpBy: '{{date}}까지 신청',
+  signUpCloses: '신청 마감',
+  follow: '관심 등록',
+  unfollow: '관심 해제',
+  followNamed: '{{title}} 관심 등록',
+  unfollowNamed: '{{title}} 관심 해제',
+  following: '관심 행사',
+  followHint: '관심 등록은 알림만 설정하며 신청은 되지 않아요.',
+  empty: '예정된 행사가 없어요',
+  emptyHint: '학교가 강연, 워크숍, 공연을 공지하면 여기에 표시돼요.',
+  reminder: {
+    title: '관심 행사',
+    description: '시작 전과 신청 마감 전',
+  },
+};

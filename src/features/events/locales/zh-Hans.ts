@@ -1,0 +1,46 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: '校园活动',
+  detailTitle: '活动',
+  search: '搜索活动或主办单位',
+  next: '即将登场',
+  nextFollowed: '你的下一场活动',
+  categoryLabel: '类别',
+  category: {
+    talk: '讲座',
+    workshop: '工作坊',
+    career: '职业',
+    arts: '文艺',
+    sports: '运动',
+    other: '其他',
+  },
+  noClash: '不冲突',
+  clash: '与{{course}}冲突',
+  undated: '日期请见公告',
+  venue: '地点',
+  organizer: '主办单位',
+  seats: '公告名额',
+  seatCount_other: '尚余 {{count}} 名',
+  capacity: '共 {{capacity}} 名',
+  status: {
+    full: '已满',
+    closed: '报名已截止',
+  },
+  signUp: '前往报名',
+  signUpBy: '{{date}}报名截止',
+  signUpCloses: '报名截止',
+  follow: '关注',
+  unfollow: '取消关注',
+  followNamed: '关注 {{title}}',
+  unfollowNamed: '取消关注 {{title}}',
+  following: '已关注',
+  followHint: '关注只会设置提醒，不等于报名。',
+  empty: '找不到近期活动',
+  emptyHint: '学校公告讲座、工作坊或展演后，就会出现在这里。',
+  reminder: {
+    title: '关注的活动',
+    description: '活动开始前与报名截止前',
+  },
+};

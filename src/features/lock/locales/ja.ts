@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: 'アプリロック',
+  on: 'アプリロックはオン',
+  off: 'アプリロックはオフ',
+  summary: 'Nextbellを開くときにパスコードを求め、アプリ切り替え画面では内容を隠します。',
+  turnOn: 'パスコードを設定',
+  turnOff: 'ロックをオフにする',
+  change: 'パスコードを変更',
+  changed: 'パスコードを変更しました',
+  timeout: 'ロックまでの時間',
+  immediately: '即時',
+  notificationNote: '通知は引き続き届きます。プレビューは端末の設定で隠せます。',
+  enter: 'パスコードを入力',
+  choose: '新しいパスコード',
+  chooseHint: '4〜6桁の数字',
+  repeat: 'もう一度入力',
+  next: '次へ',
+  deleteDigit: '最後の桁を削除',
+  digitCount: '{{digitCount}}桁入力済み',
+  mismatch: 'パスコードが一致しません。やり直してください。',
+  wrongPasscode: 'パスコードが違います。残り{{remainingCount}}回',
+  wait: '試行回数が多すぎます。{{seconds}}秒後にお試しください。',
+  reset: {
+    action: 'パスコードを忘れた場合',
+    title: 'パスコードを再設定',
+    hint: 'ログインに使った大学のパスワードを入力してください。端末内で照合され、データはすべて残ります。',
+    password: '大学のパスワード',
+    wrongPassword: 'パスワードが違います。残り{{remainingCount}}回',
+  },
+  biometrics: {
+    faceId: 'Face IDで解除',
+    touchId: 'Touch IDで解除',
+    generic: '生体認証で解除',
+    prompt: 'Nextbellのロックを解除',
+    usePasscode: 'パスコードを使う',
+  },
+};

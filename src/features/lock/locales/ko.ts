@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '앱 잠금',
+  on: '앱 잠금 켜짐',
+  off: '앱 잠금 꺼짐',
+  summary: 'Nextbell을 열 때 암호를 묻고 앱 전환 화면에서 내용을 가려요.',
+  turnOn: '암호 설정',
+  turnOff: '앱 잠금 끄기',
+  change: '암호 변경',
+  changed: '암호를 바꿨어요',
+  timeout: '나간 뒤 잠금 시간',
+  immediately: '즉시',
+  notificationNote: '알림은 계속 표시돼요. 미리 보기는 휴대폰 설정에서 숨기세요.',
+  enter: '암호를 입력하세요',
+  choose: '새 암호를 정하세요',
+  chooseHint: '숫자 4~6자리',
+  repeat: '한 번 더 입력하세요',
+  next: '다음',
+  deleteDigit: '마지막 숫자 삭제',
+  digitCount: '{{digitCount}}자리 입력됨',
+  mismatch: '암호가 일치하지 않아요. 다시 설정하세요.',
+  wrongPasscode: '암호가 틀렸어요. {{remainingCount}}회 남음',
+  wait: '시도 횟수가 너무 많아요. {{seconds}}초 후에 시도하세요.',
+  reset: {
+    action: '암호를 잊었나요?',
+    title: '암호 재설정',
+    hint: '로그인할 때 쓴 학교 비밀번호를 입력하세요. 이 휴대폰에서만 확인하며 데이터는 그대로 남아요.',
+    password: '학교 비밀번호',
+    wrongPassword: '비밀번호가 틀렸어요. {{remainingCount}}회 남음',
+  },
+  biometrics: {
+    faceId: 'Face ID로 잠금 해제',
+    touchId: 'Touch ID로 잠금 해제',
+    generic: '생체 인식으로 잠금 해제',
+    prompt: 'Nextbell 잠금 해제',
+    usePasscode: '암호 사용',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: 'App 锁定',
+  on: 'App 锁定已开启',
+  off: 'App 锁定未开启',
+  summary: '打开 Nextbell 时需要输入解锁码，切换 App 时也会遮住画面。',
+  turnOn: '设置解锁码',
+  turnOff: '关闭 App 锁定',
+  change: '更改解锁码',
+  changed: '已更改解锁码',
+  timeout: '离开多久后锁定',
+  immediately: '立即',
+  notificationNote: '提醒仍会显示，可以到手机的设置隐藏通知预览。',
+  enter: '输入解锁码',
+  choose: '设置新的解锁码',
+  chooseHint: '4 到 6 位数字',
+  repeat: '再输入一次',
+  next: '下一步',
+  deleteDigit: '删除最后一位',
+  digitCount: '已输入 {{digitCount}} 位',
+  mismatch: '两次输入不一样，请重新设置。',
+  wrongPasscode: '解锁码错误，还可以试 {{remainingCount}} 次',
+  wait: '错误次数太多，请在 {{seconds}} 秒后再试。',
+  reset: {
+    action: '忘记解锁码？',
+    title: '重置解锁码',
+    hint: '请输入登录时用的校务系统密码。密码只在这部手机上核对，所有数据都会保留。',
+    password: '校务系统密码',
+    wrongPassword: '密码错误，还可以试 {{remainingCount}} 次',
+  },
+  biometrics: {
+    faceId: '用 Face ID 解锁',
+    touchId: '用 Touch ID 解锁',
+    generic: '用生物识别解锁',
+    prompt: '解锁 Nextbell',
+    usePasscode: '改用解锁码',
+  },
+};

@@ -1,0 +1,52 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Buscar horarios',
+  kind: {
+    class: 'Grupo',
+    room: 'Aula',
+    teacher: 'Docente',
+  },
+  search: {
+    class: 'Buscar departamentos',
+    room: 'Buscar aulas',
+    teacher: 'Buscar docentes',
+  },
+  ownDepartment: 'Tu departamento',
+  noMatchTitle: 'Sin resultados',
+  noMatchMessage: 'Los nombres están en chino. Prueba con parte del nombre.',
+  noCoursesTitle: 'Sin clases este semestre',
+  noCoursesMessage: 'No consta nada en este horario.',
+  freeRooms: {
+    title: 'Aulas libres',
+    now: 'Ahora',
+    date: 'Fecha',
+    time: 'Hora',
+    building: 'Edificio',
+    count_one: '{{count}} aula libre',
+    count_other: '{{count}} aulas libres',
+    hint: 'Según los horarios oficiales. El aula podría estar cerrada.',
+    until: 'Libre hasta las {{time}}',
+    restOfDay: 'Libre el resto del día',
+    capacity: 'Aforo: {{capacity}}',
+    addFavourite: 'Añadir {{room}} a favoritos',
+    removeFavourite: 'Quitar {{room}} de favoritos',
+    emptyTitle: 'Sin aulas libres',
+    emptyMessage: 'Prueba otra hora o el otro campus.',
+    suspended: 'No hay clases regulares; los edificios pueden estar cerrados',
+    bookingsUnchecked: 'No se pudieron ver las reservas; puede haber aulas ocupadas',
+    roomsUnchecked_one: 'Se omite {{count}} aula porque su horario no cargó',
+    roomsUnchecked_other: 'Se omiten {{count}} aulas porque sus horarios no cargaron',
+  },
+  gap: {
+    prompt: 'Busca dónde estudiar',
+    room: 'Estudia en {{room}}',
+    library: 'Biblioteca',
+    libraryOpen: 'Estudia en la biblioteca',
+    openUntil: 'Abierta hasta las {{time}}',
+    walk: '{{duration}} a pie hasta clase',
+    roomsNear: 'Aulas cerca de tu próxima clase',
+    taskDetails: 'Vence: {{time}} · tienes {{duration}}',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: '時間割検索',
+  kind: {
+    class: 'クラス',
+    room: '教室',
+    teacher: '教員',
+  },
+  search: {
+    class: '学科を検索',
+    room: '教室を検索',
+    teacher: '教員を検索',
+  },
+  ownDepartment: '自分の学科',
+  noMatchTitle: '該当なし',
+  noMatchMessage: '名称は中国語で登録されています。一部だけ入力してみてください。',
+  noCoursesTitle: '今学期は授業なし',
+  noCoursesMessage: 'この時間割には何も登録されていません。',
+  freeRooms: {
+    title: '空き教室',
+    now: '現在',
+    date: '日付',
+    time: '時刻',
+    building: '建物',
+    count_other: '空き{{count}}室',
+    hint: '大学の教室時間割に基づきます。施錠されている場合があります。',
+    until: '{{time}}まで空き',
+    restOfDay: 'このあと終日空き',
+    capacity: '{{capacity}}席',
+    addFavourite: '{{room}}をお気に入りに追加',
+    removeFavourite: '{{room}}をお気に入りから削除',
+    emptyTitle: '空き教室なし',
+    emptyMessage: '別の時間かキャンパスをお試しください。',
+    suspended: '通常授業がないため、建物が閉まっている場合があります',
+    bookingsUnchecked: '予約を確認できず、使用中の教室が含まれる可能性があります',
+    roomsUnchecked_other: '時間割を読み込めない{{count}}室は除外しています',
+  },
+  gap: {
+    prompt: '自習場所を探す',
+    room: '{{room}}で自習',
+    library: '図書館',
+    libraryOpen: '図書館で自習',
+    openUntil: '{{time}}まで開館',
+    walk: '教室まで徒歩{{duration}}',
+    roomsNear: '次の授業に近い教室',
+    taskDetails: '期限 {{time}} · {{duration}}使えます',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '시간표 조회',
+  kind: {
+    class: '반',
+    room: '강의실',
+    teacher: '교수',
+  },
+  search: {
+    class: '학과 검색',
+    room: '강의실 검색',
+    teacher: '교수 검색',
+  },
+  ownDepartment: '내 학과',
+  noMatchTitle: '검색 결과가 없어요',
+  noMatchMessage: '이름은 중국어로 등록되어 있어요. 일부만 입력해 보세요.',
+  noCoursesTitle: '이번 학기 수업이 없어요',
+  noCoursesMessage: '이 시간표에 등록된 수업이 없어요.',
+  freeRooms: {
+    title: '빈 강의실',
+    now: '지금',
+    date: '날짜',
+    time: '시간',
+    building: '건물',
+    count_other: '빈 강의실 {{count}}개',
+    hint: '학교 강의실 시간표 기준이에요. 문이 잠겨 있을 수 있어요.',
+    until: '{{time}}까지 비어 있음',
+    restOfDay: '이후 계속 비어 있음',
+    capacity: '{{capacity}}석',
+    addFavourite: '{{room}} 즐겨찾기 추가',
+    removeFavourite: '{{room}} 즐겨찾기 해제',
+    emptyTitle: '빈 강의실이 없어요',
+    emptyMessage: '다른 시간이나 캠퍼스를 골라 보세요.',
+    suspended: '정규 수업이 없어 건물이 닫혀 있을 수 있어요',
+    bookingsUnchecked: '예약을 확인하지 못해 사용 중인 강의실이 있을 수 있어요',
+    roomsUnchecked_other: '시간표를 불러오지 못한 강의실 {{count}}개는 제외했어요',
+  },
+  gap: {
+    prompt: '공부할 곳 찾기',
+    room: '{{room}}에서 공부',
+    library: '도서관',
+    libraryOpen: '도서관에서 공부',
+    openUntil: '{{time}}까지 운영',
+    walk: '강의실까지 도보 {{duration}}',
+    roomsNear: '다음 수업 근처 강의실',
+    taskDetails: '{{time}} 마감 · {{duration}} 여유',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: '课表查询',
+  kind: {
+    class: '班级',
+    room: '教室',
+    teacher: '教师',
+  },
+  search: {
+    class: '搜索系所',
+    room: '搜索教室',
+    teacher: '搜索教师',
+  },
+  ownDepartment: '你的系所',
+  noMatchTitle: '找不到符合的项目',
+  noMatchMessage: '学校以中文名称列出，试试只输入一部分。',
+  noCoursesTitle: '这学期没有课',
+  noCoursesMessage: '学校在这份课表上没有列出任何课程。',
+  freeRooms: {
+    title: '空教室',
+    now: '现在',
+    date: '日期',
+    time: '时间',
+    building: '大楼',
+    count_other: '{{count}} 间空教室',
+    hint: '按学校的教室课表推算，教室仍可能上锁。',
+    until: '空到 {{time}}',
+    restOfDay: '当天之后都没课',
+    capacity: '{{capacity}} 人',
+    addFavourite: '收藏 {{room}}',
+    removeFavourite: '取消收藏 {{room}}',
+    emptyTitle: '没有空教室',
+    emptyMessage: '试试其他时间或另一个校区。',
+    suspended: '这段时间没有正常上课，大楼可能未开放',
+    bookingsUnchecked: '无法确认场地借用，部分教室可能已被借走',
+    roomsUnchecked_other: '{{count}} 间教室的课表没有加载，因此未列出',
+  },
+  gap: {
+    prompt: '找地方自习',
+    room: '可到 {{room}} 自习',
+    library: '图书馆',
+    libraryOpen: '可到图书馆自习',
+    openUntil: '开放到 {{time}}',
+    walk: '走到下一堂课约 {{duration}}',
+    roomsNear: '下一堂课附近的空教室',
+    taskDetails: '{{time}} 到期 · 有 {{duration}}可以做',
+  },
+};

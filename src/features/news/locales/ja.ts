@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: 'ニュース',
+  search: 'ニュースを検索',
+  browse: 'すべてのニュース',
+  source: '配信元',
+  unread: '未読',
+  unreadCount_other: '未読{{count}}件',
+  allRead: 'すべて既読',
+  markAllRead: 'すべて既読にする',
+  empty: 'お知らせはまだありません',
+  saved: '保存済み',
+  save: '{{title}}を保存',
+  unsave: '{{title}}の保存を解除',
+  remove: '{{title}}を削除',
+  removed: '削除しました',
+  noSaved: '保存した項目なし',
+  noSavedHint: 'ブックマークをタップすると、どの端末でもオフラインで読めます。',
+  keywordExample: '例：獎學金、TOEIC',
+  notificationsOff: '通知がオフのため、お知らせできません',
+  reminderGroup: '学生生活',
+  alert: {
+    title: 'ニュースのキーワード',
+    description: '該当するお知らせが出たとき',
+  },
+  feed: {
+    failed: '{{names}}を更新できませんでした',
+    skipped_other: '{{name}}：{{count}}件を読み取れませんでした',
+    fromNews: 'Nextbellが大学のニュースから探すため、漏れがある場合があります。',
+    noMatches: '該当なし',
+    noMatchesHint: '語句を変えるか、条件を減らしてください。',
+  },
+  keywords: {
+    title: 'キーワード通知',
+    hint: '該当する投稿があれば通知します。投稿の多くは中国語です。',
+    label: 'キーワード',
+    limit: 'キーワードは{{limit}}個までです。先に1つ削除してください。',
+    count_other: '通知キーワード{{count}}個',
+    alertTitle: '「{{keyword}}」の新着',
+  },
+  article: {
+    title: 'お知らせ',
+    openOriginal: '原文を開く',
+    attachments: '添付ファイル',
+    picture: '画像',
+    noText: 'このお知らせに本文はありません。',
+    external: '詳細は別のサイトにあります。',
+    removed: 'この投稿は見つかりません',
+    removedHint: '終了したか、削除された可能性があります。',
+  },
+  forms: {
+    title: '書類とFAQ',
+    kind: {
+      form: '書類',
+      faq: 'FAQ',
+      guide: 'ガイド',
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '소식',
+  search: '소식 검색',
+  browse: '모든 소식 보기',
+  source: '출처',
+  unread: '안 읽음',
+  unreadCount_other: '안 읽음 {{count}}개',
+  allRead: '모두 읽었어요',
+  markAllRead: '모두 읽음 표시',
+  empty: '아직 공지가 없어요',
+  saved: '저장됨',
+  save: '{{title}} 저장',
+  unsave: '{{title}} 저장 해제',
+  remove: '{{title}} 삭제',
+  removed: '삭제했어요',
+  noSaved: '저장한 항목이 없어요',
+  noSavedHint: '북마크를 누르면 모든 기기에서 오프라인으로도 볼 수 있어요.',
+  keywordExample: '예: 獎學金, TOEIC',
+  notificationsOff: '알림이 꺼져 있어 받을 수 없어요',
+  reminderGroup: '캠퍼스 생활',
+  alert: {
+    title: '소식 키워드',
+    description: '맞는 새 공지가 올라올 때',
+  },
+  feed: {
+    failed: '{{names}} 업데이트 실패',
+    skipped_other: '{{name}}: 글 {{count}}개를 읽지 못했어요',
+    fromNews: 'Nextbell이 학교 소식에서 찾기 때문에 빠진 것이 있을 수 있어요.',
+    noMatches: '검색 결과가 없어요',
+    noMatchesHint: '검색어를 바꾸거나 필터를 줄여 보세요.',
+  },
+  keywords: {
+    title: '키워드 알림',
+    hint: '맞는 새 글이 올라오면 알려 드려요. 글은 대부분 중국어예요.',
+    label: '키워드',
+    limit: '키워드는 {{limit}}개까지예요. 먼저 하나를 삭제하세요.',
+    count_other: '알림 키워드 {{count}}개',
+    alertTitle: '‘{{keyword}}’ 새 소식',
+  },
+  article: {
+    title: '공지',
+    openOriginal: '원문 열기',
+    attachments: '첨부 파일',
+    picture: '이미지',
+    noText: '본문이 없는 공지예요.',
+    external: '자세한 내용은 다른 사이트에 있어요.',
+    removed: '글을 찾을 수 없어요',
+    removedHint: '종료되었거나 내려갔을 수 있어요.',
+  },
+  forms: {
+    title: '서식·FAQ',
+    kind: {
+      form: '서식',
+      faq: 'FAQ',
+      guide: '안내',
+    },
+  },
+};

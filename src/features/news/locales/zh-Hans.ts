@@ -1,0 +1,61 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: '最新消息',
+  search: '搜索消息',
+  browse: '浏览所有消息',
+  source: '来源',
+  unread: '未读',
+  unreadCount_other: '{{count}} 条未读',
+  allRead: '全部看完了',
+  markAllRead: '全部标为已读',
+  empty: '目前没有公告',
+  saved: '已收藏',
+  save: '收藏 {{title}}',
+  unsave: '取消收藏 {{title}}',
+  remove: '移除 {{title}}',
+  removed: '已移除',
+  noSaved: '还没有收藏',
+  noSavedHint: '点击书签，公告就会同步到你的所有设备，离线也能看。',
+  keywordExample: '例如：獎學金、TOEIC',
+  notificationsOff: '通知已关闭，你不会收到提醒',
+  reminderGroup: '校园生活',
+  alert: {
+    title: '消息关键词',
+    description: '有符合的新公告时',
+  },
+  feed: {
+    failed: '无法更新{{names}}',
+    skipped_other: '{{name}}有 {{count}} 条无法读取',
+    fromNews: 'Nextbell 从学校公告中寻找这类消息，可能有所遗漏。',
+    noMatches: '没有符合的项目',
+    noMatchesHint: '换个关键词，或减少筛选条件。',
+  },
+  keywords: {
+    title: '关键词通知',
+    hint: '有匹配的新公告时通知你。公告大多使用繁体中文。',
+    label: '关键词',
+    limit: '最多 {{limit}} 个关键词，请先移除一个。',
+    count_other: '{{count}} 个通知关键词',
+    alertTitle: '“{{keyword}}”有新消息',
+  },
+  article: {
+    title: '公告',
+    openOriginal: '打开原文',
+    attachments: '附件',
+    picture: '图片',
+    noText: '这条公告没有正文。',
+    external: '详情在其他网站。',
+    removed: '找不到这条帖子',
+    removedHint: '可能已结束或已下架。',
+  },
+  forms: {
+    title: '表单与问答',
+    kind: {
+      form: '表单',
+      faq: '常见问题',
+      guide: '说明',
+    },
+  },
+};

@@ -1,0 +1,66 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Servicios',
+  localData: 'Datos de pagos y aptitud física',
+  topic: {
+    study: 'Materias y normas',
+    money: 'Préstamos y becas',
+    living: 'Vida y apoyo',
+    international: 'Ir al extranjero',
+  },
+  tuition: {
+    title: 'Calcular matrícula',
+    summary: 'Suma los dos recibos del semestre',
+    amount: 'NT${{amount, number}}',
+    total: 'Total del semestre',
+    checkFields: 'Revisa los campos marcados',
+    firstBill: 'Primer recibo',
+    secondBill: 'Recibo de créditos',
+    presets: 'Usar tarifas',
+    noPresets: 'Escribe los importes de tu recibo o de la tabla oficial.',
+    field: {
+      tuition: 'Matrícula',
+      fees: 'Tasas',
+      extras: 'Vivienda, otros',
+      reduction: 'Exención, ayudas',
+      creditFee: 'Tasa por crédito',
+      credits: 'Créditos a pagar',
+    },
+    invalidAmount: 'Escribe un entero de 0 a 9999999',
+    invalidCredits: 'Escribe un número, como 3 o 1.5',
+    note: 'Es una estimación. Paga el importe del recibo oficial.',
+  },
+  fitness: {
+    title: 'Aptitud física',
+    summary: 'Compara con los niveles de Taiwán',
+    empty: 'Escribe una marca',
+    lowestBand_one: 'Tu nivel en {{count}} prueba',
+    lowestBand_other: 'Tu nivel más bajo en {{count}} pruebas',
+    sex: {
+      label: 'Sexo',
+      female: 'Mujer',
+      male: 'Hombre',
+    },
+    age: 'Edad',
+    test: {
+      curlUps: 'Abdominal corto',
+      sitUps: 'Abdominales',
+      sitAndReach: 'Flexibilidad (cm)',
+      standingJump: 'Salto horizontal (cm)',
+      run: '{{meters}} m (min:s)',
+      shuttleRun: 'Ida y vuelta (tramos)',
+    },
+    band: {
+      needsWork: 'Mejorable',
+      average: 'Medio',
+      bronze: 'Bronce',
+      silver: 'Plata',
+      gold: 'Oro',
+    },
+    invalidNumber: 'Escribe un número de 0 a 999',
+    invalidTime: 'Escribe minutos y segundos, como 4:35',
+    note: 'Los niveles llegan hasta los 23 años. Tu docente puede calificar distinto.',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: 'サービス',
+  localData: '学費と体力テストの入力内容',
+  topic: {
+    study: '履修と規則',
+    money: 'ローンと奨学金',
+    living: '生活と支援',
+    international: '留学',
+  },
+  tuition: {
+    title: '学費の試算',
+    summary: '今学期の2回の請求を合計',
+    amount: 'NT${{amount, number}}',
+    total: '今学期の合計',
+    checkFields: '印の項目を確認してください',
+    firstBill: '1回目の請求',
+    secondBill: '単位料の請求',
+    presets: '料金を自動入力',
+    noPresets: '請求書か大学の学費表の金額を入力してください。',
+    field: {
+      tuition: '授業料',
+      fees: '諸経費',
+      extras: '寮費・その他',
+      reduction: '減免・補助',
+      creditFee: '1単位の料金',
+      credits: '対象単位数',
+    },
+    invalidAmount: '0〜9,999,999の整数を入力してください',
+    invalidCredits: '3や1.5などの数値を入力してください',
+    note: 'あくまで試算です。大学の請求書の金額を納めてください。',
+  },
+  fitness: {
+    title: '体力テスト',
+    summary: '台湾の全国基準と比較',
+    empty: '記録を入力',
+    lowestBand_other: '{{count}}種目中の最低評価',
+    sex: {
+      label: '性別',
+      female: '女性',
+      male: '男性',
+    },
+    age: '年齢',
+    test: {
+      curlUps: 'カールアップ',
+      sitUps: '上体起こし',
+      sitAndReach: '長座体前屈（cm）',
+      standingJump: '立ち幅跳び（cm）',
+      run: '{{meters}}m走（分:秒）',
+      shuttleRun: 'シャトルラン（回）',
+    },
+    band: {
+      needsWork: '要努力',
+      average: '普通',
+      bronze: '銅',
+      silver: '銀',
+      gold: '金',
+    },
+    invalidNumber: '0〜999の数値を入力してください',
+    invalidTime: '4:35のように分と秒を入力してください',
+    note: '全国基準は23歳までです。体育の評価とは異なる場合があります。',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '서비스',
+  localData: '등록금·체력 입력값',
+  topic: {
+    study: '수업과 규정',
+    money: '학자금 대출·장학금',
+    living: '생활과 지원',
+    international: '해외 교류',
+  },
+  tuition: {
+    title: '등록금 계산기',
+    summary: '이번 학기 고지서 두 건 합산',
+    amount: 'NT${{amount, number}}',
+    total: '이번 학기 합계',
+    checkFields: '표시된 항목을 확인하세요',
+    firstBill: '1차 고지서',
+    secondBill: '학점비 고지서',
+    presets: '기준 금액 채우기',
+    noPresets: '고지서나 학교 등록금표의 금액을 입력하세요.',
+    field: {
+      tuition: '수업료',
+      fees: '잡비',
+      extras: '기숙사·기타',
+      reduction: '감면·지원금',
+      creditFee: '학점당 금액',
+      credits: '부과 학점',
+    },
+    invalidAmount: '0~9,999,999의 정수를 입력하세요',
+    invalidCredits: '3, 1.5 같은 숫자를 입력하세요',
+    note: '예상 금액이에요. 학교 고지서의 금액을 납부하세요.',
+  },
+  fitness: {
+    title: '체력 등급',
+    summary: '대만 전국 기준과 비교',
+    empty: '기록을 입력하세요',
+    lowestBand_other: '{{count}}개 종목 중 최저 등급',
+    sex: {
+      label: '성별',
+      female: '여성',
+      male: '남성',
+    },
+    age: '나이',
+    test: {
+      curlUps: '윗몸 말아올리기',
+      sitUps: '윗몸 일으키기',
+      sitAndReach: '좌전굴(cm)',
+      standingJump: '제자리멀리뛰기(cm)',
+      run: '{{meters}}m 달리기(분:초)',
+      shuttleRun: '왕복 달리기(회)',
+    },
+    band: {
+      needsWork: '노력 필요',
+      average: '보통',
+      bronze: '동',
+      silver: '은',
+      gold: '금',
+    },
+    invalidNumber: '0~999 사이의 숫자를 입력하세요',
+    invalidTime: '4:35처럼 분과 초를 입력하세요',
+    note: '전국 기준은 23세까지예요. 체육 수업 평가와 다를 수 있어요.',
+  },
+};

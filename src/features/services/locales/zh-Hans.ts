@@ -1,0 +1,65 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: '校园服务',
+  localData: '学杂费与体测的输入内容',
+  topic: {
+    study: '课程与法规',
+    money: '助学贷款与奖学金',
+    living: '生活与辅导',
+    international: '出国交流',
+  },
+  tuition: {
+    title: '学杂费试算',
+    summary: '合计本学期两阶段的费用',
+    amount: 'NT${{amount, number}}',
+    total: '本学期合计',
+    checkFields: '请检查标记的填写项',
+    firstBill: '第一阶段',
+    secondBill: '学分费',
+    presets: '填入收费标准',
+    noPresets: '请按缴费单或学校的收费标准输入金额。',
+    field: {
+      tuition: '学费',
+      fees: '杂费',
+      extras: '住宿与其他',
+      reduction: '减免与补助',
+      creditFee: '每学分费用',
+      credits: '计费学分数',
+    },
+    invalidAmount: '请输入 0 到 9,999,999 的整数',
+    invalidCredits: '请输入数字，例如 3 或 1.5',
+    note: '试算仅供参考，请以学校缴费单为准。',
+  },
+  fitness: {
+    title: '体测成绩',
+    summary: '对照台湾体测标准',
+    empty: '请输入成绩',
+    lowestBand_other: '{{count}} 个项目中的最低等级',
+    sex: {
+      label: '性别',
+      female: '女生',
+      male: '男生',
+    },
+    age: '年龄',
+    test: {
+      curlUps: '仰卧卷腹（次）',
+      sitUps: '仰卧起坐（次）',
+      sitAndReach: '坐位体前屈（厘米）',
+      standingJump: '立定跳远（厘米）',
+      run: '{{meters}} 米跑走（分:秒）',
+      shuttleRun: '渐速耐力跑（趟）',
+    },
+    band: {
+      needsWork: '请加强',
+      average: '中等',
+      bronze: '铜牌',
+      silver: '银牌',
+      gold: '金牌',
+    },
+    invalidNumber: '请输入 0 到 999 的数字',
+    invalidTime: '请输入分与秒，例如 4:35',
+    note: '台湾体测标准只到 23 岁。体育课的评分方式可能不同。',
+  },
+};

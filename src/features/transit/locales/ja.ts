@@ -1,0 +1,58 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: '交通',
+  whenClassEnds: '授業が終わったら',
+  leavingNow: '今から出る',
+  pinnedRoutes: '固定した路線',
+  mode: {
+    label: '交通手段',
+    bus: 'バス',
+    metro: 'MRT',
+    bike: 'YouBike',
+    shuttle: 'シャトル',
+  },
+  routeTo: '{{route}} {{destination}}行き',
+  toward: '{{destination}}行き',
+  bikeStation: 'YouBike {{name}}',
+  walk: '徒歩{{minutes}}分',
+  inDuration: 'あと{{duration}}',
+  arriving: 'まもなく到着',
+  trainArriving: '列車が到着します',
+  scheduled: '時刻表',
+  beforeBell: '授業終了前に発車',
+  tooSoon: '間に合いません',
+  notLive: '更新停止中',
+  state: {
+    notDeparted: '発車前',
+    skipped: '交通規制で通過',
+    ended: '終バス発車済み',
+    noService: '本日運休',
+    unknown: '予測なし',
+    lastTrainGone: '終電発車済み',
+  },
+  bikes_other: '貸出{{count}}台',
+  docks_other: '返却{{count}}台',
+  noCount: '台数不明',
+  stationClosed: '休止中',
+  pin: '{{title}}を固定',
+  unpin: '{{title}}の固定を解除',
+  unavailable: 'リアルタイム情報がありません',
+  unavailableHint: '下に引いて再試行',
+  shuttle: {
+    next: '次は{{time}}',
+    noneToday: '本日は終了',
+    days: '学期中の{{days}}に運行',
+    signUp: '座席を申し込む',
+    unknown: 'シャトルの時刻表なし',
+    unknownHint: 'Nextbellには確認済みの運行時刻がありません。大学のサイトで案内されます。',
+  },
+  agency: {
+    bus: '台北市公共運輸処',
+    metro: '台北大衆捷運公司',
+    bike: '台北市政府交通局',
+  },
+  credit:
+    '固定した路線は「今日」に表示されます。徒歩時間は目安です。データ：{{agency}}（政府オープンデータライセンス1.0）。',
+};

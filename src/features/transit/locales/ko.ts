@@ -1,0 +1,58 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const ko: Translation<typeof en> = {
+  title: '교통',
+  whenClassEnds: '수업이 끝나면',
+  leavingNow: '지금 출발',
+  pinnedRoutes: '고정한 노선',
+  mode: {
+    label: '교통수단',
+    bus: '버스',
+    metro: 'MRT',
+    bike: 'YouBike',
+    shuttle: '셔틀',
+  },
+  routeTo: '{{route}} {{destination}} 방면',
+  toward: '{{destination}} 방면',
+  bikeStation: 'YouBike {{name}}',
+  walk: '도보 {{minutes}}분',
+  inDuration: '{{duration}} 후',
+  arriving: '곧 도착',
+  trainArriving: '열차가 들어오고 있어요',
+  scheduled: '예정',
+  beforeBell: '수업 종료 전 출발',
+  tooSoon: '타기엔 촉박',
+  notLive: '실시간 아님',
+  state: {
+    notDeparted: '출발 전',
+    skipped: '교통 통제로 무정차',
+    ended: '막차 종료',
+    noService: '오늘 운행 없음',
+    unknown: '정보 없음',
+    lastTrainGone: '막차 종료',
+  },
+  bikes_other: '대여 {{count}}대',
+  docks_other: '반납 {{count}}대',
+  noCount: '정보 없음',
+  stationClosed: '운영 중단',
+  pin: '{{title}} 고정',
+  unpin: '{{title}} 고정 해제',
+  unavailable: '지금은 실시간 정보가 없어요',
+  unavailableHint: '아래로 당겨 다시 시도',
+  shuttle: {
+    next: '다음 차 {{time}}',
+    noneToday: '오늘 운행 종료',
+    days: '학기 중 {{days}} 운행',
+    signUp: '좌석 신청',
+    unknown: '셔틀 시간표 없음',
+    unknownHint: 'Nextbell에 확인된 셔틀 시간이 없어요. 학교 사이트 공지를 참고하세요.',
+  },
+  agency: {
+    bus: '타이베이시 공공운수처',
+    metro: '타이베이 메트로',
+    bike: '타이베이시 교통국',
+  },
+  credit:
+    '고정한 노선은 ‘오늘’에 표시돼요. 도보 시간은 추정치예요. 자료: {{agency}}, 정부 공공데이터 라이선스 1.0.',
+};

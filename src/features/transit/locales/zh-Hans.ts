@@ -1,0 +1,58 @@
+import type { Translation } from '@/shared/i18n/translation';
+import type { en } from './en';
+
+export const zhHans: Translation<typeof en> = {
+  title: '交通',
+  whenClassEnds: '下课后怎么走',
+  leavingNow: '现在离校',
+  pinnedRoutes: '固定路线',
+  mode: {
+    label: '交通方式',
+    bus: '公交',
+    metro: '捷运',
+    bike: 'YouBike',
+    shuttle: '接驳车',
+  },
+  routeTo: '{{route}} 往{{destination}}',
+  toward: '往{{destination}}',
+  bikeStation: 'YouBike {{name}}',
+  walk: '步行 {{minutes}} 分',
+  inDuration: '{{duration}}后',
+  arriving: '即将进站',
+  trainArriving: '列车进站中',
+  scheduled: '计划',
+  beforeBell: '下课前就开走',
+  tooSoon: '来不及走到',
+  notLive: '非实时',
+  state: {
+    notDeparted: '尚未发车',
+    skipped: '交通管制不停靠',
+    ended: '末班车已过',
+    noService: '今日未运营',
+    unknown: '暂无预估',
+    lastTrainGone: '末班车已过',
+  },
+  bikes_other: '可借 {{count}}',
+  docks_other: '可还 {{count}}',
+  noCount: '暂无数量',
+  stationClosed: '暂停运营',
+  pin: '固定 {{title}}',
+  unpin: '取消固定 {{title}}',
+  unavailable: '目前没有实时信息',
+  unavailableHint: '下拉即可重试',
+  shuttle: {
+    next: '下一班 {{time}}',
+    noneToday: '今天没有班次了',
+    days: '学期中{{days}}行驶',
+    signUp: '登记座位',
+    unknown: '没有接驳车时刻表',
+    unknownHint: 'Nextbell 没有经确认的接驳车班次，请以学校网站公告为准。',
+  },
+  agency: {
+    bus: '台北市公共运输处',
+    metro: '台北大众捷运公司',
+    bike: '台北市政府交通局',
+  },
+  credit:
+    '固定的路线会显示在“今天”。步行时间为估计值。数据来源：{{agency}}，依据政府资料开放授权条款第 1 版。',
+};
