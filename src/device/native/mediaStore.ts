@@ -2,6 +2,7 @@ import { AppError } from '@nextbell/contract';
 import { nanoid } from 'nanoid/non-secure';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import type { MediaStore } from '../media';
+import { removePath, removeTemporaryFiles } from './temporaryFiles';
 
 function getDirectory(): string {
   return `${Dirs.DocumentDir}/media`;
@@ -18,10 +19,6 @@ async function createDirectory(): Promise<void> {
     // On Android, mkdir rejects if the directory exists.
     if (!(await FileSystem.exists(getDirectory()))) throw error;
   }
-}
-
-async function removePath(path: string): Promise<void> {
-  if (await FileSystem.exists(path)) await FileSystem.unlink(path);
 }
 
 export const mediaStore: MediaStore = {
@@ -46,5 +43,8 @@ export const mediaStore: MediaStore = {
   },
 
   remove: id => removePath(getPath(id)),
-  clear: () => removePath(getDirectory()),
+
+  async clear() {
+    await Promise.all([removePath(getDirectory()), removeTemporaryFiles()]);
+  },
 };

@@ -1,19 +1,19 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { PixelRatio, Platform, Share as TextShare } from 'react-native';
-import { Dirs, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import FileShare from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { sanitizeFileName, type SharedFile, type Sharing, type SharingServices } from '../sharing';
 import { deviceCalendar } from './deviceCalendar';
+import { resetTemporaryDirectory } from './temporaryFiles';
 
 /** Android 10, from which an app adds to shared storage without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
 /** Returns the paths of the copies. The previous export's copies are deleted. */
 async function writeTemporaryFiles(files: SharedFile[]): Promise<string[]> {
-  const exportDirectory = `${Dirs.CacheDir}/export`;
-  if (await FileSystem.exists(exportDirectory)) await FileSystem.unlink(exportDirectory);
+  const exportDirectory = await resetTemporaryDirectory('export');
 
   const paths: string[] = [];
   for (const [index, file] of files.entries()) {

@@ -1,13 +1,12 @@
 import NativeSlideshowEncoder from '@nextbell/slideshow-encoder';
-import { Dirs, FileSystem } from 'react-native-file-access';
+import { FileSystem } from 'react-native-file-access';
 import type { SlideshowEncoder, VideoServices } from '../video';
 import { pollProgress } from './pollProgress';
+import { resetTemporaryDirectory } from './temporaryFiles';
 
 const slideshowEncoder: SlideshowEncoder = {
   async encodeVideo({ images, frames, format, fileName }, onProgress) {
-    const outputDirectory = `${Dirs.CacheDir}/slideshow`;
-    if (await FileSystem.exists(outputDirectory)) await FileSystem.unlink(outputDirectory);
-    await FileSystem.mkdir(outputDirectory);
+    const outputDirectory = await resetTemporaryDirectory('slideshow');
 
     const imagePaths = await Promise.all(
       images.map(async (base64, index) => {
