@@ -1,7 +1,7 @@
-import { ownEntryDataSource } from '@/features/schedule';
+import { scheduleLocalDataSource } from '@/features/schedule';
 import { timetableService } from '@/features/timetable';
 import type { Contribution } from '@/shared/schedule/contribution';
 
 export const timetableContributions: Contribution[] = [
-  { service: timetableService, localData: ownEntryDataSource },
+  { service: timetableService, localData: scheduleLocalDataSource },
 ];

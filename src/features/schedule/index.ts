@@ -3,7 +3,7 @@ export { MeetingSheet, OwnEntrySheet } from './components/lazySheets';
 export { MeetingRow } from './components/MeetingRow';
 export { TimetableStatus } from './components/TimetableStatus';
 export { getClassesQuery, getClassTimetableQuery } from './data/classQueries';
-export { ownEntryDataSource } from './data/customizations';
+export { scheduleLocalDataSource } from './data/localData';
 export { setWeekCleared } from './data/meetingChanges';
 export {
   academicCalendarQuery,

@@ -1,8 +1,4 @@
-import { t } from 'i18next';
-import { listRecentTermIds } from '@/shared/schedule/calendar';
-import type { LocalData } from '@/shared/schedule/contribution';
 import type { CourseOverride, OwnEntry } from '@/shared/schedule/customizations';
-import { defineItemSource } from '@/shared/schedule/itemSource';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import type { RecordStore } from '@/shared/storage/RecordStore';
 import { getCustomizationsRecord } from './records';
@@ -39,12 +35,3 @@ export function removeOwnEntry(
     ownEntries: current.ownEntries.filter(({ id }) => id !== entryId),
   }));
 }
-
-export const ownEntryDataSource = defineItemSource(
-  ({ termId }) => listRecentTermIds(termId).map(getCustomizationsRecord),
-  (customizationsPerTerm): LocalData[] => {
-    const entries = customizationsPerTerm.flatMap(({ ownEntries }) => ownEntries);
-    const label = t('schedule.ownEntry.count', { count: entries.length });
-    return entries.length > 0 ? [{ key: 'timetableEntries', label, value: entries }] : [];
-  },
-);

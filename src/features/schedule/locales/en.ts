@@ -1,6 +1,7 @@
 export const en = {
   period: 'Period {{start}}',
   periodRange: 'Periods {{start}}–{{end}}',
+  localEdits: 'Your changes to the timetable',
   credits_one: '{{count}} credit',
   credits_other: '{{count}} credits',
   courseCount_one: '{{count}} course',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const es: Translation<typeof en> = {
   period: 'Periodo {{start}}',
   periodRange: 'Periodos {{start}}–{{end}}',
+  localEdits: 'Tus cambios en el horario',
   credits_one: '{{count}} crédito',
   credits_other: '{{count}} créditos',
   courseCount_one: '{{count}} materia',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const id: Translation<typeof en> = {
   period: 'Sesi {{start}}',
   periodRange: 'Sesi {{start}}–{{end}}',
+  localEdits: 'Perubahan pada jadwal',
   credits_other: '{{count}} SKS',
   courseCount_other: '{{count}} matkul',
   noFixedTime: 'Tanpa jam tetap',

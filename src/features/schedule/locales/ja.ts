@@ -4,6 +4,7 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   period: '{{start}}限',
   periodRange: '{{start}}–{{end}}限',
+  localEdits: '時間割への変更',
   credits_other: '{{count}}単位',
   courseCount_other: '{{count}}科目',
   noFixedTime: '時間未定',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const ko: Translation<typeof en> = {
   period: '{{start}}교시',
   periodRange: '{{start}}–{{end}}교시',
+  localEdits: '시간표 변경 내용',
   credits_other: '{{count}}학점',
   courseCount_other: '{{count}}과목',
   noFixedTime: '시간 미정',

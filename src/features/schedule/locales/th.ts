@@ -4,6 +4,7 @@ import type { en } from './en';
 export const th: Translation<typeof en> = {
   period: 'คาบ {{start}}',
   periodRange: 'คาบ {{start}}–{{end}}',
+  localEdits: 'การแก้ไขตารางเรียนของคุณ',
   credits_other: '{{count}} หน่วยกิต',
   courseCount_other: '{{count}} วิชา',
   noFixedTime: 'ไม่กำหนดเวลา',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const vi: Translation<typeof en> = {
   period: 'Tiết {{start}}',
   periodRange: 'Tiết {{start}}–{{end}}',
+  localEdits: 'Thay đổi của bạn trên lịch học',
   credits_other: '{{count}} tín chỉ',
   courseCount_other: '{{count}} môn',
   noFixedTime: 'Chưa định giờ',

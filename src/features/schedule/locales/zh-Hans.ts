@@ -4,6 +4,7 @@ import type { en } from './en';
 export const zhHans: Translation<typeof en> = {
   period: '第 {{start}} 节',
   periodRange: '第 {{start}}–{{end}} 节',
+  localEdits: '你对课表的修改',
   credits_other: '{{count}} 学分',
   courseCount_other: '{{count}} 门课',
   noFixedTime: '时间未定',

@@ -4,6 +4,7 @@ import type { en } from './en';
 export const zhHant: Translation<typeof en> = {
   period: '第 {{start}} 節',
   periodRange: '第 {{start}}–{{end}} 節',
+  localEdits: '你對課表的修改',
   credits_other: '{{count}} 學分',
   courseCount_other: '{{count}} 門課',
   noFixedTime: '時間未定',
