@@ -8,8 +8,14 @@ async function decodeImage(base64: string): Promise<ImageBitmap> {
 /** Encodes with WebCodecs. */
 const slideshowEncoder: SlideshowEncoder = {
   async encodeVideo({ images, frames, format, fileName }, onProgress) {
-    const { BufferTarget, CanvasSource, getFirstEncodableVideoCodec, Mp4OutputFormat, Output } =
-      await import('mediabunny');
+    const {
+      BufferTarget,
+      CanvasSource,
+      getFirstEncodableVideoCodec,
+      Mp4OutputFormat,
+      Output,
+      Quality,
+    } = await import('mediabunny');
     const size = { width: format.width, height: format.height };
     // Some Chromium builds have no H.264 encoder.
     const codec = await getFirstEncodableVideoCodec(['avc', 'vp9'], size);
@@ -18,7 +24,10 @@ const slideshowEncoder: SlideshowEncoder = {
     if (!codec || !context) throw new Error('The browser can encode neither H.264 nor VP9');
 
     const bitmaps = await Promise.all(images.map(decodeImage));
-    const source = new CanvasSource(canvas, { codec, bitrate: format.bitRate });
+    const source = new CanvasSource(canvas, {
+      codec,
+      quality: new Quality({ bitrate: format.bitRate }),
+    });
     const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
     output.addVideoTrack(source, { frameRate: format.frameRate });
     await output.start();

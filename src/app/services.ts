@@ -2,7 +2,6 @@ import { featureServices } from '@/features/contributions';
 import { reminderService } from '@/features/reminders';
 import { getActiveAccount } from '@/shared/api/account';
 import type { Runtime } from '@/shared/runtime/createRuntime';
-import type { Service } from '@/shared/runtime/service';
 
 /** Returns a function that stops the services. */
 export function startServices(runtime: Runtime): () => void {

@@ -1,4 +1,4 @@
-import { act, configure, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { destinations } from '@/shared/navigation/destinations';
 import { renderSignedInApp } from './support/renderApp';
@@ -20,6 +20,12 @@ async function openLink(path) {
     await act(() => new Promise(resolve => setTimeout(resolve, 150)));
 }
 
+/** Screens left on the stack would make every later check slower. */
+async function closeScreen() {
+  const backButton = screen.queryAllByLabelText('Back').at(-1);
+  if (backButton) await act(async () => fireEvent.press(backButton));
+}
+
 let stopBackend;
 afterAll(() => stopBackend?.());
 
@@ -35,5 +41,6 @@ test('every destination renders on the native renderer after a sign-in', async (
       ...screen.queryAllByText('Something went wrong').map(() => 'error boundary'),
     ];
     expect({ path, failures }).toEqual({ path, failures: [] });
+    await closeScreen();
   }
 });

@@ -8,6 +8,7 @@ export { useCatalogEntries } from './data/useCatalogEntries';
 export { useEnrolledTermIds } from './data/useEnrolledTermIds';
 export { useTranscript } from './data/useTranscript';
 export { getClassEntryYear } from './model/entryYear';
+export { formatAverage } from './model/format';
 export { completesCourse, earnsCredits } from './model/marks';
 export { isInvalidNumberInput, parseNumberInput } from './model/numberInput';
 export { getTermNumber, getTermRank, getTermYear } from './model/terms';

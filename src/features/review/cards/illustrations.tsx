@@ -111,7 +111,13 @@ export function Checkboxes({
         const tiltDegrees = isDone ? ((index % 3) - 1) * 6 : 0;
         return (
           <G key={index} transform={`translate(${x} ${y}) rotate(${tiltDegrees})`}>
-            <Rect x={-42} y={-42} width={84} height={84} rx={26} fill={isDone ? accent : muted} />
+            <Rect
+              transform="translate(-42 -42)"
+              width={84}
+              height={84}
+              rx={26}
+              fill={isDone ? accent : muted}
+            />
             {isDone && (
               <Path
                 d="M-19 1l13 13 25-28"

@@ -1,5 +1,6 @@
 import { addDays } from '@nextbell/contract';
 import { t } from 'i18next';
+import { formatAverage } from '@/features/grades';
 import { formatDate, formatDateRange, formatMinutes, joinDetails } from '@/shared/i18n/format';
 import { formatCourseLoad, formatCourseName } from '@/shared/schedule/format';
 import type { ReviewCard } from './types';
@@ -60,7 +61,7 @@ export function describeCard(card: Exclude<ReviewCard, { kind: 'summary' }>): Ca
     case 'grades':
       return {
         heading: t(card.average === null ? 'review.grades.best' : 'review.grades.average'),
-        figure: String(card.average ?? card.ranking[0].value),
+        figure: card.average === null ? String(card.ranking[0].value) : formatAverage(card.average),
         caption: t('review.grades.caption'),
       };
   }
