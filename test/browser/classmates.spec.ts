@@ -23,7 +23,11 @@ test('acceptance 12: a denied camera leads to Settings', async ({ app, page }) =
   await expect(page.getByText('System settings')).toBeVisible();
 });
 
-test('the code of a 25-credit timetable decodes from a screenshot', async ({ app, page, school }) => {
+test('the code of a 25-credit timetable decodes from a screenshot', async ({
+  app,
+  page,
+  school,
+}) => {
   await school.configure({ responseOverrides: { 'ag222.jsp': renderFullTimetable() } });
   await app.signIn({ path: 'classmates' });
   await page.getByLabel('Nickname').fill('小美 🎈');

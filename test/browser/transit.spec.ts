@@ -16,7 +16,7 @@ test('shows catchable buses, an early bus, scheduled trains and bikes', async ({
   await app.signIn({ now: BEFORE_BELL });
 
   await expect(app.getSection('When class ends')).toContainText(
-    /17:\d\din \d+ min.*leaves before the bell.*17:\d\dscheduled.*\d+ bikes\d+ docks/,
+    /17:\d\din \d+ min.*leaves before the bell.*17:\d\dscheduled.*\d+ bikes\d+ docks/s,
   );
 });
 

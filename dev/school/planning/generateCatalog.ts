@@ -31,13 +31,11 @@ function groupCourses(
     for (const name of new Set(listNames(course)))
       coursesByName.set(name, [...(coursesByName.get(name) ?? []), course]);
   }
-  return [...coursesByName.keys()]
-    .sort()
-    .map((name, index) => ({
-      id: String(firstId + index),
-      name,
-      courses: coursesByName.get(name) ?? [],
-    }));
+  return [...coursesByName.keys()].sort().map((name, index) => ({
+    id: String(firstId + index),
+    name,
+    courses: coursesByName.get(name) ?? [],
+  }));
 }
 
 export function generateCatalog(termId: string): MockCatalog {
@@ -64,8 +62,8 @@ export function generateCatalog(termId: string): MockCatalog {
       [...cell.matchAll(ROOM_PATTERN)].map(([, name = '']) => name),
     ),
     teacherUnits: UNITS.map(({ id, name }) => {
- const teacherNames = new Set(listCourses(id).flatMap(listTeacherNames));
- return { id, name, teachers: teachers.filter(teacher => teacherNames.has(teacher.name)) };
-}),
+      const teacherNames = new Set(listCourses(id).flatMap(listTeacherNames));
+      return { id, name, teachers: teachers.filter(teacher => teacherNames.has(teacher.name)) };
+    }),
   };
 }

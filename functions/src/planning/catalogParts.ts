@@ -4,14 +4,21 @@ import type { SchoolClass } from '@nextbell/contract/classes';
 import type { CatalogPart, CatalogSource, Offering } from '@nextbell/contract/offerings';
 import { collapseWhitespace } from '../parsing/html';
 import type { ParsedTable } from '../parsing/table';
-import { loadAllUnits, loadClassCourses, loadClasses, loadOfferings, loadUnit, loadUnits } from '../sis/catalog';
+import {
+  loadAllUnits,
+  loadClassCourses,
+  loadClasses,
+  loadOfferings,
+  loadUnit,
+  loadUnits,
+} from '../sis/catalog';
 import { GENERAL_EDUCATION_CLASS, type ClassCourseRow } from '../sis/classTimetable';
 import { buildCourseId, isCourseCancelled, toCourse, type CourseRow } from '../sis/course';
 import type { OfferingRow } from '../sis/offerings';
 import type { SisSession } from '../sis/session';
+import { loadCampusRoomTables, loadCommonTeacherTables, type EntryTable } from './bulkTables';
 import { removeStudentReferences } from './courseNotes';
 import type { LookupCourseRow } from './lookups';
-import { loadCampusRoomTables, loadCommonTeacherTables, type EntryTable } from './bulkTables';
 
 type CatalogRow = CourseRow & Partial<OfferingRow & ClassCourseRow & LookupCourseRow>;
 type CatalogTable = ParsedTable<CatalogRow>;
@@ -79,19 +86,29 @@ async function loadUnitTables(
 }
 
 /** Keeps the courses of classes that no unit lists, such as general education at Tianmu. */
-async function selectUnlistedCourses(session: SisSession, termId: string, tables: EntryTable[]): Promise<CatalogTable[]> {
+async function selectUnlistedCourses(
+  session: SisSession,
+  termId: string,
+  tables: EntryTable[],
+): Promise<CatalogTable[]> {
   const units = await loadAllUnits(session, termId);
   const classes = await Promise.all(units.map(unit => loadClasses(session, termId, unit)));
   const listedNames = new Set(classes.flat().map(({ name }) => normalizeText(name)));
   return tables.map(({ result }) => {
     // A partial result would replace the phone's complete copy.
     if (result.status === 'rejected') throw result.reason;
-    const items = result.value.items.filter(({ className = '' }) => !listedNames.has(normalizeText(className)));
+    const items = result.value.items.filter(
+      ({ className = '' }) => !listedNames.has(normalizeText(className)),
+    );
     return { ...result.value, items };
   });
 }
 
-async function loadSourceTables(session: SisSession, termId: string, source: CatalogSource): Promise<CatalogTable[]> {
+async function loadSourceTables(
+  session: SisSession,
+  termId: string,
+  source: CatalogSource,
+): Promise<CatalogTable[]> {
   switch (source.kind) {
     case 'unit':
       return loadUnitTables(session, termId, source.id);
@@ -100,7 +117,11 @@ async function loadSourceTables(session: SisSession, termId: string, source: Cat
     case 'commonTeachers':
       return selectUnlistedCourses(session, termId, await loadCommonTeacherTables(session, termId));
     case 'rooms':
-      return selectUnlistedCourses(session, termId, await loadCampusRoomTables(session, termId, source.id));
+      return selectUnlistedCourses(
+        session,
+        termId,
+        await loadCampusRoomTables(session, termId, source.id),
+      );
   }
 }
 

@@ -112,24 +112,39 @@ function parseEntries($: HtmlDocument, selectName: string): LookupEntry[] {
     .map(option => ({ id: option.value, name: option.label }));
 }
 
-async function fetchListPage(session: SisSession, termId: string, kind: LookupKind, filterFields = {}): Promise<HtmlDocument> {
+async function fetchListPage(
+  session: SisSession,
+  termId: string,
+  kind: LookupKind,
+  filterFields = {},
+): Promise<HtmlDocument> {
   const { listPath, extraFields } = PAGES[kind];
   const fields = { ...buildLookupFields(termId), ...extraFields, ...filterFields };
   return (await limitBulkRequest(() => session.fetchPage(listPath, fields))).$;
 }
 
-export function loadUnitTeachers(session: SisSession, termId: string, unitId: string): Promise<LookupEntry[]> {
+export function loadUnitTeachers(
+  session: SisSession,
+  termId: string,
+  unitId: string,
+): Promise<LookupEntry[]> {
   return loadSharedPage(entryCache, session, `${termId}/teacher/${unitId}`, async () => {
     const $ = await fetchListPage(session, termId, 'teacher', { unit: unitId });
     return parseEntries($, PAGES.teacher.idField);
   });
 }
 
-async function fetchEntries(session: SisSession, termId: string, kind: LookupKind): Promise<LookupEntry[]> {
+async function fetchEntries(
+  session: SisSession,
+  termId: string,
+  kind: LookupKind,
+): Promise<LookupEntry[]> {
   const $ = await fetchListPage(session, termId, kind);
   if (kind === 'room') return parseEntries($, PAGES.room.idField);
   // Teachers are listed per unit, and one teacher can belong to several units.
-  const teachersByUnit = await Promise.all(parseEntries($, 'unit').map(({ id }) => loadUnitTeachers(session, termId, id)));
+  const teachersByUnit = await Promise.all(
+    parseEntries($, 'unit').map(({ id }) => loadUnitTeachers(session, termId, id)),
+  );
   return [...new Map(teachersByUnit.flat().map(teacher => [teacher.id, teacher])).values()];
 }
 

@@ -2,4 +2,7 @@ import { classmatesContribution } from '@/features/classmates';
 import { enrolmentContribution } from '@/features/enrolment';
 import type { Contribution } from '@/shared/schedule/contribution';
 
-export const planningContributions: Contribution[] = [enrolmentContribution, classmatesContribution];
+export const planningContributions: Contribution[] = [
+  enrolmentContribution,
+  classmatesContribution,
+];

@@ -16,11 +16,15 @@ export function searchCatalog(page, query) {
 export async function addTrialCourse(page, code) {
   await searchCatalog(page, code);
   await page.getByRole('button', { name: new RegExp(`^(Add|加入).*${code}`) }).click();
-  await expect(page.getByRole('button', { name: new RegExp(`^(Remove|移除).*${code}`) })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: new RegExp(`^(Remove|移除).*${code}`) }),
+  ).toBeVisible();
 }
 
 export function scanImage(page, buffer) {
-  return page.getByLabel('Choose a picture').setInputFiles({ name: 'code.png', mimeType: 'image/png', buffer });
+  return page
+    .getByLabel('Choose a picture')
+    .setInputFiles({ name: 'code.png', mimeType: 'image/png', buffer });
 }
 
 export async function scanText(page, text) {
@@ -30,6 +34,12 @@ export async function scanText(page, text) {
 
 /** Each of `ranges` is `[weekday, periodStart, periodEnd]`. */
 export function createClassmateCode(nickname, ranges) {
-  const slots = ranges.map(([weekday, periodStart, periodEnd]) => ({ weekday, periodStart, periodEnd, weeks: 'every', courseName: '' }));
+  const slots = ranges.map(([weekday, periodStart, periodEnd]) => ({
+    weekday,
+    periodStart,
+    periodEnd,
+    weeks: 'every',
+    courseName: '',
+  }));
   return encodeTimetable({ id: nickname, nickname, termId: '115-1', slots });
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '@/shared/design-system/Icon';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
-import { Icon } from '@/shared/design-system/Icon';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { removeClassmate, saveClassmate } from '../data/records';
 import type { SharedTimetable } from '../model/timetableCode';
@@ -16,7 +16,12 @@ interface ClassmateRowProps {
   onToggle: () => void;
 }
 
-export function ClassmateRow({ classmate, isOutdated, isIncluded, onToggle }: ClassmateRowProps): ReactNode {
+export function ClassmateRow({
+  classmate,
+  isOutdated,
+  isIncluded,
+  onToggle,
+}: ClassmateRowProps): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
   const name = classmate.nickname || t('classmates.unnamed');
@@ -32,11 +37,26 @@ export function ClassmateRow({ classmate, isOutdated, isIncluded, onToggle }: Cl
     <ListRow
       role="checkbox"
       isChecked={isIncluded}
-      leading={<Icon name={isIncluded ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isIncluded ? 'accent' : 'quiet'} />}
+      leading={
+        <Icon
+          name={isIncluded ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isIncluded ? 'accent' : 'quiet'}
+        />
+      }
       title={name}
-      subtitle={isOutdated ? t('classmates.compare.outdated', { term: classmate.termId }) : undefined}
+      subtitle={
+        isOutdated ? t('classmates.compare.outdated', { term: classmate.termId }) : undefined
+      }
       onPress={isOutdated ? undefined : onToggle}
-      accessory={<IconButton icon="trash-outline" color="quiet" label={t('classmates.compare.remove', { name })} onPress={removeWithUndo} />}
+      accessory={
+        <IconButton
+          icon="trash-outline"
+          color="quiet"
+          label={t('classmates.compare.remove', { name })}
+          onPress={removeWithUndo}
+        />
+      }
     />
   );
 }

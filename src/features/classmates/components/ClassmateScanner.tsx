@@ -8,7 +8,13 @@ import { useRecord } from '@/shared/storage/useRecord';
 import { classmatesRecord, MAX_CLASSMATE_COUNT, saveClassmate } from '../data/records';
 import { decodeTimetable, type CodeError } from '../model/timetableCode';
 
-export function ClassmateScanner({ termId, onSaved }: { termId: string; onSaved: () => void }): ReactNode {
+export function ClassmateScanner({
+  termId,
+  onSaved,
+}: {
+  termId: string;
+  onSaved: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
   const classmates = useRecord(classmatesRecord);
@@ -20,18 +26,24 @@ export function ClassmateScanner({ termId, onSaved }: { termId: string; onSaved:
       setError(result.error);
     } else if (result.timetable.termId !== termId) {
       setError('otherTerm');
-    } else if (classmates.filter(({ id }) => id !== result.timetable.id).length >= MAX_CLASSMATE_COUNT) {
+    } else if (
+      classmates.filter(({ id }) => id !== result.timetable.id).length >= MAX_CLASSMATE_COUNT
+    ) {
       setError('listFull');
     } else {
       const name = result.timetable.nickname || t('classmates.unnamed');
-      runAction(saveClassmate(records, result.timetable).then(onSaved), { message: t('classmates.scan.added', { name }) });
+      runAction(saveClassmate(records, result.timetable).then(onSaved), {
+        message: t('classmates.scan.added', { name }),
+      });
     }
   }
 
   return (
     <>
       <Scanner format="qr" hint={t('classmates.scan.hint')} onScan={handleScan} />
-      {error && <Banner tone="red" title={t(`classmates.scan.${error}`, { max: MAX_CLASSMATE_COUNT })} />}
+      {error && (
+        <Banner tone="red" title={t(`classmates.scan.${error}`, { max: MAX_CLASSMATE_COUNT })} />
+      )}
     </>
   );
 }

@@ -20,7 +20,9 @@ import { SharedFreePeriods } from './SharedFreePeriods';
 const PERSON_TONES: Tone[] = ['blue', 'purple', 'orange', 'pink', 'yellow'];
 
 function getRunTone([personIndex = 0, ...otherIndexes]: number[]): Tone {
-  return otherIndexes.length > 0 ? 'neutral' : (PERSON_TONES[personIndex % PERSON_TONES.length] ?? 'neutral');
+  return otherIndexes.length > 0
+    ? 'neutral'
+    : (PERSON_TONES[personIndex % PERSON_TONES.length] ?? 'neutral');
 }
 
 interface ComparisonProps {
@@ -45,16 +47,29 @@ export function Comparison({ schedule, classmates, onScan }: ComparisonProps): R
   }
 
   const { termId } = schedule;
-  const includedClassmates = classmates.filter(classmate => classmate.termId === termId && !excludedIds.includes(classmate.id));
-  const ownTimetable = { id: '', nickname: t('classmates.compare.me'), termId, slots: listBusySlots(schedule, true) };
+  const includedClassmates = classmates.filter(
+    classmate => classmate.termId === termId && !excludedIds.includes(classmate.id),
+  );
+  const ownTimetable = {
+    id: '',
+    nickname: t('classmates.compare.me'),
+    termId,
+    slots: listBusySlots(schedule, true),
+  };
   const people = [ownTimetable, ...includedClassmates];
   const freeSlots = listSharedFreeSlots(people);
   const bellTimes = getBellTimes(schedule, schedule.homeCampusId);
   const blocks = [
-    ...freeSlots.map(slot => ({ ...slot, title: t('classmates.compare.allFree'), tone: 'green' as const })),
+    ...freeSlots.map(slot => ({
+      ...slot,
+      title: t('classmates.compare.allFree'),
+      tone: 'green' as const,
+    })),
     ...listBusyRuns(people).map(run => ({
       ...run,
-      title: joinList(run.personIndexes.map(index => people[index]?.nickname || t('classmates.unnamed'))),
+      title: joinList(
+        run.personIndexes.map(index => people[index]?.nickname || t('classmates.unnamed')),
+      ),
       caption: joinList(run.courseNames),
       tone: getRunTone(run.personIndexes),
     })),
@@ -67,7 +82,10 @@ export function Comparison({ schedule, classmates, onScan }: ComparisonProps): R
         <Section title={t('classmates.compare.week')}>
           <WeekGrid blocks={blocks} bellTimes={bellTimes} />
         </Section>
-        <Section title={t('classmates.compare.people')} action={{ label: t('common.add'), onPress: onScan }}>
+        <Section
+          title={t('classmates.compare.people')}
+          action={{ label: t('common.add'), onPress: onScan }}
+        >
           <RowGroup>
             {classmates.map(classmate => (
               <ClassmateRow
@@ -75,7 +93,11 @@ export function Comparison({ schedule, classmates, onScan }: ComparisonProps): R
                 classmate={classmate}
                 isOutdated={classmate.termId !== termId}
                 isIncluded={includedClassmates.includes(classmate)}
-                onToggle={() => setExcludedIds(ids => setMembership(ids, classmate.id, !ids.includes(classmate.id)))}
+                onToggle={() =>
+                  setExcludedIds(ids =>
+                    setMembership(ids, classmate.id, !ids.includes(classmate.id)),
+                  )
+                }
               />
             ))}
           </RowGroup>

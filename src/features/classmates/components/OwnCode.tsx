@@ -19,13 +19,24 @@ import type { Schedule } from '@/shared/schedule/types';
 import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
 import { codeSettingsRecord } from '../data/records';
 import { listBusySlots, validateNickname } from '../model/ownTimetable';
-import { computeChecksum, encodeTimetable, isOversize, MAX_NICKNAME_LENGTH } from '../model/timetableCode';
+import {
+  computeChecksum,
+  encodeTimetable,
+  isOversize,
+  MAX_NICKNAME_LENGTH,
+} from '../model/timetableCode';
 
 const MAX_CODE_SIZE = 300;
 /** The page margin, the card's padding and the code's quiet zone, on both sides. */
 const HORIZONTAL_INSET = 2 * (16 + 20 + 16);
 
-function NicknameField({ savedNickname, studentId }: { savedNickname: string; studentId: string }): ReactNode {
+function NicknameField({
+  savedNickname,
+  studentId,
+}: {
+  savedNickname: string;
+  studentId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
   const [initialNickname] = useState(savedNickname);
@@ -71,7 +82,12 @@ export function OwnCode({ schedule }: { schedule: Schedule }): ReactNode {
   return (
     <>
       {isOversize(code) ? (
-        <EmptyState icon="qr-code-outline" tone="orange" title={t('classmates.code.oversizeTitle')} message={t('classmates.code.oversizeMessage')} />
+        <EmptyState
+          icon="qr-code-outline"
+          tone="orange"
+          title={t('classmates.code.oversizeTitle')}
+          message={t('classmates.code.oversizeMessage')}
+        />
       ) : (
         <GradientCard style={styles.card}>
           <View accessible role="img" aria-label={t('classmates.code.label')} style={styles.code}>
@@ -93,7 +109,9 @@ export function OwnCode({ schedule }: { schedule: Schedule }): ReactNode {
           icon="book-outline"
           title={t('classmates.code.includeNames')}
           isChecked={includesCourseNames}
-          onChange={isChecked => runAction(records.patch(codeSettingsRecord, { includesCourseNames: isChecked }))}
+          onChange={isChecked =>
+            runAction(records.patch(codeSettingsRecord, { includesCourseNames: isChecked }))
+          }
         />
       </RowGroup>
       <Text variant="caption" color="quiet">

@@ -15,19 +15,33 @@ import { getNextOccurrence } from '../model/overlap';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-export function SharedFreePeriods({ slots, bellTimes }: { slots: WeeklySlot[]; bellTimes: BellTimes }): ReactNode {
+export function SharedFreePeriods({
+  slots,
+  bellTimes,
+}: {
+  slots: WeeklySlot[];
+  bellTimes: BellTimes;
+}): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (slots.length === 0) return <Banner icon="time-outline" title={t('classmates.compare.noFreePeriods')} />;
+  if (slots.length === 0)
+    return <Banner icon="time-outline" title={t('classmates.compare.noFreePeriods')} />;
 
-  const intervals = sortBy(slots.map(slot => getNextOccurrence(slot, bellTimes, now)), ({ start }) => start);
+  const intervals = sortBy(
+    slots.map(slot => getNextOccurrence(slot, bellTimes, now)),
+    ({ start }) => start,
+  );
   const visibleIntervals = isExpanded ? intervals : intervals.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Section
       title={t('classmates.compare.freePeriods')}
-      action={visibleIntervals.length < intervals.length ? { label: t('common.seeAll'), onPress: () => setIsExpanded(true) } : undefined}
+      action={
+        visibleIntervals.length < intervals.length
+          ? { label: t('common.seeAll'), onPress: () => setIsExpanded(true) }
+          : undefined
+      }
     >
       <RowGroup>
         {visibleIntervals.map(({ start, end }) => (
@@ -36,7 +50,13 @@ export function SharedFreePeriods({ slots, bellTimes }: { slots: WeeklySlot[]; b
             title={formatInterval({ start, end }, toSchoolDate(now))}
             subtitle={formatDuration(end - start)}
             trailing={<Badge label={t('classmates.compare.bookRoom')} />}
-            onPress={() => navigate('rooms', { date: toSchoolDate(start), start: toClockTime(start), end: toClockTime(end) })}
+            onPress={() =>
+              navigate('rooms', {
+                date: toSchoolDate(start),
+                start: toClockTime(start),
+                end: toClockTime(end),
+              })
+            }
           />
         ))}
       </RowGroup>

@@ -9,6 +9,12 @@ export const classmatesContribution: Contribution = {
     ({ classmates }) =>
       classmates.length === 0
         ? []
-        : [{ key: 'classmates', label: t('classmates.localData', { count: classmates.length }), value: classmates }],
+        : [
+            {
+              key: 'classmates',
+              label: t('classmates.localData', { count: classmates.length }),
+              value: classmates,
+            },
+          ],
   ),
 };

@@ -21,9 +21,14 @@ export const codeSettingsRecord = defineRecord({
 
 /** Replaces an earlier scan of the same person. */
 export function saveClassmate(records: RecordStore, classmate: SharedTimetable): Promise<void> {
-  return records.update(classmatesRecord, classmates => [...classmates.filter(({ id }) => id !== classmate.id), classmate]);
+  return records.update(classmatesRecord, classmates => [
+    ...classmates.filter(({ id }) => id !== classmate.id),
+    classmate,
+  ]);
 }
 
 export function removeClassmate(records: RecordStore, classmateId: string): Promise<void> {
-  return records.update(classmatesRecord, classmates => classmates.filter(({ id }) => id !== classmateId));
+  return records.update(classmatesRecord, classmates =>
+    classmates.filter(({ id }) => id !== classmateId),
+  );
 }

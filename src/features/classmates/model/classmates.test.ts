@@ -9,7 +9,12 @@ import { listBusySlots } from './ownTimetable';
 import { decodeTimetable, encodeTimetable } from './timetableCode';
 
 function createTimetable(slots, nickname = 'Mei') {
-  return { id: 'a1', nickname, termId: '115-1', slots: listBusySlots(createSchedule([createCourse('Secret', slots)]), false) };
+  return {
+    id: 'a1',
+    nickname,
+    termId: '115-1',
+    slots: listBusySlots(createSchedule([createCourse('Secret', slots)]), false),
+  };
 }
 
 const timetableArbitrary = fc
@@ -34,7 +39,11 @@ test.each([
   ['a truncated code', validCode.slice(0, -3), 'damaged'],
   ['an altered period', validCode.replace('1,3,4', '1,3,5'), 'damaged'],
   ['an impossible period', encodeTimetable(createTimetable([createSlot(1, 3, 99)])), 'damaged'],
-  ['an oversize code', encodeTimetable(createTimetable(Array(100).fill(createSlot(1, 3, 4)))), 'oversize'],
+  [
+    'an oversize code',
+    encodeTimetable(createTimetable(Array(100).fill(createSlot(1, 3, 4)))),
+    'oversize',
+  ],
   ['a later format', validCode.replace(':1:', ':2:'), 'newerVersion'],
 ])('decodeTimetable rejects %s', (_description, code, error) => {
   expect(decodeTimetable(code)).toEqual({ error });
@@ -56,5 +65,7 @@ test.each([
   ['2026-10-20 10:30', '2026-10-20 11:10'],
   ['2026-10-20 11:30', '2026-10-27 10:10'],
 ])('at %s, Tuesday periods 3-4 next start at %s', (now, expectedStart) => {
-  expect(getNextOccurrence(createSlot(2, 3, 4), campuses.A.bellTimes, parseTaipeiTime(now)).start).toBe(parseTaipeiTime(expectedStart));
+  expect(
+    getNextOccurrence(createSlot(2, 3, 4), campuses.A.bellTimes, parseTaipeiTime(now)).start,
+  ).toBe(parseTaipeiTime(expectedStart));
 });

@@ -22,7 +22,9 @@ export interface BusyRun extends WeeklySlot {
 
 function describePeriod(people: SharedTimetable[], weekday: number, period: number): BusyRun {
   const periodSlot = { weekday, periodStart: period, periodEnd: period };
-  const slotsByPerson = people.map(person => person.slots.filter(slot => areSlotsClashing(slot, periodSlot)));
+  const slotsByPerson = people.map(person =>
+    person.slots.filter(slot => areSlotsClashing(slot, periodSlot)),
+  );
   return {
     ...periodSlot,
     personIndexes: slotsByPerson.flatMap((slots, index) => (slots.length > 0 ? [index] : [])),
@@ -50,7 +52,10 @@ export function listBusyRuns(people: SharedTimetable[]): BusyRun[] {
 
 /** The weekday daytime periods in which nobody has a class in any week. */
 export function listSharedFreeSlots(people: SharedTimetable[]): WeeklySlot[] {
-  return listFreeSlots(people.flatMap(person => person.slots), { periodEnd: LAST_DAYTIME_PERIOD });
+  return listFreeSlots(
+    people.flatMap(person => person.slots),
+    { periodEnd: LAST_DAYTIME_PERIOD },
+  );
 }
 
 /** The periods of `slot` that are still to start this week, or else all of them next week. */

@@ -13,7 +13,10 @@ function shortenCourseName(course: ScheduledCourse): string {
 }
 
 /** The student's own entries, such as a job, count as busy but are never named. */
-export function listBusySlots(schedule: Schedule, includesCourseNames: boolean): SharedTimetable['slots'] {
+export function listBusySlots(
+  schedule: Schedule,
+  includesCourseNames: boolean,
+): SharedTimetable['slots'] {
   return schedule.courses
     .filter(course => !course.isHidden)
     .flatMap(course =>
@@ -27,7 +30,10 @@ export function listBusySlots(schedule: Schedule, includesCourseNames: boolean):
     );
 }
 
-export function validateNickname(nickname: string, studentId: string): 'tooLong' | 'containsId' | null {
+export function validateNickname(
+  nickname: string,
+  studentId: string,
+): 'tooLong' | 'containsId' | null {
   const text = normalizeText(nickname);
   if (/\d{8}/.test(text) || text.includes(normalizeText(studentId))) return 'containsId';
   return nickname.trim().length > MAX_NICKNAME_LENGTH ? 'tooLong' : null;

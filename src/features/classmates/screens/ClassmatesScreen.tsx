@@ -18,16 +18,22 @@ export function ClassmatesScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useDestinationParams();
   const schedule = useSchedule();
-  const timetableResult = useCachedQuery(getTimetableQuery(schedule.termId), { isEnabled: !schedule.hasTimetable });
+  const timetableResult = useCachedQuery(getTimetableQuery(schedule.termId), {
+    isEnabled: !schedule.hasTimetable,
+  });
   const classmates = useRecord(classmatesRecord);
   const [view, setView] = useState(VIEWS.find(value => value === params.view) ?? 'code');
 
   function renderView(): ReactNode {
-    if (view === 'scan') return <ClassmateScanner termId={schedule.termId} onSaved={() => setView('compare')} />;
+    if (view === 'scan')
+      return <ClassmateScanner termId={schedule.termId} onSaved={() => setView('compare')} />;
     // An unknown timetable must not be shared or compared as an empty one.
-    if (!schedule.hasTimetable) return <QueryState result={timetableResult}>{() => null}</QueryState>;
+    if (!schedule.hasTimetable)
+      return <QueryState result={timetableResult}>{() => null}</QueryState>;
     if (view === 'code') return <OwnCode schedule={schedule} />;
-    return <Comparison schedule={schedule} classmates={classmates} onScan={() => setView('scan')} />;
+    return (
+      <Comparison schedule={schedule} classmates={classmates} onScan={() => setView('scan')} />
+    );
   }
 
   return (

@@ -19,7 +19,10 @@ export function PhaseCountdown({ phase }: { phase: Phase }): ReactNode {
   const duration =
     remainingMs < DAY_MS
       ? formatDuration(remainingMs)
-      : t('enrolment.daysHours', { count: Math.floor(remainingMs / DAY_MS), hours: Math.floor((remainingMs % DAY_MS) / HOUR_MS) });
+      : t('enrolment.daysHours', {
+          count: Math.floor(remainingMs / DAY_MS),
+          hours: Math.floor((remainingMs % DAY_MS) / HOUR_MS),
+        });
 
   return (
     <GradientCard>
@@ -34,7 +37,13 @@ export function PhaseCountdown({ phase }: { phase: Phase }): ReactNode {
           {duration}
         </Text>
       </Column>
-      {isOpen && <ProgressBar tone="onGradient" label={title} fraction={(now - phase.start) / (phase.end - phase.start)} />}
+      {isOpen && (
+        <ProgressBar
+          tone="onGradient"
+          label={title}
+          fraction={(now - phase.start) / (phase.end - phase.start)}
+        />
+      )}
       <Text color="onGradientSoft">{formatInterval(phase, toSchoolDate(now))}</Text>
     </GradientCard>
   );

@@ -18,7 +18,11 @@ import { validatePhase, type Phase } from '../model/phases';
 
 function createDefaultPhase(now: Instant): EnrolmentPhase {
   const tomorrow = addDays(toSchoolDate(now), 1);
-  return { kind: 'first', start: toInstant(tomorrow, '09:00'), end: toInstant(addDays(tomorrow, 2), '17:00') };
+  return {
+    kind: 'first',
+    start: toInstant(tomorrow, '09:00'),
+    end: toInstant(addDays(tomorrow, 2), '17:00'),
+  };
 }
 
 interface BoundaryRowsProps {
@@ -48,7 +52,13 @@ function BoundaryRows({ boundary, value, onChange }: BoundaryRowsProps): ReactNo
 }
 
 /** Edits `phase`, or adds a new one if it is null. */
-export function PhaseSheet({ phase, onClose }: { phase: Phase | null; onClose: () => void }): ReactNode {
+export function PhaseSheet({
+  phase,
+  onClose,
+}: {
+  phase: Phase | null;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { notifier } = useRuntime().device;
   const now = useNow();
@@ -68,7 +78,11 @@ export function PhaseSheet({ phase, onClose }: { phase: Phase | null; onClose: (
   }
 
   return (
-    <Sheet title={t('enrolment.form.title')} hasUnsavedInput={draft !== initialDraft} onClose={onClose}>
+    <Sheet
+      title={t('enrolment.form.title')}
+      hasUnsavedInput={draft !== initialDraft}
+      onClose={onClose}
+    >
       {closeSheet => (
         <>
           <ChipGroup
@@ -77,8 +91,16 @@ export function PhaseSheet({ phase, onClose }: { phase: Phase | null; onClose: (
             value={draft.kind}
             onChange={kind => setDraft({ ...draft, kind })}
           />
-          <BoundaryRows boundary="start" value={draft.start} onChange={start => setDraft({ ...draft, start })} />
-          <BoundaryRows boundary="end" value={draft.end} onChange={end => setDraft({ ...draft, end })} />
+          <BoundaryRows
+            boundary="start"
+            value={draft.start}
+            onChange={start => setDraft({ ...draft, start })}
+          />
+          <BoundaryRows
+            boundary="end"
+            value={draft.end}
+            onChange={end => setDraft({ ...draft, end })}
+          />
           {validationError && <FieldError message={t(`enrolment.form.${validationError}`)} />}
           {errorCode && <FieldError message={t(`errors.${errorCode}`)} />}
           <Button label={t('common.save')} isBusy={isBusy} onPress={() => savePhase(closeSheet)} />
@@ -87,7 +109,10 @@ export function PhaseSheet({ phase, onClose }: { phase: Phase | null; onClose: (
               variant="danger"
               label={t('common.delete')}
               onPress={() =>
-                runAction(remove(phase.id).then(closeSheet), { message: t('enrolment.form.deleted'), undo: () => save(phase.id, phase) })
+                runAction(remove(phase.id).then(closeSheet), {
+                  message: t('enrolment.form.deleted'),
+                  undo: () => save(phase.id, phase),
+                })
               }
             />
           )}

@@ -33,28 +33,54 @@ function CreditCheck({ plan }: { plan: Plan }): ReactNode {
       <ListRow
         {...CREDIT_STYLES[status]}
         title={joinDetails(credits, t(`enrolment.checks.${status}`, { difference }))}
-        subtitle={t(schoolLimits ? 'enrolment.checks.schoolLimits' : 'enrolment.checks.defaultLimits', limits)}
+        subtitle={t(
+          schoolLimits ? 'enrolment.checks.schoolLimits' : 'enrolment.checks.defaultLimits',
+          limits,
+        )}
       />
       <Column style={styles.bar}>
-        <ProgressBar label={credits} tone={CREDIT_STYLES[status].tone} fraction={plan.totalCredits / Math.max(limits.max, 1)} />
+        <ProgressBar
+          label={credits}
+          tone={CREDIT_STYLES[status].tone}
+          fraction={plan.totalCredits / Math.max(limits.max, 1)}
+        />
       </Column>
     </Column>
   );
 }
 
-export function PlanChecks({ planner, onOpen }: { planner: Planner; onOpen: (offering: Offering) => void }): ReactNode {
+export function PlanChecks({
+  planner,
+  onOpen,
+}: {
+  planner: Planner;
+  onOpen: (offering: Offering) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { plan, catalog } = planner;
-  const problemCourses = plan.trialCourses.filter(course => listOfferingIssues(plan, course).length > 0);
+  const problemCourses = plan.trialCourses.filter(
+    course => listOfferingIssues(plan, course).length > 0,
+  );
   const isClashFree = plan.schedule.hasTimetable && problemCourses.length === 0;
   return (
-    <Section title={t('enrolment.checks.title')} action={{ label: t('offerings.trial.title'), onPress: () => navigate('trial') }}>
+    <Section
+      title={t('enrolment.checks.title')}
+      action={{ label: t('offerings.trial.title'), onPress: () => navigate('trial') }}
+    >
       <RowGroup>
         <CreditCheck plan={plan} />
-        {isClashFree && <ListRow icon="checkmark-outline" tone="green" title={t('enrolment.checks.noClashes')} />}
+        {isClashFree && (
+          <ListRow icon="checkmark-outline" tone="green" title={t('enrolment.checks.noClashes')} />
+        )}
         {problemCourses.map(course => (
-          <OfferingRow key={course.id} offering={course} plan={plan} catalog={catalog} onOpen={onOpen} />
+          <OfferingRow
+            key={course.id}
+            offering={course}
+            plan={plan}
+            catalog={catalog}
+            onOpen={onOpen}
+          />
         ))}
       </RowGroup>
     </Section>

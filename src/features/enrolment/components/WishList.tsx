@@ -20,7 +20,15 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
 
-function WishRow({ plan, course, index }: { plan: Plan; course: TrialOffering; index: number }): ReactNode {
+function WishRow({
+  plan,
+  course,
+  index,
+}: {
+  plan: Plan;
+  course: TrialOffering;
+  index: number;
+}): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const styles = useStyles();
@@ -54,9 +62,20 @@ function WishRow({ plan, course, index }: { plan: Plan; course: TrialOffering; i
             </Row>
           </Sortable.Handle>
         </Column>
-        {index > 0 && <IconButton icon="chevron-up" label={t('enrolment.wishList.moveUp', { course: name })} onPress={moveUp} />}
+        {index > 0 && (
+          <IconButton
+            icon="chevron-up"
+            label={t('enrolment.wishList.moveUp', { course: name })}
+            onPress={moveUp}
+          />
+        )}
         {course.code !== '' && (
-          <Touchable aria-label={t('offerings.copyCode', { code: course.code })} hasHaptics onPress={() => copyText(course.code)} style={styles.code}>
+          <Touchable
+            aria-label={t('offerings.copyCode', { code: course.code })}
+            hasHaptics
+            onPress={() => copyText(course.code)}
+            style={styles.code}
+          >
             <Text variant="strong" color="accent" isTabular>
               {course.code}
             </Text>
@@ -74,10 +93,15 @@ export function WishList({ plan }: { plan: Plan }): ReactNode {
   const runtime = useRuntime();
   const navigate = useNavigate();
   const copyText = useCopyText();
-  const codes = plan.trialCourses.filter(course => !course.isCancelled && course.code !== '').map(course => course.code);
+  const codes = plan.trialCourses
+    .filter(course => !course.isCancelled && course.code !== '')
+    .map(course => course.code);
 
   return (
-    <Section title={t('enrolment.wishList.title')} action={{ label: t('offerings.trial.findCourses'), onPress: () => navigate('offerings') }}>
+    <Section
+      title={t('enrolment.wishList.title')}
+      action={{ label: t('offerings.trial.findCourses'), onPress: () => navigate('offerings') }}
+    >
       {plan.trialCourses.length === 0 ? (
         <RowGroup>
           <ListRow
@@ -102,7 +126,12 @@ export function WishList({ plan }: { plan: Plan }): ReactNode {
         />
       )}
       {codes.length > 1 && (
-        <Button variant="secondary" icon="copy-outline" label={t('enrolment.wishList.copyAll')} onPress={() => copyText(codes.join(' '))} />
+        <Button
+          variant="secondary"
+          icon="copy-outline"
+          label={t('enrolment.wishList.copyAll')}
+          onPress={() => copyText(codes.join(' '))}
+        />
       )}
     </Section>
   );

@@ -25,7 +25,11 @@ function toDatedItem({ id, kind, source, start, end, url }: Phase): DatedItem {
 
 export const enrolmentContribution: Contribution = {
   datedItems: createPhaseSource(phase => [toDatedItem(phase)]),
-  reminders: { titleKey: 'enrolment.title', types: [phaseReminderType], source: createPhaseSource(listPhaseReminders) },
+  reminders: {
+    titleKey: 'enrolment.title',
+    types: [phaseReminderType],
+    source: createPhaseSource(listPhaseReminders),
+  },
   service: {
     async refresh(runtime) {
       const { refreshQuery } = await import('@/shared/api/queryClient');

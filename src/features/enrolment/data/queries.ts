@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@nextbell/contract';
-import { enrolmentPhaseSchema, getCreditLimitsCall, getEnrolmentPhasesCall, type CreditLimits } from '@nextbell/contract/enrolment';
+import {
+  enrolmentPhaseSchema,
+  getCreditLimitsCall,
+  getEnrolmentPhasesCall,
+  type CreditLimits,
+} from '@nextbell/contract/enrolment';
 import { defineQuery, type Query } from '@/shared/api/query';
 import { defineSavedKind } from '@/shared/sync';
 
@@ -12,7 +17,10 @@ export const announcedPhasesQuery = defineQuery({
   getInput: () => ({}),
   staleTimeMs: 6 * HOUR_MS,
   // A notice can leave the board's first page before its phases end.
-  merge: (response, cached) => [...response, ...cached.filter(phase => !response.some(({ kind }) => kind === phase.kind))],
+  merge: (response, cached) => [
+    ...response,
+    ...cached.filter(phase => !response.some(({ kind }) => kind === phase.kind)),
+  ],
 });
 
 export function getCreditLimitsQuery(termId: string): Query<{ limits: CreditLimits | null }> {

@@ -5,8 +5,15 @@ import { checkCredits, DEFAULT_CREDIT_LIMITS } from './creditLimits';
 import { listPhaseReminders } from './phaseReminders';
 import { listPhases, validatePhase } from './phases';
 
-const phase = { kind: 'first', start: parseTaipeiTime('2026-12-14 12:30'), end: parseTaipeiTime('2026-12-18 17:00') };
-const calendar = { terms: [], events: [createEvent('deadline', '2026-12-14', { title: { zh: '第一階段選課' } })] };
+const phase = {
+  kind: 'first',
+  start: parseTaipeiTime('2026-12-14 12:30'),
+  end: parseTaipeiTime('2026-12-18 17:00'),
+};
+const calendar = {
+  terms: [],
+  events: [createEvent('deadline', '2026-12-14', { title: { zh: '第一階段選課' } })],
+};
 
 test.each([
   [8.5, 'under', 0.5],
@@ -22,7 +29,9 @@ test.each([
   ['notice', [], [phase]],
   ['own', [{ itemId: 'a', snapshot: phase }], [phase]],
 ])('one phase is listed once, from source %s', (source, ownPhases, announcedPhases) => {
-  expect(listPhases(ownPhases, announcedPhases, calendar)).toMatchObject([{ kind: 'first', source }]);
+  expect(listPhases(ownPhases, announcedPhases, calendar)).toMatchObject([
+    { kind: 'first', source },
+  ]);
 });
 
 test('a phase reminds the evening before, before it opens and before it closes', () => {
@@ -34,7 +43,9 @@ test('a phase reminds the evening before, before it opens and before it closes',
 test('a phase without times has no reminder at midnight', () => {
   const [calendarPhase] = listPhases([], [], calendar);
 
-  expect(listPhaseReminders(calendarPhase).map(({ fireAt }) => fireAt)).not.toContain(parseTaipeiTime('2026-12-13 23:50'));
+  expect(listPhaseReminders(calendarPhase).map(({ fireAt }) => fireAt)).not.toContain(
+    parseTaipeiTime('2026-12-13 23:50'),
+  );
 });
 
 test('a phase that closes before it opens is invalid', () => {

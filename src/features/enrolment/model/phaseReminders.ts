@@ -1,4 +1,11 @@
-import { addDays, HOUR_MS, MINUTE_MS, toClockTime, toInstant, toSchoolDate } from '@nextbell/contract';
+import {
+  addDays,
+  HOUR_MS,
+  MINUTE_MS,
+  toClockTime,
+  toInstant,
+  toSchoolDate,
+} from '@nextbell/contract';
 import { t } from 'i18next';
 import { buildPath } from '@/shared/navigation/link';
 import type { Reminder, ReminderType } from '@/shared/schedule/reminder';
@@ -19,7 +26,11 @@ export const phaseReminderType: ReminderType = {
 
 export function listPhaseReminders({ id, kind, start, end }: Phase): Reminder[] {
   const stages = [
-    { stage: 'eve', instant: start, fireAt: toInstant(addDays(toSchoolDate(start), -1), EVENING_REMINDER_TIME) },
+    {
+      stage: 'eve',
+      instant: start,
+      fireAt: toInstant(addDays(toSchoolDate(start), -1), EVENING_REMINDER_TIME),
+    },
     { stage: 'opening', instant: start, fireAt: start - OPENING_LEAD_MS },
     { stage: 'closing', instant: end, fireAt: end - CLOSING_LEAD_MS },
   ] as const;

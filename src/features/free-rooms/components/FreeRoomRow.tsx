@@ -34,7 +34,9 @@ export function FreeRoomRow({ freeRoom, instant, onPress }: FreeRoomRowProps): R
         <Row wraps gap={4} justify="space-between">
           <Text variant="section">{room.label}</Text>
           <Text variant="label" color={isEndingSoon ? 'orange' : 'accent'} isTabular>
-            {freeUntil === null ? t('lookups.freeRooms.restOfDay') : t('lookups.freeRooms.until', { time: toClockTime(freeUntil) })}
+            {freeUntil === null
+              ? t('lookups.freeRooms.restOfDay')
+              : t('lookups.freeRooms.until', { time: toClockTime(freeUntil) })}
           </Text>
         </Row>
         <Text variant="caption" color="quiet">
@@ -49,7 +51,10 @@ export function FreeRoomRow({ freeRoom, instant, onPress }: FreeRoomRowProps): R
       <IconButton
         icon={isFavourite ? 'star' : 'star-outline'}
         color={isFavourite ? 'accent' : 'quiet'}
-        label={t(isFavourite ? 'lookups.freeRooms.removeFavourite' : 'lookups.freeRooms.addFavourite', { room: room.label })}
+        label={t(
+          isFavourite ? 'lookups.freeRooms.removeFavourite' : 'lookups.freeRooms.addFavourite',
+          { room: room.label },
+        )}
         onPress={() => runAction(setFavourite(favouriteId, !isFavourite))}
       />
     </Row>

@@ -12,13 +12,21 @@ export function FreeRoomWarnings({ freeRooms }: { freeRooms: FreeRooms }): React
   const { isBusy, submit } = useSubmission();
   return (
     <>
-      {freeRooms.areClassesSuspended && <Banner icon="lock-closed-outline" title={t('lookups.freeRooms.suspended')} />}
-      {!freeRooms.areBookingsChecked && <Banner tone="orange" title={t('lookups.freeRooms.bookingsUnchecked')} />}
+      {freeRooms.areClassesSuspended && (
+        <Banner icon="lock-closed-outline" title={t('lookups.freeRooms.suspended')} />
+      )}
+      {!freeRooms.areBookingsChecked && (
+        <Banner tone="orange" title={t('lookups.freeRooms.bookingsUnchecked')} />
+      )}
       {freeRooms.uncheckedRoomCount > 0 && (
         <Banner
           tone="orange"
           title={t('lookups.freeRooms.roomsUnchecked', { count: freeRooms.uncheckedRoomCount })}
-          action={{ label: t('common.retry'), isBusy, onPress: () => submit(() => refreshActiveQueries(runtime)) }}
+          action={{
+            label: t('common.retry'),
+            isBusy,
+            onPress: () => submit(() => refreshActiveQueries(runtime)),
+          }}
         />
       )}
     </>

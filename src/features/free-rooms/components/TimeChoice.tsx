@@ -20,7 +20,12 @@ export function TimeChoice({ instant, isNow, onChange }: TimeChoiceProps): React
   const time = toClockTime(instant);
   return (
     <Row wraps>
-      <Chip role="checkbox" label={t('lookups.freeRooms.now')} isSelected={isNow} onPress={() => onChange(null)} />
+      <Chip
+        role="checkbox"
+        label={t('lookups.freeRooms.now')}
+        isSelected={isNow}
+        onPress={() => onChange(null)}
+      />
       <DateTimePicker
         mode="date"
         label={t('lookups.freeRooms.date')}

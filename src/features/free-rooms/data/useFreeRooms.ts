@@ -1,12 +1,30 @@
-import { DAY_MS, MINUTE_MS, toSchoolDate, type CampusId, type Instant, type SchoolDate } from '@nextbell/contract';
-import { getRoomUsageCall, getVenueBookingsCall, type RoomUsage, type VenueBookings } from '@nextbell/contract/lookups';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  toSchoolDate,
+  type CampusId,
+  type Instant,
+  type SchoolDate,
+} from '@nextbell/contract';
+import {
+  getRoomUsageCall,
+  getVenueBookingsCall,
+  type RoomUsage,
+  type VenueBookings,
+} from '@nextbell/contract/lookups';
 import { useMemo } from 'react';
 import { useSchedule } from '@/features/schedule';
 import { defineQuery, type Query } from '@/shared/api/query';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { getCurrentTermId } from '@/shared/schedule/calendar';
 import { useFavourites } from '@/shared/sync';
-import { areClassesSuspended, FAVOURITE_ROOM_KIND, isClassroom, listFreeRooms, type FreeRoom } from '../model/freeRooms';
+import {
+  areClassesSuspended,
+  FAVOURITE_ROOM_KIND,
+  isClassroom,
+  listFreeRooms,
+  type FreeRoom,
+} from '../model/freeRooms';
 
 export interface FreeRooms {
   rooms: FreeRoom[];
@@ -37,7 +55,11 @@ function getVenueBookingsQuery(date: SchoolDate): Query<VenueBookings> {
 }
 
 /** The rooms that are free at `instant`. With `isEnabled` false, only stored data is used. */
-export function useFreeRooms(campusId: CampusId, instant: Instant, { isEnabled = true } = {}): QueryResult<FreeRooms> {
+export function useFreeRooms(
+  campusId: CampusId,
+  instant: Instant,
+  { isEnabled = true } = {},
+): QueryResult<FreeRooms> {
   const date = toSchoolDate(instant);
   const schedule = useSchedule(getCurrentTermId(useSchedule().campusData, date));
   const usageResult = useCachedQuery(getRoomUsageQuery(schedule.termId, campusId), { isEnabled });
@@ -50,7 +72,10 @@ export function useFreeRooms(campusId: CampusId, instant: Instant, { isEnabled =
     const isAwaitingBookings = bookings === null && bookingErrorCode === null;
     if (usages === null || isAwaitingBookings) return null;
     return {
-      rooms: listFreeRooms({ schedule, campusId, usages, bookings: bookings?.items ?? [], favouriteIds }, instant),
+      rooms: listFreeRooms(
+        { schedule, campusId, usages, bookings: bookings?.items ?? [], favouriteIds },
+        instant,
+      ),
       uncheckedRoomCount: usages.filter(usage => isClassroom(usage) && usage.slots === null).length,
       areBookingsChecked: bookings?.skippedRowCount === 0 && bookingErrorCode === null,
       areClassesSuspended: areClassesSuspended(schedule, campusId, instant),

@@ -46,7 +46,11 @@ export function isClassroom({ room, name }: RoomUsage): boolean {
   return room.buildingCode !== null && !SPORTS_VENUE_PATTERN.test(name);
 }
 
-function listClassIntervals({ schedule, campusId }: FreeRoomSources, usage: RoomUsage, date: SchoolDate): Interval[] {
+function listClassIntervals(
+  { schedule, campusId }: FreeRoomSources,
+  usage: RoomUsage,
+  date: SchoolDate,
+): Interval[] {
   const { calendar, campuses } = schedule.campusData;
   const week = getWeekNumber(schedule.term, date);
   if (week === null) return [];
@@ -74,20 +78,43 @@ export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeR
     if (roomUsages.some(usage => usage.slots === null)) return [];
     const busyIntervals = [
       ...roomUsages.flatMap(usage => listClassIntervals(sources, usage, date)),
-      ...bookings.filter(booking => booking.room.label === room.label && (booking.room.campusId ?? campusId) === campusId),
+      ...bookings.filter(
+        booking =>
+          booking.room.label === room.label && (booking.room.campusId ?? campusId) === campusId,
+      ),
     ];
-    const nextStart = Math.min(...busyIntervals.filter(({ end }) => end > instant).map(({ start }) => start));
+    const nextStart = Math.min(
+      ...busyIntervals.filter(({ end }) => end > instant).map(({ start }) => start),
+    );
     if (nextStart - instant < MIN_FREE_MS) return [];
     const favouriteId = `${campusId}/${room.label}`;
     const freeUntil = nextStart === Infinity ? null : nextStart;
-    return [{ id, favouriteId, campusId, room, capacity, freeUntil, busyIntervals, isFavourite: favouriteIds.includes(favouriteId) }];
+    return [
+      {
+        id,
+        favouriteId,
+        campusId,
+        room,
+        capacity,
+        freeUntil,
+        busyIntervals,
+        isFavourite: favouriteIds.includes(favouriteId),
+      },
+    ];
   });
-  const longestFirst = sortBy(freeRooms, ({ freeUntil }) => -(freeUntil ?? Number.MAX_SAFE_INTEGER));
+  const longestFirst = sortBy(
+    freeRooms,
+    ({ freeUntil }) => -(freeUntil ?? Number.MAX_SAFE_INTEGER),
+  );
   return sortBy(longestFirst, ({ isFavourite }) => Number(!isFavourite));
 }
 
 /** True on holidays, outside the term and during a closure, when buildings may be locked. */
-export function areClassesSuspended({ campusData, term, closures }: Schedule, campusId: CampusId, instant: Instant): boolean {
+export function areClassesSuspended(
+  { campusData, term, closures }: Schedule,
+  campusId: CampusId,
+  instant: Instant,
+): boolean {
   const date = toSchoolDate(instant);
   return (
     getWeekNumber(term, date) === null ||
@@ -97,9 +124,16 @@ export function areClassesSuspended({ campusData, term, closures }: Schedule, ca
 }
 
 /** The `freeRooms` that stay free until `gapEnd`, nearest to `nextVenue` first. */
-export function listRoomsForGap(schedule: Schedule, freeRooms: FreeRoom[], gapEnd: Instant, nextVenue: Venue): FreeRoom[] {
+export function listRoomsForGap(
+  schedule: Schedule,
+  freeRooms: FreeRoom[],
+  gapEnd: Instant,
+  nextVenue: Venue,
+): FreeRoom[] {
   return sortBy(
     freeRooms.filter(({ freeUntil }) => freeUntil === null || freeUntil >= gapEnd),
-    ({ campusId, room }) => estimateWalkBetweenVenues(schedule.campusData, { campusId, rooms: [room] }, nextVenue) ?? Number.MAX_SAFE_INTEGER,
+    ({ campusId, room }) =>
+      estimateWalkBetweenVenues(schedule.campusData, { campusId, rooms: [room] }, nextVenue) ??
+      Number.MAX_SAFE_INTEGER,
   );
 }

@@ -18,7 +18,8 @@ function UnitTimetables({ schedule, unitId }: { schedule: Schedule; unitId: stri
   const ownClassName = useRecord(profileQuery.record)?.className;
   const [selectedId, setSelectedId] = useState<string>();
   const classes = result.data ?? [];
-  const classId = selectedId ?? (classes.find(({ name }) => name === ownClassName) ?? classes[0])?.id;
+  const classId =
+    selectedId ?? (classes.find(({ name }) => name === ownClassName) ?? classes[0])?.id;
   if (classId === undefined) return <QueryState result={result}>{() => null}</QueryState>;
   return (
     <>

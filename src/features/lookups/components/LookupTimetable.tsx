@@ -24,17 +24,29 @@ interface LookupTimetableProps {
   id: string;
 }
 
-function TimetableContent({ schedule, kind, timetable }: LookupTimetableProps & { timetable: Timetable }): ReactNode {
+function TimetableContent({
+  schedule,
+  kind,
+  timetable,
+}: LookupTimetableProps & { timetable: Timetable }): ReactNode {
   const { t } = useTranslation();
   // The lookup pages have no English names, but a stored catalog does.
   const { catalog } = useCatalog(schedule.termId, { isEnabled: false });
   const courses = timetable.courses.map((course, index) => ({
     ...course,
-    title: formatCourseName(catalog.offeringById.get(course.id) ?? { name: course.name, nameEn: null }),
+    title: formatCourseName(
+      catalog.offeringById.get(course.id) ?? { name: course.name, nameEn: null },
+    ),
     tone: COURSE_TONES[index % COURSE_TONES.length] ?? 'green',
   }));
   if (courses.length === 0) {
-    return <EmptyState icon="calendar-clear-outline" title={t('lookups.noCoursesTitle')} message={t('lookups.noCoursesMessage')} />;
+    return (
+      <EmptyState
+        icon="calendar-clear-outline"
+        title={t('lookups.noCoursesTitle')}
+        message={t('lookups.noCoursesMessage')}
+      />
+    );
   }
 
   const blocks = courses.flatMap(({ id, title, tone, teachers, slots }) =>
@@ -49,10 +61,20 @@ function TimetableContent({ schedule, kind, timetable }: LookupTimetableProps & 
   const campusId = courses.flatMap(course => course.slots)[0]?.campusId ?? schedule.homeCampusId;
   return (
     <>
-      {timetable.skippedRowCount > 0 && <Banner tone="orange" title={t('offerings.skippedRows', { count: timetable.skippedRowCount })} />}
-      {blocks.length > 0 && <WeekGrid blocks={blocks} bellTimes={schedule.campusData.campuses[campusId].bellTimes} />}
+      {timetable.skippedRowCount > 0 && (
+        <Banner
+          tone="orange"
+          title={t('offerings.skippedRows', { count: timetable.skippedRowCount })}
+        />
+      )}
+      {blocks.length > 0 && (
+        <WeekGrid blocks={blocks} bellTimes={schedule.campusData.campuses[campusId].bellTimes} />
+      )}
       <Deferred>
-        <Section title={t('schedule.courseCount', { count: courses.length })} detail={schedule.termId}>
+        <Section
+          title={t('schedule.courseCount', { count: courses.length })}
+          detail={schedule.termId}
+        >
           <RowGroup>
             {courses.map(course => (
               <ListRow
@@ -76,6 +98,12 @@ function TimetableContent({ schedule, kind, timetable }: LookupTimetableProps & 
 }
 
 export function LookupTimetable(props: LookupTimetableProps): ReactNode {
-  const result = useCachedQuery(getLookupTimetableQuery(props.schedule.termId, props.kind, props.id));
-  return <QueryState result={result}>{timetable => <TimetableContent {...props} timetable={timetable} />}</QueryState>;
+  const result = useCachedQuery(
+    getLookupTimetableQuery(props.schedule.termId, props.kind, props.id),
+  );
+  return (
+    <QueryState result={result}>
+      {timetable => <TimetableContent {...props} timetable={timetable} />}
+    </QueryState>
+  );
 }

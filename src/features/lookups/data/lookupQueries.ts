@@ -1,5 +1,10 @@
 import { DAY_MS, type Timetable } from '@nextbell/contract';
-import { getLookupTimetableCall, listLookupEntriesCall, type LookupEntry, type LookupKind } from '@nextbell/contract/lookups';
+import {
+  getLookupTimetableCall,
+  listLookupEntriesCall,
+  type LookupEntry,
+  type LookupKind,
+} from '@nextbell/contract/lookups';
 import { getCatalogUnitsQuery } from '@/features/offerings';
 import { getClassTimetableQuery } from '@/features/schedule';
 import { defineQuery, type Query } from '@/shared/api/query';
@@ -28,7 +33,11 @@ export function useLookupEntries(termId: string, kind: TimetableKind): QueryResu
   return results[kind];
 }
 
-export function getLookupTimetableQuery(termId: string, kind: TimetableKind, id: string): Query<Timetable> {
+export function getLookupTimetableQuery(
+  termId: string,
+  kind: TimetableKind,
+  id: string,
+): Query<Timetable> {
   if (kind === 'class') return getClassTimetableQuery(termId, id);
   return defineQuery({
     key: `lookup/${termId}/${kind}/${id}`,

@@ -30,18 +30,29 @@ const ROW_ICONS = {
 } as const;
 
 /** The student's courses that have this teacher or room. */
-function listOwnCourses({ courses }: Schedule, kind: TimetableKind, { name }: LookupEntry): ScheduledCourse[] {
+function listOwnCourses(
+  { courses }: Schedule,
+  kind: TimetableKind,
+  { name }: LookupEntry,
+): ScheduledCourse[] {
   if (kind === 'class') return [];
   if (kind === 'teacher') return courses.filter(course => course.teachers.includes(name));
   const room = parseRoom(name, null);
   return courses.filter(({ slots }) =>
-    slots.flatMap(slot => slot.rooms).some(({ label, campusId }) => label === room?.label && campusId === room.campusId),
+    slots
+      .flatMap(slot => slot.rooms)
+      .some(({ label, campusId }) => label === room?.label && campusId === room.campusId),
   );
 }
 
 /** Undefined if several teachers have the linked name, so that the student picks one. */
-function findLinkedEntry(entries: LookupEntry[], { id, teacher }: DestinationParams): LookupEntry | undefined {
-  const matches = entries.filter(entry => (teacher ? normalizeText(entry.name) === normalizeText(teacher) : entry.id === id));
+function findLinkedEntry(
+  entries: LookupEntry[],
+  { id, teacher }: DestinationParams,
+): LookupEntry | undefined {
+  const matches = entries.filter(entry =>
+    teacher ? normalizeText(entry.name) === normalizeText(teacher) : entry.id === id,
+  );
   return matches.length === 1 ? matches[0] : undefined;
 }
 
@@ -52,7 +63,9 @@ export function LookupsScreen(): ReactNode {
   const params = useDestinationParams();
   const schedule = useSchedule();
   const department = useRecord(profileQuery.record)?.department ?? '';
-  const linkedKind = params.teacher ? 'teacher' : TIMETABLE_KINDS.find(value => value === params.kind);
+  const linkedKind = params.teacher
+    ? 'teacher'
+    : TIMETABLE_KINDS.find(value => value === params.kind);
   const [selectedKind, setSelectedKind] = useState<TimetableKind>();
   const [query, setQuery] = useState(params.teacher ?? '');
   const kind = selectedKind ?? linkedKind ?? 'class';
@@ -65,11 +78,14 @@ export function LookupsScreen(): ReactNode {
       isOwnDepartment: kind === 'class' && isOwnUnit(entry, department),
       ownCourses: listOwnCourses(schedule, kind, entry),
     }));
-    const sortedRows = sortBy(rows, row => (row.isOwnDepartment || row.ownCourses.length > 0 ? 0 : 1));
+    const sortedRows = sortBy(rows, row =>
+      row.isOwnDepartment || row.ownCourses.length > 0 ? 0 : 1,
+    );
     return createSearchIndex(sortedRows, ({ name }) => ({ names: [name] }));
   }, [entries, kind, department, schedule]);
 
-  const linkedEntry = selectedKind === undefined ? findLinkedEntry(entries ?? [], params) : undefined;
+  const linkedEntry =
+    selectedKind === undefined ? findLinkedEntry(entries ?? [], params) : undefined;
   if (linkedEntry) return <LookupPage schedule={schedule} kind={kind} entry={linkedEntry} />;
 
   const matches = searchIndex(index, query);
@@ -89,12 +105,22 @@ export function LookupsScreen(): ReactNode {
               setQuery('');
             }}
           />
-          <SearchField key={kind} label={t(`lookups.search.${kind}`)} defaultValue={selectedKind ? '' : params.teacher} onChange={setQuery} />
+          <SearchField
+            key={kind}
+            label={t(`lookups.search.${kind}`)}
+            defaultValue={selectedKind ? '' : params.teacher}
+            onChange={setQuery}
+          />
           {kind === 'room' && query === '' && <DestinationRows ids={['freeRooms']} />}
           <QueryState result={result}>
             {() =>
               matches.length === 0 && (
-                <EmptyState icon="search-outline" tone="neutral" title={t('lookups.noMatchTitle')} message={t('lookups.noMatchMessage')} />
+                <EmptyState
+                  icon="search-outline"
+                  tone="neutral"
+                  title={t('lookups.noMatchTitle')}
+                  message={t('lookups.noMatchMessage')}
+                />
               )
             }
           </QueryState>
@@ -107,7 +133,11 @@ export function LookupsScreen(): ReactNode {
           <ListRow
             {...ROW_ICONS[kind]}
             title={item.name}
-            subtitle={item.isOwnDepartment ? t('lookups.ownDepartment') : joinList(item.ownCourses.map(formatCourseName))}
+            subtitle={
+              item.isOwnDepartment
+                ? t('lookups.ownDepartment')
+                : joinList(item.ownCourses.map(formatCourseName))
+            }
             onPress={() => navigate('lookupTimetable', { kind, id: item.id })}
           />
         </GroupedRow>

@@ -16,13 +16,19 @@ export function OfferingBadges({ offering }: { offering: Offering }): ReactNode 
     <Row wraps gap={6}>
       <Badge
         tone={CATEGORY_TONES[category]}
-        label={isChineseActive() && categoryName ? categoryName : t(`offerings.category.${category}`)}
+        label={
+          isChineseActive() && categoryName ? categoryName : t(`offerings.category.${category}`)
+        }
       />
-      {hasKnownCredits && <Badge tone="neutral" label={t('schedule.credits', { count: credits })} />}
+      {hasKnownCredits && (
+        <Badge tone="neutral" label={t('schedule.credits', { count: credits })} />
+      )}
       {seatsLeft !== null && (
         <Badge
           tone={seatsLeft <= FEW_SEATS_THRESHOLD ? 'orange' : 'neutral'}
-          label={seatsLeft === 0 ? t('offerings.full') : t('offerings.seatsLeft', { count: seatsLeft })}
+          label={
+            seatsLeft === 0 ? t('offerings.full') : t('offerings.seatsLeft', { count: seatsLeft })
+          }
         />
       )}
     </Row>

@@ -10,7 +10,9 @@ export function PlannerBanner({ planner }: { planner: Planner }): ReactNode {
   return (
     <>
       <QueryBanner result={planner.catalogResult} />
-      {planner.isTimetableMissing && <Banner tone="orange" title={t('offerings.timetableMissing')} />}
+      {planner.isTimetableMissing && (
+        <Banner tone="orange" title={t('offerings.timetableMissing')} />
+      )}
     </>
   );
 }

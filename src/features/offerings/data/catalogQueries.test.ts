@@ -8,7 +8,10 @@ import { getCatalogPartQuery } from './catalogQueries';
 
 const UNIT_COUNT = 20;
 const OFFERINGS_PER_UNIT = 400;
-const partRecords = Array.from({ length: UNIT_COUNT }, (_, index) => getCatalogPartQuery('115-1', { kind: 'unit', id: String(index) }).record);
+const partRecords = Array.from(
+  { length: UNIT_COUNT },
+  (_, index) => getCatalogPartQuery('115-1', { kind: 'unit', id: String(index) }).record,
+);
 let device;
 
 function launchStore() {
@@ -25,7 +28,9 @@ beforeEach(async () => {
   device = createMemoryDevice();
   const records = launchStore();
   for (const [unitIndex, record] of partRecords.entries()) {
-    const offerings = Array.from({ length: OFFERINGS_PER_UNIT }, (_, index) => createOffering(`${unitIndex}-${index}`, [createSlot(1, 1, 2)]));
+    const offerings = Array.from({ length: OFFERINGS_PER_UNIT }, (_, index) =>
+      createOffering(`${unitIndex}-${index}`, [createSlot(1, 1, 2)]),
+    );
     await records.cache(record, { offerings, skippedRowCount: 0 });
   }
 });
@@ -38,12 +43,16 @@ test('3 MB of offerings are stored in values far below 2 MB', () => {
 });
 
 test('every offering loads from storage after a relaunch', async () => {
-  expect((await loadCatalogAfterRelaunch()).offerings).toHaveLength(UNIT_COUNT * OFFERINGS_PER_UNIT);
+  expect((await loadCatalogAfterRelaunch()).offerings).toHaveLength(
+    UNIT_COUNT * OFFERINGS_PER_UNIT,
+  );
 });
 
 test('an unreadable value costs only its own unit', async () => {
   const [firstKey] = device.storage.values.keys();
   device.storage.values.set(firstKey, '{"version":');
 
-  expect((await loadCatalogAfterRelaunch()).offerings).toHaveLength((UNIT_COUNT - 1) * OFFERINGS_PER_UNIT);
+  expect((await loadCatalogAfterRelaunch()).offerings).toHaveLength(
+    (UNIT_COUNT - 1) * OFFERINGS_PER_UNIT,
+  );
 });

@@ -1,6 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@nextbell/contract';
 import type { Unit } from '@nextbell/contract/classes';
-import { getCatalogPartCall, listCatalogUnitsCall, type CatalogPart, type CatalogSource } from '@nextbell/contract/offerings';
+import {
+  getCatalogPartCall,
+  listCatalogUnitsCall,
+  type CatalogPart,
+  type CatalogSource,
+} from '@nextbell/contract/offerings';
 import { Semaphore } from 'es-toolkit/promise';
 import { defineQuery, type Query } from '@/shared/api/query';
 
@@ -8,7 +13,10 @@ const MAX_CONCURRENT_PART_COUNT = 2;
 /** One queue per term, so that switching terms does not wait for the other term's parts. */
 const semaphoreByTermId = new Map<string, Semaphore>();
 
-async function runInTermQueue<Result>(termId: string, task: () => Promise<Result>): Promise<Result> {
+async function runInTermQueue<Result>(
+  termId: string,
+  task: () => Promise<Result>,
+): Promise<Result> {
   const semaphore = semaphoreByTermId.get(termId) ?? new Semaphore(MAX_CONCURRENT_PART_COUNT);
   semaphoreByTermId.set(termId, semaphore);
   await semaphore.acquire();

@@ -25,7 +25,11 @@ export function usePlanner(): Planner {
   const { catalog, catalogResult } = catalogState;
   const storedCourses = useTrialCourses(termChoice.value);
   const plan = useMemo(
-    () => buildPlan(schedule, storedCourses.map(course => ({ ...course, ...catalog.offeringById.get(course.id) }))),
+    () =>
+      buildPlan(
+        schedule,
+        storedCourses.map(course => ({ ...course, ...catalog.offeringById.get(course.id) })),
+      ),
     [schedule, storedCourses, catalog],
   );
 
@@ -38,7 +42,8 @@ export function usePlanner(): Planner {
       }
     }
   });
-  const isCatalogCurrent = catalog.isComplete && !catalogResult.isFetching && catalogResult.errorCode === null;
+  const isCatalogCurrent =
+    catalog.isComplete && !catalogResult.isFetching && catalogResult.errorCode === null;
   useEffect(() => {
     if (isCatalogCurrent) updateStoredCourses();
   }, [isCatalogCurrent]);

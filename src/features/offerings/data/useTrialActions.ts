@@ -1,7 +1,13 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { useTranslation } from 'react-i18next';
 import { formatSlots } from '@/features/schedule';
-import { findAlternativeSection, removeTrialCourse, replaceTrialCourse, saveTrialCourse, type Plan } from '@/features/trial';
+import {
+  findAlternativeSection,
+  removeTrialCourse,
+  replaceTrialCourse,
+  saveTrialCourse,
+  type Plan,
+} from '@/features/trial';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Catalog } from '../model/catalog';
@@ -42,7 +48,9 @@ export function useTrialActions({ offering, plan, catalog }: OfferingProps): Tri
   function swapSection(): boolean {
     const section = findAlternativeSection(plan, offering, catalog.offerings);
     if (!trialCourse || !section) {
-      showToast({ message: t(catalog.isComplete ? 'offerings.swap.none' : 'offerings.swap.noneYet') });
+      showToast({
+        message: t(catalog.isComplete ? 'offerings.swap.none' : 'offerings.swap.noneYet'),
+      });
       return false;
     }
     runAction(replaceTrialCourse(runtime, trialCourse, section), {
@@ -53,5 +61,11 @@ export function useTrialActions({ offering, plan, catalog }: OfferingProps): Tri
   }
 
   const isInTrial = trialCourse !== undefined;
-  return { isEnrolled, isInTrial, canToggle: isInTrial || !(isEnrolled || offering.isCancelled), toggleCourse, swapSection };
+  return {
+    isEnrolled,
+    isInTrial,
+    canToggle: isInTrial || !(isEnrolled || offering.isCancelled),
+    toggleCourse,
+    swapSection,
+  };
 }

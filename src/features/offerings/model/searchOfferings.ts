@@ -14,7 +14,13 @@ export interface OfferingFilters {
   fitsFreePeriods: boolean;
 }
 
-export const NO_FILTERS: OfferingFilters = { campusId: null, category: null, weekday: null, period: null, fitsFreePeriods: false };
+export const NO_FILTERS: OfferingFilters = {
+  campusId: null,
+  category: null,
+  weekday: null,
+  period: null,
+  fitsFreePeriods: false,
+};
 
 const indexOffering = memoizeByKey((offering: Offering) =>
   createSearchIndex([offering], ({ name, nameEn, teachers, code, className, categoryName }) => ({
@@ -30,7 +36,11 @@ export function indexOfferings(offerings: Offering[]): SearchIndex<Offering> {
 
 /** A course with no fixed time is not known to fit. */
 export function fitsFreePeriods(offering: Offering, plannedCourses: PlannedCourse[]): boolean {
-  return !offering.isCancelled && offering.slots.length > 0 && listClashingCourses(offering, plannedCourses).length === 0;
+  return (
+    !offering.isCancelled &&
+    offering.slots.length > 0 &&
+    listClashingCourses(offering, plannedCourses).length === 0
+  );
 }
 
 function matchesTime(slots: ClassSlot[], { weekday, period }: OfferingFilters): boolean {

@@ -16,7 +16,8 @@ const SLOT_PATTERN = new RegExp(`(?:${WEEKDAY_FORMS.join('|')})(?:${PERIODS})?`)
 /** Splits a typed slot such as `二3-4`, `週五` or `tue 3` from the rest of `query`. */
 export function parseSlotQuery(query: string): { slot: WeeklySlot | null; text: string } {
   const normalizedQuery = query.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-  const groups: Partial<Record<string, string>> | undefined = SLOT_PATTERN.exec(normalizedQuery)?.groups;
+  const groups: Partial<Record<string, string>> | undefined =
+    SLOT_PATTERN.exec(normalizedQuery)?.groups;
   if (!groups) return { slot: null, text: query };
 
   const { named, bare = '', english, start, end = start } = groups;
@@ -25,7 +26,11 @@ export function parseSlotQuery(query: string): { slot: WeeklySlot | null; text: 
     : CHINESE_WEEKDAYS.indexOf((named ?? bare).replace('天', '日'));
   const periods = start ? [Number(start), Number(end)] : [1, PERIOD_COUNT];
   return {
-    slot: { weekday: weekdayIndex + 1, periodStart: Math.min(...periods), periodEnd: Math.max(...periods) },
+    slot: {
+      weekday: weekdayIndex + 1,
+      periodStart: Math.min(...periods),
+      periodEnd: Math.max(...periods),
+    },
     text: normalizedQuery.replace(SLOT_PATTERN, ' '),
   };
 }

@@ -9,7 +9,9 @@ export function PlanSummary({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();
   const activeCourses = plan.trialCourses.filter(course => !course.isCancelled);
   const trialCredits = activeCourses.reduce((sum, course) => sum + course.credits, 0);
-  const clashCount = activeCourses.filter(course => listClashingCourses(course, plan.courses).length > 0).length;
+  const clashCount = activeCourses.filter(
+    course => listClashingCourses(course, plan.courses).length > 0,
+  ).length;
   return (
     <Row wraps gap={12} align="stretch">
       <StatCard

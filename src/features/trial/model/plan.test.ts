@@ -1,15 +1,24 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { applyLanguage } from '@/app/locales';
-import { createOffering, listOccupiedCells, slotArbitrary } from '../../../../test/support/offerings';
+import {
+  createOffering,
+  listOccupiedCells,
+  slotArbitrary,
+} from '../../../../test/support/offerings';
 import { createCourse, createSchedule, createSlot } from '../../../../test/support/schedule';
 import { findTightCampusChange } from './campusChanges';
 import { buildPlan } from './plan';
 import { buildPlanBlocks } from './planBlocks';
 import { findAlternativeSection } from './sections';
 
-const slotListsArbitrary = fc.array(fc.array(slotArbitrary, { maxLength: 2 }), { minLength: 1, maxLength: 4 });
-const mondaySchedule = createSchedule([createCourse('enrolled', [createSlot(1, 3, 4, { weeks: 'odd' })])]);
+const slotListsArbitrary = fc.array(fc.array(slotArbitrary, { maxLength: 2 }), {
+  minLength: 1,
+  maxLength: 4,
+});
+const mondaySchedule = createSchedule([
+  createCourse('enrolled', [createSlot(1, 3, 4, { weeks: 'odd' })]),
+]);
 
 beforeAll(() => applyLanguage('en'));
 
@@ -24,12 +33,19 @@ function createOfferings(prefix, slotLists) {
 test('the clashing blocks agree with brute force', () => {
   fc.assert(
     fc.property(slotListsArbitrary, slotListsArbitrary, (enrolledSlots, trialSlots) => {
-      const plan = buildPlan(createSchedule(createOfferings('enrolled', enrolledSlots)), createOfferings('trial', trialSlots));
+      const plan = buildPlan(
+        createSchedule(createOfferings('enrolled', enrolledSlots)),
+        createOfferings('trial', trialSlots),
+      );
       const expectedFlags = plan.courses.flatMap(course =>
-        course.slots.map(slot => plan.courses.some(other => other !== course && haveCommonCell([slot], other.slots))),
+        course.slots.map(slot =>
+          plan.courses.some(other => other !== course && haveCommonCell([slot], other.slots)),
+        ),
       );
 
-      expect(buildPlanBlocks(plan, () => undefined).map(block => block.isClashing)).toEqual(expectedFlags);
+      expect(buildPlanBlocks(plan, () => undefined).map(block => block.isClashing)).toEqual(
+        expectedFlags,
+      );
     }),
   );
 });
@@ -37,15 +53,27 @@ test('the clashing blocks agree with brute force', () => {
 describe('findAlternativeSection', () => {
   test('agrees with brute force', () => {
     fc.assert(
-      fc.property(slotListsArbitrary, slotListsArbitrary, slotArbitrary, (enrolledSlots, sectionSlots, otherTrialSlot) => {
-        const sections = createOfferings('section', sectionSlots);
-        const trialCourses = [sections[0], createOffering('other', [otherTrialSlot])];
-        const plan = buildPlan(createSchedule(createOfferings('enrolled', enrolledSlots)), trialCourses);
-        const busySlots = [...enrolledSlots.flat(), otherTrialSlot];
-        const fittingSections = sections.slice(1).filter(({ slots }) => slots.length > 0 && !haveCommonCell(slots, busySlots));
+      fc.property(
+        slotListsArbitrary,
+        slotListsArbitrary,
+        slotArbitrary,
+        (enrolledSlots, sectionSlots, otherTrialSlot) => {
+          const sections = createOfferings('section', sectionSlots);
+          const trialCourses = [sections[0], createOffering('other', [otherTrialSlot])];
+          const plan = buildPlan(
+            createSchedule(createOfferings('enrolled', enrolledSlots)),
+            trialCourses,
+          );
+          const busySlots = [...enrolledSlots.flat(), otherTrialSlot];
+          const fittingSections = sections
+            .slice(1)
+            .filter(({ slots }) => slots.length > 0 && !haveCommonCell(slots, busySlots));
 
-        expect(fittingSections.length > 0 ? fittingSections : [null]).toContain(findAlternativeSection(plan, sections[0], sections));
-      }),
+          expect(fittingSections.length > 0 ? fittingSections : [null]).toContain(
+            findAlternativeSection(plan, sections[0], sections),
+          );
+        },
+      ),
     );
   });
 
@@ -53,9 +81,12 @@ describe('findAlternativeSection', () => {
   const plan = buildPlan(mondaySchedule, [course]);
   const section = createOffering('2', [createSlot(5, 3, 4)], { name: '英文 （一）' });
 
-  test.each([{ isCancelled: true }, { credits: 3 }, { name: '英文(二)' }])('ignores a section with %j', fields => {
-    expect(findAlternativeSection(plan, course, [{ ...section, ...fields }])).toBeNull();
-  });
+  test.each([{ isCancelled: true }, { credits: 3 }, { name: '英文(二)' }])(
+    'ignores a section with %j',
+    fields => {
+      expect(findAlternativeSection(plan, course, [{ ...section, ...fields }])).toBeNull();
+    },
+  );
 
   test('prefers a section with seats', () => {
     const fullSection = { ...section, id: 'full', capacity: 40, enrolledCount: 41 };
@@ -73,7 +104,9 @@ test.each([
 ])('findTightCampusChange checks a course %s', (_description, slot, expectedGapMinutes) => {
   const course = createOffering('trial', [slot]);
 
-  expect(findTightCampusChange(buildPlan(mondaySchedule, [course]), course)?.gapMinutes).toBe(expectedGapMinutes);
+  expect(findTightCampusChange(buildPlan(mondaySchedule, [course]), course)?.gapMinutes).toBe(
+    expectedGapMinutes,
+  );
 });
 
 test.each([

@@ -5,7 +5,10 @@ import { formatCourseName } from '@/shared/schedule/format';
 import type { Plan, PlannedCourse } from './plan';
 
 /** One block per slot. Both sides of a clash are marked. */
-export function buildPlanBlocks(plan: Plan, onOpenCourse: (course: PlannedCourse) => void): WeekGridBlock[] {
+export function buildPlanBlocks(
+  plan: Plan,
+  onOpenCourse: (course: PlannedCourse) => void,
+): WeekGridBlock[] {
   return plan.courses.flatMap(course => {
     const enrolledCourse = plan.schedule.courses.find(({ id }) => id === course.id);
     return course.slots.map((slot, index): WeekGridBlock => ({

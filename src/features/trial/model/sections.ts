@@ -9,12 +9,17 @@ import type { Plan } from './plan';
 const PENALTY = { tightCampusChange: 8, full: 4, otherCategory: 2, otherClass: 1 };
 
 function isSameSubject(first: Offering, second: Offering): boolean {
-  const hasSameCredits = first.credits === second.credits || !first.hasKnownCredits || !second.hasKnownCredits;
+  const hasSameCredits =
+    first.credits === second.credits || !first.hasKnownCredits || !second.hasKnownCredits;
   return hasSameCredits && normalizeText(first.name) === normalizeText(second.name);
 }
 
 /** The best other section of `course` that has a fixed time and clashes with nothing else in `plan`. */
-export function findAlternativeSection(plan: Plan, course: Offering, offerings: readonly Offering[]): Offering | null {
+export function findAlternativeSection(
+  plan: Plan,
+  course: Offering,
+  offerings: readonly Offering[],
+): Offering | null {
   const remainingPlan = { ...plan, courses: plan.courses.filter(({ id }) => id !== course.id) };
   const excludedIds = new Set([course, ...plan.courses].map(({ id }) => id));
   const candidates = offerings.filter(

@@ -22,7 +22,10 @@ export function TrialScreen(): ReactNode {
   const planner = usePlanner();
   const { plan, catalog, termChoice } = planner;
   const [openOffering, setOpenOffering] = useState<Offering | null>(null);
-  const findCourses = { label: t('offerings.trial.findCourses'), onPress: () => navigate('offerings') };
+  const findCourses = {
+    label: t('offerings.trial.findCourses'),
+    onPress: () => navigate('offerings'),
+  };
 
   function openCourse({ id }: PlannedCourse): void {
     const trialCourse = plan.trialCourses.find(course => course.id === id);
@@ -31,7 +34,11 @@ export function TrialScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('offerings.trial.title')} floatingAction={{ icon: 'add', ...findCourses }} isRefreshable>
+    <Screen
+      title={t('offerings.trial.title')}
+      floatingAction={{ icon: 'add', ...findCourses }}
+      isRefreshable
+    >
       <Segments {...termChoice} />
       <PlannerBanner planner={planner} />
       {plan.trialCourses.length > 0 ? (
@@ -46,19 +53,35 @@ export function TrialScreen(): ReactNode {
         />
       )}
       <Deferred>
-        <WeekGrid blocks={buildPlanBlocks(plan, openCourse)} bellTimes={getBellTimes(plan.schedule, plan.schedule.homeCampusId)} />
+        <WeekGrid
+          blocks={buildPlanBlocks(plan, openCourse)}
+          bellTimes={getBellTimes(plan.schedule, plan.schedule.homeCampusId)}
+        />
         {plan.trialCourses.length > 0 && (
           <Section title={t('offerings.trial.courses')}>
             <RowGroup>
               {plan.trialCourses.map(course => (
-                <OfferingRow key={course.id} offering={course} plan={plan} catalog={catalog} onOpen={setOpenOffering} />
+                <OfferingRow
+                  key={course.id}
+                  offering={course}
+                  plan={plan}
+                  catalog={catalog}
+                  onOpen={setOpenOffering}
+                />
               ))}
             </RowGroup>
           </Section>
         )}
         <DestinationRows ids={['enrolment']} />
       </Deferred>
-      {openOffering && <OfferingSheet offering={openOffering} plan={plan} catalog={catalog} onClose={() => setOpenOffering(null)} />}
+      {openOffering && (
+        <OfferingSheet
+          offering={openOffering}
+          plan={plan}
+          catalog={catalog}
+          onClose={() => setOpenOffering(null)}
+        />
+      )}
     </Screen>
   );
 }
