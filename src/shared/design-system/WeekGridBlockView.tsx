@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { formatWeekday, joinDetails } from '../i18n/format';
 import { formatPeriods } from '../schedule/format';
+import { abbreviateLongWords } from './abbreviateLongWords';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
@@ -29,6 +30,8 @@ export interface WeekGridBlock {
 
 const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
+const HORIZONTAL_INSET = BLOCK_GAP + 5;
+const AVERAGE_LETTER_WIDTH = 5.5;
 
 interface WeekGridBlockViewProps extends Omit<WeekGridBlock, 'onPress'> {
   laneIndex: number;
@@ -63,6 +66,9 @@ export const WeekGridBlockView = memo(function WeekGridBlockView({
   const height = (end - start + 1) * rowHeight - BLOCK_GAP - 1;
   const lineHeight = TYPOGRAPHY.micro.lineHeight * fontScale;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
+  const letterCount = Math.floor(
+    (laneWidth - HORIZONTAL_INSET) / (AVERAGE_LETTER_WIDTH * fontScale),
+  );
   const captionLineCount = caption ? Math.floor(lineCount / 3) : 0;
 
   const frame: ViewStyle = {
@@ -90,7 +96,7 @@ export const WeekGridBlockView = memo(function WeekGridBlockView({
           numberOfLines={lineCount - captionLineCount}
           style={[styles.title, block.isCancelled && styles.cancelled]}
         >
-          {title}
+          {abbreviateLongWords(title, letterCount)}
         </Text>
         {caption ? (
           <Text
