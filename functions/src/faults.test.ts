@@ -3,7 +3,7 @@ import { AppError } from '@nextbell/contract';
 import fc from 'fast-check';
 import { afterEach, describe, expect, vi } from 'vitest';
 import { test } from '../../test/support/backendTest';
-import { prepareCall, readCalls } from '../../test/support/readCalls';
+import { CACHE_EXPIRY_MS, prepareCall, readCalls } from '../../test/support/readCalls';
 import { createMutatingFetch, mutationArbitrary } from '../../test/support/responseMutations';
 
 // A stale copy from an earlier test would hide the failure.
@@ -13,7 +13,6 @@ vi.mock('./http/sharedCache', async importOriginal => {
 });
 
 const FAULTS = ['down', 'busy', 'truncated', 'garbage'];
-const CACHE_EXPIRY_MS = 5;
 /** These report a failure per part, which their own tests check. */
 const PARTIAL_RESULT_CALLS = ['getCampusStatus', 'getTransit', 'lookUpIsbns'];
 

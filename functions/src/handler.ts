@@ -24,8 +24,7 @@ export interface CallContext extends Context {
 }
 
 export interface Handler {
-  name: string;
-  endpoint: Endpoint;
+  call: Call<unknown, unknown>;
   handle: (input: unknown, context: CallContext) => Promise<unknown>;
 }
 
@@ -41,8 +40,7 @@ export function defineHandler<Input, Output>(
   handle: (input: Input, context: CallContext) => Promise<NoInfer<Output>>,
 ): Handler {
   return {
-    name: call.name,
-    endpoint: call.endpoint,
+    call,
     handle: (input, context) => handle(parseRequest(call.input, input), context),
   };
 }
@@ -57,7 +55,7 @@ export async function dispatchRequest(
     throw new AppError('unauthenticated', `Endpoint ${endpoint} requires a student identity`);
   }
   const { name, input, sealedSession } = parseRequest(callRequestSchema, payload);
-  const handler = handlers.find(item => item.endpoint === endpoint && item.name === name);
+  const handler = handlers.find(({ call }) => call.endpoint === endpoint && call.name === name);
   if (!handler) throw new AppError('invalid-request', `Unknown call on endpoint ${endpoint}`);
   return handler.handle(input, { ...context, sealedSession });
 }

@@ -1,20 +1,14 @@
 import { DOCUMENT_KINDS } from '@nextbell/contract/documents';
+import { handlers } from '../../functions/src/handlers';
 import { thirdYearLogin } from './logins';
 
-const contractModules = import.meta.glob(['../../packages/contract/src/*.ts', '!**/*.test.ts'], {
-  eager: true,
-});
-const callsByName = Object.fromEntries(
-  Object.values(contractModules)
-    .flatMap(Object.values)
-    .filter(value => value?.endpoint)
-    .map(call => [call.name, call]),
-);
+/** Outlasts the development settings' `MAX_CACHE_TTL_MS`. */
+export const CACHE_EXPIRY_MS = 5;
 
-/** Every call of the contract that only reads, so that a new call is covered without being listed. */
-export const readCalls = Object.values(callsByName).filter(
-  call => !call.isWrite && call.endpoint !== 'auth',
-);
+const calls = handlers.map(handler => handler.call);
+const callsByName = Object.fromEntries(calls.map(call => [call.name, call]));
+
+export const readCalls = calls.filter(call => !call.isWrite && call.endpoint !== 'auth');
 
 /** Each call's schema keeps the fields that it needs. */
 const COMMON_INPUT = {

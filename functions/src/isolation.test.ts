@@ -1,0 +1,24 @@
+import { getProfileCall, getTimetableCall } from '@nextbell/contract';
+import { expect } from 'vitest';
+import { test } from '../../test/support/backendTest';
+import { edgeCaseLogin, freshmanLogin, thirdYearLogin } from '../../test/support/logins';
+
+test.for([getProfileCall, getTimetableCall])(
+  '200 concurrent $name calls each return the caller’s data',
+  { timeout: 180_000 },
+  async (call, { backend }) => {
+    // The handlers and the mock school share one thread here.
+    backend.settings.UPSTREAM_TIMEOUT_MS = '120000';
+    const sendCall = identity => backend.call(call, { termId: '115-1' }, identity);
+    const students = [];
+    for (const login of [thirdYearLogin, freshmanLogin, edgeCaseLogin]) {
+      const identity = await backend.signIn(login);
+      students.push({ identity, expected: await sendCall(identity) });
+    }
+    const callers = Array.from({ length: 200 }, (_, index) => students[index % students.length]);
+
+    const results = await Promise.all(callers.map(({ identity }) => sendCall(identity)));
+
+    expect(results).toEqual(callers.map(({ expected }) => expected));
+  },
+);
