@@ -1,5 +1,6 @@
 import { PORTS } from '../../dev/environment';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 const NEXT_MORNING = '2026-10-21 07:00';
 
@@ -20,7 +21,7 @@ test('a relaunch shows the next class while no request is answered', async ({ ap
 });
 
 test('going offline shows the fetch time', async ({ page, context }) => {
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   await expect(page.getByText('Offline · updated 09:45')).toBeVisible();
 });

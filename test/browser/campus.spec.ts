@@ -1,5 +1,6 @@
 import { freshmanLogin, thirdYearLogin } from '../support/logins';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 test('the campus switch carries over to the screens that the tab opens', async ({ app, page }) => {
   await app.signIn({ path: 'campus' });
@@ -29,7 +30,7 @@ for (const [login, expectedCount] of [
 test('dials an office with its extension while offline', async ({ app, context, page }) => {
   await app.signIn({ path: 'directory' });
   await page.getByLabel('Search offices and extensions').fill('就學貸款');
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   await page.getByRole('button', { name: /^Call / }).click();
 

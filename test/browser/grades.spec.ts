@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { edgeCaseLogin } from '../support/logins';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 const RED = 'rgb(185, 28, 28)';
 
@@ -67,7 +68,7 @@ test('acceptance 8: offline, Grades shows the cached marks under a banner', asyn
   await app.signIn({ path: 'grades' });
   await expect(app.getSection('Courses, 114-2')).toBeVisible();
 
-  await context.setOffline(true);
+  await disconnectNetwork(context);
   await page.getByRole('radio', { name: '113-2' }).click();
 
   await expect(app.getSection('Courses, 113-2')).toContainText('passed on a retake45');

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 const getLatestSlip = async school => (await school.sendCommand('leave-slips')).at(-1);
 
@@ -84,7 +85,7 @@ test('acceptance 8: offline, sending leave fails and keeps a draft', async ({
 }) => {
   await app.signIn({ path: 'leave/new' });
   await page.getByLabel('Reason').fill('Family visit');
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   await app.pressButton('Send request');
 
@@ -140,7 +141,7 @@ test('a saved document is shared offline', async ({ app, context, page }) => {
   const card = app.getSection('Transcript');
   await card.getByRole('button', { name: 'Get PDF' }).click();
   await expect(card).toContainText('Saved');
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
 

@@ -4,6 +4,7 @@ import { WEB_URL } from '../../dev/environment';
 import { freshmanLogin, thirdYearLogin } from '../support/logins';
 import { expect, test } from './support/fixtures';
 import { connectLibrary, submitLibraryPassword } from './support/library';
+import { disconnectNetwork } from './support/network';
 
 // Without `wasmBinary` the library downloads its binary from a CDN.
 prepareZXingModule({
@@ -47,7 +48,7 @@ test('Renew all reports each result, and fails once offline', async ({ app, page
   );
   await app.pressButton('Done');
 
-  await context.setOffline(true);
+  await disconnectNetwork(context);
   await expect(page.getByText(/^Offline/).last()).toBeVisible();
   await app.pressButton('Renew all');
   await expect(app.getSheet('Renew')).toContainText('You’re offline');

@@ -7,6 +7,7 @@ import {
   leaveAndReturn,
   PASSCODE,
 } from './support/lock';
+import { disconnectNetwork } from './support/network';
 
 const getLockHeading = page => page.getByRole('heading', { name: 'Enter your passcode' });
 
@@ -69,7 +70,7 @@ test('the SIS password resets a forgotten passcode without contacting the school
   await page.reload();
   await expect(page.getByText('App lock is on')).toBeAttached();
   await app.pressButton('Forgot passcode?');
-  await context.setOffline(true);
+  await disconnectNetwork(context);
   await page.getByLabel('School password').fill('wrong');
   await app.pressButton(/^Next$/);
   await expect(page.getByRole('alert')).toHaveText('Wrong password. Tries left: 4');

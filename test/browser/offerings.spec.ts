@@ -1,5 +1,6 @@
 import { parseTaipeiTime } from '../support/time';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 import { addTrialCourse, searchCatalog } from './support/planning';
 
 const CLASH_BACKGROUND = 'rgb(254, 235, 235)';
@@ -39,7 +40,7 @@ test('Swap section says so when no section fits', async ({ app, page }) => {
 test('an abbreviation in simplified Chinese is found offline', async ({ app, page, context }) => {
   await app.signIn({ path: 'offerings' });
   await expect(page.getByText(/^0201 · /)).toBeVisible();
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   await searchCatalog(page, '网设');
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getNoteInput, waitForSavedNote } from './support/folders';
+import { disconnectNetwork } from './support/network';
 
 const getSearchField = page => page.getByRole('textbox', { name: /^Courses, notes/ });
 
@@ -11,7 +12,7 @@ test('groups the results from stored data while offline', async ({ app, context,
   await waitForSavedNote(page);
   await app.launch({ path: 'search' });
   await expect(getSearchField(page)).toBeVisible();
-  await context.setOffline(true);
+  await disconnectNetwork(context);
 
   await getSearchField(page).fill('ＤＡＴＡ struct');
 

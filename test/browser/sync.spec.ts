@@ -1,6 +1,7 @@
 import { text as readText } from 'node:stream/consumers';
 import { FIRESTORE_URL } from './support/firestore';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 import { addTask, getTaskRow } from './support/tasks';
 
 const blockFirestore = page => page.route(`${FIRESTORE_URL}/**`, route => route.abort());
@@ -25,7 +26,7 @@ test('a task without a course, saved offline, reaches another device once after 
   await app.signIn({ path: 'tasks' });
   // Also loads the form's code, which a phone has installed.
   await addTask({ app, page }, { title: 'Online task' });
-  await context.setOffline(true);
+  await disconnectNetwork(context);
   await addTask({ app, page }, { title: 'Essay' });
   await page.goto('about:blank');
 

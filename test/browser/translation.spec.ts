@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 const ORIGINAL_TITLE = '115-1 期中考試注意事項';
 const TRANSLATED_TITLE = '115-1 midterm exam guidelines';
@@ -9,7 +10,7 @@ test.beforeEach(({ app }) => app.signIn({ path: 'settings' }));
 
 test('a download that failed offline can be retried', async ({ app, context, page }) => {
   await expect(getSwitch(page)).toBeVisible();
-  await context.setOffline(true);
+  await disconnectNetwork(context);
   await getSwitch(page).click();
   await expect(page.getByText('The download failed')).toBeVisible();
 

@@ -17,7 +17,7 @@ export const test = baseTest.extend({
   app: async ({ page }, provide) => {
     await clearFirestore();
     const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error.stack));
+    page.on('pageerror', error => pageErrors.push(error.stack || error.message));
     // React logs the errors that an error boundary catches.
     page.on(
       'console',
