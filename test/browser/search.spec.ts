@@ -7,6 +7,10 @@ const getSearchField = page => page.getByRole('textbox', { name: /^Courses, note
 test('groups the results from stored data while offline', async ({ app, context, page }) => {
   await app.signIn();
   await expect(app.statusCard).toContainText('Data Structures');
+  // The English names are shown before they are stored, and a relaunch would drop that write.
+  await expect
+    .poll(async () => JSON.stringify(await app.listStoredRecords()))
+    .toContain('Data Structures');
   await app.launch({ path: 'notes/edit' });
   await getNoteInput(page).fill('Week 7\nHeaps are data structures');
   await waitForSavedNote(page);
