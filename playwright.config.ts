@@ -16,8 +16,7 @@ export default defineConfig({
   // The mock school has one clock and one fault state.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  // A reload can outrun a pending write on a busy machine. The report lists a retried test as flaky.
-  retries: 1,
+
   reporter: 'list',
   timeout: 90_000,
   // The Functions emulator starts a process for each concurrent call.

@@ -129,7 +129,7 @@ shippedBoardsTest(
   },
 );
 
-shippedBoardsTest('an added chat group is marked unofficial', async ({ app, page }) => {
+test('an added chat group is marked unofficial', async ({ app, page }) => {
   await app.signIn({ path: 'clubs?tab=chat', campusData: 'shipped' });
 
   await app.pressButton('Add a group');

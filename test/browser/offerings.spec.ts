@@ -2,6 +2,7 @@ import { parseTaipeiTime } from '../support/time';
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork } from './support/network';
 import { addTrialCourse, searchCatalog } from './support/planning';
+import { dragRowAbove } from './support/sortable';
 
 const CLASH_BACKGROUND = 'rgb(254, 235, 235)';
 
@@ -83,16 +84,8 @@ test('dragging a wish changes the order of the copied codes', async ({ app, page
   const wishList = app.getSection('Wish list');
   await expect(app.getSection('Phases')).toBeVisible();
   await wishList.getByText('Copy all codes').scrollIntoViewIfNeeded();
-  await wishList.getByText('Compilers').hover();
-  const { x, y } = await wishList.getByText('Compilers').boundingBox();
 
-  await page.mouse.down();
-  await page.waitForTimeout(600);
-  for (let offset = 0; offset <= 90; offset += 6) {
-    await page.mouse.move(x + 40, y - offset);
-    await page.waitForTimeout(16);
-  }
-  await page.mouse.up();
+  await dragRowAbove(wishList.getByText('Compilers'), wishList.getByText('Web Design'));
   await expect(page.getByRole('button', { name: 'Move Web Design up' })).toBeVisible();
   await app.pressButton('Copy all codes');
 

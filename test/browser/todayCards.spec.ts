@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { dragRowAbove } from './support/sortable';
 
 const listSectionNames = page =>
   page.getByRole('region').evaluateAll(regions => regions.map(region => region.ariaLabel));
@@ -96,13 +97,12 @@ test.describe('arranging cards', () => {
   });
 
   test('moves a card by dragging', async ({ app, page }) => {
-    await page.getByText('Highlights').filter({ visible: true }).hover();
-    const target = await page.getByText('Shortcuts').boundingBox();
-    await page.mouse.down();
-    await page.waitForTimeout(600);
-    await page.mouse.move(target.x + 20, target.y, { steps: 30 });
-    await page.waitForTimeout(300);
-    await page.mouse.up();
+    await expect(page.getByRole('button', { name: 'Hide Highlights' })).toBeVisible();
+
+    await dragRowAbove(
+      page.getByText('Highlights').filter({ visible: true }),
+      page.getByText('Shortcuts'),
+    );
     await app.pressButton(/^Back$/);
 
     await expect.poll(async () => (await listSectionNames(page))[1]).toBe('Highlights');

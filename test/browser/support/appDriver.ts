@@ -1,25 +1,9 @@
 import { expect } from '@playwright/test';
 import { thirdYearLogin } from '../../support/logins';
-
-/** Runs in the page: returns every value in every IndexedDB database, AsyncStorage included. */
-async function dumpIndexedDb() {
-  const awaitRequest = request =>
-    new Promise(resolve => request.addEventListener('success', () => resolve(request.result)));
-  const values = [];
-  for (const { name } of await indexedDB.databases()) {
-    const database = await awaitRequest(indexedDB.open(name));
-    for (const storeName of database.objectStoreNames) {
-      const storeValues = await awaitRequest(
-        database.transaction(storeName).objectStore(storeName).getAll(),
-      );
-      values.push(...storeValues.map(value => ({ database: name, value })));
-    }
-    database.close();
-  }
-  return values;
-}
+import { dumpIndexedDb, trackPendingWrites, waitForPendingWrites } from './indexedDb';
 
 export function createAppDriver(page) {
+  let writeTracking;
   const app = {
     statusCard: page.getByRole('region', { name: /Now and next|現在與下一堂/ }),
     getSection: name => page.getByRole('region', { name }),
@@ -32,6 +16,9 @@ export function createAppDriver(page) {
         ...scene,
         ...(now && { now: `${now.replace(' ', 'T')}+08:00` }),
       });
+      await (writeTracking ??= page.addInitScript(trackPendingWrites));
+      // A reload aborts an open transaction, and no student relaunches within milliseconds of a tap.
+      await page.evaluate(waitForPendingWrites);
       await page.goto(`/${path}${path.includes('?') ? '&' : '?'}${query}`);
     },
 
