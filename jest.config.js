@@ -8,6 +8,6 @@ module.exports = {
   setupFiles: readdirSync('test/phone/mocks').map(name => `./test/phone/mocks/${name}`),
   testTimeout: 900_000,
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@shopify|entities|nanoid|react-freeze|standard-navigation)',
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|entities|nanoid|react-freeze|standard-navigation)',
   ],
 };

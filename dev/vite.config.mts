@@ -10,6 +10,13 @@ const moduleTypes = { '.js': 'jsx' } as const;
 // Matches WEB_URL in environment.ts.
 const server = { host: '127.0.0.1', port: 5173, strictPort: true };
 
+const sourceDirectory = resolve(import.meta.dirname, '../src');
+
+/** Excludes the language packs, of which launch loads one. */
+function isAppModule(path: string): boolean {
+  return path.startsWith(sourceDirectory) && !path.includes('/locales/');
+}
+
 const workletsPlugin: Plugin = {
   name: 'worklets',
   transform: {
@@ -47,6 +54,16 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       moduleTypes,
       input: ['index.html', 'preview.html'].map(page => resolve(import.meta.dirname, page)),
+      output: {
+        // As on a phone, code arrives in bundles and each module is evaluated on first use.
+        strictExecutionOrder: true,
+        codeSplitting: {
+          groups: [
+            { name: 'launch', tags: ['$initial'] },
+            { name: 'app', test: isAppModule },
+          ],
+        },
+      },
     },
   },
   server,

@@ -1,4 +1,5 @@
-import { getProfileCall, getTimetableCall } from '@nextbell/contract';
+import { getProfileCall } from '@nextbell/contract';
+import { getTimetableCall } from '@nextbell/contract/timetable';
 import { expect } from 'vitest';
 import { test } from '../../test/support/backendTest';
 import { edgeCaseLogin, freshmanLogin, thirdYearLogin } from '../../test/support/logins';

@@ -6,20 +6,14 @@ import { renderSignedInApp } from './support/renderApp';
 
 const TABLET_DIMENSIONS = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
-// Preloading would outlast this test and import modules after Jest's teardown.
-jest.mock('@/shared/runtime/lazyComponent', () => ({
-  ...jest.requireActual('@/shared/runtime/lazyComponent'),
-  preloadLazyComponents: async () => undefined,
-}));
-
 configure({ asyncUtilTimeout: 60_000 });
 
-let stopBackend;
-afterAll(() => stopBackend?.());
+let app;
+afterAll(() => app?.close());
 
 test('a key command opens the timetable, which stays beside a course on the native stack', async () => {
   Dimensions.set({ window: TABLET_DIMENSIONS, screen: TABLET_DIMENSIONS });
-  stopBackend = await renderSignedInApp();
+  app = await renderSignedInApp();
   await screen.findByText('25 min');
   await waitFor(() => expect(keyCommands.onCommand).toHaveBeenCalled());
 

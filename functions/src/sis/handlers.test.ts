@@ -1,5 +1,6 @@
-import { getCourseListingsCall, getTimetableCall, listTermsCall } from '@nextbell/contract';
+import { getCourseListingsCall, listTermsCall } from '@nextbell/contract';
 import { getClassTimetableCall, listClassesCall, listUnitsCall } from '@nextbell/contract/classes';
+import { getTimetableCall } from '@nextbell/contract/timetable';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/backendTest';
 import { freshmanLogin, thirdYearLogin } from '../../../test/support/logins';

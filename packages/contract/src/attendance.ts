@@ -16,7 +16,7 @@ const rollEntrySchema = z.object({
 });
 export type RollEntry = z.infer<typeof rollEntrySchema>;
 
-const termRollSchema = z.object({
+export const termRollSchema = z.object({
   termId: termIdSchema,
   entries: z.array(rollEntrySchema),
   skippedRowCount: z.int(),

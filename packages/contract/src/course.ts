@@ -56,13 +56,6 @@ export const timetableSchema = z.object({
 });
 export type Timetable = z.infer<typeof timetableSchema>;
 
-export const getTimetableCall = defineCall({
-  name: 'getTimetable',
-  endpoint: 'personal',
-  input: z.object({ termId: termIdSchema }),
-  output: timetableSchema,
-});
-
 export const listTermsCall = defineCall({
   name: 'listTerms',
   endpoint: 'personal',

@@ -56,6 +56,8 @@ export function Navigation(): ReactNode {
       onStateChange={handleStateChange}
     >
       <Stack.Navigator
+        // A link that arrives before sign-in opens its screen afterwards.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false }}
         screenLayout={renderScreenLayout}
         layout={({ state, children }) => <WindowFrame state={state}>{children}</WindowFrame>}

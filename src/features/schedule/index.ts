@@ -14,6 +14,7 @@ export {
 } from './data/queries';
 export { mutedCourseIdsRecord } from './data/records';
 export { refreshSchedule, useScheduleRefresh } from './data/refreshSchedule';
+export { getRollQuery } from './data/rollQuery';
 export { loadSchedule, useSchedule } from './data/useSchedule';
 export { formatSlots } from './model/formatSlots';
 export { getVenueLink } from './model/venueLink';

@@ -29,6 +29,13 @@ interface QueryOptions<Input, Output> extends QueryPolicy<NoInfer<Output>> {
   getInput: (runtime: Runtime) => NoInfer<Input>;
 }
 
+export function defineQueryRecord<Output>(
+  key: string,
+  schema: z.ZodMiniType<Output>,
+): RecordDefinition<Output | null> {
+  return { key: `query/${key}`, version: 1, schema: z.nullable(schema), initialValue: null };
+}
+
 export function defineQuery<Input, Output>({
   key,
   call,
@@ -37,12 +44,7 @@ export function defineQuery<Input, Output>({
 }: QueryOptions<Input, Output>): Query<Output> {
   return {
     ...policy,
-    record: {
-      key: `query/${key}`,
-      version: 1,
-      schema: z.nullable(call.output),
-      initialValue: null,
-    },
+    record: defineQueryRecord(key, call.output),
     fetch: runtime => runtime.api.call(call, getInput(runtime)),
   };
 }

@@ -26,11 +26,12 @@ function isFresh<Output>({ records, device }: Runtime, query: Query<Output>): bo
   return ageMs >= 0 && ageMs < query.staleTimeMs;
 }
 
-async function fetchAndCache<Output>(runtime: Runtime, query: Query<Output>): Promise<null> {
-  const [response, cached] = await Promise.all([
-    query.fetch(runtime),
-    runtime.records.load(query.record),
-  ]);
+export async function cacheResponse<Output>(
+  runtime: Runtime,
+  query: Query<Output>,
+  response: Output,
+): Promise<null> {
+  const cached = await runtime.records.load(query.record);
   if (cached !== null && query.isEmpty?.(response) && !query.isEmpty(cached)) {
     throw new AppError('empty-result', `${query.record.key} returned no rows`);
   }
@@ -46,7 +47,7 @@ export function getQueryOptions<Output>(
 ): QueryObserverOptions<null> {
   return {
     queryKey: [query.record.key],
-    queryFn: () => fetchAndCache(runtime, query),
+    queryFn: async () => cacheResponse(runtime, query, await query.fetch(runtime)),
     initialData: null,
     staleTime: () => (isFresh(runtime, query) ? Infinity : 0),
     refetchInterval: query.pollIntervalMs,

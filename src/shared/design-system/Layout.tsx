@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -9,25 +9,39 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({
-  gap,
-  align,
-  justify,
-  isFlexible,
-  style,
-  ...props
-}: StackProps): ReactNode {
-  const layout = { gap, alignItems: align, justifyContent: justify };
-  return <View style={[layout, isFlexible && { flex: 1 }, style]} {...props} />;
+interface RowProps extends StackProps {
+  wraps?: boolean;
 }
 
-export function Row({
-  gap = 8,
-  align = 'center',
-  wraps,
-  style,
-  ...props
-}: StackProps & { wraps?: boolean }): ReactNode {
-  const layout: ViewStyle = { flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' };
-  return <Column gap={gap} align={align} style={[layout, style]} {...props} />;
+/** The renderer skips a style whose identity is unchanged, so each layout is created once. */
+const styleByLayoutKey = new Map<string, ViewStyle>();
+
+function getLayoutStyle(layout: ViewStyle): ViewStyle {
+  const key = Object.values(layout).join();
+  const style = styleByLayoutKey.get(key) ?? StyleSheet.create({ layout }).layout;
+  styleByLayoutKey.set(key, style);
+  return style;
+}
+
+function renderStack(
+  flexDirection: 'row' | undefined,
+  { gap, align, justify, isFlexible, wraps, style, ...props }: RowProps,
+): ReactNode {
+  const layoutStyle = getLayoutStyle({
+    flexDirection,
+    gap,
+    alignItems: align,
+    justifyContent: justify,
+    flex: isFlexible ? 1 : undefined,
+    flexWrap: wraps ? 'wrap' : undefined,
+  });
+  return <View style={style ? [layoutStyle, style] : layoutStyle} {...props} />;
+}
+
+export function Column(props: StackProps): ReactNode {
+  return renderStack(undefined, props);
+}
+
+export function Row({ gap = 8, align = 'center', ...props }: RowProps): ReactNode {
+  return renderStack('row', { gap, align, ...props });
 }

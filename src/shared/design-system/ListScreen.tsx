@@ -1,21 +1,22 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Column } from './Layout';
-import { ListCell } from './ListCell';
+import { FlatList, View, type FlatListProps } from 'react-native';
+import { FIRST_FRAME_ROW_COUNT, StagedRow } from '../runtime/StagedRow';
 import { useRefreshControl } from './Screen';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
 import { createStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADIUS } from './tokens';
 
+/** In screen heights: two on each side of the visible one. */
+const WINDOW_SIZE = 5;
+
 interface ListScreenProps<Item>
-  extends Omit<ScreenFrameProps, 'children'>, Omit<FlashListProps<Item>, 'children'> {
+  extends Omit<ScreenFrameProps, 'children'>, Omit<FlatListProps<Item>, 'children'> {
   /** Scrolls with the list, above its items. */
   header?: ReactNode;
   isRefreshable?: boolean;
 }
 
-/** A page whose content is a long, virtualized list. */
+/** A page whose content is a long, virtualized list. Pass `keyExtractor` if rows have state. */
 export function ListScreen<Item>({
   title,
   actions,
@@ -23,6 +24,8 @@ export function ListScreen<Item>({
   aside,
   header,
   isRefreshable,
+  initialNumToRender = FIRST_FRAME_ROW_COUNT,
+  renderItem,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
   const styles = useStyles();
@@ -30,22 +33,25 @@ export function ListScreen<Item>({
   const padding = useContentPadding({ title, floatingAction });
   return (
     <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
-      <View style={styles.list}>
-        <FlashList
-          CellRendererComponent={ListCell}
-          keyboardShouldPersistTaps="handled"
-          // The default keeps the old first row in view, which hides new results after filtering.
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={isRefreshable ? refreshControl : undefined}
-          contentContainerStyle={padding}
-          ListHeaderComponent={
-            <Column gap={16} style={styles.header}>
-              {header}
-            </Column>
-          }
-          {...listProps}
-        />
-      </View>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        // On Android, clipping detaches the header and takes the focus from its search field.
+        removeClippedSubviews={false}
+        initialNumToRender={initialNumToRender}
+        updateCellsBatchingPeriod={16}
+        windowSize={WINDOW_SIZE}
+        refreshControl={isRefreshable ? refreshControl : undefined}
+        contentContainerStyle={[styles.content, padding]}
+        ListHeaderComponent={<>{header}</>}
+        ListHeaderComponentStyle={styles.header}
+        keyExtractor={(_item, index) => String(index)}
+        renderItem={info => (
+          <StagedRow index={info.index} firstFrameRowCount={initialNumToRender}>
+            {renderItem?.(info)}
+          </StagedRow>
+        )}
+        {...listProps}
+      />
     </ScreenFrame>
   );
 }
@@ -69,8 +75,8 @@ export function GroupedRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { paddingBottom: 16 },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { gap: 16, paddingBottom: 16 },
   row: {
     backgroundColor: colors.card,
     borderColor: colors.line,

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { FIRST_FRAME_ROW_COUNT } from '../runtime/StagedRow';
 import { runAfterPaint } from '../runtime/useHasPainted';
 import { Row } from './Layout';
 import { GroupedRow, ListScreen } from './ListScreen';
@@ -6,8 +7,6 @@ import type { ScreenFrameProps } from './ScreenFrame';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { SECTION_GAP, type ForegroundColor } from './tokens';
-
-const FIRST_FRAME_ROW_COUNT = 4;
 
 export interface ListSection<Item> {
   title: string;

@@ -1,21 +1,17 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
-import { resolveColor, useTheme } from './theme';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStyles } from './theme';
 import { TYPOGRAPHY, type ForegroundColor } from './tokens';
 
 /** Titles are already large; both platforms scale them less than body text. */
 const MAX_TITLE_SCALE = 1.4;
 const MIN_TITLE_FONT_SIZE = 20;
-const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ForegroundColor;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center' | 'right';
   /** Fixed-width digits, for numbers that tick or line up. */
   isTabular?: boolean;
 }
@@ -28,20 +24,34 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const theme = useTheme();
-  const typography = TYPOGRAPHY[variant];
+  const styles = useStyles();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={
-        typography.fontSize >= MIN_TITLE_FONT_SIZE ? MAX_TITLE_SCALE : undefined
+        TYPOGRAPHY[variant].fontSize >= MIN_TITLE_FONT_SIZE ? MAX_TITLE_SCALE : undefined
       }
       style={[
-        typography,
-        { color: resolveColor(theme, color), textAlign: align },
-        isTabular && TABULAR_STYLE,
+        styles[variant],
+        colorStyles[color],
+        align && styles[align],
+        isTabular && styles.tabular,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useStyles = createStyles(() => ({
+  ...TYPOGRAPHY,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+}));
+
+const useColorStyles = createStyles(({ text, tones }) => ({
+  ...mapValues(text, color => ({ color })),
+  ...mapValues(tones, ({ ink }) => ({ color: ink })),
+}));

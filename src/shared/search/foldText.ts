@@ -8,7 +8,7 @@ const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}+#]+/u;
 let convertToSimplified: ConverterFunction | undefined;
 const simplifiedByCharacter = new Map<string, string>();
 
-/** Converts without context, so that a query folds the same way as any text that contains it. */
+/** Ignores neighboring characters, so that a query and a text containing it fold identically. */
 function simplifyCharacter(character: string): string {
   convertToSimplified ??= Converter({ from: 'tw', to: 'cn' });
   const simplified = simplifiedByCharacter.get(character) ?? convertToSimplified(character);

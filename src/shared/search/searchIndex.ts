@@ -125,16 +125,15 @@ export function searchIndex<Item>(index: SearchIndex<Item>, query: string): Item
   if (words.length === 0) return query.trim() === '' ? index.map(entry => entry.item) : [];
   const terms = words.map(createTerm);
   const exactName = encloseValues([words.join('')]);
-  const matches: { item: Item; rank: number }[] = [];
+  // Ranks are small integers, so buckets replace a sort.
+  const itemsByRank: Item[][] = [];
   for (const entry of index) {
-    const rank = rankEntry(entry, terms);
-    if (rank === Infinity) continue;
-    matches.push({
-      item: entry.item,
-      rank: entry.names.includes(exactName) ? RANK.exactName : rank,
-    });
+    const termRank = rankEntry(entry, terms);
+    if (termRank === Infinity) continue;
+    const isExactPhrase = terms.length > 1 && entry.names.includes(exactName);
+    (itemsByRank[isExactPhrase ? RANK.exactName : termRank] ??= []).push(entry.item);
   }
-  return matches.sort((first, second) => first.rank - second.rank).map(match => match.item);
+  return itemsByRank.flat();
 }
 
 /** For lists of up to a few hundred items. For longer lists, keep the result of `createSearchIndex`. */

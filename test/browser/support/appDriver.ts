@@ -28,13 +28,19 @@ export function createAppDriver(page) {
       await app.pressButton(/^(Sign in|登入)$/);
     },
 
-    /** Signs in, waits for Today, and then launches at `path` if there is one. */
-    async signIn({ login = thirdYearLogin, path, ...launchOptions } = {}) {
+    /** Launches the app and signs in, which leads on to `launchOptions.path` or to Today. */
+    async signIn({ login = thirdYearLogin, ...launchOptions } = {}) {
       await app.launch(launchOptions);
       await app.submitLogin(login);
-      await expect(page.getByRole('tablist')).toBeVisible();
-      if (path) await app.launch({ path, ...launchOptions });
+      await expect(page).not.toHaveURL(/sign-in/);
     },
+
+    /** Follows a link in the running app. */
+    openLink: path =>
+      page.evaluate(url => {
+        history.pushState(null, '', url);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, `/${path}`),
 
     async signOut() {
       await app.launch({ path: 'settings' });

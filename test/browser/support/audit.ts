@@ -33,7 +33,8 @@ async function listAccessibilityDefects(page) {
 export async function auditDestinations(app, page, { checksAccessibility }) {
   const defects = [];
   for (const { path } of Object.values(destinations)) {
-    await app.launch({ path });
+    await app.openLink(path);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await expect(page.getByRole('heading').first(), path).toBeVisible();
     // A progress bar without a value is a loading skeleton.
     await expect(

@@ -5,6 +5,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { bootstrapApp } from '@/app/bootstrap';
 import { createNativeDevice } from '@/device/native';
+import { getQueryClient } from '@/shared/api/queryClient';
 import { createRuntime } from '@/shared/runtime/createRuntime';
 import { DEFAULT_NOW } from '../../../dev/environment';
 import { thirdYearLogin } from '../../support/logins';
@@ -35,8 +36,10 @@ function createFirebaseClients(backendProcess) {
   };
 }
 
-/** Renders the app with the native device services and signs in. Returns a cleanup function. */
+/** Renders the app with the native device services, and signs in. */
 export async function renderSignedInApp() {
+  // The app updates from its own timers and responses, which no `act` scope covers.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const backendProcess = fork(require.resolve('./backendProcess.ts'), {
     execArgv: ['--import', 'tsx'],
   });
@@ -51,5 +54,12 @@ export async function renderSignedInApp() {
   fireEvent.changeText(await screen.findByLabelText('Student ID'), thirdYearLogin.studentId);
   fireEvent.changeText(screen.getByLabelText('Password'), thirdYearLogin.password);
   fireEvent.press(screen.getByText('Sign in'));
-  return () => backendProcess.kill();
+  return {
+    runtime,
+    close() {
+      backendProcess.kill();
+      // A query's garbage collection timer would keep an in-band Jest run alive.
+      getQueryClient(runtime).clear();
+    },
+  };
 }

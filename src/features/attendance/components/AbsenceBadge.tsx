@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchedule } from '@/features/schedule';
+import { getRollQuery, useSchedule } from '@/features/schedule';
 import { Badge } from '@/shared/design-system/Badge';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
-import { getRollQuery } from '../data/queries';
 import { listCourseAttendance } from '../model/absences';
 import { formatAbsencesLeft } from '../model/format';
 

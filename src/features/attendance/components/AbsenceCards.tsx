@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchedule } from '@/features/schedule';
+import { getRollQuery, useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { StatCard } from '@/shared/design-system/StatCard';
@@ -8,7 +8,6 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { ScheduledCourse } from '@/shared/schedule/types';
-import { getRollQuery } from '../data/queries';
 import { listCourseAttendance } from '../model/absences';
 
 /** Shows `course`, or without one the course that is nearest to its limit. */

@@ -1,7 +1,7 @@
-import { addDays, HOUR_MS, toInstant, type SchoolDate } from '@nextbell/contract';
+import { addDays, toInstant, type SchoolDate } from '@nextbell/contract';
 import type { TermRoll } from '@nextbell/contract/attendance';
 import { t } from 'i18next';
-import { loadSchedule } from '@/features/schedule';
+import { getRollQuery, getTimetableQuery, loadSchedule } from '@/features/schedule';
 import { refreshQuery } from '@/shared/api/queryClient';
 import { joinDetails } from '@/shared/i18n/format';
 import type { Runtime } from '@/shared/runtime/createRuntime';
@@ -14,10 +14,7 @@ import { findNextMeeting } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
 import { listCourseAttendance } from '../model/absences';
 import { formatAbsencesLeft } from '../model/format';
-import { getRollQuery } from './queries';
 
-/** Matches the timetable's interval, so that both refreshes share one SIS login. */
-const BACKGROUND_STALE_TIME_MS = 6 * HOUR_MS;
 const WARNING_LEAD_DAYS = 14;
 
 /** Dated by the course's next class after today. Today's own classes carry an `AbsenceBadge`. */
@@ -56,7 +53,10 @@ function listWarnings(
 async function refreshRoll(runtime: Runtime): Promise<void> {
   const { termId, courses } = await loadSchedule(runtime);
   if (courses.length === 0) return;
-  await refreshQuery(runtime, { ...getRollQuery(termId), staleTimeMs: BACKGROUND_STALE_TIME_MS });
+  // A timetable refresh includes the roll, but a sign-in does not.
+  const timetableQuery = getTimetableQuery(termId);
+  await refreshQuery(runtime, timetableQuery);
+  await refreshQuery(runtime, { ...getRollQuery(termId), staleTimeMs: timetableQuery.staleTimeMs });
 }
 
 export const attendanceContribution: Contribution = {

@@ -1,23 +1,12 @@
-import { DAY_MS, HOUR_MS } from '@nextbell/contract';
+import { DAY_MS } from '@nextbell/contract';
 import {
   getConductCall,
   getMilitaryServiceCall,
-  getRollCall,
   listRollsCall,
   type ConductReport,
   type TermRoll,
 } from '@nextbell/contract/attendance';
 import { defineQuery, type Query } from '@/shared/api/query';
-
-export function getRollQuery(termId: string): Query<TermRoll> {
-  return defineQuery({
-    key: `roll/${termId}`,
-    call: getRollCall,
-    getInput: () => ({ termId }),
-    staleTimeMs: HOUR_MS,
-    isEmpty: roll => roll.entries.length === 0,
-  });
-}
 
 export function getPastRollsQuery(termIds: string[]): Query<TermRoll[]> {
   return defineQuery({

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnrolledTermIds } from '@/features/grades';
 import { useLeaveDays } from '@/features/leave';
-import { useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { getRollQuery, useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Screen } from '@/shared/design-system/Screen';
@@ -17,7 +17,6 @@ import { MilitarySection } from '../components/MilitarySection';
 import { RollList } from '../components/RollList';
 import { SkippedRowsBanner } from '../components/SkippedRowsBanner';
 import { TermSummary } from '../components/TermSummary';
-import { getRollQuery } from '../data/queries';
 
 const VIEWS = ['courses', 'records', 'allTerms'] as const;
 

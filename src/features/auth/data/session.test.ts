@@ -1,4 +1,4 @@
-import { getTimetableCall } from '@nextbell/contract';
+import { getTimetableCall } from '@nextbell/contract/timetable';
 import { describe, expect } from 'vitest';
 import { mutedCourseIdsRecord } from '@/features/schedule';
 import { getActiveAccount } from '@/shared/api/account';

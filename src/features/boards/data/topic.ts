@@ -7,7 +7,7 @@ import {
 } from '@nextbell/contract/boards';
 import * as z from 'zod/mini';
 import { profileQuery } from '@/features/schedule';
-import type { Query } from '@/shared/api/query';
+import { defineQueryRecord, type Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { defineRecord, type RecordDefinition } from '@/shared/storage/record';
 import { defineSavedKind, type SavedKind } from '@/shared/sync';
@@ -28,20 +28,16 @@ export function defineTopic<Item extends Post>(
   call: FeedCall<Item>,
   { hasReminders = false } = {},
 ): Topic<Item> {
-  const record = defineRecord<TrackedFeed<Item> | null>({
-    key: `query/boards/${id}`,
-    version: 1,
-    schema: z.nullable(
-      z.object({
-        boards: z.array(boardStatusSchema),
-        posts: z.array(call.postSchema),
-        loadedBoardIds: z.array(z.string()),
-        seenPostIds: z.array(z.string()),
-        arrivalTimes: z.record(z.string(), z.number()),
-      }),
-    ),
-    initialValue: null,
-  });
+  const record = defineQueryRecord<TrackedFeed<Item>>(
+    `boards/${id}`,
+    z.object({
+      boards: z.array(boardStatusSchema),
+      posts: z.array(call.postSchema),
+      loadedBoardIds: z.array(z.string()),
+      seenPostIds: z.array(z.string()),
+      arrivalTimes: z.record(z.string(), z.number()),
+    }),
+  );
 
   async function fetchFeed({ api, device, records }: Runtime): Promise<TrackedFeed<Item>> {
     const profile = await records.load(profileQuery.record);

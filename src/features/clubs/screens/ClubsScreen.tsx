@@ -14,7 +14,6 @@ import { localizeText } from '@/shared/i18n/format';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { ChatGroups } from '../components/ChatGroups';
@@ -43,7 +42,6 @@ export function ClubsScreen(): ReactNode {
   const clubs = useSearchResults(posts, query, getSearchFields).filter(club =>
     filter === 'saved' ? saved.isSaved(club) : filter === 'all' || club.campusIds.includes(filter),
   );
-  const stagedClubs = useStagedItems(tab === 'clubs' ? clubs : [], 2);
 
   function selectTab(nextTab: Tab): void {
     // Leaving the tab unmounts the search field, which discards its text.
@@ -102,8 +100,7 @@ export function ClubsScreen(): ReactNode {
           {tab === 'chat' && <ChatGroups />}
         </>
       }
-      data={stagedClubs}
-      keyExtractor={club => club.id}
+      data={tab === 'clubs' ? clubs : []}
       renderItem={({ item }) => <ClubRow club={item} saved={saved} />}
     />
   );

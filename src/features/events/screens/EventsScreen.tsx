@@ -17,7 +17,6 @@ import { Touchable } from '@/shared/design-system/Touchable';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { EventCard } from '../components/EventCard';
@@ -52,7 +51,6 @@ export function EventsScreen(): ReactNode {
 
   const upcomingEvents = useMemo(() => listUpcomingEvents(posts, now), [posts, now]);
   const events = useSearchResults(upcomingEvents, query, getSearchFields).filter(matchesFilter);
-  const stagedEvents = useStagedItems(events, 0);
   const nextFollowedEvent = upcomingEvents.find(followed.isSaved);
   const featuredEvent = nextFollowedEvent ?? upcomingEvents[0];
   const featuredLabel = t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next');
@@ -95,8 +93,8 @@ export function EventsScreen(): ReactNode {
           <FallbackNote feed={result.data} topic="events" />
         </>
       }
-      data={stagedEvents}
-      keyExtractor={event => event.id}
+      data={events}
+      initialNumToRender={1}
       renderItem={({ item }) => (
         <EventCard event={item} followed={followed} schedule={schedule} now={now} />
       )}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Column } from '@/shared/design-system/Layout';
+import { FIRST_FRAME_ROW_COUNT, StagedRow } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';
 
-const FIRST_FRAME_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
 interface PlaceListProps extends Omit<PlaceRowProps, 'place'> {
@@ -22,8 +22,10 @@ export function PlaceList({ places, ...rowProps }: PlaceListProps): ReactNode {
   return (
     <Column gap={12}>
       <RowGroup>
-        {places.slice(0, hasPainted ? rowCount : FIRST_FRAME_ROW_COUNT).map(place => (
-          <PlaceRow key={place.id} place={place} {...rowProps} />
+        {places.slice(0, hasPainted ? rowCount : FIRST_FRAME_ROW_COUNT).map((place, index) => (
+          <StagedRow key={index} index={index}>
+            <PlaceRow place={place} {...rowProps} />
+          </StagedRow>
         ))}
       </RowGroup>
       {hasPainted && places.length > rowCount && (

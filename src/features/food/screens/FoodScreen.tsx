@@ -129,11 +129,7 @@ export function FoodScreen(): ReactNode {
                 />
               </Deferred>
             </Row>
-            {places.length > 0 ? (
-              <PlaceList key={campusId + JSON.stringify(filters)} places={places} {...rowProps} />
-            ) : (
-              emptyState
-            )}
+            {places.length > 0 ? <PlaceList places={places} {...rowProps} /> : emptyState}
           </Column>
           <Deferred>
             <Text variant="caption" color="quiet">

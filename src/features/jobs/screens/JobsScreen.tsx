@@ -23,7 +23,6 @@ import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { JobBadges } from '../components/JobBadges';
@@ -68,7 +67,6 @@ export function JobsScreen(): ReactNode {
   )
     .filter(job => kindFilter === 'all' || kindFilter === 'saved' || job.kind === kindFilter)
     .filter(job => !requiresFit || fitsFreePeriods(schedule, job));
-  const stagedJobs = useStagedItems(jobs, 0);
   const hasJobs = openJobs.length + savedJobs.length > 0;
 
   return (
@@ -127,8 +125,8 @@ export function JobsScreen(): ReactNode {
           <FallbackNote feed={result.data} topic="jobs" />
         </>
       }
-      data={stagedJobs}
-      keyExtractor={job => job.id}
+      data={jobs}
+      initialNumToRender={1}
       renderItem={({ item: job }) => (
         <PostCard
           header={<JobHeading job={job} variant="section" />}

@@ -1,7 +1,6 @@
 import { HOUR_MS, toSchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
-import { getRollQuery } from '@/features/attendance';
-import { loadSchedule } from '@/features/schedule';
+import { getRollQuery, loadSchedule } from '@/features/schedule';
 import { refreshQuery } from '@/shared/api/queryClient';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import type { Contribution, LocalData } from '@/shared/schedule/contribution';

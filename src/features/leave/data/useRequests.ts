@@ -1,5 +1,5 @@
 import type { LeaveList } from '@nextbell/contract/leave';
-import { getRollQuery } from '@/features/attendance';
+import { getRollQuery } from '@/features/schedule';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { useRecord } from '@/shared/storage/useRecord';
 import type { LeaveDay } from '../model/draft';

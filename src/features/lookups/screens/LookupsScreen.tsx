@@ -127,7 +127,6 @@ export function LookupsScreen(): ReactNode {
         </>
       }
       data={matches}
-      keyExtractor={row => `${kind}/${row.id}`}
       renderItem={({ item, index: rowIndex }) => (
         <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === matches.length - 1}>
           <ListRow

@@ -1,7 +1,7 @@
 import type { LostItem } from '@nextbell/contract/boards';
+import { chunk } from 'es-toolkit/array';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
 import {
   FallbackNote,
   FeedStatus,
@@ -12,11 +12,11 @@ import {
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { sortBy } from '@/shared/collections';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Column, Row } from '@/shared/design-system/Layout';
 import { ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { useRecord } from '@/shared/storage/useRecord';
@@ -29,16 +29,6 @@ const GRID_GAP = 12;
 
 function getSearchFields({ title, description, foundLocation }: LostItem): SearchFields {
   return { names: [title], details: [description, foundLocation] };
-}
-
-/** FlashList has no column gap, so each cell pads its inner side. */
-function getCellStyle(columnIndex: number, columnCount: number): ViewStyle {
-  return {
-    flexGrow: 1,
-    paddingBottom: GRID_GAP,
-    paddingLeft: columnIndex > 0 ? GRID_GAP / 2 : 0,
-    paddingRight: columnIndex < columnCount - 1 ? GRID_GAP / 2 : 0,
-  };
 }
 
 export function LostFoundScreen(): ReactNode {
@@ -58,7 +48,6 @@ export function LostFoundScreen(): ReactNode {
   const items = sortBy(useSearchResults(allItems, query, getSearchFields), item =>
     matches.has(item) ? 0 : 1,
   );
-  const stagedItems = useStagedItems(items, 0);
   const selectedItem = allItems.find(item => item.id === selectedId);
 
   return (
@@ -89,17 +78,21 @@ export function LostFoundScreen(): ReactNode {
             <FallbackNote feed={result.data} topic="lostFound" />
           </>
         }
-        data={stagedItems}
-        numColumns={columnCount}
-        keyExtractor={item => item.id}
-        renderItem={({ item, index }) => (
-          <View style={getCellStyle(index % columnCount, columnCount)}>
-            <LostItemTile
-              item={item}
-              isMatch={matches.has(item)}
-              onPress={() => navigate('lostFound', { id: item.id })}
-            />
-          </View>
+        data={chunk(items, columnCount)}
+        initialNumToRender={1}
+        renderItem={({ item: rowItems }) => (
+          <Row gap={GRID_GAP} align="stretch" style={{ paddingBottom: GRID_GAP }}>
+            {rowItems.map(item => (
+              <Column key={item.id} isFlexible>
+                <LostItemTile
+                  item={item}
+                  isMatch={matches.has(item)}
+                  onPress={() => navigate('lostFound', { id: item.id })}
+                />
+              </Column>
+            ))}
+            {rowItems.length < columnCount && <Column isFlexible />}
+          </Row>
         )}
       />
       {selectedItem && (

@@ -75,7 +75,6 @@ export function NewsScreen(): ReactNode {
     query,
     getSearchFields,
   );
-  const stagedPosts = useStagedItems(posts, 2);
   const stagedBoards = useStagedItems(feed?.boards ?? [], 2);
 
   function renderEmptyState(): ReactNode {
@@ -135,8 +134,7 @@ export function NewsScreen(): ReactNode {
           {posts.length === 0 && renderEmptyState()}
         </>
       }
-      data={stagedPosts}
-      keyExtractor={post => post.id}
+      data={posts}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === posts.length - 1}>
           <NewsRow post={item} news={news} />

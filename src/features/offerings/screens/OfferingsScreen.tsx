@@ -1,5 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
-import { startTransition, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { sortBy } from '@/shared/collections';
@@ -142,7 +142,7 @@ export function OfferingsScreen(): ReactNode {
               <SearchField
                 label={t('offerings.search')}
                 defaultValue={initialQuery}
-                onChange={text => startTransition(() => setQuery(text))}
+                onChange={setQuery}
               />
               <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
               <PlannerBanner planner={planner} />
@@ -159,7 +159,6 @@ export function OfferingsScreen(): ReactNode {
           </>
         }
         data={results}
-        keyExtractor={offering => offering.id}
         renderItem={({ item, index: rowIndex }) => (
           <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
             <OfferingRow

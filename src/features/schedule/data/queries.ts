@@ -2,15 +2,15 @@ import {
   DAY_MS,
   getCourseListingsCall,
   getProfileCall,
-  getTimetableCall,
   HOUR_MS,
   listTermsCall,
+  timetableSchema,
   type CourseListing,
   type Timetable,
 } from '@nextbell/contract';
 import { getAcademicCalendarCall } from '@nextbell/contract/academicCalendar';
 import { getOfficialTermId } from '@nextbell/contract/campus/calendar';
-import { defineQuery, type Query } from '@/shared/api/query';
+import { defineQuery, defineQueryRecord, type Query } from '@/shared/api/query';
 import { selectCourses } from '../model/buildSchedule';
 import { mergeCalendars } from '../model/mergeCalendars';
 import { getPickedCoursesRecord } from './records';
@@ -43,14 +43,14 @@ export const termsQuery = defineQuery({
 });
 
 export function getTimetableQuery(termId: string): Query<Timetable> {
-  return defineQuery({
-    key: `timetable/${termId}`,
-    call: getTimetableCall,
-    getInput: () => ({ termId }),
+  return {
+    record: defineQueryRecord(`timetable/${termId}`, timetableSchema),
+    // Imported on use, because launch must not evaluate TanStack Query.
+    fetch: async runtime => (await import('./fetchTimetable')).fetchTimetable(runtime, termId),
     // Most refreshes need a new SIS login, which can end the student's own browser session.
     staleTimeMs: 6 * HOUR_MS,
     isEmpty: timetable => timetable.courses.length === 0,
-  });
+  };
 }
 
 export function getCourseListingsQuery(termId: string): Query<Record<string, CourseListing>> {

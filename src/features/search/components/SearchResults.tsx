@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useOpenPost } from '@/features/boards';
@@ -10,19 +10,19 @@ import { runAction } from '@/shared/design-system/toast';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { Schedule } from '@/shared/schedule/types';
 import {
-  searchGroups,
+  findFirstGroup,
+  GROUP_IDS,
+  searchGroup,
   type EntriesByGroup,
+  type GroupId,
   type MatchGroup,
   type SearchResult,
 } from '../model/entry';
 import { addRecentSearch, recentSearchesRecord } from '../model/recentSearches';
 import { NoResults } from './NoResults';
 
-/** As many groups as fit above the keyboard. */
-const FIRST_FRAME_GROUP_COUNT = 2;
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
 
@@ -32,11 +32,7 @@ interface ResultGroupProps {
   query: string;
 }
 
-const ResultGroup = memo(function ResultGroup({
-  group,
-  schedule,
-  query,
-}: ResultGroupProps): ReactNode {
+function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
   const navigate = useNavigate();
@@ -73,22 +69,33 @@ const ResultGroup = memo(function ResultGroup({
       </RowGroup>
     </Section>
   );
-});
+}
 
 interface SearchResultsProps extends Omit<ResultGroupProps, 'group'> {
   entriesByGroup: EntriesByGroup;
 }
 
-export function SearchResults({ entriesByGroup, schedule, query }: SearchResultsProps): ReactNode {
-  // Lets the next keystroke interrupt the rendering of this one's results.
-  const deferredQuery = useDeferredValue(query);
-  const allGroups = useMemo(
-    () => searchGroups(entriesByGroup, deferredQuery),
-    [entriesByGroup, deferredQuery],
+function LaterGroups({
+  ids,
+  entriesByGroup,
+  ...groupProps
+}: SearchResultsProps & { ids: GroupId[] }): ReactNode {
+  return ids
+    .map(id => searchGroup(entriesByGroup, id, groupProps.query))
+    .map(group => group && <ResultGroup key={group.id} group={group} {...groupProps} />);
+}
+
+/** Only the first group fits above the keyboard, so the next keystroke may interrupt the others. */
+export function SearchResults(props: SearchResultsProps): ReactNode {
+  const { entriesByGroup, schedule, query } = props;
+  const firstGroup = findFirstGroup(entriesByGroup, query);
+  const laterIds = firstGroup ? GROUP_IDS.slice(GROUP_IDS.indexOf(firstGroup.id) + 1) : [];
+  const laterGroups = useDeferredValue(<LaterGroups ids={laterIds} {...props} />, <></>);
+  if (!firstGroup) return <NoResults />;
+  return (
+    <>
+      <ResultGroup group={firstGroup} schedule={schedule} query={query} />
+      {laterGroups}
+    </>
   );
-  const groups = useStagedItems(allGroups, FIRST_FRAME_GROUP_COUNT);
-  if (groups.length === 0) return <NoResults />;
-  return groups.map(group => (
-    <ResultGroup key={group.id} group={group} schedule={schedule} query={deferredQuery} />
-  ));
 }

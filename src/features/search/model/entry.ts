@@ -58,10 +58,20 @@ const getGroupIndex = memoizeByKey((entries: readonly SearchEntry[]) =>
   entries.flatMap(getEntryIndex),
 );
 
-/** The groups that have a match, each with its best match first. */
-export function searchGroups(entriesByGroup: EntriesByGroup, query: string): MatchGroup[] {
-  return GROUP_IDS.map(id => ({
-    id,
-    entries: searchIndex(getGroupIndex(entriesByGroup[id]), query),
-  })).filter(({ entries }) => entries.length > 0);
+/** The best match comes first. Null if nothing matches. */
+export function searchGroup(
+  entriesByGroup: EntriesByGroup,
+  id: GroupId,
+  query: string,
+): MatchGroup | null {
+  const entries = searchIndex(getGroupIndex(entriesByGroup[id]), query);
+  return entries.length > 0 ? { id, entries } : null;
+}
+
+export function findFirstGroup(entriesByGroup: EntriesByGroup, query: string): MatchGroup | null {
+  for (const id of GROUP_IDS) {
+    const group = searchGroup(entriesByGroup, id, query);
+    if (group) return group;
+  }
+  return null;
 }

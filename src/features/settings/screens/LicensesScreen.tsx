@@ -96,7 +96,6 @@ export function LicensesScreen(): ReactNode {
         </>
       }
       data={LIBRARIES}
-      keyExtractor={([name]) => name}
       renderItem={({ item: [name, license], index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === LIBRARIES.length - 1}>
           <ListRow

@@ -9,6 +9,7 @@ import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { usePreloadedTab } from '@/shared/navigation/usePreloadedTab';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactNode {
   const [openMeeting, setOpenMeeting] = useState<Meeting | null>(null);
   const week = getWeekNumber(schedule.term, today);
   const { hasSidebar, hasTwoColumns } = useWindowLayout();
+  usePreloadedTab('timetable');
   const cardProps = { schedule, onOpenMeeting: setOpenMeeting };
   const statusCard = schedule.hasTimetable && <StatusCard {...cardProps} />;
 

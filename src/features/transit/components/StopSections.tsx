@@ -6,6 +6,7 @@ import { sortBy, uniqueBy } from '@/shared/collections';
 import { Section } from '@/shared/design-system/Section';
 import { localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow } from '@/shared/runtime/useNow';
 import { listTransitOptions, type TransitOption } from '../model/options';
@@ -39,7 +40,9 @@ export function StopSections({ transit, campusId, mode }: StopSectionsProps): Re
         detail={t('transit.walk', { minutes: walkMinutes })}
       >
         <TransitRows
-          options={sortByDeparture(options.filter(option => option.stop.name.zh === stop.name.zh))}
+          options={sortByDeparture(
+            options.filter(option => option.stop.name.zh === stop.name.zh),
+          ).slice(0, hasPainted ? undefined : FIRST_FRAME_ROW_COUNT)}
           canPin
           isCompact
         />

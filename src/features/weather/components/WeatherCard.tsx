@@ -1,4 +1,4 @@
-import { toClockTime, toSchoolDate } from '@nextbell/contract';
+import { MINUTE_MS, toClockTime, toSchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +15,16 @@ import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { useNow } from '@/shared/runtime/useNow';
+import { useClockSelector } from '@/shared/runtime/useNow';
 import { getCurrentCampusId } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import { getCurrentWeather, listBlockPoints, type WeatherPoint } from '../model/forecast';
 import { formatCelsius, formatPercent, getAqiBand, getConditionIcon } from '../model/presentation';
 import { isRainLikely, listTrips, type Trip } from '../model/trips';
+
+/** The card shows no clock, and bells and forecast blocks change on multiples of this. */
+const UPDATE_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Uses the remaining trips, or on a day without any the next hours. */
 function describeUmbrellaAdvice(trips: Trip[], points: WeatherPoint[]): ListRowProps {
@@ -50,7 +53,7 @@ function describeUmbrellaAdvice(trips: Trip[], points: WeatherPoint[]): ListRowP
 export function WeatherCard({ schedule }: { schedule: Schedule }): ReactNode {
   useTranslation();
   const navigate = useNavigate();
-  const now = useNow();
+  const now = useClockSelector(minute => minute - (minute % UPDATE_INTERVAL_MS));
   const commute = useRecord(commuteRecord);
   const { data, errorCode } = useCachedQuery(campusStatusQuery);
 
