@@ -6,6 +6,8 @@ module.exports = {
   roots: ['test/phone'],
   resolver: './test/phone/support/resolver.js',
   setupFiles: readdirSync('test/phone/mocks').map(name => `./test/phone/mocks/${name}`),
+  // The two whole-app tests would otherwise transform the same modules at the same time.
+  maxWorkers: 1,
   testTimeout: 900_000,
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|entities|nanoid|react-freeze|standard-navigation)',

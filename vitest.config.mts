@@ -14,6 +14,8 @@ export default defineConfig({
   test: {
     server: { deps: { inline: [/@react-navigation|react-native-(?!web)/] } },
     setupFiles: ['test/support/configureFastCheck.ts'],
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

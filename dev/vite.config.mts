@@ -59,7 +59,7 @@ export default defineConfig(({ mode }) => ({
         strictExecutionOrder: true,
         codeSplitting: {
           groups: [
-            { name: 'launch', tags: ['$initial'] },
+            { name: 'launch', tags: ['$initial'], entriesAware: true },
             { name: 'app', test: isAppModule },
           ],
         },

@@ -39,6 +39,7 @@ const system: SystemServices = {
   getLanguageTags: () => navigator.languages,
   getAppVersion: () => version,
   hideSplashScreen: () => undefined,
+  closeInAppBrowser: () => undefined,
   playHaptic: () => undefined,
   openAppSettings() {
     showSystemToast('System settings\nNextbell');

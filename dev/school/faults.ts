@@ -13,6 +13,8 @@ function respondWithFault(context: SchoolContext, fault: Exclude<Fault, 'none'>)
       return context.html("<script>alert('系統繁忙，請稍後再試');history.back();</script>");
     case 'garbage':
       return context.html('<h1>Apache Tomcat</h1><p>\u0000\ufffd java.lang.NullPointerException');
+    case 'login-page':
+      return context.html('<form><input name=uid><input type=password name=pwd></form>');
     case 'oversized':
       return context.body(new Uint8Array(OVERSIZED_BYTES));
     case 'down':
@@ -35,9 +37,10 @@ export async function injectFaults(
   const { path } = context.req;
   if (!path.startsWith('/control/')) {
     const { config, requestPaths } = context.var.state;
+    const hasFaultStarted = requestPaths.length >= config.faultStartIndex;
     requestPaths.push(path);
     if (config.latencyMs > 0) await sleep(config.latencyMs);
-    if (config.fault !== 'none' && path.includes(config.faultPath)) {
+    if (config.fault !== 'none' && hasFaultStarted && path.includes(config.faultPath)) {
       return respondWithFault(context, config.fault);
     }
     const override = Object.entries(config.responseOverrides).find(([suffix]) =>

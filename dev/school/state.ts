@@ -1,12 +1,15 @@
 import { DEFAULT_NOW } from '../environment';
 
-export type Fault = 'none' | 'down' | 'hang' | 'busy' | 'garbage' | 'truncated' | 'oversized';
+export type Fault =
+  'none' | 'down' | 'hang' | 'busy' | 'garbage' | 'truncated' | 'oversized' | 'login-page';
 
 /** The behavior that tests and preview scenes set through `POST /control/config`. */
 export interface SchoolConfig {
   fault: Fault;
   /** `fault` applies to the paths that contain this substring. */
   faultPath: string;
+  /** `fault` starts once this many requests have been received since the last reset. */
+  faultStartIndex: number;
   latencyMs: number;
   /** The mock's clock minus the system clock. */
   clockOffsetMs: number;
@@ -28,6 +31,7 @@ export function createSchoolState(): SchoolState {
     config: {
       fault: 'none',
       faultPath: '',
+      faultStartIndex: 0,
       latencyMs: 0,
       clockOffsetMs: DEFAULT_NOW - Date.now(),
       passwordOverrides: {},

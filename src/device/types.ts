@@ -70,6 +70,7 @@ export interface SystemServices {
   hideSplashScreen(): void;
   openAppSettings(): Promise<void>;
   openInAppBrowser(url: string): Promise<void>;
+  closeInAppBrowser(): void;
   playHaptic(): void;
 }
 

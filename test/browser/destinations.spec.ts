@@ -8,5 +8,5 @@ test('every destination opens and fits 320 points', async ({ app, page }) => {
   test.setTimeout(900_000);
   await app.signIn();
 
-  expect(await auditDestinations(app, page, { checksAccessibility: false })).toEqual([]);
+  expect(await auditDestinations(app, page)).toEqual([]);
 });

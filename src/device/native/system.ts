@@ -1,4 +1,4 @@
-import { openBrowser } from '@swan-io/react-native-browser';
+import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getVersion } from 'react-native-device-info';
@@ -12,5 +12,6 @@ export const system: SystemServices = {
   hideSplashScreen: () => void BootSplash.hide({ fade: true }),
   openAppSettings: () => Linking.openSettings(),
   openInAppBrowser: url => openBrowser(url),
+  closeInAppBrowser: () => closeBrowser(),
   playHaptic: () => HapticFeedback.trigger('impactLight'),
 };

@@ -9,7 +9,7 @@ export { PostNotice, RemovedPost } from './components/PostNotice';
 export { SaveButton } from './components/SaveButton';
 export { getArticleQuery } from './data/articleQuery';
 export { createKeywordAlertSource, createKeywordLocalData } from './data/keywordSources';
-export { defineTopic } from './data/topic';
+export { defineTopic, type Topic } from './data/topic';
 export { createTopicService } from './data/topicService';
 export { defineSavedPostSource, useSavedPosts, type SavedPosts } from './data/savedPosts';
 export { useOpenPost } from './data/useOpenPost';

@@ -1,30 +1,52 @@
+import { attendanceContribution } from '@/features/attendance';
+import { classmatesContribution } from '@/features/classmates';
+import { deadlineContribution } from '@/features/deadlines';
+import { enrolmentContribution } from '@/features/enrolment';
+import { examContribution } from '@/features/exams';
+import { photoContribution } from '@/features/folders';
+import { foodContribution } from '@/features/food';
+import { gradesContribution } from '@/features/grades';
+import { graduationContribution } from '@/features/graduation';
+import { leaveContribution } from '@/features/leave';
+import { libraryContribution } from '@/features/library';
+import { noticeItemSource } from '@/features/notices';
+import { roomsContribution } from '@/features/rooms';
+import { refreshSchedule, scheduleLocalDataSource } from '@/features/schedule';
+import { servicesContribution } from '@/features/services';
+import { taskContribution } from '@/features/tasks';
+import { timerContribution } from '@/features/timer';
+import { timetableService } from '@/features/timetable';
+import { translationService } from '@/features/translation';
+import { handoffService, timelineService } from '@/features/widgets';
+import type { Contribution } from '@/shared/schedule/contribution';
 import { combineItemSources } from '@/shared/schedule/itemSource';
+import { syncService } from '@/shared/sync/syncService';
 import { campusLifeContributions } from './campusLife';
-import { dailyContributions } from './daily';
-import { foldersContributions } from './folders';
-import { libraryContributions } from './library';
-import { personalContributions } from './personal';
-import { placesContributions } from './places';
-import { planningContributions } from './planning';
-import { recordsContributions } from './records';
-import { reviewContributions } from './review';
-import { studyContributions } from './study';
-import { systemContributions } from './system';
-import { timetableContributions } from './timetable';
 
-const contributions = [
-  ...dailyContributions,
-  ...timetableContributions,
-  ...studyContributions,
-  ...foldersContributions,
-  ...recordsContributions,
-  ...planningContributions,
-  ...libraryContributions,
-  ...placesContributions,
+const contributions: Contribution[] = [
+  { service: { refresh: refreshSchedule } },
+  { datedItems: noticeItemSource },
+  { service: timetableService, localData: scheduleLocalDataSource },
+  { service: syncService },
+  taskContribution,
+  examContribution,
+  deadlineContribution,
+  photoContribution,
+  timerContribution,
+  gradesContribution,
+  graduationContribution,
+  attendanceContribution,
+  leaveContribution,
+  enrolmentContribution,
+  classmatesContribution,
+  libraryContribution,
+  roomsContribution,
+  foodContribution,
+  servicesContribution,
   ...campusLifeContributions,
-  ...systemContributions,
-  ...reviewContributions,
-  ...personalContributions,
+  { service: timelineService },
+  { service: handoffService },
+  { service: translationService },
 ];
 
 export const datedItemSource = combineItemSources(

@@ -4,6 +4,7 @@ export { HideMarksButton } from './components/HideMarksButton';
 export { IncompleteTermsBanner } from './components/IncompleteTermsBanner';
 export { NumberField } from './components/NumberField';
 export { gradesContribution } from './data/contribution';
+export { gradesQuery } from './data/gradesQuery';
 export { useCatalogEntries } from './data/useCatalogEntries';
 export { useEnrolledTermIds } from './data/useEnrolledTermIds';
 export { useTranscript } from './data/useTranscript';
@@ -17,3 +18,4 @@ export type { Attempt, Transcript } from './model/transcript';
 export const GradeSummaryCard = createLazyComponent(
   async () => (await import('./components/GradeSummaryCard')).GradeSummaryCard,
 );
+export type { GradeHistory } from './model/gradeHistory';

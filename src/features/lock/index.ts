@@ -1,3 +1,3 @@
 export { LockGate } from './components/LockGate';
 export { lockOnLaunch } from './data/lockState';
-export { lockSettingsRecord } from './data/settings';
+export { lockSettingsRecord, shouldHideReminderDetails } from './data/settings';

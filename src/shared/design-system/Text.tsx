@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { createStyles } from './theme';
-import { TYPOGRAPHY, type ForegroundColor } from './tokens';
+import { TYPOGRAPHY, WORDMARK_FONT, type ForegroundColor } from './tokens';
 
 /** Titles are already large; both platforms scale them less than body text. */
 const MAX_TITLE_SCALE = 1.4;
@@ -33,6 +33,7 @@ export function Text({
       }
       style={[
         styles[variant],
+        variant === 'wordmark' && WORDMARK_FONT,
         colorStyles[color],
         align && styles[align],
         isTabular && styles.tabular,

@@ -146,8 +146,10 @@ export const MAX_CONTENT_WIDTH = 640;
 export const CARD_SHADOW = '0 1px 2px rgba(17, 24, 39, 0.06)';
 export const RAISED_SHADOW = '0 8px 16px rgba(17, 24, 39, 0.14)';
 
+export const WORDMARK_FONT: TextStyle = { fontFamily: 'Montserrat-ExtraBold' };
+
 export const TYPOGRAPHY = {
-  wordmark: { fontFamily: 'Montserrat-ExtraBold', fontSize: 30, lineHeight: 36, letterSpacing: -1 },
+  wordmark: { fontSize: 30, lineHeight: 36, letterSpacing: -1 },
   display: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },
   headline: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },

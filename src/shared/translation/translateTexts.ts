@@ -9,20 +9,19 @@ import { getTranslationStore } from './translationStore';
 /** Each batch causes one cache write and one render. */
 const MAX_BATCH_SIZE = 12;
 
-async function translateLines(
+/** Translates each line and each joined detail on its own, so that the separators survive. */
+async function translateSegments(
   { device }: Runtime,
   language: string,
   text: string,
 ): Promise<string> {
-  const lines: string[] = [];
-  for (const line of text.split('\n')) {
-    lines.push(
-      containsChinese(line)
-        ? await device.translator.translateText(line, SOURCE_LANGUAGE, language)
-        : line,
-    );
+  let translation = '';
+  for (const segment of text.split(/(\n| · )/)) {
+    translation += containsChinese(segment)
+      ? await device.translator.translateText(segment, SOURCE_LANGUAGE, language)
+      : segment;
   }
-  return lines.join('\n');
+  return translation;
 }
 
 /** Returns null for each text that could not be translated. */
@@ -34,7 +33,7 @@ async function translateBatch(
   const cacheRecord = getTranslationCacheRecord(language);
   const added: Translations = {};
   for (const text of texts) {
-    const translation = await translateLines(runtime, language, text).catch(() => '');
+    const translation = await translateSegments(runtime, language, text).catch(() => '');
     if (translation.trim() !== '') added[text] = translation;
   }
   if (Object.keys(added).length > 0) {

@@ -35,3 +35,24 @@ export async function waitForPendingWrites() {
   do await new Promise(resolve => setTimeout(resolve, 5));
   while (window.openTransactionCount > 0);
 }
+
+/** Truncates every stored value but the account, as a write that was cut off would. */
+export async function corruptStudentRecords() {
+  const awaitEvent = (target, type) =>
+    new Promise(resolve => target.addEventListener(type, () => resolve(target.result)));
+  const database = await awaitEvent(indexedDB.open('nextbell'), 'success');
+  const store = database.transaction('entries', 'readwrite').objectStore('entries');
+  for (const key of await awaitEvent(store.getAllKeys(), 'success')) {
+    const text = await awaitEvent(store.get(key), 'success');
+    if (key !== 'account') store.put(text.slice(0, text.length / 2), key);
+  }
+  await awaitEvent(store.transaction, 'complete');
+}
+
+export function failEveryWrite() {
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = function (...parameters) {
+    if (this.transaction.db.name !== 'nextbell') return put.apply(this, parameters);
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  };
+}

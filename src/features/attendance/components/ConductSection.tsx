@@ -9,6 +9,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { getConductQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
 
@@ -28,7 +29,7 @@ function ConductRow({ entry }: { entry: ConductEntry }): ReactNode {
   const kind = CONDUCT_KINDS.find(({ label }) => label === entry.kindLabel);
   const tone = kind?.tone ?? 'neutral';
   return (
-    <ListRow
+    <TranslatedRow
       icon={kind?.icon ?? 'document-outline'}
       tone={tone}
       title={kind ? t(`attendance.conduct.${kind.id}`) : entry.kindLabel}

@@ -7,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { militaryServiceQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
 
@@ -27,7 +28,7 @@ export function MilitarySection(): ReactNode {
               />
             )}
             {items.map(({ subject, status, date, note }, index) => (
-              <ListRow
+              <TranslatedRow
                 key={index}
                 icon="shield-outline"
                 tone="teal"

@@ -11,6 +11,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { ConductSection } from '../components/ConductSection';
 import { CourseLimits } from '../components/CourseLimits';
 import { MilitarySection } from '../components/MilitarySection';
@@ -70,6 +71,7 @@ export function AttendanceScreen(): ReactNode {
           <>
             <SkippedRowsBanner count={roll.skippedRowCount} />
             {view === 'courses' && <CourseLimits schedule={schedule} entries={roll.entries} />}
+            {view === 'records' && <TranslationNotice />}
             {view === 'records' && <RecordsView schedule={schedule} roll={roll} />}
           </>
         )}

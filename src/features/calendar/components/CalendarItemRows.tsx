@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TONE_BY_KIND, type CalendarItem } from '../model/calendarItems';
 
 function CalendarItemRow({ item }: { item: CalendarItem }): ReactNode {
@@ -18,7 +18,7 @@ function CalendarItemRow({ item }: { item: CalendarItem }): ReactNode {
   const tone = TONE_BY_KIND[kind];
   const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <ListRow
+    <TranslatedRow
       title={item.title}
       subtitle={joinDetails(
         t(`calendar.kinds.${kind}`),

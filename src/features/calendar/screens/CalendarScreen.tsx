@@ -12,6 +12,7 @@ import { useToday } from '@/shared/runtime/useNow';
 import { findTerm } from '@/shared/schedule/calendar';
 import { useTermParam } from '@/shared/schedule/useTermParam';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CalendarStatus } from '../components/CalendarStatus';
 import { ListView } from '../components/ListView';
 import { MonthView } from '../components/MonthView';
@@ -55,6 +56,7 @@ export function CalendarScreen(): ReactNode {
       )}
       <Deferred>
         <CalendarStatus sourceUrl={links.calendar} />
+        <TranslationNotice />
         {query === null ? (
           <>
             <Segments

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { defineTopic } from '@/features/boards';
 import { defineRecord } from '@/shared/storage/record';
 
-export const facultyQuery = defineTopic('faculty', listFacultyCall).query;
+export const facultyTopic = defineTopic('faculty', listFacultyCall);
 
 /** The student's own choice, which overrides the faculty page. */
 export const advisorNameRecord = defineRecord({

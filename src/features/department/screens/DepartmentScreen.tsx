@@ -14,7 +14,7 @@ import { DepartmentCard } from '../components/DepartmentCard';
 import { DepartmentNews } from '../components/DepartmentNews';
 import { DepartmentTools } from '../components/DepartmentTools';
 import { TeacherRow } from '../components/TeacherRow';
-import { advisorNameRecord, facultyQuery } from '../data/faculty';
+import { advisorNameRecord, facultyTopic } from '../data/faculty';
 import {
   buildTeacher,
   findClassAdvisor,
@@ -40,7 +40,7 @@ export function DepartmentScreen(): ReactNode {
   const { t } = useTranslation();
   const { courses } = useSchedule();
   const profileResult = useCachedQuery(profileQuery);
-  const facultyResult = useCachedQuery(facultyQuery);
+  const facultyResult = useCachedQuery(facultyTopic.query);
   const chosenAdvisorName = useRecord(advisorNameRecord);
 
   const profile = profileResult.data;

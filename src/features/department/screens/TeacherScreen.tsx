@@ -8,16 +8,13 @@ import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
-import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
-import { Text } from '@/shared/design-system/Text';
-import { joinDetails } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { SyllabusOfficeHours } from '../components/SyllabusOfficeHours';
+import { TeacherCard } from '../components/TeacherCard';
 import { TeacherContacts } from '../components/TeacherContacts';
-import { TeacherAvatar } from '../components/TeacherRow';
-import { facultyQuery } from '../data/faculty';
+import { facultyTopic } from '../data/faculty';
 import { buildTeacher } from '../model/teachers';
 
 export function TeacherScreen(): ReactNode {
@@ -26,7 +23,7 @@ export function TeacherScreen(): ReactNode {
   const openUrl = useOpenUrl();
   const name = useDestinationParams().name?.trim();
   const schedule = useSchedule();
-  const result = useCachedQuery(facultyQuery);
+  const result = useCachedQuery(facultyTopic.query);
 
   if (!name) {
     return (
@@ -58,15 +55,7 @@ export function TeacherScreen(): ReactNode {
         )
       }
     >
-      <Row gap={16}>
-        <TeacherAvatar teacher={teacher} isLarge />
-        <Column isFlexible gap={2}>
-          <Text role="heading" variant="title">
-            {name}
-          </Text>
-          {member && <Text color="quiet">{joinDetails(member.rank, member.expertise)}</Text>}
-        </Column>
-      </Row>
+      <TeacherCard teacher={teacher} schedule={schedule} />
       <FeedStatus result={result} />
       {member && <TeacherContacts member={member} />}
       {!member?.officeHours && soleTaughtCourse && (
@@ -80,6 +69,7 @@ export function TeacherScreen(): ReactNode {
         />
       )}
       <Button
+        variant="secondary"
         icon="calendar-outline"
         label={t('department.teacher.timetable')}
         onPress={() => navigate('lookups', { teacher: name })}

@@ -83,6 +83,7 @@ export function EventCard({ event, followed, schedule, now }: EventCardProps): R
 
   return (
     <PostCard
+      link={{ id: 'event', params: { id: event.id } }}
       onPress={() => navigate('event', { id: event.id })}
       accessory={
         <IconButton

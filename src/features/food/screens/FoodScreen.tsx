@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { GradientLink } from '@/shared/design-system/GradientLink';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
@@ -21,7 +22,6 @@ import { PlaceList } from '../components/PlaceList';
 import { PlaceMap } from '../components/PlaceMap';
 import { PlaceSheet } from '../components/PlaceSheet';
 import { SortControl } from '../components/SortControl';
-import { WheelCard } from '../components/WheelCard';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';
 import { dependsOnHoursOrPrice, EMPTY_FILTERS, filterPlaces } from '../model/filters';
 import { sortByDistance } from '../model/places';
@@ -116,7 +116,12 @@ export function FoodScreen(): ReactNode {
             onPress: () => navigate('foodPlace', { campus: campusId }),
           }}
         >
-          <WheelCard campusId={campusId} />
+          <GradientLink
+            icon="aperture-outline"
+            title={t('food.wheel.prompt')}
+            message={t('food.wheel.promptHint')}
+            onPress={() => navigate('wheel', { campus: campusId })}
+          />
           <Column gap={8}>
             {controls}
             <Row wraps justify="space-between" style={styles.controlRow}>

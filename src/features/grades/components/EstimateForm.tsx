@@ -9,6 +9,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive, joinList } from '@/shared/i18n/format';
 import { sumBy } from '@/shared/sum';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';
 import { MAX_SCORE } from '../model/marks';
@@ -38,6 +39,7 @@ export function EstimateForm({
   const { t } = useTranslation();
   const styles = useStyles();
   const [estimate, setEstimate] = useState(initialEstimate);
+  const labels = useTranslatedTexts(grading.map(item => item.label));
   const hasWeights = grading.length > 0;
 
   const parts = hasWeights
@@ -47,7 +49,7 @@ export function EstimateForm({
         label:
           item.examKind && !isChineseActive()
             ? t(`grades.estimate.part.${item.examKind}`)
-            : item.label,
+            : (labels[index] ?? item.label),
         isMidterm: item.examKind === 'midterm',
       }))
     : FALLBACK_PARTS.map(id => ({

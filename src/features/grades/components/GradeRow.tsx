@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive, joinDetails } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { HIDDEN_MARK } from '../model/format';
 import { earnsCredits, isFailing, type Mark } from '../model/marks';
 import { getMakeUpState, type Attempt } from '../model/transcript';
@@ -54,7 +54,7 @@ export function GradeRow({
   }
 
   return (
-    <ListRow
+    <TranslatedRow
       title={formatCourseName(attempt)}
       subtitle={joinDetails(
         t(`schedule.category.${attempt.category}`),

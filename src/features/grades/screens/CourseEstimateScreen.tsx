@@ -15,6 +15,7 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { useRecordEntry } from '@/shared/storage/useRecord';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { EstimateForm } from '../components/EstimateForm';
 import { HiddenMarksState } from '../components/TranscriptState';
 import { getCourseEstimateRecord, useGradeSettings } from '../data/settings';
@@ -41,6 +42,7 @@ function CourseCalculator({ course }: { course: ScheduledCourse }): ReactNode {
   return (
     <>
       <QueryBanner result={syllabus} />
+      <TranslationNotice />
       <EstimateForm
         key={midtermScore}
         courseName={formatCourseName(course)}

@@ -10,6 +10,7 @@ import { destinations } from '@/shared/navigation/destinations';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { sumCredits } from '@/shared/sum';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { AverageCard } from '../components/AverageCard';
 import { GradeOptions } from '../components/GradeOptions';
 import { HideMarksButton } from '../components/HideMarksButton';
@@ -95,6 +96,7 @@ function TermGrades({
             onChange={setSelectedTermId}
           />
         )}
+        <TranslationNotice />
         <TermCourses term={term} {...grades} />
         <ToolRows {...grades} />
         <GradeOptions settings={settings} />

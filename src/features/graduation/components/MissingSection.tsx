@@ -4,20 +4,21 @@ import { useCatalogEntries } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
-import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
-import { Column } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
+import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { useUpdateAuditSettings } from '../data/settings';
 import { isOutstanding, type Audit, type CourseRequirement } from '../model/audit';
 import { formatCategory } from '../model/labels';
@@ -106,7 +107,7 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
         {courses
           .slice(0, isExpanded ? undefined : COLLAPSED_COURSE_COUNT)
           .map(({ offeredName, ...course }) => (
-            <ListRow
+            <TranslatedRow
               key={course.name}
               title={formatCourseName(course)}
               subtitle={joinDetails(
@@ -122,13 +123,9 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
               accessory={
                 offeredName !== undefined &&
                 course.standing === 'missing' && (
-                  <Column style={styles.action}>
-                    <Button
-                      variant="link"
-                      label={t('offerings.trial.add')}
-                      onPress={() => openOfferings(offeredName)}
-                    />
-                  </Column>
+                  <Touchable onPress={() => openOfferings(offeredName)} style={styles.action}>
+                    <Badge label={t('graduation.missing.addToTrial')} />
+                  </Touchable>
                 )
               }
             />
@@ -141,4 +138,11 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({ action: { maxWidth: 140, paddingHorizontal: 12 } }));
+const useStyles = createStyles(() => ({
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 140,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+  },
+}));

@@ -35,6 +35,7 @@ export const en = {
     credits_one: '{{count}} credit after this term',
     credits_other: '{{count}} credits after this term',
     noCredits: 'No credits missing after this term',
+    addToTrial: 'Add to trial',
     offered: 'offered next term',
     substitute: 'My department accepted another course instead',
     substituteHint: 'To move that course’s credits, open “How courses count”.',

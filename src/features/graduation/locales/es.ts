@@ -38,6 +38,7 @@ export const es: Translation<typeof en> = {
     credits_one: '{{count}} crédito tras este semestre',
     credits_other: '{{count}} créditos tras este semestre',
     noCredits: 'No faltarán créditos tras este semestre',
+    addToTrial: 'Probar',
     offered: 'se ofrece el próximo semestre',
     substitute: 'Mi departamento aceptó otra materia en su lugar',
     substituteHint: 'Para mover sus créditos, abre «Cómo computan».',

@@ -35,6 +35,7 @@ export const ja: Translation<typeof en> = {
     title: '不足分',
     credits_other: '今学期後あと{{count}}単位',
     noCredits: '今学期で単位がそろいます',
+    addToTrial: '試しに追加',
     offered: '来学期開講',
     substitute: '学科が別の科目での振替を承認済み',
     substituteHint: 'その科目の単位は「単位の算入」で移せます。',

@@ -35,6 +35,7 @@ export const ko: Translation<typeof en> = {
     title: '남은 요건',
     credits_other: '이번 학기 후 {{count}}학점',
     noCredits: '이번 학기면 학점을 모두 채워요',
+    addToTrial: '모의 추가',
     offered: '다음 학기 개설',
     substitute: '학과에서 대체 과목을 인정했어요',
     substituteHint: '그 과목의 학점은 ‘학점 인정 방식’에서 옮기세요.',

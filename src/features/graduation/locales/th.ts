@@ -35,6 +35,7 @@ export const th: Translation<typeof en> = {
     title: 'ที่ยังขาด',
     credits_other: '{{count}} หน่วยกิตหลังเทอมนี้',
     noCredits: 'หน่วยกิตครบหลังเทอมนี้',
+    addToTrial: 'ลองจัด',
     offered: 'เปิดสอนเทอมหน้า',
     substitute: 'ภาควิชาอนุมัติให้ใช้วิชาอื่นแทนแล้ว',
     substituteHint: 'หากจะย้ายหน่วยกิตของวิชานั้น ให้เปิด “การนับรายวิชา”',

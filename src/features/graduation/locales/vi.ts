@@ -35,6 +35,7 @@ export const vi: Translation<typeof en> = {
     title: 'Còn thiếu',
     credits_other: '{{count}} tín chỉ sau kỳ này',
     noCredits: 'Đủ tín chỉ sau kỳ này',
+    addToTrial: 'Xếp thử',
     offered: 'có mở kỳ sau',
     substitute: 'Khoa đã chấp nhận môn khác thay thế',
     substituteHint: 'Để chuyển tín chỉ của môn đó, mở “Cách tính môn”.',

@@ -35,6 +35,7 @@ export const zhHans: Translation<typeof en> = {
     title: '还缺什么',
     credits_other: '本学期后还缺 {{count}} 学分',
     noCredits: '本学期后学分已足够',
+    addToTrial: '加入试排',
     offered: '下学期有开课',
     substitute: '系里已同意用其他课程替代',
     substituteHint: '要调整该课程的学分类别，请到“课程认定”。',

@@ -35,6 +35,7 @@ export const zhHant: Translation<typeof en> = {
     title: '還缺什麼',
     credits_other: '本學期後還缺 {{count}} 學分',
     noCredits: '本學期後學分已足夠',
+    addToTrial: '加入試排',
     offered: '下學期有開課',
     substitute: '系上已同意用其他課程替代',
     substituteHint: '要調整該課程的學分類別，請到「課程採計」。',

@@ -2,25 +2,32 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { Badge } from '@/shared/design-system/Badge';
-import { Banner } from '@/shared/design-system/Banner';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
 import { EmptyState } from '@/shared/design-system/EmptyState';
-import { ListRow } from '@/shared/design-system/ListRow';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
+import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { joinDetails } from '@/shared/i18n/format';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseName } from '@/shared/schedule/format';
 import { sumCredits } from '@/shared/sum';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { CategoryRings } from '../components/CategoryRings';
 import { useUpdateAuditSettings } from '../data/settings';
 import { useAudit } from '../data/useAudit';
 import type { Audit } from '../model/audit';
 import { listGroups, type AuditCourse } from '../model/courses';
 import { formatGroup } from '../model/labels';
 
-const TONE_BY_STANDING = { inProgress: 'blue', trial: 'neutral' } as const;
+const APPEARANCE_BY_STANDING = {
+  earned: { icon: 'checkmark', tone: 'green' },
+  inProgress: { icon: 'hourglass-outline', tone: 'blue' },
+  trial: { icon: 'flask-outline', tone: 'neutral' },
+} as const;
 
 interface GroupSectionProps {
   title: string;
@@ -36,14 +43,15 @@ function GroupSection({ title, courses, onSelect }: GroupSectionProps): ReactNod
     <Section title={title} detail={t('graduation.courses.earned', { credits: earnedCredits })}>
       <RowGroup>
         {courses.map(course => (
-          <ListRow
+          <TranslatedRow
             key={course.subjectId}
+            {...APPEARANCE_BY_STANDING[course.standing]}
             title={formatCourseName(course)}
             subtitle={joinDetails(course.termId, t('schedule.credits', { count: course.credits }))}
             trailing={
               course.standing !== 'earned' && (
                 <Badge
-                  tone={TONE_BY_STANDING[course.standing]}
+                  tone={APPEARANCE_BY_STANDING[course.standing].tone}
                   label={t(`graduation.standing.${course.standing}`)}
                 />
               )
@@ -56,7 +64,8 @@ function GroupSection({ title, courses, onSelect }: GroupSectionProps): ReactNod
   );
 }
 
-function CourseGroups({ audit: { courses, rules } }: { audit: Audit }): ReactNode {
+function CourseGroups({ audit }: { audit: Audit }): ReactNode {
+  const { courses, rules } = audit;
   const { t } = useTranslation();
   const updateSettings = useUpdateAuditSettings();
   const [selectedCourse, setSelectedCourse] = useState<AuditCourse | null>(null);
@@ -81,13 +90,10 @@ function CourseGroups({ audit: { courses, rules } }: { audit: Audit }): ReactNod
 
   return (
     <>
-      <Banner
-        tone="blue"
-        icon="swap-vertical-outline"
-        title={t('graduation.courses.hint')}
-        message={t('graduation.courses.method')}
-      />
+      <CategoryRings audit={audit} />
+      <Text color="quiet">{t('graduation.courses.hint')}</Text>
       <Deferred>
+        <TranslationNotice />
         {options.map(({ value, label }) => (
           <GroupSection
             key={value}
@@ -96,6 +102,7 @@ function CourseGroups({ audit: { courses, rules } }: { audit: Audit }): ReactNod
             onSelect={setSelectedCourse}
           />
         ))}
+        <Footnote>{t('graduation.courses.method')}</Footnote>
       </Deferred>
       {selectedCourse && (
         <ChoiceSheet

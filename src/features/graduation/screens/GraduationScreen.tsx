@@ -13,6 +13,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CategoryRings } from '../components/CategoryRings';
 import { CreditsCard } from '../components/CreditsCard';
 import { ExportButton } from '../components/ExportButton';
@@ -70,6 +71,7 @@ function AuditReport({ audit, result }: { audit: Audit; result: AuditResult }): 
           />
         )}
         <CategoryRings audit={audit} />
+        <TranslationNotice />
         <MissingSection audit={audit} />
         <GeneralEducationSection audit={audit} />
         <ThresholdSection thresholds={audit.thresholds} />

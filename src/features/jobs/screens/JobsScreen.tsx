@@ -129,6 +129,7 @@ export function JobsScreen(): ReactNode {
       initialNumToRender={1}
       renderItem={({ item: job }) => (
         <PostCard
+          link={{ id: 'job', params: { id: job.id } }}
           header={<JobHeading job={job} variant="section" />}
           accessory={<SaveButton post={job} saved={saved} />}
           onPress={() => navigate('job', { id: job.id })}

@@ -8,12 +8,12 @@ import type { Action } from '@/shared/design-system/Button';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { getBookQuery, getIsbnLookupQuery } from '../data/catalogQueries';
 import { describeAvailability, describeCopy } from '../model/format';
 import { BookCover } from './BookCover';
@@ -50,7 +50,7 @@ function BookDetails({ book }: { book: Book }): ReactNode {
         <Section title={t('library.book.copies')}>
           <RowGroup>
             {book.copies.map((copy, index) => (
-              <ListRow
+              <TranslatedRow
                 key={index}
                 title={copy.callNumber || copy.barcode}
                 subtitle={copy.location}
@@ -66,7 +66,7 @@ function BookDetails({ book }: { book: Book }): ReactNode {
         <Section title={t('library.book.details')}>
           <RowGroup>
             {facts.map(fact => (
-              <ListRow key={fact.title} {...fact} />
+              <TranslatedRow key={fact.title} {...fact} />
             ))}
           </RowGroup>
         </Section>

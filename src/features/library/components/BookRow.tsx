@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { SelectableRow } from '@/shared/navigation/SelectableRow';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { BookCover } from './BookCover';
 
@@ -11,10 +12,12 @@ export function BookRow({
 }: ListRowProps & { bookId: string | null }): ReactNode {
   const navigate = useNavigate();
   return (
-    <ListRow
-      leading={!useIsLargeText() && <BookCover title={rowProps.title} />}
-      onPress={bookId === null ? undefined : () => navigate('libraryBook', { id: bookId })}
-      {...rowProps}
-    />
+    <SelectableRow link={{ id: 'libraryBook', params: { id: bookId ?? undefined } }}>
+      <ListRow
+        leading={!useIsLargeText() && <BookCover title={rowProps.title} />}
+        onPress={bookId === null ? undefined : () => navigate('libraryBook', { id: bookId })}
+        {...rowProps}
+      />
+    </SelectableRow>
   );
 }

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatRelativeDate, formatTimeRange, joinList, localizeText } from '@/shared/i18n/format';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useToday } from '@/shared/runtime/useNow';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { getLibraryDay, type LibraryCalendar, type LibraryDay } from '../model/openingHours';
 
 const DAY_COUNT = 7;
@@ -31,9 +32,9 @@ function DayRow({ label, day }: { label: string; day: LibraryDay }): ReactNode {
       <Column isFlexible>
         <Text variant="strong">{label}</Text>
         {reason && (
-          <Text variant="caption" color="quiet" numberOfLines={2}>
+          <TranslatedText variant="caption" color="quiet" numberOfLines={2}>
             {localizeText(reason)}
-          </Text>
+          </TranslatedText>
         )}
       </Column>
       {openIntervals?.length === 0 ? (
@@ -75,7 +76,7 @@ export function OpeningHoursSection({
       {notices.length > 0 && (
         <RowGroup>
           {notices.map(notice => (
-            <ListRow
+            <TranslatedRow
               key={notice.id}
               role="link"
               icon="megaphone-outline"

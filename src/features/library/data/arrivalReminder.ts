@@ -1,5 +1,7 @@
 import { toSchoolDate } from '@nextbell/contract';
+import { t } from 'i18next';
 import * as z from 'zod/mini';
+import { lockSettingsRecord, shouldHideReminderDetails } from '@/features/lock';
 import { getActiveAccount } from '@/shared/api/account';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { createSerialQueue } from '@/shared/runtime/serialQueue';
@@ -23,12 +25,13 @@ export function syncArrivalAlerts({ campusData, device, records }: Runtime): Pro
     const { isOn, account } = await records.loadAll({
       isOn: isArrivalReminderOnRecord,
       account: libraryAccountQuery.record,
+      lockSettings: lockSettingsRecord,
     });
     const isActive =
       isOn && (await arrivalAlerts.getPermission()) === 'granted' && getActiveAccount(records);
     const today = toSchoolDate(device.clock.getNow());
-    await arrivalAlerts.replaceAll(
-      isActive && account ? listArrivalAlerts(campusData, account, today) : [],
-    );
+    const alerts = isActive && account ? listArrivalAlerts(campusData, account, today) : [];
+    const redaction = shouldHideReminderDetails(records) && { body: t('lock.hiddenReminder') };
+    await arrivalAlerts.replaceAll(alerts.map(alert => ({ ...alert, ...redaction })));
   });
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@nextbell/contract';
 import i18next from 'i18next';
 import { campusStatusQuery } from '@/features/campus-status';
+import { lockSettingsRecord } from '@/features/lock';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { subscribeToForeground } from '@/shared/runtime/foreground';
 import type { Contribution } from '@/shared/schedule/contribution';
@@ -35,6 +36,7 @@ function startLibraryService(runtime: Runtime): () => void {
   const unsubscribeFunctions = [
     subscribeToForeground(refresh),
     runtime.records.subscribeTo(libraryAccountQuery.record, syncAlerts),
+    runtime.records.subscribeTo(lockSettingsRecord, syncAlerts),
     runtime.records.subscribeTo(isArrivalReminderOnRecord, syncAlerts),
   ];
   i18next.on('languageChanged', syncAlerts);

@@ -153,6 +153,7 @@ export const en = {
     mismatch: 'The two passwords don’t match',
     submit: 'Change password',
     changed: 'Library password changed',
+    heading: 'A new library password',
     unconfirmed:
       'The library didn’t confirm the change. If your old password stops working, use the new one.',
   },

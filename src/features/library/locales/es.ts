@@ -173,6 +173,7 @@ export const es: Translation<typeof en> = {
     mismatch: 'Las contraseñas no coinciden',
     submit: 'Cambiar contraseña',
     changed: 'Contraseña cambiada',
+    heading: 'Nueva clave de biblioteca',
     unconfirmed:
       'La biblioteca no confirmó el cambio. Si la contraseña anterior falla, usa la nueva.',
   },

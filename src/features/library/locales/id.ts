@@ -149,6 +149,7 @@ export const id: Translation<typeof en> = {
     mismatch: 'Kedua sandi tidak sama',
     submit: 'Ganti sandi',
     changed: 'Sandi perpus diganti',
+    heading: 'Sandi perpustakaan baru',
     unconfirmed:
       'Perpustakaan belum mengonfirmasi. Jika sandi lama tidak berlaku, pakai yang baru.',
   },

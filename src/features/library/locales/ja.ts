@@ -166,6 +166,7 @@ export const ja: Translation<typeof en> = {
     mismatch: 'パスワードが一致しません',
     submit: 'パスワードを変更',
     changed: '図書館のパスワードを変更しました',
+    heading: '新しい図書館パスワード',
     unconfirmed:
       '変更を確認できませんでした。古いパスワードが使えない場合は新しいものを使ってください。',
   },

@@ -166,6 +166,7 @@ export const ko: Translation<typeof en> = {
     mismatch: '비밀번호가 일치하지 않아요',
     submit: '비밀번호 변경',
     changed: '도서관 비밀번호를 바꿨어요',
+    heading: '새 도서관 비밀번호',
     unconfirmed: '변경 여부가 확인되지 않았어요. 기존 비밀번호가 안 되면 새 비밀번호를 쓰세요.',
   },
   items: {

@@ -146,6 +146,7 @@ export const vi: Translation<typeof en> = {
     mismatch: 'Hai mật khẩu không khớp',
     submit: 'Đổi mật khẩu',
     changed: 'Đã đổi mật khẩu thư viện',
+    heading: 'Mật khẩu thư viện mới',
     unconfirmed: 'Thư viện chưa xác nhận. Nếu mật khẩu cũ không dùng được, hãy dùng mật khẩu mới.',
   },
   items: {

@@ -165,6 +165,7 @@ export const zhHans: Translation<typeof en> = {
     mismatch: '两次输入的密码不一致',
     submit: '更改密码',
     changed: '已更改图书馆密码',
+    heading: '设置新的图书馆密码',
     unconfirmed: '图书馆尚未确认更改。若旧密码失效，请改用新密码。',
   },
   items: {

@@ -141,6 +141,7 @@ export const zhHant: Translation<typeof en> = {
     mismatch: '兩次輸入的密碼不一致',
     submit: '變更密碼',
     changed: '已變更圖書館密碼',
+    heading: '設定新的圖書館密碼',
     unconfirmed: '圖書館尚未確認變更。若舊密碼失效，請改用新密碼。',
   },
   items: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookById, BookByIsbn } from '../components/BookDetails';
 
 export function BookScreen(): ReactNode {
@@ -33,6 +34,7 @@ export function BookScreen(): ReactNode {
 
   return (
     <Screen title={t('library.book.title')} isRefreshable>
+      <TranslationNotice />
       {renderBook()}
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useToday } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { ArrivalReminderRow } from '../components/ArrivalReminderRow';
 import { HoldRow } from '../components/HoldList';
 import { LibraryState } from '../components/LibraryState';
@@ -84,6 +85,7 @@ export function LibraryScreen(): ReactNode {
         <LibraryState result={accountResult} isOptional>
           {account => <AccountHighlights account={account} />}
         </LibraryState>
+        <TranslationNotice />
         <OpeningHoursSection calendar={calendar} campusId={campusChoice.value} />
         <Section title={t('library.home.more')}>
           <RowGroup>

@@ -9,8 +9,9 @@ import * as z from 'zod/mini';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
+import { Card } from '@/shared/design-system/Card';
 import { Screen } from '@/shared/design-system/Screen';
-import { Text } from '@/shared/design-system/Text';
+import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { showToast } from '@/shared/design-system/toast';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -52,28 +53,34 @@ export function PasswordScreen(): ReactNode {
 
   return (
     <Screen title={t('library.password.title')}>
-      <Text color="soft">{t('library.password.message')}</Text>
-      <PasswordField
-        control={control}
-        name="currentPassword"
-        label={t('library.password.current')}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('newPassword')}
+      <SummaryCard
+        icon="key-outline"
+        title={t('library.password.heading')}
+        message={t('library.password.message')}
       />
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label={t('library.password.new')}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('repeatedPassword')}
-      />
-      <PasswordField
-        control={control}
-        name="repeatedPassword"
-        label={t('library.password.repeat')}
-        error={formState.errors.repeatedPassword && t('library.password.mismatch')}
-        onSubmitEditing={submitForm}
-      />
+      <Card>
+        <PasswordField
+          control={control}
+          name="currentPassword"
+          label={t('library.password.current')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label={t('library.password.new')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('repeatedPassword')}
+        />
+        <PasswordField
+          control={control}
+          name="repeatedPassword"
+          label={t('library.password.repeat')}
+          error={formState.errors.repeatedPassword && t('library.password.mismatch')}
+          onSubmitEditing={submitForm}
+        />
+      </Card>
       {errorCode && (
         <Banner
           tone="red"

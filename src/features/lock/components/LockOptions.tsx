@@ -48,6 +48,15 @@ export function LockOptions({ onChangePasscode }: { onChangePasscode: () => void
           runAction(records.patch(lockSettingsRecord, { timeoutMinutes }))
         }
       />
+      <SwitchRow
+        icon="notifications-outline"
+        tone="pink"
+        title={t('lock.showReminderDetails')}
+        isChecked={settings.showsReminderDetails}
+        onChange={showsReminderDetails =>
+          runAction(records.patch(lockSettingsRecord, { showsReminderDetails }))
+        }
+      />
       <ListRow
         icon="keypad-outline"
         tone="purple"

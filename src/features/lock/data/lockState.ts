@@ -58,6 +58,8 @@ export function handleAppStateChange(runtime: Runtime, appState: AppStateStatus)
     const elapsedMs = now - backgroundedAt;
     // A negative duration means that the clock was set back.
     const hasTimedOut = elapsedMs < 0 || elapsedMs >= timeoutMinutes * MINUTE_MS;
+    // The system presents the browser above the lock screen.
+    if (hasTimedOut) runtime.device.system.closeInAppBrowser();
     store.setState({ isLocked: hasTimedOut, backgroundedAt: null });
   }
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { defineRecord } from '@/shared/storage/record';
+import type { RecordStore } from '@/shared/storage/RecordStore';
 
 /** The passcode itself is in the secure store. */
 export const lockSettingsRecord = defineRecord({
@@ -10,6 +11,18 @@ export const lockSettingsRecord = defineRecord({
     usesBiometrics: z.boolean(),
     /** The time in the background after which the app locks. */
     timeoutMinutes: z.int(),
+    showsReminderDetails: z._default(z.boolean(), false),
   }),
-  initialValue: { isEnabled: false, usesBiometrics: false, timeoutMinutes: 1 },
+  initialValue: {
+    isEnabled: false,
+    usesBiometrics: false,
+    timeoutMinutes: 1,
+    showsReminderDetails: false,
+  },
 });
+
+/** `lockSettingsRecord` must be loaded. */
+export function shouldHideReminderDetails(records: RecordStore): boolean {
+  const { isEnabled, showsReminderDetails } = records.get(lockSettingsRecord);
+  return isEnabled && !showsReminderDetails;
+}

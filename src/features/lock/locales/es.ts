@@ -12,8 +12,11 @@ export const es: Translation<typeof en> = {
   changed: 'Código cambiado',
   timeout: 'Bloquear al salir',
   immediately: 'Al instante',
-  notificationNote:
-    'Los recordatorios siguen saliendo. Oculta su vista previa en los ajustes del teléfono.',
+  unlockHint: 'Desbloquea con 4 a 6 cifras, tu cara o tu huella',
+  privacyHint: 'Los avisos ocultan sus detalles, y los widgets, los títulos de tareas',
+  resetHint: 'Si olvidas el código, restablécelo con tu contraseña de la universidad',
+  showReminderDetails: 'Mostrar detalles en los avisos',
+  hiddenReminder: 'Desbloquea Nextbell para verlo',
   enter: 'Escribe tu código',
   choose: 'Elige un código',
   chooseHint: '4 a 6 dígitos',

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
-import { Footnote } from '@/shared/design-system/Footnote';
+import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
+import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { runAction, showToast } from '@/shared/design-system/toast';
@@ -36,9 +37,15 @@ function LockOverview({ onSelectStep }: { onSelectStep: (step: Step) => void }):
           />
         </>
       ) : (
-        <Button label={t('lock.turnOn')} onPress={() => onSelectStep('enable')} />
+        <>
+          <RowGroup>
+            <ListRow icon="finger-print-outline" tone="blue" title={t('lock.unlockHint')} />
+            <ListRow icon="eye-off-outline" tone="purple" title={t('lock.privacyHint')} />
+            <ListRow icon="key-outline" tone="orange" title={t('lock.resetHint')} />
+          </RowGroup>
+          <Button label={t('lock.turnOn')} onPress={() => onSelectStep('enable')} />
+        </>
       )}
-      <Footnote>{t('lock.notificationNote')}</Footnote>
     </>
   );
 }

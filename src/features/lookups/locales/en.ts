@@ -2,6 +2,7 @@ export const en = {
   title: 'Timetable lookup',
   kind: { class: 'Class', room: 'Room', teacher: 'Teacher' },
   search: { class: 'Search departments', room: 'Search rooms', teacher: 'Search teachers' },
+  ownClass: 'See your class’s week',
   ownDepartment: 'Your department',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'The school lists names in Chinese. Try part of the name.',

@@ -13,6 +13,7 @@ export const es: Translation<typeof en> = {
     room: 'Buscar aulas',
     teacher: 'Buscar docentes',
   },
+  ownClass: 'Ver la semana de tu grupo',
   ownDepartment: 'Tu departamento',
   noMatchTitle: 'Sin resultados',
   noMatchMessage: 'Los nombres están en chino. Prueba con parte del nombre.',

@@ -5,6 +5,7 @@ export const id: Translation<typeof en> = {
   title: 'Cari jadwal',
   kind: { class: 'Kelas', room: 'Ruang', teacher: 'Dosen' },
   search: { class: 'Cari jurusan', room: 'Cari ruang', teacher: 'Cari dosen' },
+  ownClass: 'Lihat jadwal kelasmu',
   ownDepartment: 'Jurusanmu',
   noMatchTitle: 'Tidak ada hasil',
   noMatchMessage: 'Kampus memakai nama Mandarin. Coba sebagian namanya.',

@@ -13,6 +13,7 @@ export const ja: Translation<typeof en> = {
     room: '教室を検索',
     teacher: '教員を検索',
   },
+  ownClass: '自分のクラスの時間割を見る',
   ownDepartment: '自分の学科',
   noMatchTitle: '該当なし',
   noMatchMessage: '名称は中国語で登録されています。一部だけ入力してみてください。',

@@ -13,6 +13,7 @@ export const ko: Translation<typeof en> = {
     room: '강의실 검색',
     teacher: '교수 검색',
   },
+  ownClass: '우리 반 시간표 보기',
   ownDepartment: '내 학과',
   noMatchTitle: '검색 결과가 없어요',
   noMatchMessage: '이름은 중국어로 등록되어 있어요. 일부만 입력해 보세요.',

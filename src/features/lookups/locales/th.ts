@@ -5,6 +5,7 @@ export const th: Translation<typeof en> = {
   title: 'ค้นตารางเรียน',
   kind: { class: 'ชั้นเรียน', room: 'ห้อง', teacher: 'อาจารย์' },
   search: { class: 'ค้นหาภาควิชา', room: 'ค้นหาห้อง', teacher: 'ค้นหาอาจารย์' },
+  ownClass: 'ดูตารางเรียนของชั้นคุณ',
   ownDepartment: 'ภาควิชาของคุณ',
   noMatchTitle: 'ไม่พบผลลัพธ์',
   noMatchMessage: 'มหาวิทยาลัยใช้ชื่อภาษาจีน ลองพิมพ์บางส่วนของชื่อ',

@@ -5,6 +5,7 @@ export const vi: Translation<typeof en> = {
   title: 'Tra lịch học',
   kind: { class: 'Lớp', room: 'Phòng', teacher: 'Giảng viên' },
   search: { class: 'Tìm khoa', room: 'Tìm phòng', teacher: 'Tìm giảng viên' },
+  ownClass: 'Xem thời khóa biểu lớp bạn',
   ownDepartment: 'Khoa của bạn',
   noMatchTitle: 'Không có kết quả',
   noMatchMessage: 'Trường ghi tên bằng tiếng Trung. Hãy thử một phần tên.',

@@ -13,6 +13,7 @@ export const zhHans: Translation<typeof en> = {
     room: '搜索教室',
     teacher: '搜索教师',
   },
+  ownClass: '查看你的班级课表',
   ownDepartment: '你的系所',
   noMatchTitle: '找不到符合的项目',
   noMatchMessage: '学校以中文名称列出，试试只输入一部分。',

@@ -5,6 +5,7 @@ export const zhHant: Translation<typeof en> = {
   title: '課表查詢',
   kind: { class: '班級', room: '教室', teacher: '教師' },
   search: { class: '搜尋系所', room: '搜尋教室', teacher: '搜尋教師' },
+  ownClass: '查看你的班級課表',
   ownDepartment: '你的系所',
   noMatchTitle: '找不到符合的項目',
   noMatchMessage: '學校以中文名稱列出，試試只輸入一部分。',

@@ -8,10 +8,14 @@ import { profileQuery, useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { sortBy } from '@/shared/collections';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { GradientLink } from '@/shared/design-system/GradientLink';
+import { IconTile } from '@/shared/design-system/IconTile';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { Monogram } from '@/shared/design-system/Monogram';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Segments } from '@/shared/design-system/Segments';
+import { COURSE_TONES } from '@/shared/design-system/tokens';
 import { joinList } from '@/shared/i18n/format';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
@@ -20,14 +24,10 @@ import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import { createSearchIndex, searchIndex } from '@/shared/search';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { LookupPage } from '../components/LookupPage';
 import { TIMETABLE_KINDS, useLookupEntries, type TimetableKind } from '../data/lookupQueries';
-
-const ROW_ICONS = {
-  class: { icon: 'school-outline', tone: 'green' },
-  room: { icon: 'business-outline', tone: 'teal' },
-  teacher: { icon: 'person-outline', tone: 'blue' },
-} as const;
 
 /** The student's courses that have this teacher or room. */
 function listOwnCourses(
@@ -62,7 +62,7 @@ export function LookupsScreen(): ReactNode {
   const navigate = useNavigate();
   const params = useDestinationParams();
   const schedule = useSchedule();
-  const department = useRecord(profileQuery.record)?.department ?? '';
+  const { department = '', className } = useRecord(profileQuery.record) ?? {};
   const linkedKind = params.teacher
     ? 'teacher'
     : TIMETABLE_KINDS.find(value => value === params.kind);
@@ -89,6 +89,9 @@ export function LookupsScreen(): ReactNode {
   if (linkedEntry) return <LookupPage schedule={schedule} kind={kind} entry={linkedEntry} />;
 
   const matches = searchIndex(index, query);
+  const ownUnit = query === '' ? matches.find(row => row.isOwnDepartment) : undefined;
+  // Teachers' and rooms' names are not translated.
+  const EntryRow = kind === 'class' ? TranslatedRow : ListRow;
   return (
     <ListScreen
       title={t('lookups.title')}
@@ -111,6 +114,15 @@ export function LookupsScreen(): ReactNode {
             defaultValue={selectedKind ? '' : params.teacher}
             onChange={setQuery}
           />
+          {ownUnit && (
+            <GradientLink
+              icon="people-outline"
+              title={className || ownUnit.name}
+              message={t('lookups.ownClass')}
+              onPress={() => navigate('lookupTimetable', { kind, id: ownUnit.id })}
+            />
+          )}
+          {kind === 'class' && <TranslationNotice />}
           {kind === 'room' && query === '' && <DestinationRows ids={['freeRooms']} />}
           <QueryState result={result}>
             {() =>
@@ -129,8 +141,21 @@ export function LookupsScreen(): ReactNode {
       data={matches}
       renderItem={({ item, index: rowIndex }) => (
         <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === matches.length - 1}>
-          <ListRow
-            {...ROW_ICONS[kind]}
+          <EntryRow
+            leading={
+              kind === 'room' ? (
+                <IconTile icon="easel-outline" tone={item.ownCourses[0]?.tone ?? 'neutral'} />
+              ) : (
+                <Monogram
+                  name={item.name}
+                  tone={
+                    kind === 'class'
+                      ? COURSE_TONES[rowIndex % COURSE_TONES.length]
+                      : item.ownCourses[0]?.tone
+                  }
+                />
+              )
+            }
             title={item.name}
             subtitle={
               item.isOwnDepartment

@@ -8,6 +8,7 @@ import { Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { SelectableRow } from '@/shared/navigation/SelectableRow';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import type { News } from '../data/useNews';
 import { PostByline } from './PostByline';
@@ -17,21 +18,23 @@ export function NewsRow({ post, news }: { post: Post; news: News }): ReactNode {
   const styles = useStyles();
   const isUnread = news.unreadIds.has(post.id);
   return (
-    <Row gap={0} style={styles.row}>
-      <Touchable onPress={() => news.openPost(post)} style={styles.content}>
-        <PostByline post={post} feed={news.result.data}>
-          {isUnread && <View role="img" aria-label={t('news.unread')} style={styles.unreadDot} />}
-        </PostByline>
-        <TranslatedText
-          variant={isUnread ? 'strong' : 'body'}
-          color={isUnread ? 'main' : 'soft'}
-          numberOfLines={3}
-        >
-          {post.title}
-        </TranslatedText>
-      </Touchable>
-      <SaveButton post={post} saved={news.saved} />
-    </Row>
+    <SelectableRow link={{ id: 'article', params: { url: post.url } }}>
+      <Row gap={0} style={styles.row}>
+        <Touchable onPress={() => news.openPost(post)} style={styles.content}>
+          <PostByline post={post} feed={news.result.data}>
+            {isUnread && <View role="img" aria-label={t('news.unread')} style={styles.unreadDot} />}
+          </PostByline>
+          <TranslatedText
+            variant={isUnread ? 'strong' : 'body'}
+            color={isUnread ? 'main' : 'soft'}
+            numberOfLines={3}
+          >
+            {post.title}
+          </TranslatedText>
+        </Touchable>
+        <SaveButton post={post} saved={news.saved} />
+      </Row>
+    </SelectableRow>
   );
 }
 

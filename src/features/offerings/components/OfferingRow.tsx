@@ -11,6 +11,7 @@ import { Touchable } from '@/shared/design-system/Touchable';
 import { Draggable } from '@/shared/drag-drop/Draggable';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
 import { listOfferingIssues } from '../model/offeringIssues';
 import { OfferingBadges } from './OfferingBadges';
@@ -32,7 +33,7 @@ export const OfferingRow = memo(function OfferingRow({
   const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
   const [issue, secondIssue] = isEnrolled ? [] : listOfferingIssues(plan, offering);
   const addedIcon = issue ? 'remove-circle-outline' : 'checkmark-circle';
-  const name = formatCourseName(offering);
+  const name = useTranslatedText(formatCourseName(offering));
   const campusName =
     offering.campusId && localizeText(plan.schedule.campusData.campuses[offering.campusId].name);
 

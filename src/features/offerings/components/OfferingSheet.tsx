@@ -11,6 +11,8 @@ import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useCopyText } from '../data/useCopyText';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
 import { listOfferingIssues } from '../model/offeringIssues';
@@ -48,7 +50,12 @@ function OfferingFacts({ offering, plan: { schedule } }: OfferingProps): ReactNo
         <ListRow icon="lock-closed-outline" tone="orange" title={t('offerings.restricted')} />
       )}
       {note !== '' && (
-        <ListRow icon="reader-outline" tone="yellow" title={t('offerings.note')} subtitle={note} />
+        <TranslatedRow
+          icon="reader-outline"
+          tone="yellow"
+          title={t('offerings.note')}
+          subtitle={note}
+        />
       )}
       {code !== '' && (
         <ListRow
@@ -71,7 +78,7 @@ export function OfferingSheet({
   const { offering, plan } = props;
   const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
   const issues = listOfferingIssues(plan, offering);
-  const title = formatCourseName(offering);
+  const title = useTranslatedText(formatCourseName(offering));
 
   return (
     <Sheet title={title} onClose={onClose}>

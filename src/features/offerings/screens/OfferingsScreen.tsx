@@ -18,6 +18,7 @@ import { useDestinationParams, useNavigate } from '@/shared/navigation/useNaviga
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CatalogProgress } from '../components/CatalogProgress';
 import { FilterChips } from '../components/FilterChips';
 import { OfferingRow } from '../components/OfferingRow';
@@ -145,6 +146,7 @@ export function OfferingsScreen(): ReactNode {
                 onChange={setQuery}
               />
               <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
+              <TranslationNotice />
               <PlannerBanner planner={planner} />
               {hasPainted && <ResultSummary planner={planner} resultCount={results.length} />}
             </Column>

@@ -1,7 +1,8 @@
-import i18next from 'i18next';
+import i18next, { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { NotificationPermission } from '@/device/notifier';
+import { lockSettingsRecord, shouldHideReminderDetails } from '@/features/lock';
 import { loadSchedule } from '@/features/schedule';
 import { getActiveAccount } from '@/shared/api/account';
 import type { Runtime } from '@/shared/runtime/createRuntime';
@@ -36,6 +37,10 @@ export function resetReminderState(runtime: Runtime): void {
   getReminderStore(runtime).setState(createState());
 }
 
+function redactReminder(reminder: Reminder): Reminder {
+  return { ...reminder, title: t(reminder.type.titleKey), body: t('lock.hiddenReminder') };
+}
+
 async function runSync(runtime: Runtime, skipIfUnchanged: boolean): Promise<void> {
   const { device, records } = runtime;
   const store = getReminderStore(runtime);
@@ -47,7 +52,7 @@ async function runSync(runtime: Runtime, skipIfUnchanged: boolean): Promise<void
     device.notifier.getPermission(),
   ]);
   const values = await Promise.all(
-    listPlanRecords(schedule).map(definition => records.load(definition)),
+    [lockSettingsRecord, ...listPlanRecords(schedule)].map(definition => records.load(definition)),
   );
   const inputs = [schedule, permission.status, i18next.language, ...values];
   const previous = store.getState();
@@ -60,10 +65,11 @@ async function runSync(runtime: Runtime, skipIfUnchanged: boolean): Promise<void
     ? previous.scheduledContent
     : new Map<string, string>();
   store.setState({ permission, plan, scheduledContent });
+  const visiblePlan = shouldHideReminderDetails(records) ? plan.map(redactReminder) : plan;
   await reconcileReminders({
     notifier: device.notifier,
     records,
-    plan: permission.status === 'granted' ? plan : [],
+    plan: permission.status === 'granted' ? visiblePlan : [],
     now,
     scheduledContent,
     isCancelled,

@@ -11,6 +11,7 @@ import { CheckRow } from '@/shared/design-system/ToggleRows';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { getClassesQuery, getClassTimetableQuery } from '../data/classQueries';
 import { getPickedCoursesRecord } from '../data/records';
 import { useSchedule } from '../data/useSchedule';
@@ -21,6 +22,7 @@ export function PickableCourses({ courses }: { courses: Course[] }): ReactNode {
   const schedule = useSchedule();
   const pickedRecord = getPickedCoursesRecord(schedule.termId);
   const pickedCourses = useRecord(pickedRecord);
+  const names = useTranslatedTexts(courses.map(course => course.name));
 
   function setPicked(course: Course, isPicked: boolean): void {
     runAction(
@@ -33,10 +35,10 @@ export function PickableCourses({ courses }: { courses: Course[] }): ReactNode {
 
   return (
     <RowGroup>
-      {courses.map(course => (
+      {courses.map((course, index) => (
         <CheckRow
           key={course.id}
-          title={course.name}
+          title={names[index] ?? course.name}
           subtitle={joinDetails(formatSlots(schedule, course.slots), joinList(course.teachers))}
           isChecked={pickedCourses.some(({ id }) => id === course.id)}
           onChange={isPicked => setPicked(course, isPicked)}

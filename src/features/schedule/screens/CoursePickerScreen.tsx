@@ -8,10 +8,11 @@ import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
-import { Text } from '@/shared/design-system/Text';
+import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseLoad } from '@/shared/schedule/format';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { ClassCourseList, PickableCourses } from '../components/ClassCourseList';
 import { getUnitsQuery } from '../data/classQueries';
 import { profileQuery } from '../data/queries';
@@ -34,10 +35,12 @@ export function CoursePickerScreen(): ReactNode {
 
   return (
     <Screen title={t('schedule.picker.title')} isRefreshable>
-      <Column gap={4}>
-        <Text variant="title">{formatCourseLoad(pickedCourses)}</Text>
-        <Text color="quiet">{t('schedule.picker.hint')}</Text>
-      </Column>
+      <SummaryCard
+        icon="checkbox-outline"
+        title={formatCourseLoad(pickedCourses)}
+        message={t('schedule.picker.hint')}
+      />
+      <TranslationNotice />
       <QueryState result={unitsResult}>
         {units => (
           <Column gap={12}>

@@ -5,6 +5,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
+import { DraggableDestination } from '@/shared/navigation/DraggableDestination';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useFavouriteFeatures } from '../data/useFavouriteFeatures';
 
@@ -20,21 +21,28 @@ export function FeatureRows({ ids }: { ids: DestinationId[] }): ReactNode {
         const name = t(titleKey);
         const isFavourite = favourites.isFavourite(id);
         return (
-          <ListRow
-            key={id}
-            icon={icon}
-            tone={tone}
-            title={name}
-            onPress={() => navigate(id)}
-            accessory={
-              <IconButton
-                icon={isFavourite ? 'star' : 'star-outline'}
-                color={isFavourite ? 'accent' : 'quiet'}
-                label={t(isFavourite ? 'search.features.remove' : 'search.features.add', { name })}
-                onPress={() => runAction(favourites.setFavourite(id, !isFavourite))}
+          <DraggableDestination key={id} id={id}>
+            {isDragging => (
+              <ListRow
+                icon={icon}
+                tone={tone}
+                title={name}
+                onPress={() => {
+                  if (!isDragging) navigate(id);
+                }}
+                accessory={
+                  <IconButton
+                    icon={isFavourite ? 'star' : 'star-outline'}
+                    color={isFavourite ? 'accent' : 'quiet'}
+                    label={t(isFavourite ? 'search.features.remove' : 'search.features.add', {
+                      name,
+                    })}
+                    onPress={() => runAction(favourites.setFavourite(id, !isFavourite))}
+                  />
+                }
               />
-            }
-          />
+            )}
+          </DraggableDestination>
         );
       })}
     </RowGroup>

@@ -1,8 +1,11 @@
-import { listFacultyCall, type Post } from '@nextbell/contract/boards';
+import { type Post } from '@nextbell/contract/boards';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { defineTopic, listUniquePosts, useSavedPosts } from '@/features/boards';
+import { listUniquePosts, useSavedPosts, type Topic } from '@/features/boards';
+import { facultyTopic } from '@/features/department';
 import { eventsTopic } from '@/features/events';
+import { ownPlacesRecord } from '@/features/food';
+import { gradesQuery } from '@/features/grades';
 import { newsTopic } from '@/features/news';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
@@ -14,15 +17,14 @@ import {
   listCourseEntries,
   listFeatureEntries,
   listNoteEntries,
+  listPastCourseEntries,
   listTaskEntries,
 } from '../model/studyEntries';
 
 const INDEX_BATCH_SIZE = 200;
 
-const facultyTopic = defineTopic('faculty', listFacultyCall);
-
 /** Reads the record instead of the query, so that searching sends no request. */
-function useCachedPosts<Item extends Post>(topic: ReturnType<typeof defineTopic<Item>>): Item[] {
+function useCachedPosts<Item extends Post>(topic: Topic<Item>): Item[] {
   const feed = useRecord(topic.query.record);
   const savedPosts = useSavedPosts(topic).posts;
   return useMemo(
@@ -52,21 +54,26 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
   const faculty = useCachedPosts(facultyTopic);
   const news = useCachedPosts(newsTopic);
   const events = useCachedPosts(eventsTopic);
+  const gradeHistory = useRecord(gradesQuery.record);
+  const ownFoodPlaces = useRecord(ownPlacesRecord);
 
   const entriesByGroup = useMemo(() => {
     if (!tasks || !notes) return null;
     return {
       features: listFeatureEntries(t),
-      courses: listCourseEntries(schedule.courses),
+      courses: [
+        ...listCourseEntries(schedule.courses),
+        ...listPastCourseEntries(gradeHistory, schedule.termId),
+      ],
       tasks: listTaskEntries(tasks),
       notes: listNoteEntries(notes),
       teachers: listTeacherEntries(schedule.courses, faculty),
       rooms: listRoomEntries(schedule),
       news: news.map(createNewsEntry),
       events: events.map(createEventEntry),
-      places: listPlaceEntries(schedule.campusData),
+      places: listPlaceEntries(schedule.campusData, ownFoodPlaces),
     };
-  }, [t, schedule, tasks, notes, faculty, news, events]);
+  }, [t, schedule, tasks, notes, faculty, news, events, gradeHistory, ownFoodPlaces]);
 
   useEffect(() => (entriesByGroup ? startIndexing(entriesByGroup) : undefined), [entriesByGroup]);
   return entriesByGroup;

@@ -1,8 +1,9 @@
 import { CAMPUS_IDS, type CampusData, type CampusId, type LocalizedText } from '@nextbell/contract';
-import { gradedOutlets } from '@nextbell/contract/campus/gradedOutlets';
+import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { parseRoom } from '@nextbell/contract/campus/room';
 import { roomNames } from '@nextbell/contract/campus/roomList';
 import { getOfficeVenue } from '@/features/directory';
+import { mergePlaces } from '@/features/food';
 import { uniqueBy } from '@/shared/collections';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { buildMapParams } from '@/shared/navigation/mapLink';
@@ -74,11 +75,8 @@ function listOffices({ places }: CampusData): Place[] {
   });
 }
 
-function listFoodPlaces({ places }: CampusData): Place[] {
-  const outlets = CAMPUS_IDS.flatMap(campusId =>
-    gradedOutlets[campusId].map(([id, zh, address]) => ({ id, name: { zh }, campusId, address })),
-  );
-  return [...places.foodPlaces, ...outlets].map(({ id, name, campusId, address }) => ({
+function toPlace({ id, name, campusId, address }: FoodPlace): Place {
+  return {
     id: `food/${id}`,
     name,
     campusId,
@@ -86,11 +84,15 @@ function listFoodPlaces({ places }: CampusData): Place[] {
     icon: 'restaurant-outline',
     tone: 'orange',
     target: { link: { id: 'food', params: { campus: campusId, id } } },
-  }));
+  };
 }
 
-export const listPlaceEntries = memoizeByKey((campusData: CampusData): SearchEntry[] =>
-  [...listBuildings(campusData), ...listOffices(campusData), ...listFoodPlaces(campusData)].map(
+export function listPlaceEntries(
+  campusData: CampusData,
+  ownFoodPlaces: FoodPlace[],
+): SearchEntry[] {
+  const foodPlaces = mergePlaces(campusData, ownFoodPlaces).map(toPlace);
+  return [...listBuildings(campusData), ...listOffices(campusData), ...foodPlaces].map(
     ({ id, name, campusId, address, ...result }) => ({
       id,
       fields: { names: [name.zh, name.en] },
@@ -100,5 +102,5 @@ export const listPlaceEntries = memoizeByKey((campusData: CampusData): SearchEnt
         subtitle: joinDetails(campusId && formatCampusName(campusData, campusId), address),
       }),
     }),
-  ),
-);
+  );
+}

@@ -1,4 +1,5 @@
 import { t, type TFunction } from 'i18next';
+import type { GradeHistory } from '@/features/grades';
 import { sortBy } from '@/shared/collections';
 import { formatDateTime, joinDetails, joinList } from '@/shared/i18n/format';
 import { destinations } from '@/shared/navigation/destinations';
@@ -49,6 +50,27 @@ export const listCourseEntries = memoizeByKey((courses: ScheduledCourse[]): Sear
     }),
   })),
 );
+
+/** Newest first. Each opens its term's grades, and shows no mark. */
+export function listPastCourseEntries(
+  history: GradeHistory | null,
+  currentTermId: string,
+): SearchEntry[] {
+  const pastTerms = history?.terms.filter(({ termId }) => termId !== currentTermId) ?? [];
+  return pastTerms.reverse().flatMap(({ termId, courses }) =>
+    courses.map(({ name }, index): SearchEntry => ({
+      id: `${termId}/${index}`,
+      fields: { names: [name] },
+      formatResult: () => ({
+        title: name,
+        subtitle: joinDetails(t('grades.title'), termId),
+        icon: 'school-outline',
+        tone: 'neutral',
+        target: { link: { id: 'grades', params: { term: termId } } },
+      }),
+    })),
+  );
+}
 
 const getTaskEntry = memoizeByKey((task: Task): SearchEntry => ({
   id: task.id,

@@ -95,6 +95,7 @@ export const en = {
     preview: 'Exactly what is sent',
     note: 'Your name, student ID and records are never added.',
     subject: 'Nextbell feedback',
+    heading: 'Help improve Nextbell',
     sendMail: 'Send by email',
     share: 'Share feedback',
   },

@@ -119,6 +119,7 @@ export const es: Translation<typeof en> = {
     preview: 'Esto es lo que se envía',
     note: 'Nunca se añaden tu nombre, ID ni expediente.',
     subject: 'Opinión sobre Nextbell',
+    heading: 'Ayuda a mejorar Nextbell',
     sendMail: 'Enviar por correo',
     share: 'Compartir opinión',
   },

@@ -95,6 +95,7 @@ export const id: Translation<typeof en> = {
     preview: 'Persis yang dikirim',
     note: 'Nama, NIM, dan datamu tidak pernah disertakan.',
     subject: 'Masukan Nextbell',
+    heading: 'Bantu perbaiki Nextbell',
     sendMail: 'Kirim via email',
     share: 'Bagikan masukan',
   },

@@ -119,6 +119,7 @@ export const ja: Translation<typeof en> = {
     preview: '送信される内容',
     note: '氏名・学籍番号・記録が添付されることはありません。',
     subject: 'Nextbellへのご意見',
+    heading: '改善にご協力ください',
     sendMail: 'メールで送る',
     share: '意見を共有',
   },

@@ -119,6 +119,7 @@ export const ko: Translation<typeof en> = {
     preview: '실제 전송 내용',
     note: '이름, 학번, 기록은 포함되지 않아요.',
     subject: 'Nextbell 의견',
+    heading: '개선을 도와주세요',
     sendMail: '이메일로 보내기',
     share: '의견 공유',
   },

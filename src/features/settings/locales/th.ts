@@ -95,6 +95,7 @@ export const th: Translation<typeof en> = {
     preview: 'ข้อมูลทั้งหมดที่จะส่ง',
     note: 'ไม่แนบชื่อ รหัสนักศึกษา หรือประวัติของคุณ',
     subject: 'ข้อเสนอแนะ Nextbell',
+    heading: 'ช่วยปรับปรุง Nextbell',
     sendMail: 'ส่งทางอีเมล',
     share: 'แชร์ข้อเสนอแนะ',
   },

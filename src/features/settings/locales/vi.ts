@@ -88,6 +88,7 @@ export const vi: Translation<typeof en> = {
     preview: 'Toàn bộ nội dung sẽ gửi',
     note: 'Không kèm tên, mã sinh viên hay hồ sơ của bạn.',
     subject: 'Góp ý Nextbell',
+    heading: 'Giúp cải thiện Nextbell',
     sendMail: 'Gửi qua email',
     share: 'Chia sẻ góp ý',
   },

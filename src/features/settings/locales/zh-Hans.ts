@@ -119,6 +119,7 @@ export const zhHans: Translation<typeof en> = {
     preview: '实际发送的内容',
     note: '不会附上你的姓名、学号或任何记录。',
     subject: 'Nextbell 意见反馈',
+    heading: '帮助我们做得更好',
     sendMail: '用电子邮件发送',
     share: '分享意见',
   },

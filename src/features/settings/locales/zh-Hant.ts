@@ -92,6 +92,7 @@ export const zhHant: Translation<typeof en> = {
     preview: '實際送出的內容',
     note: '不會附上你的姓名、學號或任何紀錄。',
     subject: '下一堂意見回饋',
+    heading: '幫助我們做得更好',
     sendMail: '用電子郵件寄出',
     share: '分享意見',
   },

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { Card } from '@/shared/design-system/Card';
-import { Footnote } from '@/shared/design-system/Footnote';
 import { FormTextField, translateFieldError } from '@/shared/design-system/FormTextField';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
+import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -61,7 +61,6 @@ function FeedbackForm({ draft }: { draft: string }): ReactNode {
         <Card>
           <Text color="soft">{body}</Text>
         </Card>
-        <Footnote>{t('settings.feedback.note')}</Footnote>
       </Section>
       {errorCode && <FieldError message={t(`errors.${errorCode}`)} />}
       <Button
@@ -79,6 +78,11 @@ export function FeedbackScreen(): ReactNode {
   const draftEntry = useRecordEntry(feedbackDraftRecord);
   return (
     <Screen title={t('settings.feedback.title')}>
+      <SummaryCard
+        icon="chatbubble-ellipses-outline"
+        title={t('settings.feedback.heading')}
+        message={t('settings.feedback.note')}
+      />
       {draftEntry && <FeedbackForm draft={draftEntry.value} />}
     </Screen>
   );

@@ -8,11 +8,11 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
-import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { setRoutePinned, usePinnedRouteIds } from '../data/pins';
-import { describeOption } from '../model/describeOption';
+import { describeOption, describeStop } from '../model/describeOption';
 import type { TransitOption } from '../model/options';
 
 interface RowOptions {
@@ -43,10 +43,6 @@ function TransitRow({
   const { t } = useTranslation();
   const isStacked = useIsLargeText();
   const { title, icon, tone, value, caption, note, color } = describeOption(option, useNow());
-  const stopDetails = joinDetails(
-    option.mode !== 'bike' && localizeText(option.stop.name),
-    t('transit.walk', { minutes: option.walkMinutes }),
-  );
   const hasRouteBadge = isCompact && !isStacked && option.mode !== 'bike';
   const align = isStacked ? 'left' : 'right';
 
@@ -62,7 +58,7 @@ function TransitRow({
         )
       }
       title={hasRouteBadge ? t('transit.toward', { destination: localizeText(option.to) }) : title}
-      subtitle={[!isCompact && stopDetails, note]
+      subtitle={[!isCompact && describeStop(option), note]
         .filter(Boolean)
         .join(option.mode === 'bike' ? ' · ' : '\n')}
       accessory={canPin && <PinButton routeId={option.id} title={title} />}

@@ -2,7 +2,7 @@ import { MINUTE_MS, toClockTime, toSchoolDate, type Instant } from '@nextbell/co
 import { t } from 'i18next';
 import type { IconName } from '@/shared/design-system/Icon';
 import type { ForegroundColor, Tone } from '@/shared/design-system/tokens';
-import { formatMinutes, formatTimestamp, localizeText } from '@/shared/i18n/format';
+import { formatMinutes, formatTimestamp, joinDetails, localizeText } from '@/shared/i18n/format';
 import type { BikeOption, Departure, TransitOption } from './options';
 
 interface StatusText {
@@ -86,4 +86,11 @@ export function describeOption(option: TransitOption, now: Instant): OptionText 
     icon: option.mode === 'bus' ? 'bus-outline' : 'train-outline',
     tone: option.tone,
   };
+}
+
+export function describeStop({ mode, stop, walkMinutes }: TransitOption): string {
+  return joinDetails(
+    mode !== 'bike' && localizeText(stop.name),
+    t('transit.walk', { minutes: walkMinutes }),
+  );
 }

@@ -49,3 +49,15 @@ export function recommendOptions(options: TransitOption[], pinnedIds: string[]):
     ]),
   ];
 }
+
+function isUsable(option: TransitOption): boolean {
+  if (option.mode !== 'bike') return ['catchable', 'scheduled'].includes(option.departure.kind);
+  return !option.isStale && option.station.isOpen && Boolean(option.station.bikeCount);
+}
+
+export function findBestOption(
+  options: TransitOption[],
+  pinnedIds: string[],
+): TransitOption | undefined {
+  return recommendOptions(options, pinnedIds).find(isUsable);
+}

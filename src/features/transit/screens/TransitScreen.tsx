@@ -10,6 +10,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { BestOptionCard } from '../components/BestOptionCard';
 import { ShuttleTimes } from '../components/ShuttleTimes';
 import { StopSections } from '../components/StopSections';
 import { transitQuery } from '../data/transitQuery';
@@ -40,7 +41,12 @@ export function TransitScreen(): ReactNode {
         <>
           <QueryState result={result}>
             {transit => (
-              <StopSections transit={transit} campusId={campusChoice.value} mode={mode} />
+              <>
+                <BestOptionCard transit={transit} campusId={campusChoice.value} mode={mode} />
+                <Deferred>
+                  <StopSections transit={transit} campusId={campusChoice.value} mode={mode} />
+                </Deferred>
+              </>
             )}
           </QueryState>
           <Deferred>

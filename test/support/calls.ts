@@ -9,6 +9,7 @@ const calls = handlers.map(handler => handler.call);
 const callsByName = Object.fromEntries(calls.map(call => [call.name, call]));
 
 export const readCalls = calls.filter(call => !call.isWrite && call.endpoint !== 'auth');
+export const writeCalls = calls.filter(call => call.isWrite);
 
 /** Each call's schema keeps the fields that it needs. */
 const COMMON_INPUT = {
@@ -34,7 +35,7 @@ const COMMON_INPUT = {
   syllabusKey: null,
 };
 
-async function createLibraryInput(send, system) {
+export async function createLibraryInput(send, system) {
   const { studentId, libraryPassword } = thirdYearLogin;
   const credentials = { studentId, password: libraryPassword };
   const { sealedSession } = await send('logInToLibrary', { system, credentials });
@@ -61,11 +62,15 @@ const inputFactories = {
   listStudyRooms: send => createLibraryInput(send, 'booking'),
 };
 
+/** Signs in, and returns a function that sends a call by its name. */
+export async function createCallSender(backend) {
+  const identity = await backend.signIn(thirdYearLogin);
+  return (name, input) => backend.call(callsByName[name], { ...COMMON_INPUT, ...input }, identity);
+}
+
 /** Signs in, and returns a function that sends `call` with a valid input. */
 export async function prepareCall(backend, call) {
-  const identity = await backend.signIn(thirdYearLogin);
-  const send = (name, input) =>
-    backend.call(callsByName[name], { ...COMMON_INPUT, ...input }, identity);
+  const send = await createCallSender(backend);
   const input = await inputFactories[call.name]?.(send);
   return () => send(call.name, input);
 }

@@ -1,3 +1,0 @@
-import type { Contribution } from '@/shared/schedule/contribution';
-
-export const personalContributions: Contribution[] = [];

@@ -1,0 +1,1 @@
+export { facultyTopic } from './data/faculty';
