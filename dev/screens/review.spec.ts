@@ -40,13 +40,16 @@ test('term review with grades, at 320 points', async ({ app, page }, testInfo) =
   await captureScreen(page, testInfo, 'review-grades');
 });
 
-test('translated news', async ({ app, page }, testInfo) => {
-  test.skip(testInfo.project.use.locale !== 'en-GB', 'The preview translates only into English');
-  await app.signIn({ path: 'settings' });
-  await page.getByRole('switch', { name: 'Translate school content' }).click();
-  await expect(page.getByText('Ready, even offline')).toBeVisible();
-  await captureScreen(page, testInfo, 'translation-settings');
-  await app.launch({ path: 'news' });
-  await expect(page.getByText('midterm exam guidelines')).toBeVisible();
-  await captureScreen(page, testInfo, 'translation-news');
+test.describe('in English, the only language that the preview translates into', () => {
+  test.use({ locale: 'en-GB' });
+
+  test('translated news', async ({ app, page }, testInfo) => {
+    await app.signIn({ path: 'settings' });
+    await page.getByRole('switch', { name: 'Translate school content' }).click();
+    await expect(page.getByText('Ready, even offline')).toBeVisible();
+    await captureScreen(page, testInfo, 'translation-settings');
+    await app.launch({ path: 'news' });
+    await expect(page.getByText('midterm exam guidelines')).toBeVisible();
+    await captureScreen(page, testInfo, 'translation-news');
+  });
 });

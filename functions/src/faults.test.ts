@@ -28,9 +28,9 @@ const boardCalls = readCalls.filter(call => call.postSchema);
 const wholeResultCalls = readCalls.filter(
   call => !boardCalls.includes(call) && !PARTIAL_RESULT_CALLS.includes(call.name),
 );
-// The feeds are not tables, and an article shows its table as it is.
+// Feeds and documents are not tables, and an article shows its table as it is.
 const tableCalls = readCalls.filter(
-  call => !['getArticle', 'getCampusStatus', 'getTransit'].includes(call.name),
+  call => !['getArticle', 'getDocument', 'getCampusStatus', 'getTransit'].includes(call.name),
 );
 
 async function sendDuringFault(backend, call, fault) {

@@ -108,3 +108,21 @@ test('a reinstall shows Sign-in and erases the passcode', async ({ app, context,
     .poll(() => page.evaluate(() => localStorage.getItem('dev.keychain.passcode')))
     .toBeNull();
 });
+
+test.describe('reminders', () => {
+  const findClassReminder = async app =>
+    (await app.listNotifications()).find(({ channel }) => channel.id === 'class');
+
+  test('hide their details', async ({ app }) => {
+    await expect
+      .poll(() => findClassReminder(app))
+      .toMatchObject({ title: 'Before class', body: 'Unlock Nextbell to see it' });
+  });
+
+  test('show their details by choice', async ({ app, page }) => {
+    await page.getByRole('switch', { name: 'Show details in reminders' }).click();
+    await app.launch();
+
+    await expect.poll(async () => JSON.stringify(await findClassReminder(app))).toContain('G312');
+  });
+});

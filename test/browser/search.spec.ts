@@ -55,3 +55,13 @@ test('finds the news that an earlier screen cached', async ({ app }) => {
 
   await expect(app.getSection('News')).toContainText('獎學金');
 });
+
+test('a past term’s course opens that term’s grades', async ({ app, page }) => {
+  await app.signIn({ path: 'grades' });
+  await expect(page.getByText('基礎攝影')).toBeVisible();
+  await app.openLink('search?query=攝影');
+
+  await app.getSection('Courses').getByRole('button', { name: '基礎攝影' }).click();
+
+  await expect(page).toHaveURL(/grades\?term=114-2/);
+});

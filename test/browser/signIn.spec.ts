@@ -144,3 +144,11 @@ test('reinstalling erases the password that the keychain kept', async ({ app, pa
   await expect(page.getByLabel('Student ID')).toBeVisible();
   await expect.poll(app.readKeychain).toBeNull();
 });
+
+test('a link that arrives before sign-in opens afterwards', async ({ app, page }) => {
+  await app.launch({ path: 'settings/privacy' });
+
+  await app.submitLogin(thirdYearLogin);
+
+  await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
+});

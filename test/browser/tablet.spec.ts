@@ -135,3 +135,20 @@ test('the sidebar asks before it discards typed text', async ({ app, page }) => 
 
   await expect(page).toHaveURL(/\/grades/);
 });
+
+test('the open article’s row is tinted', async ({ app, page }) => {
+  await app.signIn({ path: 'news' });
+  const rowButton = page.getByRole('button', { name: EXAM_NOTICE_TITLE }).first();
+
+  await rowButton.click();
+
+  await expect(rowButton.locator('../..')).toHaveCSS('background-color', 'rgb(227, 248, 238)');
+});
+
+test('a row of All features can be dragged onto the sidebar', async ({ app, page }) => {
+  await app.signIn({ path: 'features' });
+
+  await dragOnto(page.getByRole('button', { name: /^Textbooks$/ }), page.getByRole('navigation'));
+
+  await expect(getSidebarButton(page, 'Textbooks')).toBeVisible();
+});

@@ -89,3 +89,9 @@ for (const [campusData, expectedText] of [
     await expect(page.getByText(expectedText)).toBeVisible();
   });
 }
+
+test('the Transit screen opens with the first bus that can be reached', async ({ app }) => {
+  await app.signIn({ now: '2026-10-20 09:45', path: 'transit' });
+
+  await expect(app.getSection('Leaving campus now')).toContainText(/09:48.*\d+ to .*min walk/);
+});

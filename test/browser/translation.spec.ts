@@ -48,6 +48,12 @@ test.describe('with translation on', () => {
     await expect(page.getByText(TRANSLATED_TITLE)).toBeVisible();
   });
 
+  test('the library’s announcements are translated', async ({ app, page }) => {
+    await app.openLink('library');
+
+    await expect(page.getByRole('link', { name: /closed for the day/ })).toBeVisible();
+  });
+
   test('removing the language pack turns translation off', async ({ app, page }) => {
     await app.launch({ path: 'settings' });
 

@@ -49,7 +49,8 @@ function listSubfields($: HtmlDocument, tag: string, code: string): string[] {
     .toArray()
     .map(row => $(row).children())
     .filter(cells => getText(cells.eq(0)) === tag)
-    .flatMap(cells => getText(cells.eq(2)).split('|').slice(1))
+    .flatMap(cells => cells.toArray())
+    .flatMap(cell => getText($(cell)).split('|').slice(1))
     .filter(subfield => subfield.startsWith(code))
     .map(subfield =>
       subfield

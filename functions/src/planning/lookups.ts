@@ -23,27 +23,41 @@ export interface LookupCourseRow extends CourseRow {
 export type LookupTable = ParsedTable<LookupCourseRow>;
 type MeetingParser = (cells: HtmlSelection) => MeetingEntry[];
 
-// These pages are read by column index, because their indexes are known and their headers are not.
-const COLUMN_INDEX = { code: 0, name: 1, className: 2, roomTime: 8, teachers: 9 };
+// The indexes are known and the headers are not, so only an exact, familiar header overrides one.
+const COLUMN_INDEX = { code: 0, name: 1, className: 2, roomTime: 8, teachers: 9, credits: -1 };
+type ColumnIndexes = typeof COLUMN_INDEX;
 const EMPTY_PAGE_PATTERN = /選課代[碼號]|查無|無.{0,6}資料/;
 
 const entryCache = createSharedCache<LookupEntry[]>({ ttlMs: DAY_MS });
 const tableCache = createSharedCache<LookupTable>({ ttlMs: 6 * HOUR_MS });
 
-/** Returns null for an unparsable row. `creditsIndex` is -1 if the table has no credits column. */
+function findColumnIndexes(headerTexts: string[]): ColumnIndexes {
+  const findIndex = (header: string, knownIndex: number): number =>
+    headerTexts.includes(header) ? headerTexts.indexOf(header) : knownIndex;
+  return {
+    ...COLUMN_INDEX,
+    code: findIndex('選課代碼', COLUMN_INDEX.code),
+    name: findIndex('科目', COLUMN_INDEX.name),
+    className: findIndex('班級', COLUMN_INDEX.className),
+    credits: headerTexts.findIndex(text => text.startsWith('學分')),
+  };
+}
+
+/** Returns null for an unparsable row. `indexes.credits` is -1 if the table has no such column. */
 function parseRow(
   cells: HtmlSelection,
-  creditsIndex: number,
+  indexes: ColumnIndexes,
   parseMeetings: MeetingParser,
 ): LookupCourseRow | null {
-  const name = getText(cells.eq(COLUMN_INDEX.name));
+  const name = getText(cells.eq(indexes.name));
   if (cells.length <= COLUMN_INDEX.teachers || !name) return null;
-  const credits = creditsIndex < 0 ? null : parseOptionalNumber(getText(cells.eq(creditsIndex)));
+  const credits =
+    indexes.credits < 0 ? null : parseOptionalNumber(getText(cells.eq(indexes.credits)));
   try {
     return {
-      code: getText(cells.eq(COLUMN_INDEX.code)).normalize('NFKC'),
+      code: getText(cells.eq(indexes.code)).normalize('NFKC'),
       name,
-      className: getText(cells.eq(COLUMN_INDEX.className)),
+      className: getText(cells.eq(indexes.className)),
       credits: credits ?? 0,
       hasKnownCredits: credits !== null,
       hours: null,
@@ -63,12 +77,8 @@ function parseLookupTable($: HtmlDocument, parseMeetings: MeetingParser): Lookup
   const table = $('tr[bgcolor="#fffcee" i]').first().closest('table');
   const rows = table.find('tr[bgcolor="#fffcee" i]').toArray();
   const headerCells = table.find('tr').first().children().toArray();
-  const creditsIndex = headerCells.findIndex(cell =>
-    normalizeText($(cell).text()).startsWith('學分'),
-  );
-  const items = rows.flatMap(
-    row => parseRow($(row).children('td'), creditsIndex, parseMeetings) ?? [],
-  );
+  const indexes = findColumnIndexes(headerCells.map(cell => normalizeText($(cell).text())));
+  const items = rows.flatMap(row => parseRow($(row).children('td'), indexes, parseMeetings) ?? []);
   const isEmptyPage =
     rows.length === 0 && EMPTY_PAGE_PATTERN.test(normalizeText(getVisibleText($)));
   if (items.length === 0 && !isEmptyPage) {

@@ -1,4 +1,5 @@
 import { getCourseListingsCall, listTermsCall } from '@nextbell/contract';
+import { getRollCall } from '@nextbell/contract/attendance';
 import { getClassTimetableCall, listClassesCall, listUnitsCall } from '@nextbell/contract/classes';
 import { getTimetableCall } from '@nextbell/contract/timetable';
 import { expect } from 'vitest';
@@ -81,4 +82,22 @@ test('an expired session does not fail another student’s concurrent shared req
   );
 
   expect(results[1].status).toBe('fulfilled');
+});
+
+test('getTimetable includes the roll', async ({ backend }) => {
+  const identity = await backend.signIn(thirdYearLogin);
+
+  const { roll } = await backend.call(getTimetableCall, { termId }, identity);
+
+  expect(roll).toEqual(await backend.call(getRollCall, { termId }, identity));
+});
+
+test('getTimetable succeeds without a readable roll', async ({ backend }) => {
+  const identity = await backend.signIn(thirdYearLogin);
+  await backend.school.configure({ fault: 'down', faultPath: 'ak002' });
+
+  expect(await backend.call(getTimetableCall, { termId }, identity)).toEqual({
+    ...identity.timetable,
+    roll: null,
+  });
 });

@@ -31,7 +31,6 @@ export interface WeekGridBlock {
 const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
 const HORIZONTAL_INSET = BLOCK_GAP + 5;
-const AVERAGE_LETTER_WIDTH = 5.5;
 
 interface WeekGridBlockViewProps extends Omit<WeekGridBlock, 'onPress'> {
   laneIndex: number;
@@ -66,9 +65,7 @@ export const WeekGridBlockView = memo(function WeekGridBlockView({
   const height = (end - start + 1) * rowHeight - BLOCK_GAP - 1;
   const lineHeight = TYPOGRAPHY.micro.lineHeight * fontScale;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
-  const letterCount = Math.floor(
-    (laneWidth - HORIZONTAL_INSET) / (AVERAGE_LETTER_WIDTH * fontScale),
-  );
+  const textWidthEm = (laneWidth - HORIZONTAL_INSET) / (TYPOGRAPHY.micro.fontSize * fontScale);
   const captionLineCount = caption ? Math.floor(lineCount / 3) : 0;
 
   const frame: ViewStyle = {
@@ -96,7 +93,7 @@ export const WeekGridBlockView = memo(function WeekGridBlockView({
           numberOfLines={lineCount - captionLineCount}
           style={[styles.title, block.isCancelled && styles.cancelled]}
         >
-          {abbreviateLongWords(title, letterCount)}
+          {abbreviateLongWords(title, textWidthEm)}
         </Text>
         {caption ? (
           <Text

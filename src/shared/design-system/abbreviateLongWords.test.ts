@@ -2,10 +2,11 @@ import { expect, test } from 'vitest';
 import { abbreviateLongWords } from './abbreviateLongWords';
 
 test.each([
-  ['Data Structures', 10, 'Data Structures'],
-  ['Data Structures', 7, 'Data Struc.'],
+  ['Data Structures', 5.1, 'Data Structures'],
+  ['Formal Languages', 5.1, 'Formal Languag.'],
+  ['Data Structures', 3, 'Data Struc.'],
   ['Data Structures', 0, 'Data Str.'],
-  ['資料結構與演算法實習', 7, '資料結構與演算法實習'],
-])('%s in %i letters a line is %s', (text, maxLetterCount, expected) => {
-  expect(abbreviateLongWords(text, maxLetterCount)).toBe(expected);
+  ['資料結構與演算法實習', 3, '資料結構與演算法實習'],
+])('%s in a line of %d em is %s', (text, maxWidthEm, expected) => {
+  expect(abbreviateLongWords(text, maxWidthEm)).toBe(expected);
 });

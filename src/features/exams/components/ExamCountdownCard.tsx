@@ -7,6 +7,7 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import { useUpcomingExams } from '../data/useExams';
+import { formatExamTitle } from '../model/format';
 import { ExamTile } from './ExamTile';
 
 const TILE_COUNT = 2;
@@ -16,6 +17,8 @@ export function ExamCountdownCard({ schedule }: { schedule: Schedule }): ReactNo
   const navigate = useNavigate();
   const exams = useUpcomingExams(schedule).slice(0, TILE_COUNT);
   if (exams.length === 0) return null;
+  // Two exams of one course need their kinds to tell them apart.
+  const isOneCourse = exams[0]?.course === exams[1]?.course;
 
   return (
     <Section
@@ -28,8 +31,10 @@ export function ExamCountdownCard({ schedule }: { schedule: Schedule }): ReactNo
             key={exam.id}
             exam={exam}
             title={
-              joinDetails(exam.title, exam.course && formatCourseName(exam.course)) ||
-              t('exams.kind.other')
+              isOneCourse
+                ? formatExamTitle(exam)
+                : joinDetails(exam.title, exam.course && formatCourseName(exam.course)) ||
+                  t('exams.kind.other')
             }
           />
         ))}

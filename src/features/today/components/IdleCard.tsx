@@ -89,7 +89,10 @@ export function IdleCard({ schedule, status, today, onOpenMeeting }: IdleCardPro
     <MeetingRow
       schedule={schedule}
       meeting={next}
-      timeCaption={formatDate(next.date, 'shortWeekday')}
+      timeCaption={formatDate(
+        next.date,
+        countDaysBetween(today, next.date) < 7 ? 'shortWeekday' : 'monthDay',
+      )}
       trailing={<Icon name="chevron-forward" size={16} color="quiet" />}
       onPress={() => onOpenMeeting(next)}
     />
