@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-import { PORTS, WEB_URL } from './dev/environment';
+import { LOOPBACK_HOST, PORTS, WEB_URL } from './dev/environment';
 
 function findChromium() {
   // The headless shell starts each test's context faster than the full browser.
@@ -9,6 +9,11 @@ function findChromium() {
     process.env.CHROMIUM_PATH ??
     names.map(name => which.sync(name, { nothrow: true })).find(Boolean)
   );
+}
+
+/** Not `vite preview`, which compresses the bundle again for every test. */
+export function getServeCommand(directory, port) {
+  return `npx sirv ${directory} --single --etag --quiet --host ${LOOPBACK_HOST} --port ${port}`;
 }
 
 export default defineConfig({
@@ -42,7 +47,7 @@ export default defineConfig({
       reuseExistingServer: true,
     },
     {
-      command: 'npx vite preview --config dev/vite.config.mts',
+      command: getServeCommand('dev/dist', PORTS.web),
       port: PORTS.web,
       cwd: __dirname,
       reuseExistingServer: true,

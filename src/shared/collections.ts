@@ -8,12 +8,3 @@ export function setMembership<Item>(items: readonly Item[], item: Item, isMember
 export function sortBy<Item>(items: readonly Item[], getRank: (item: Item) => number): Item[] {
   return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
-
-/** Keeps the first item of each key. */
-export function uniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  const itemByKey = new Map<string, Item>();
-  for (const item of items) {
-    if (!itemByKey.has(getKey(item))) itemByKey.set(getKey(item), item);
-  }
-  return [...itemByKey.values()];
-}

@@ -12,7 +12,7 @@ import { disconnectNetwork } from './support/network';
 const getLockHeading = page => page.getByRole('heading', { name: 'Enter your passcode' });
 
 test.beforeEach(async ({ app, page }) => {
-  await app.signIn({ path: 'settings/lock' });
+  await app.signIn({ path: 'settings/lock', permission: 'granted' });
   await enableLock({ app, page });
 });
 

@@ -1,30 +1,7 @@
+import { composeWithZhuyin } from './support/composition';
 import { expect, test } from './support/fixtures';
 import { addNote, FOLDER_PATH, getNoteInput, waitForSavedNote } from './support/folders';
-
-/** Types 微積分 as a Zhuyin keyboard does, calling `onStep` while the composition is open. */
-async function composeWithZhuyin(page, onStep) {
-  const session = await page.context().newCDPSession(page);
-  for (const text of ['ㄨㄟ', '微ㄐㄧ', '微積ㄈㄣ']) {
-    await session.send('Input.imeSetComposition', {
-      text,
-      selectionStart: text.length,
-      selectionEnd: text.length,
-    });
-    await onStep();
-  }
-  await session.send('Input.insertText', { text: '微積分' });
-}
-
-/** Makes every IndexedDB write fail. Returns a function that ends the fault. */
-async function simulateFullDisk(page) {
-  const originalPut = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
-    };
-  });
-  return () => page.evaluate(put => void (IDBObjectStore.prototype.put = put), originalPut);
-}
+import { failEveryWrite } from './support/indexedDb';
 
 test('acceptance 10: a note added on one device appears on the other', async ({
   app,
@@ -88,13 +65,13 @@ test('search results do not interrupt keyboard composition', async ({ app, page 
 test('a full disk keeps the editor’s content until it can be saved', async ({ app, page }) => {
   await app.signIn({ path: 'notes/edit' });
   await expect(getNoteInput(page)).toBeVisible();
-  const freeDisk = await simulateFullDisk(page);
+  const freeDisk = await page.evaluateHandle(failEveryWrite);
   await getNoteInput(page).fill('Red-black trees');
   await expect(page.getByRole('alert').first()).toContainText('Free up some space');
   await app.pressButton(/^Back$/);
   await app.getSheet('Not saved').getByRole('button', { name: 'Cancel' }).click();
 
-  await freeDisk();
+  await freeDisk.evaluate(endFault => endFault());
   await app.pressButton('Try again');
   await waitForSavedNote(page);
 

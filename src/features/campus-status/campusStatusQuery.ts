@@ -1,14 +1,15 @@
 import { MINUTE_MS } from '@nextbell/contract';
 import { getCampusStatusCall, type CampusStatus } from '@nextbell/contract/campusStatus';
+import { uniqBy } from 'es-toolkit/array';
 import { defineQuery } from '@/shared/api/query';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 
 const MAX_CACHED_ALERT_COUNT = 100;
 
 /** Keeps the cached copy of each part whose source failed. */
 export function mergeCampusStatus(response: CampusStatus, cached: CampusStatus): CampusStatus {
   // Alerts accumulate, because the feed can drop one before the day that it closes.
-  const alerts = uniqueBy(
+  const alerts = uniqBy(
     [...response.closures.alerts, ...cached.closures.alerts],
     alert => alert.id,
   );
@@ -26,7 +27,7 @@ export function mergeCampusStatus(response: CampusStatus, cached: CampusStatus):
       ...response.closures,
       alerts: sortBy(alerts, alert => alert.announcedAt).slice(-MAX_CACHED_ALERT_COUNT),
     },
-    notices: uniqueBy([...response.notices, ...retainedNotices], notice => notice.id),
+    notices: uniqBy([...response.notices, ...retainedNotices], notice => notice.id),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -50,24 +50,29 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice in a row that scrolls to the edges of the page. */
+/** A row that scrolls to the edges of the page. */
+export function ChipRow(props: ScrollViewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.group}
+      contentContainerStyle={styles.groupContent}
+      {...props}
+    />
+  );
+}
+
 export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
-  const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.group}
-      contentContainerStyle={styles.groupContent}
-    >
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -77,7 +82,7 @@ export function ChipGroup<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
@@ -93,6 +98,6 @@ const useStyles = createStyles(({ tones }) => ({
     backgroundColor: tones.neutral.tint,
   },
   selected: { backgroundColor: tones.accent.ink },
-  group: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
+  group: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
   groupContent: { gap: 8, paddingHorizontal: PAGE_MARGIN },
 }));

@@ -1,4 +1,4 @@
-import { sumBy } from '../sum';
+import { sumBy } from 'es-toolkit/math';
 
 const MIN_KEPT_LETTER_COUNT = 3;
 

@@ -1,6 +1,7 @@
 import type { CampusData, CampusId, Room } from '@nextbell/contract';
 import { t } from 'i18next';
 import { joinDetails, localizeText } from '../i18n/format';
+import { sumCredits } from './credits';
 import { findBuilding, type Venue } from './travel';
 import type { Schedule, ScheduledCourse } from './types';
 
@@ -43,7 +44,7 @@ export function formatPeriods(slot: { periodStart: number; periodEnd: number }):
 
 /** `9 courses · 18 credits`. */
 export function formatCourseLoad(courses: readonly { credits: number }[]): string {
-  const totalCredits = courses.reduce((sum, course) => sum + course.credits, 0);
+  const totalCredits = sumCredits(courses);
   return joinDetails(
     t('schedule.courseCount', { count: courses.length }),
     t('schedule.credits', { count: totalCredits }),

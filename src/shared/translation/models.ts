@@ -31,8 +31,10 @@ async function listMissingModels({ device }: Runtime, language: string): Promise
 export function checkModels(runtime: Runtime, language: string): Promise<void> {
   return getModelQueue(runtime)(async () => {
     const missingModels = await listMissingModels(runtime, language);
-    if (getStatus(runtime, language) === 'downloading') return;
-    setStatus(runtime, language, missingModels.length === 0 ? 'ready' : 'missing');
+    const status = getStatus(runtime, language);
+    if (status === 'downloading') return;
+    if (missingModels.length === 0) setStatus(runtime, language, 'ready');
+    else if (status !== 'failed') setStatus(runtime, language, 'missing');
   });
 }
 

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { translation } from '../../../src/app/locales/en';
 import { destinations } from '../../../src/shared/navigation/destinations';
 
 /** Lets deferred content mount after a screen's first frame. */
@@ -19,14 +20,14 @@ function isScreenSettled() {
 }
 
 /** Runs in the page: texts that are raw translation keys, or that overflow the window. */
-function listTextDefects() {
+function listTextDefects(namespaces) {
   const isInScroller = element =>
     element &&
     (getComputedStyle(element).overflowX === 'auto' || isInScroller(element.parentElement));
   const isOverflowing = element =>
     element.getBoundingClientRect().right > window.innerWidth + 1 && !isInScroller(element);
   const isRawKey = ({ textContent }) =>
-    /^[a-z]+[A-Za-z]*(\.[a-z]\w*)*\.(?!tw$|edu$|js$)[a-z]\w*$|{{/.test(textContent);
+    new RegExp(`^(${namespaces.join('|')})(\\.\\w+)+$|{{`).test(textContent);
   return [...document.querySelectorAll('[dir="auto"]')]
     .filter(element => element.checkVisibility() && (isOverflowing(element) || isRawKey(element)))
     .map(element => `text: ${element.textContent}`);
@@ -55,7 +56,7 @@ export async function auditDestinations(
     await page.waitForFunction(isScreenSettled).catch(() => defects.push(`${path}: never settles`));
 
     const pageDefects = [
-      ...(await page.evaluate(listTextDefects)),
+      ...(await page.evaluate(listTextDefects, Object.keys(translation))),
       ...(checksAccessibility ? await listAccessibilityDefects(page) : []),
     ];
     defects.push(...pageDefects.map(defect => `${path}: ${defect}`));

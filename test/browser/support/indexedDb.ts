@@ -49,10 +49,12 @@ export async function corruptStudentRecords() {
   await awaitEvent(store.transaction, 'complete');
 }
 
+/** Returns a function that ends the fault. */
 export function failEveryWrite() {
   const { put } = IDBObjectStore.prototype;
   IDBObjectStore.prototype.put = function (...parameters) {
     if (this.transaction.db.name !== 'nextbell') return put.apply(this, parameters);
     throw new DOMException('The disk is full', 'QuotaExceededError');
   };
+  return () => void (IDBObjectStore.prototype.put = put);
 }

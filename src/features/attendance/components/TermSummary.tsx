@@ -1,4 +1,5 @@
 import type { TermRoll } from '@nextbell/contract/attendance';
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { joinDetails } from '@/shared/i18n/format';
-import { sumBy } from '@/shared/sum';
 import { getPastRollsQuery } from '../data/queries';
 import { countEntries } from '../model/absences';
 import { COUNTED_KINDS, KIND_TONES, RollCounts } from './RollCounts';

@@ -1,9 +1,9 @@
 import { getWeekday, type SchoolDate } from '@nextbell/contract';
 import type { RollEntry } from '@nextbell/contract/attendance';
+import { sumBy } from 'es-toolkit/math';
 import { sortBy } from '@/shared/collections';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
-import { sumBy } from '@/shared/sum';
 
 const WARNING_THRESHOLD = 2;
 /** A student may miss one third of a course's periods. */

@@ -1,6 +1,6 @@
 import { normalizeText, type Instant } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import * as z from 'zod/mini';
-import { uniqueBy } from '@/shared/collections';
 
 export const MAX_KEYWORD_COUNT = 100;
 const MAX_KEYWORD_LENGTH = 50;
@@ -30,7 +30,7 @@ export const keywordInputSchema = z.string().check(
 /** A keyword that is already present keeps its `addedAt`. */
 export function addKeywords(keywords: Keyword[], input: string, now: Instant): Keyword[] {
   const addedKeywords = splitKeywordInput(input).map(text => ({ text, addedAt: now }));
-  return uniqueBy([...keywords, ...addedKeywords], ({ text }) => normalizeText(text));
+  return uniqBy([...keywords, ...addedKeywords], ({ text }) => normalizeText(text));
 }
 
 function splitNormalizedTerms(text: string): string[] {

@@ -1,6 +1,6 @@
 import { countDaysBetween, type Instant, type SchoolDate } from '@nextbell/contract';
 import type { Feed, Post } from '@nextbell/contract/boards';
-import { uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
 
 const MAX_SEEN_ID_COUNT = 10_000;
 const MAX_POST_AGE_DAYS = 60;
@@ -58,7 +58,7 @@ export function trackFeed<Item extends Post>(
 
 /** Offices cross-post one article to several boards. */
 export function listUniquePosts<Item extends Post>(feed: Pick<Feed<Item>, 'posts'> | null): Item[] {
-  return uniqueBy(feed?.posts ?? [], post => post.id);
+  return uniqBy(feed?.posts ?? [], post => post.id);
 }
 
 /** For posts that state no end of their own. */

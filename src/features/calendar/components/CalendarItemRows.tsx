@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
+import { DayTile } from '@/shared/design-system/DayTile';
 import { Icon } from '@/shared/design-system/Icon';
-import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
-import { createStyles, useTheme } from '@/shared/design-system/theme';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
+import { createStyles } from '@/shared/design-system/theme';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
@@ -13,10 +14,7 @@ import { TONE_BY_KIND, type CalendarItem } from '../model/calendarItems';
 
 function CalendarItemRow({ item }: { item: CalendarItem }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { kind, startDate, endDate } = item;
-  const tone = TONE_BY_KIND[kind];
-  const backgroundColor = useTheme().tones[tone].tint;
   return (
     <TranslatedRow
       title={item.title}
@@ -25,14 +23,9 @@ function CalendarItemRow({ item }: { item: CalendarItem }): ReactNode {
         endDate > startDate && formatDateRange(item),
       )}
       leading={
-        <Column align="center" style={[styles.dateTile, { backgroundColor }]}>
-          <Text variant="micro" color={tone}>
-            {formatDate(startDate, 'shortWeekday')}
-          </Text>
-          <Text variant="section" color={tone}>
-            {Number(startDate.slice(8))}
-          </Text>
-        </Column>
+        <View accessible role="img" aria-label={formatDate(startDate)}>
+          <DayTile date={startDate} tone={TONE_BY_KIND[kind]} />
+        </View>
       }
     />
   );
@@ -77,13 +70,6 @@ export function CalendarItemRows({
 }
 
 const useStyles = createStyles(() => ({
-  dateTile: {
-    minWidth: 44,
-    paddingHorizontal: 4,
-    paddingTop: 5,
-    paddingBottom: 1,
-    borderRadius: RADIUS.field,
-  },
   toggle: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -7,8 +7,9 @@ import {
   type Term,
 } from '@nextbell/contract';
 import type { CalendarEntry } from '@nextbell/contract/calendarEntries';
+import { uniqBy } from 'es-toolkit/array';
 import { t } from 'i18next';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import type { Tone } from '@/shared/design-system/tokens';
 import { localizeText } from '@/shared/i18n/format';
 import { getTermWeekRange } from '@/shared/schedule/calendar';
@@ -118,7 +119,7 @@ export function listCalendarItems(schedule: Schedule, entries: CalendarEntry[]):
     ...entries.flatMap(listEntryItems),
   ];
   return sortBy(
-    uniqueBy(items, item => item.id),
+    uniqBy(items, item => item.id),
     item => Date.parse(item.startDate),
   );
 }

@@ -1,8 +1,8 @@
 import { schoolDateSchema } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatSlots, getVenueLink, MeetingSheet } from '@/features/schedule';
-import { uniqueBy } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -69,7 +69,7 @@ export function CourseFacts({
   const nextMeeting = findNextCourseMeeting(schedule, course.id, now);
   const linkedMeetings = linkedDate ? listCourseMeetingsOn(schedule, course.id, linkedDate) : [];
   const meetings = linkedMeetings.length === 0 && nextMeeting ? [nextMeeting] : linkedMeetings;
-  const venueSlots = uniqueBy(course.slots, getVenueKey);
+  const venueSlots = uniqBy(course.slots, getVenueKey);
   if (venueSlots.length + course.teachers.length === 0) return null;
 
   function formatVenueTimes(slot: ScheduledSlot): string {

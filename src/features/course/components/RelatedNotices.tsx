@@ -1,9 +1,9 @@
 import { toInstant } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { NewsRows, useNews } from '@/features/news';
-import { uniqueBy } from '@/shared/collections';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
@@ -27,7 +27,7 @@ export function RelatedNotices({ schedule, course }: CourseTabProps): ReactNode 
   const cuts = notices.filter(notice =>
     disruptsCourse(schedule, notice, course.id, toInstant(today)),
   );
-  const posts = uniqueBy(news.result.data?.posts ?? [], post => post.id)
+  const posts = uniqBy(news.result.data?.posts ?? [], post => post.id)
     .filter(post => mentionsCourse(post.title, course))
     .slice(0, MAX_POST_COUNT);
   if (cuts.length + posts.length === 0) return null;

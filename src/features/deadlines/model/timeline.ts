@@ -7,10 +7,11 @@ import {
   type Interval,
   type Term,
 } from '@nextbell/contract';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { sortBy } from '@/shared/collections';
 import { getTermWeekRange, getWeekRange } from '@/shared/schedule/calendar';
 import type { DatedItem } from '@/shared/schedule/datedItem';
-import { sumBy } from '@/shared/sum';
 
 export const CATEGORIES = ['tasks', 'exams', 'school', 'library', 'activities', 'notices'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -62,7 +63,7 @@ export interface TermWeek extends DeadlineWeek {
 
 /** The items that have a date, in time order. */
 export function listDeadlines(items: DatedItem[]): Deadline[] {
-  const deadlines = uniqueBy(items, ({ id }) => id).flatMap(item => {
+  const deadlines = uniqBy(items, ({ id }) => id).flatMap(item => {
     const { interval } = item;
     if (!interval) return [];
     const category = CATEGORY_BY_KIND[item.kind];

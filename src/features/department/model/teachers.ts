@@ -1,7 +1,7 @@
 import { normalizeText } from '@nextbell/contract';
 import type { FacultyMember } from '@nextbell/contract/boards';
 import { DEPARTMENTS, type Department } from '@nextbell/contract/campus/sitePages';
-import { uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 
 export interface Teacher {
@@ -43,7 +43,7 @@ export function listTeachers(faculty: FacultyMember[], courses: ScheduledCourse[
     ...faculty.map(member => member.name),
     ...courses.flatMap(course => course.teachers),
   ];
-  return uniqueBy(names, normalizeText)
+  return uniqBy(names, normalizeText)
     .filter(name => !PLACEHOLDER_NAME_PATTERN.test(name))
     .map(name => buildTeacher(name, faculty, courses));
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, toSchoolDate, type Instant } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import type { LibraryPhoto } from '@/device/media';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import { findNextMeeting, listActiveMeetingsOn } from '@/shared/schedule/meetings';
 import type { Meeting, Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import type { Photo } from './photo';
@@ -25,7 +26,7 @@ export function listMeetingsNear(schedule: Schedule, instant: Instant): Meeting[
     CLASS_MARGIN_MS,
     ...meetings.map(meeting => getDistanceMs(meeting, instant)),
   );
-  return uniqueBy(
+  return uniqBy(
     meetings.filter(meeting => getDistanceMs(meeting, instant) <= maxDistanceMs),
     meeting => meeting.course.id,
   );

@@ -7,12 +7,12 @@ import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Note } from '@/shared/sync';
 import { FolderOverview } from '../components/FolderOverview';
 import { NoteList } from '../components/NoteList';
 import { useNotes } from '../data/notes';
-import { useNoteIndexing } from '../data/useNoteIndexing';
-import { searchNotes } from '../model/noteSearch';
+import { getNoteIndex, searchNotes } from '../model/noteSearch';
 
 function SearchResults({ notes, query }: { notes: readonly Note[]; query: string }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function NotesScreen(): ReactNode {
   const navigate = useNavigate();
   const notes = useNotes();
   const [query, setQuery] = useState('');
-  useNoteIndexing(notes);
+  useBackgroundBatches(notes, getNoteIndex);
 
   return (
     <Screen

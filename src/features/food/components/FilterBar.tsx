@@ -1,12 +1,9 @@
 import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { setMembership } from '@/shared/collections';
-import { Chip } from '@/shared/design-system/Chip';
+import { Chip, ChipRow } from '@/shared/design-system/Chip';
 import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
-import { createStyles } from '@/shared/design-system/theme';
-import { PAGE_MARGIN } from '@/shared/design-system/tokens';
 import { formatPriceLevel } from '../model/categories';
 import { FILTER_FLAGS, type FoodFilters } from '../model/filters';
 
@@ -17,7 +14,6 @@ interface FilterBarProps {
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [openNowChip, ...otherChips] = FILTER_FLAGS.map(flag => {
     const isSelected = filters.flags.includes(flag);
     return (
@@ -34,13 +30,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   });
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       {openNowChip}
       <ChoiceChip
         label={t('food.filter.category')}
@@ -58,11 +48,6 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         onChange={maxPriceLevel => onChange({ ...filters, maxPriceLevel })}
       />
       {otherChips}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const useStyles = createStyles(() => ({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
-  chips: { gap: 8, paddingHorizontal: PAGE_MARGIN },
-}));

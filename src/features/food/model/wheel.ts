@@ -1,5 +1,5 @@
 import { normalizeText } from '@nextbell/contract';
-import { uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
 import { buildPath } from '@/shared/navigation/link';
 
 export const MIN_OPTION_COUNT = 2;
@@ -19,7 +19,7 @@ export function cleanOptions(texts: string[]): string[] {
   const options = texts
     .map(cleanOption)
     .filter(option => option && option.length <= MAX_OPTION_LENGTH);
-  return uniqueBy(options, normalizeText).slice(0, MAX_OPTION_COUNT);
+  return uniqBy(options, normalizeText).slice(0, MAX_OPTION_COUNT);
 }
 
 export type OptionError = 'blank' | 'tooLong' | 'duplicate' | 'full';

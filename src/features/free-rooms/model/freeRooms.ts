@@ -9,7 +9,8 @@ import {
   type SchoolDate,
 } from '@nextbell/contract';
 import type { RoomUsage, VenueBooking } from '@nextbell/contract/lookups';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
+import { sortBy } from '@/shared/collections';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
 import { getPeriodInterval } from '@/shared/schedule/periodInterval';
 import { estimateWalkBetweenVenues, type Venue } from '@/shared/schedule/travel';
@@ -70,7 +71,7 @@ function listClassIntervals(
 export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeRoom[] {
   const { campusId, usages, bookings, favouriteIds } = sources;
   const date = toSchoolDate(instant);
-  const classrooms = uniqueBy(usages.filter(isClassroom), usage => usage.room.label);
+  const classrooms = uniqBy(usages.filter(isClassroom), usage => usage.room.label);
 
   const freeRooms = classrooms.flatMap(({ id, room, capacity }): FreeRoom[] => {
     // The SIS can list one room under several ids.

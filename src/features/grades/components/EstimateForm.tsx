@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GradingItem } from '@/features/syllabus';
@@ -8,7 +9,6 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive, joinList } from '@/shared/i18n/format';
-import { sumBy } from '@/shared/sum';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';

@@ -2,19 +2,13 @@ import { HOUR_MS, toSchoolDate } from '@nextbell/contract';
 import { getGradesCall } from '@nextbell/contract/grades';
 import * as z from 'zod/mini';
 import { profileQuery } from '@/features/schedule';
-import type { Query } from '@/shared/api/query';
+import { defineQueryRecord, type Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';
-import { defineRecord } from '@/shared/storage/record';
 import { getEarliestEntryYear } from '../model/entryYear';
 import { gradeHistorySchema, mergeGradeReport, type GradeHistory } from '../model/gradeHistory';
 import { getTermYear } from '../model/terms';
 
-const gradeHistoryRecord = defineRecord({
-  key: 'query/grades',
-  version: 1,
-  schema: z.nullable(gradeHistorySchema),
-  initialValue: null,
-});
+const gradeHistoryRecord = defineQueryRecord('grades', gradeHistorySchema);
 
 async function fetchGradeHistory(
   { api, campusData, device, records }: Runtime,

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import { sortBy } from '@/shared/collections';
-import { sumBy, sumCredits } from '@/shared/sum';
+import { sumCredits } from '@/shared/schedule/credits';
 import { isFailing, MAX_SCORE, PASS_SCORE } from './marks';
 import type { Attempt, Transcript, TranscriptTerm } from './transcript';
 

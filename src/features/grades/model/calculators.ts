@@ -1,4 +1,4 @@
-import { sumBy } from '@/shared/sum';
+import { sumBy } from 'es-toolkit/math';
 import { MAX_SCORE } from './marks';
 
 /** Absorbs floating-point error, so that exactly 100 is reachable and 90.6 is not rounded to 90.7. */

@@ -5,8 +5,9 @@ import {
   type GradeReport,
   type TermGrades,
 } from '@nextbell/contract/grades';
+import { uniqBy } from 'es-toolkit/array';
 import * as z from 'zod/mini';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import { getTermRank } from './terms';
 
 /** All reports so far, merged. */
@@ -42,7 +43,7 @@ export function mergeGradeReport(
     const storedKeys = listMarkKeys(findStoredTerm(term));
     return listMarkKeys(term).some(key => !storedKeys.includes(key));
   });
-  const terms = uniqueBy([...refreshedTerms, ...(history?.terms ?? [])], term => term.termId);
+  const terms = uniqBy([...refreshedTerms, ...(history?.terms ?? [])], term => term.termId);
 
   return {
     terms: sortBy(terms, term => getTermRank(term.termId)),

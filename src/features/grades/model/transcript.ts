@@ -7,8 +7,8 @@ import {
   type GradeReport,
   type TermGrades,
 } from '@nextbell/contract/grades';
-import { uniqueBy } from '@/shared/collections';
-import { sumCredits } from '@/shared/sum';
+import { uniqBy } from 'es-toolkit/array';
+import { sumCredits } from '@/shared/schedule/credits';
 import { completesCourse, earnsCredits, isFailing, parseMark, type Mark } from './marks';
 import { getTermNumber } from './terms';
 
@@ -80,7 +80,7 @@ export function buildTranscript(report: GradeReport, catalog: CatalogEntries): T
 /** A course earns its credits once, however often it was passed. */
 export function countEarnedCredits(attempts: Attempt[]): number {
   const passedAttempts = attempts.filter(attempt => earnsCredits(attempt.final));
-  return sumCredits(uniqueBy(passedAttempts, attempt => attempt.subjectId));
+  return sumCredits(uniqBy(passedAttempts, attempt => attempt.subjectId));
 }
 
 export type MakeUpState = 'madeUp' | 'retaking' | 'outstanding';
@@ -100,5 +100,5 @@ export function listCoursesToMakeUp(transcript: Transcript): Attempt[] {
   const fails = transcript.attempts.filter(
     attempt => isFailing(attempt.final) && getMakeUpState(transcript, attempt) !== 'madeUp',
   );
-  return uniqueBy(fails.reverse(), attempt => attempt.subjectId);
+  return uniqBy(fails.reverse(), attempt => attempt.subjectId);
 }

@@ -12,7 +12,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { Deferred } from '@/shared/runtime/Deferred';
-import { sumCredits } from '@/shared/sum';
+import { sumCredits } from '@/shared/schedule/credits';
 import { GradeRow } from '../components/GradeRow';
 import { MarkAnalysis } from '../components/MarkAnalysis';
 import { HiddenMarksState, TranscriptState, type GradesProps } from '../components/TranscriptState';

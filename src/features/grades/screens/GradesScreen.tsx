@@ -9,7 +9,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { destinations } from '@/shared/navigation/destinations';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
-import { sumCredits } from '@/shared/sum';
+import { sumCredits } from '@/shared/schedule/credits';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { AverageCard } from '../components/AverageCard';
 import { GradeOptions } from '../components/GradeOptions';

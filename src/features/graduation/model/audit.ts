@@ -1,7 +1,8 @@
 import type { LocalizedText } from '@nextbell/contract';
 import type { Threshold } from '@nextbell/contract/campus/curricula';
 import { getCourseKey } from '@nextbell/contract/grades';
-import { sumBy, sumCredits } from '@/shared/sum';
+import { sumBy } from 'es-toolkit/math';
+import { sumCredits } from '@/shared/schedule/credits';
 import { assignGroups, type AuditCourse, type Standing, type TakenCourse } from './courses';
 import { summarizeCredits, type CreditSummary } from './credits';
 import { projectGraduation, type Projection } from './projection';

@@ -1,7 +1,8 @@
 import type { Course } from '@nextbell/contract';
 import { getCourseKey, type CatalogEntries } from '@nextbell/contract/grades';
+import { uniqBy } from 'es-toolkit/array';
 import { completesCourse, earnsCredits, getTermNumber, type Attempt } from '@/features/grades';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import type { Rules } from './rules';
 import type { AuditSettings } from './settings';
 
@@ -107,7 +108,7 @@ export function assignGroups(
 ): AuditCourse[] {
   const groups = listGroups(rules);
   const byCertainty = sortBy(courses, course => STANDINGS.indexOf(course.standing));
-  return uniqueBy(byCertainty, course => course.subjectId).map(course => {
+  return uniqBy(byCertainty, course => course.subjectId).map(course => {
     const chosenGroup = groups.find(group => group === settings.groupBySubjectId[course.subjectId]);
     return { ...course, group: chosenGroup ?? classifyCourse(course, rules) };
   });

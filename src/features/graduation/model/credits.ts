@@ -1,5 +1,6 @@
 import { LANGUAGE_FIELD_ID, type GeneralField } from '@nextbell/contract/campus/curricula';
-import { sumBy, sumCredits } from '@/shared/sum';
+import { sumBy } from 'es-toolkit/math';
+import { sumCredits } from '@/shared/schedule/credits';
 import type { AuditCourse } from './courses';
 import { CREDIT_CATEGORIES, type CreditCategory, type Rules } from './rules';
 

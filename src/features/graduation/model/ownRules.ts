@@ -1,6 +1,6 @@
 import { getCourseKey } from '@nextbell/contract/grades';
+import { uniqBy } from 'es-toolkit/array';
 import { isInvalidNumberInput, parseNumberInput } from '@/features/grades';
-import { uniqueBy } from '@/shared/collections';
 import { MAX_NAME_LENGTH, MAX_TOTAL_CREDITS, type OwnRules } from './settings';
 
 export const MAX_OWN_COURSE_COUNT = 150;
@@ -14,7 +14,7 @@ function parseCourseNames(text: string): string[] {
   const names = text
     .split(/[\r\n]+/)
     .map(line => line.replace(/^\s*([-*•]|\d+[.)、])\s*/, '').trim());
-  return uniqueBy(names.filter(Boolean), getCourseKey);
+  return uniqBy(names.filter(Boolean), getCourseKey);
 }
 
 /** An empty credit field counts as 0. */

@@ -1,7 +1,7 @@
 import type { SchoolDate } from '@nextbell/contract';
 import { ROC_YEAR_OFFSET } from '@nextbell/contract/campus/calendar';
 import { getTermNumber, getTermYear } from '@/features/grades';
-import { sumCredits } from '@/shared/sum';
+import { sumCredits } from '@/shared/schedule/credits';
 import type { AuditCourse } from './courses';
 import type { Rules } from './rules';
 

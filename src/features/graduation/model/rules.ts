@@ -11,8 +11,8 @@ import {
 } from '@nextbell/contract/campus/curricula';
 import { curricula } from '@nextbell/contract/campus/scienceCurricula';
 import { getCourseKey } from '@nextbell/contract/grades';
-import { uniqueBy } from '@/shared/collections';
-import { sumCredits } from '@/shared/sum';
+import { uniqBy } from 'es-toolkit/array';
+import { sumCredits } from '@/shared/schedule/credits';
 import { OWN_CURRICULUM_ID, type AuditSettings } from './settings';
 
 export const CREDIT_CATEGORIES = ['required', 'elective', 'genEd', 'free'] as const;
@@ -121,7 +121,7 @@ export function resolveRules(
     creditsByCategory: { required, elective, genEd, free: totalCredits - assignedCredits },
     generalFields: university.generalFields,
     flexibleGeneralCredits: university.flexibleGeneralCredits,
-    requiredCourses: uniqueBy(requiredCourses, course => course.keys.join()),
+    requiredCourses: uniqBy(requiredCourses, course => course.keys.join()),
     thresholds: [
       ...university.thresholds,
       ...(needsServiceLearning ? [SERVICE_LEARNING] : []),

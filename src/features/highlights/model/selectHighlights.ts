@@ -1,5 +1,6 @@
 import { countDaysBetween, DAY_MS, toSchoolDate, type Instant } from '@nextbell/contract';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
+import { sortBy } from '@/shared/collections';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 
 /** A notice with no date may concern any day, so it ranks behind only today and tomorrow. */
@@ -27,7 +28,7 @@ export function selectHighlights(
     item => item.interval?.start ?? now + UNDATED_RANK_OFFSET_MS,
   );
   // A cut that repeats on several days shows its next occurrence only.
-  const distinctItems = uniqueBy(byStart, item =>
+  const distinctItems = uniqBy(byStart, item =>
     item.kind === 'cut' ? (item.url ?? item.id) : item.id,
   );
   return sortBy(distinctItems, item => Number(item.kind !== 'closure'));

@@ -1,5 +1,6 @@
 import type { SchoolDate } from '@nextbell/contract';
 import { LEAVE_TYPES, MAX_REASON_LENGTH } from '@nextbell/contract/leave';
+import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -9,7 +10,6 @@ import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
 import { FieldError, TextField } from '@/shared/design-system/TextField';
 import type { Schedule } from '@/shared/schedule/types';
-import { sumBy } from '@/shared/sum';
 import type { DraftError, LeaveDraft } from '../model/draft';
 import { changeRange } from '../model/initialDraft';
 import { AttachmentField } from './AttachmentField';

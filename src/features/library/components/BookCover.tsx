@@ -1,9 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { COURSE_TONES, RADIUS } from '@/shared/design-system/tokens';
-import { sumBy } from '@/shared/sum';
 
 /** A drawn cover with the title's first character. A title has the same color on every screen. */
 export function BookCover({ title, isLarge }: { title: string; isLarge?: boolean }): ReactNode {

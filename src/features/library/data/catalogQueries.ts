@@ -9,7 +9,7 @@ import {
 } from '@nextbell/contract/libraryCatalog';
 import DataLoader from 'dataloader';
 import * as z from 'zod/mini';
-import { defineQuery, type Query } from '@/shared/api/query';
+import { defineQuery, defineQueryRecord, type Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 
@@ -34,12 +34,7 @@ const getIsbnLoader = memoizeByKey(
 /** `isbn` has 13 digits. */
 export function getIsbnLookupQuery(isbn: string): Query<IsbnLookup> {
   return {
-    record: {
-      key: `query/isbnLookup/${isbn}`,
-      version: 1,
-      schema: z.nullable(isbnLookupSchema),
-      initialValue: null,
-    },
+    record: defineQueryRecord(`isbnLookup/${isbn}`, isbnLookupSchema),
     staleTimeMs: 10 * MINUTE_MS,
     fetch: runtime => getIsbnLoader(runtime).load(isbn),
   };

@@ -5,9 +5,9 @@ import {
   type SearchPage,
 } from '@nextbell/contract/libraryCatalog';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit/array';
 import { getQueryClient } from '@/shared/api/queryClient';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
-import { uniqueBy } from '@/shared/collections';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 const RETENTION_MS = 10 * MINUTE_MS;
@@ -39,7 +39,7 @@ export function useCatalogSearch(text: string, field: SearchField): CatalogSearc
     getQueryClient(runtime),
   );
   const pages = data?.pages ?? [];
-  const books = uniqueBy(
+  const books = uniqBy(
     pages.flatMap(page => page.books),
     book => book.id,
   );

@@ -1,8 +1,8 @@
 import { CAMPUS_IDS, type CampusData, type LocalizedText } from '@nextbell/contract';
 import { parseRoom } from '@nextbell/contract/campus/room';
 import { roomNames } from '@nextbell/contract/campus/roomList';
+import { uniqBy } from 'es-toolkit/array';
 import { getOfficeVenue } from '@/features/directory';
-import { uniqueBy } from '@/shared/collections';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import type { Venue } from '@/shared/schedule/travel';
 import type { Schedule } from '@/shared/schedule/types';
@@ -48,7 +48,7 @@ export const listEntries = memoizeByKey((schedule: Schedule): MapEntry[] => {
   const { campusData } = schedule;
   const buildings = CAMPUS_IDS.flatMap(campusId => listTargets(campusData, campusId));
   const rooms = listRoomVenues(schedule).flatMap(venue => findVenueTarget(campusData, venue) ?? []);
-  return uniqueBy(
+  return uniqBy(
     [...buildings.map(createEntry), ...listOfficeEntries(campusData), ...rooms.map(createEntry)],
     ({ id }) => id,
   );

@@ -6,10 +6,10 @@ import {
   type Instant,
   type Position,
 } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import { t } from 'i18next';
 import type { EventVenue } from '@/features/events';
 import type { FreeRoom } from '@/features/free-rooms';
-import { uniqueBy } from '@/shared/collections';
 import type { IconName } from '@/shared/design-system/Icon';
 import type { Tone } from '@/shared/design-system/tokens';
 import { formatInterval, joinDetails, localizeText } from '@/shared/i18n/format';
@@ -94,7 +94,7 @@ export function listStopItems(campusData: CampusData, campusId: CampusId): Layer
     { mode: 'bike', icon: 'bicycle-outline', tone: 'orange', stops: campus.bikeStations },
   ] as const;
   return groups.flatMap(({ mode, icon, tone, stops }) =>
-    uniqueBy(stops, ({ name }) => name.zh).map(({ id, name, position }) => ({
+    uniqBy(stops, ({ name }) => name.zh).map(({ id, name, position }) => ({
       id: `${mode}/${id}`,
       title: localizeText(name),
       subtitle: joinDetails(

@@ -1,6 +1,7 @@
 import { toSchoolDate, type CampusId, type Instant } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import { t } from 'i18next';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import { localizeText } from '@/shared/i18n/format';
 import { listActiveMeetingsOn } from '@/shared/schedule/meetings';
 import { getDistanceMeters } from '@/shared/schedule/travel';
@@ -54,7 +55,7 @@ export function listOrigins(schedule: Schedule, target: MapTarget, now: Instant)
     }));
   return [
     ...listClassOrigins(schedule, target, now),
-    ...uniqueBy(stops, ({ label }) => label),
+    ...uniqBy(stops, ({ label }) => label),
     ...footprints,
   ];
 }

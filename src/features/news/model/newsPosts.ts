@@ -1,7 +1,7 @@
 import { addDays, toSchoolDate, type SchoolDate } from '@nextbell/contract';
 import type { BoardTopic, Post } from '@nextbell/contract/boards';
+import { uniqBy } from 'es-toolkit/array';
 import type { TrackedFeed } from '@/features/boards';
-import { uniqueBy } from '@/shared/collections';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 
 const UNREAD_BACKLOG_DAYS = 7;
@@ -21,7 +21,7 @@ const sortPosts = memoizeByKey(({ posts, arrivalTimes }: TrackedFeed<Post>): Pos
 /** The posts of `boardIds`, or of every board if it is null. Newest first, without cross-posts. */
 export function listBoardPosts(feed: TrackedFeed<Post> | null, boardIds: string[] | null): Post[] {
   const posts = feed ? sortPosts(feed) : [];
-  return uniqueBy(
+  return uniqBy(
     boardIds ? posts.filter(post => boardIds.includes(post.boardId)) : posts,
     post => post.id,
   );

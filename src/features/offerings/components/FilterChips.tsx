@@ -1,11 +1,8 @@
 import { CAMPUS_IDS } from '@nextbell/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Chip } from '@/shared/design-system/Chip';
+import { Chip, ChipRow } from '@/shared/design-system/Chip';
 import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
-import { createStyles } from '@/shared/design-system/theme';
-import { PAGE_MARGIN } from '@/shared/design-system/tokens';
 import { listWeekdays } from '@/shared/design-system/weekGridLayout';
 import { formatWeekday, joinDetails } from '@/shared/i18n/format';
 import { formatCampusName } from '@/shared/schedule/format';
@@ -27,15 +24,8 @@ export const FilterChips = memo(function FilterChips({
   onChange,
 }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       <Chip
         role="checkbox"
         label={t('offerings.filter.fits')}
@@ -72,11 +62,6 @@ export const FilterChips = memo(function FilterChips({
         value={filters.period}
         onChange={period => onChange({ ...filters, period })}
       />
-    </ScrollView>
+    </ChipRow>
   );
 });
-
-const useStyles = createStyles(() => ({
-  scroller: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
-  chips: { gap: 8, paddingHorizontal: PAGE_MARGIN },
-}));

@@ -1,5 +1,5 @@
 import type { CatalogPart, Offering } from '@nextbell/contract/offerings';
-import { sumBy } from '@/shared/sum';
+import { sumBy } from 'es-toolkit/math';
 
 export interface Catalog {
   /** Distinct, with the student's own department first. */

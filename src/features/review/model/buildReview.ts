@@ -10,12 +10,12 @@ import {
   type Instant,
   type SchoolDate,
 } from '@nextbell/contract';
+import { sumBy } from 'es-toolkit/math';
 import type { Transcript } from '@/features/grades';
 import { getStreak, sumMinutes, type StudySession } from '@/features/timer';
 import { sortBy } from '@/shared/collections';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
-import { sumBy } from '@/shared/sum';
 import type { Task } from '@/shared/sync';
 import type { CourseRanking, RankedCourse, ReviewCard, StatisticCard } from './types';
 

@@ -1,4 +1,4 @@
-import { sumBy } from '@/shared/sum';
+import { sumBy } from 'es-toolkit/math';
 
 /** Upper estimates for bold system type, in ems. */
 const FULL_WIDTH_ADVANCE = 1.02;

@@ -1,5 +1,5 @@
 import type { AcademicCalendar, CalendarEvent, CampusData } from '@nextbell/contract';
-import { uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
 
 /** The kinds that a published calendar lists completely. */
 const PUBLISHED_KINDS: CalendarEvent['kind'][] = ['holiday', 'makeupDay'];
@@ -21,8 +21,8 @@ export function mergeCalendars(
   }
 
   return {
-    terms: uniqueBy([...published.terms, ...bundled.terms], term => term.id).sort(
-      (first, second) => (first.startDate < second.startDate ? -1 : 1),
+    terms: uniqBy([...published.terms, ...bundled.terms], term => term.id).sort((first, second) =>
+      first.startDate < second.startDate ? -1 : 1,
     ),
     events: [...published.events, ...bundled.events.filter(event => !isReplaced(event))],
   };

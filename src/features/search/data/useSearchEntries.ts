@@ -1,5 +1,5 @@
 import { type Post } from '@nextbell/contract/boards';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listUniquePosts, useSavedPosts, type Topic } from '@/features/boards';
 import { facultyTopic } from '@/features/department';
@@ -7,6 +7,7 @@ import { eventsTopic } from '@/features/events';
 import { ownPlacesRecord } from '@/features/food';
 import { gradesQuery } from '@/features/grades';
 import { newsTopic } from '@/features/news';
+import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import { noteCollection, taskCollection, useSyncedItems } from '@/shared/sync';
@@ -21,8 +22,6 @@ import {
   listTaskEntries,
 } from '../model/studyEntries';
 
-const INDEX_BATCH_SIZE = 200;
-
 /** Reads the record instead of the query, so that searching sends no request. */
 function useCachedPosts<Item extends Post>(topic: Topic<Item>): Item[] {
   const feed = useRecord(topic.query.record);
@@ -31,19 +30,6 @@ function useCachedPosts<Item extends Post>(topic: Topic<Item>): Item[] {
     () => listUniquePosts({ posts: [...(feed?.posts ?? []), ...savedPosts] }),
     [feed, savedPosts],
   );
-}
-
-/** Indexes in small batches before the first keystroke. Returns a function that cancels it. */
-function startIndexing(entriesByGroup: EntriesByGroup): () => void {
-  const remainingEntries = Object.values(entriesByGroup).flat();
-  let timer = setTimeout(indexBatch, 0);
-
-  function indexBatch(): void {
-    for (const entry of remainingEntries.splice(-INDEX_BATCH_SIZE)) getEntryIndex(entry);
-    if (remainingEntries.length > 0) timer = setTimeout(indexBatch, 0);
-  }
-
-  return () => clearTimeout(timer);
 }
 
 /** Everything searchable that is stored on the phone. Null until tasks and notes are loaded. */
@@ -75,6 +61,11 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
     };
   }, [t, schedule, tasks, notes, faculty, news, events, gradeHistory, ownFoodPlaces]);
 
-  useEffect(() => (entriesByGroup ? startIndexing(entriesByGroup) : undefined), [entriesByGroup]);
+  // Indexes ahead of the first keystroke.
+  const allEntries = useMemo(
+    () => (entriesByGroup ? Object.values(entriesByGroup).flat() : []),
+    [entriesByGroup],
+  );
+  useBackgroundBatches(allEntries, getEntryIndex);
   return entriesByGroup;
 }

@@ -1,5 +1,5 @@
 import type { CampusEvent, FacultyMember, Post } from '@nextbell/contract/boards';
-import { uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
 import {
   formatInterval,
   formatRelativeDate,
@@ -23,7 +23,7 @@ export function listTeacherEntries(
     ...courses.flatMap(({ teachers }) => teachers),
     ...faculty.map(({ name }) => name),
   ].filter(name => !PLACEHOLDER_NAME_PATTERN.test(name));
-  return uniqueBy(names, name => name).map(name => {
+  return uniqBy(names, name => name).map(name => {
     const member = faculty.find(candidate => candidate.name === name);
     const taughtCourses = courses.filter(({ teachers }) => teachers.includes(name));
     const courseNames = taughtCourses.flatMap(course => [course.name, course.nameEn]);

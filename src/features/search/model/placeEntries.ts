@@ -2,9 +2,9 @@ import { CAMPUS_IDS, type CampusData, type CampusId, type LocalizedText } from '
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { parseRoom } from '@nextbell/contract/campus/room';
 import { roomNames } from '@nextbell/contract/campus/roomList';
+import { uniqBy } from 'es-toolkit/array';
 import { getOfficeVenue } from '@/features/directory';
 import { mergePlaces } from '@/features/food';
-import { uniqueBy } from '@/shared/collections';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { buildMapParams } from '@/shared/navigation/mapLink';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
@@ -38,7 +38,7 @@ export const listRoomEntries = memoizeByKey(({ campusData, courses, homeCampusId
       }),
     };
   });
-  return uniqueBy(entries, ({ id }) => id);
+  return uniqBy(entries, ({ id }) => id);
 });
 
 interface Place extends Pick<SearchResult, 'icon' | 'tone' | 'target'> {

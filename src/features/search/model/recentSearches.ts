@@ -1,5 +1,5 @@
+import { uniqBy } from 'es-toolkit/array';
 import * as z from 'zod/mini';
-import { uniqueBy } from '@/shared/collections';
 import { defineRecord } from '@/shared/storage/record';
 
 export const MAX_RECENT_SEARCH_COUNT = 6;
@@ -16,6 +16,6 @@ export const recentSearchesRecord = defineRecord({
 export function addRecentSearch(recentSearches: string[], query: string): string[] {
   const normalizedQuery = query.trim().replace(/\s+/g, ' ');
   if (normalizedQuery === '' || normalizedQuery.length > MAX_QUERY_LENGTH) return recentSearches;
-  const queries = uniqueBy([normalizedQuery, ...recentSearches], text => text.toLowerCase());
+  const queries = uniqBy([normalizedQuery, ...recentSearches], text => text.toLowerCase());
   return queries.slice(0, MAX_RECENT_SEARCH_COUNT);
 }

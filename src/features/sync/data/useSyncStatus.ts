@@ -1,9 +1,9 @@
 import type { Instant } from '@nextbell/contract';
+import { sumBy } from 'es-toolkit/math';
 import { useStore } from 'zustand';
 import { useIsOnline } from '@/shared/api/useIsOnline';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
-import { sumBy } from '@/shared/sum';
 import { getSyncStatusStore, lastSyncedAtRecord } from '@/shared/sync/status';
 
 interface SyncStatus {

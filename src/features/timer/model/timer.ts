@@ -6,8 +6,8 @@ import {
   type Instant,
   type Interval,
 } from '@nextbell/contract';
+import { sumBy } from 'es-toolkit/math';
 import * as z from 'zod/mini';
-import { sumBy } from '@/shared/sum';
 
 /** Ends a stopwatch that was left running. */
 export const STOPWATCH_LIMIT_MS = 12 * HOUR_MS;

@@ -1,7 +1,7 @@
 import { isDateInRange, type DateRange, type SchoolDate, type Term } from '@nextbell/contract';
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { uniqueBy } from '@/shared/collections';
 import { Banner } from '@/shared/design-system/Banner';
 import { formatDate, formatWeekday, joinDetails, localizeText } from '@/shared/i18n/format';
 import type { DayPlan } from '../model/dayPlan';
@@ -64,7 +64,7 @@ export function PageBanners({ term, range, plans, onSelectDate }: PageBannersPro
 /** One banner per holiday, dated by its first day in `plans`. */
 export function HolidayBanners({ plans }: { plans: DayPlan[] }): ReactNode {
   useTranslation();
-  return uniqueBy(plans, plan => plan.holiday?.zh ?? '').map(
+  return uniqBy(plans, plan => plan.holiday?.zh ?? '').map(
     ({ date, holiday }) =>
       holiday && (
         <Banner

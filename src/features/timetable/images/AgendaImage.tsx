@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { formatWeekday, joinDetails } from '@/shared/i18n/format';
-import { sumBy } from '@/shared/sum';
 import { ImageText, type ImageSize, type TimetableImageProps } from './parts';
 
 const PAPER = '#FAF5EA';

@@ -1,8 +1,8 @@
 import type { BellTimes } from '@nextbell/contract';
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { WeekGridColumn } from '@/shared/design-system/weekGridLayout';
-import { sumBy } from '@/shared/sum';
 import type { PatternBlock } from '../model/weeklyPattern';
 
 export interface ImageSize {

@@ -1,6 +1,7 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { sortBy } from '@/shared/collections';
 import { Section } from '@/shared/design-system/Section';
 import { localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -21,7 +22,7 @@ export function StopSections({ transit, campusId, mode }: ModeProps): ReactNode 
   );
   if (mode === 'bike' || options.length === 0) return <TransitRows options={options} canPin />;
 
-  return uniqueBy(options, option => option.stop.name.zh).map(({ stop, walkMinutes }) => (
+  return uniqBy(options, option => option.stop.name.zh).map(({ stop, walkMinutes }) => (
     <Section
       key={stop.id}
       title={localizeText(stop.name)}

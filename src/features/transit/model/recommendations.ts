@@ -1,4 +1,5 @@
-import { sortBy, uniqueBy } from '@/shared/collections';
+import { uniqBy } from 'es-toolkit/array';
+import { sortBy } from '@/shared/collections';
 import type { BikeOption, RouteOption, TransitOption } from './options';
 
 const BUS_COUNT = 2;
@@ -14,7 +15,7 @@ export function sortByDeparture<Option extends TransitOption>(options: Option[])
 /** Several stops can serve one direction of a route; the nearest one is kept. */
 function listDirections(options: TransitOption[], mode: RouteOption['mode']): RouteOption[] {
   const routes = options.filter((option): option is RouteOption => option.mode === mode);
-  return sortByDeparture(uniqueBy(routes, ({ route, to }) => `${route.zh}/${to.zh}`));
+  return sortByDeparture(uniqBy(routes, ({ route, to }) => `${route.zh}/${to.zh}`));
 }
 
 function selectBuses(options: TransitOption[]): RouteOption[] {
@@ -39,7 +40,7 @@ function selectBikeStations(options: TransitOption[]): BikeOption[] {
 export function recommendOptions(options: TransitOption[], pinnedIds: string[]): TransitOption[] {
   const pinned = options.filter(option => pinnedIds.includes(option.id));
   const byDistance = sortBy(options, option => option.walkMinutes);
-  const trains = uniqueBy(listDirections(byDistance, 'metro'), train => train.route.zh);
+  const trains = uniqBy(listDirections(byDistance, 'metro'), train => train.route.zh);
   return [
     ...new Set([
       ...sortByDeparture(pinned),

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/shared/design-system/Layout';
 import { StatCard } from '@/shared/design-system/StatCard';
 import { listClashingCourses } from '@/shared/schedule/clashes';
+import { sumCredits } from '@/shared/schedule/credits';
 import type { Plan } from '../model/plan';
 
 export function PlanSummary({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();
   const activeCourses = plan.trialCourses.filter(course => !course.isCancelled);
-  const trialCredits = activeCourses.reduce((sum, course) => sum + course.credits, 0);
+  const trialCredits = sumCredits(activeCourses);
   const clashCount = activeCourses.filter(
     course => listClashingCourses(course, plan.courses).length > 0,
   ).length;

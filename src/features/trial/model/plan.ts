@@ -1,6 +1,6 @@
 import type { Offering } from '@nextbell/contract/offerings';
+import { sumCredits } from '@/shared/schedule/credits';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
-import { sumCredits } from '@/shared/sum';
 
 export interface TrialOffering extends Offering {
   /** The sort key of the wish list. */

@@ -1,7 +1,0 @@
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
-export function sumCredits(courses: readonly { credits: number }[]): number {
-  return sumBy(courses, course => course.credits);
-}
