@@ -59,7 +59,12 @@ export default defineConfig(({ mode }) => ({
         strictExecutionOrder: true,
         codeSplitting: {
           groups: [
-            { name: 'launch', tags: ['$initial'], entriesAware: true },
+            // The preview frame's style sheet must not reach the app.
+            {
+              name: 'launch',
+              tags: ['$initial'],
+              test: (path: string) => !path.includes('/dev/preview'),
+            },
             { name: 'app', test: isAppModule },
           ],
         },

@@ -1,14 +1,10 @@
 import { campusData as shippedCampusData } from '@nextbell/contract/campus/data';
 import { AppRegistry } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { registerApp } from '@/app/registerApp';
 import { name } from '../../app.json';
 import { devCampusData } from '../campusData';
 import { createBrowserDevice } from './device';
 import { getScene } from './scene';
-
-// Hides inactive tabs, as on a phone.
-enableScreens();
 
 registerApp(name, {
   device: createBrowserDevice(),

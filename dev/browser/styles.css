@@ -31,6 +31,11 @@ body :is([dir='auto'], input, textarea) {
   font-family: 'Inter Variable', 'PingFang TC', 'Noto Sans CJK TC', sans-serif;
 }
 
+/* An inactive tab lies behind the active one. As on a phone, its controls must not take the focus. */
+[aria-hidden='true'] :is(button, input, [tabindex]) {
+  visibility: hidden;
+}
+
 /* Text fields draw their own focus ring. */
 input,
 textarea {

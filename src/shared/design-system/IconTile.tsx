@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { createStyleCache } from './styleCache';
 import { useTheme } from './theme';
 import { RADIUS, type Tone } from './tokens';
 
@@ -8,6 +9,7 @@ const METRICS = {
   small: { width: 36, borderRadius: RADIUS.field, iconSize: 19 },
   large: { width: 56, borderRadius: RADIUS.card, iconSize: 24 },
 };
+const getTileStyle = createStyleCache();
 
 interface IconTileProps {
   icon: IconName;
@@ -22,7 +24,7 @@ export function IconTile({ icon, tone = 'accent', size = 'small' }: IconTileProp
     <Column
       align="center"
       justify="center"
-      style={{ width, height: width, borderRadius, backgroundColor }}
+      style={getTileStyle({ width, height: width, borderRadius, backgroundColor })}
     >
       <Icon name={icon} size={iconSize} color={tone} />
     </Column>

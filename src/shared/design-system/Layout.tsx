@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { createStyleCache } from './styleCache';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -13,15 +14,7 @@ interface RowProps extends StackProps {
   wraps?: boolean;
 }
 
-/** The renderer skips a style whose identity is unchanged, so each layout is created once. */
-const styleByLayoutKey = new Map<string, ViewStyle>();
-
-function getLayoutStyle(layout: ViewStyle): ViewStyle {
-  const key = Object.values(layout).join();
-  const style = styleByLayoutKey.get(key) ?? StyleSheet.create({ layout }).layout;
-  styleByLayoutKey.set(key, style);
-  return style;
-}
+const getLayoutStyle = createStyleCache();
 
 function renderStack(
   flexDirection: 'row' | undefined,

@@ -4,6 +4,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../runtime/Deferred';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -95,8 +96,10 @@ export function ScreenFrame({
             {aside}
           </ScrollView>
         )}
-        {floatingAction && <FloatingButton {...floatingAction} bottomInset={bottomInset} />}
-        <ToastHost bottomInset={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)} />
+        <Deferred>
+          {floatingAction && <FloatingButton {...floatingAction} bottomInset={bottomInset} />}
+          <ToastHost bottomInset={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)} />
+        </Deferred>
       </View>
     </KeyboardAvoidingView>
   );

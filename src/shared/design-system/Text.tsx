@@ -1,12 +1,13 @@
-import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { createStyles } from './theme';
+import { createStyleCache } from './styleCache';
+import { createStyles, resolveColor, useTheme } from './theme';
 import { TYPOGRAPHY, WORDMARK_FONT, type ForegroundColor } from './tokens';
 
 /** Titles are already large; both platforms scale them less than body text. */
 const MAX_TITLE_SCALE = 1.4;
 const MIN_TITLE_FONT_SIZE = 20;
+const getColorStyle = createStyleCache();
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -25,7 +26,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const styles = useStyles();
-  const colorStyles = useColorStyles();
+  const colorStyle = getColorStyle({ color: resolveColor(useTheme(), color) });
   return (
     <NativeText
       maxFontSizeMultiplier={
@@ -34,7 +35,7 @@ export function Text({
       style={[
         styles[variant],
         variant === 'wordmark' && WORDMARK_FONT,
-        colorStyles[color],
+        colorStyle,
         align && styles[align],
         isTabular && styles.tabular,
         style,
@@ -50,9 +51,4 @@ const useStyles = createStyles(() => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
-}));
-
-const useColorStyles = createStyles(({ text, tones }) => ({
-  ...mapValues(text, color => ({ color })),
-  ...mapValues(tones, ({ ink }) => ({ color: ink })),
 }));

@@ -18,6 +18,9 @@ import { PhotoGrid } from './PhotoGrid';
 import { ScopeCard } from './ScopeCard';
 import { useClassCamera } from './useClassCamera';
 
+/** Reserved while the tiles are deferred. */
+const ACTION_TILE_HEIGHT = 86;
+
 export interface CourseFolderProps {
   course: Pick<ScheduledCourse, 'id'>;
 }
@@ -66,25 +69,27 @@ export function CourseFolder({ course }: CourseFolderProps): ReactNode {
 
   return (
     <Column gap={SECTION_GAP}>
-      <Row wraps align="stretch">
-        <ActionTile
-          icon="camera-outline"
-          tone="green"
-          label={t('folders.takePhoto')}
-          onPress={openCamera}
-        />
-        <ActionTile
-          icon="create-outline"
-          tone="blue"
-          label={t('folders.newNote')}
-          onPress={() => openNewNote(course.id)}
-        />
-        <ActionTile
-          icon="images-outline"
-          tone="purple"
-          label={t('folders.import.title')}
-          onPress={() => navigate('photoImport', { courseId: course.id })}
-        />
+      <Row wraps align="stretch" style={{ minHeight: ACTION_TILE_HEIGHT }}>
+        <Deferred>
+          <ActionTile
+            icon="camera-outline"
+            tone="green"
+            label={t('folders.takePhoto')}
+            onPress={openCamera}
+          />
+          <ActionTile
+            icon="create-outline"
+            tone="blue"
+            label={t('folders.newNote')}
+            onPress={() => openNewNote(course.id)}
+          />
+          <ActionTile
+            icon="images-outline"
+            tone="purple"
+            label={t('folders.import.title')}
+            onPress={() => navigate('photoImport', { courseId: course.id })}
+          />
+        </Deferred>
       </Row>
       <FolderContents courseId={course.id} />
       {cameraSheets}

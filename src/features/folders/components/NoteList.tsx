@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
+import { FIRST_FRAME_ROW_COUNT, StagedRow } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
 import type { Note } from '@/shared/sync';
 import { NoteRow } from './NoteRow';
 
-const FIRST_FRAME_ROW_COUNT = 3;
 const DEFAULT_ROW_COUNT = 8;
 const PAGE_SIZE = 30;
 
@@ -31,8 +31,10 @@ export function NoteList({
 
   return (
     <RowGroup>
-      {notes.slice(0, hasPainted ? visibleCount : FIRST_FRAME_ROW_COUNT).map(note => (
-        <NoteRow key={note.id} note={note} today={today} {...rowProps} />
+      {notes.slice(0, hasPainted ? visibleCount : FIRST_FRAME_ROW_COUNT).map((note, index) => (
+        <StagedRow key={index} index={index}>
+          <NoteRow note={note} today={today} {...rowProps} />
+        </StagedRow>
       ))}
       {hasPainted && notes.length > visibleCount && (
         <Button

@@ -1,5 +1,5 @@
 import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { Chip, ChipRow } from '@/shared/design-system/Chip';

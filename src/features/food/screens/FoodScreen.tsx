@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { FilterControls } from '@/shared/design-system/FilterControls';
 import { GradientLink } from '@/shared/design-system/GradientLink';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -60,7 +61,7 @@ export function FoodScreen(): ReactNode {
   }
 
   const controls = (
-    <Column gap={8}>
+    <FilterControls>
       <Row>
         <Column isFlexible>
           <PlaceSearchField
@@ -77,12 +78,8 @@ export function FoodScreen(): ReactNode {
           onPress={() => setIsMapShown(!isMapShown)}
         />
       </Row>
-      <Column style={styles.controlRow}>
-        <Deferred>
-          <FilterBar filters={filters} onChange={setFilters} />
-        </Deferred>
-      </Column>
-    </Column>
+      <FilterBar filters={filters} onChange={setFilters} />
+    </FilterControls>
   );
   const emptyState = (
     <EmptyState
@@ -163,6 +160,6 @@ function PlaceSearchField({
 
 const useStyles = createStyles(() => ({
   mapPage: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  // Reserves the height of deferred controls.
+  // Reserves the height of the deferred sort control.
   controlRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
 }));

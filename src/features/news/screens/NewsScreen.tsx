@@ -5,6 +5,7 @@ import { FeedStatus, KeywordAlertsButton, NoMatches } from '@/features/boards';
 import { Button } from '@/shared/design-system/Button';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { FilterControls } from '@/shared/design-system/FilterControls';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
@@ -14,8 +15,8 @@ import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { localizeText } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { NewsRow } from '../components/NewsRow';
@@ -75,7 +76,6 @@ export function NewsScreen(): ReactNode {
     query,
     getSearchFields,
   );
-  const stagedBoards = useStagedItems(feed?.boards ?? [], 2);
 
   function renderEmptyState(): ReactNode {
     if (query.trim()) return <NoMatches />;
@@ -103,32 +103,34 @@ export function NewsScreen(): ReactNode {
       title={t('news.title')}
       isRefreshable
       actions={
-        <>
+        <Deferred>
           <Button variant="link" label={t('news.forms.title')} onPress={() => navigate('forms')} />
           <KeywordAlertsButton
             record={newsTopic.keywordsRecord}
             placeholder={t('news.keywordExample')}
           />
-        </>
+        </Deferred>
       }
       header={
         <>
           <Column gap={8}>
             {feed && <UnreadSummary unreadIds={news.unreadIds} />}
-            <SearchField label={t('news.search')} onChange={setQuery} />
-            <ChipGroup<string | symbol>
-              label={t('news.source')}
-              options={[
-                { value: ALL_SOURCES, label: t('common.all') },
-                { value: SAVED_SOURCE, label: t('news.saved') },
-                ...stagedBoards.map(({ id, name }) => ({
-                  value: id,
-                  label: localizeText(name),
-                })),
-              ]}
-              value={showsSaved ? SAVED_SOURCE : (board?.id ?? ALL_SOURCES)}
-              onChange={setSelectedSource}
-            />
+            <FilterControls>
+              <SearchField label={t('news.search')} onChange={setQuery} />
+              <ChipGroup<string | symbol>
+                label={t('news.source')}
+                options={[
+                  { value: ALL_SOURCES, label: t('common.all') },
+                  { value: SAVED_SOURCE, label: t('news.saved') },
+                  ...(feed?.boards ?? []).map(({ id, name }) => ({
+                    value: id,
+                    label: localizeText(name),
+                  })),
+                ]}
+                value={showsSaved ? SAVED_SOURCE : (board?.id ?? ALL_SOURCES)}
+                onChange={setSelectedSource}
+              />
+            </FilterControls>
           </Column>
           <FeedStatus result={news.result} />
           {posts.length === 0 && renderEmptyState()}
