@@ -12,7 +12,7 @@ import { disconnectNetwork } from './support/network';
 const getLockHeading = page => page.getByRole('heading', { name: 'Enter your passcode' });
 
 test.beforeEach(async ({ app, page }) => {
-  await app.signIn({ path: 'settings/lock', permission: 'granted' });
+  await app.signIn({ path: 'settings/lock' });
   await enableLock({ app, page });
 });
 
@@ -113,6 +113,12 @@ test.describe('reminders', () => {
   const findClassReminder = async app =>
     (await app.listNotifications()).find(({ channel }) => channel.id === 'class');
 
+  test.beforeEach(async ({ app }) => {
+    await app.openLink('today');
+    await app.pressButton('Turn on reminders');
+    await app.openLink('settings/lock');
+  });
+
   test('hide their details', async ({ app }) => {
     await expect
       .poll(() => findClassReminder(app))
@@ -121,7 +127,6 @@ test.describe('reminders', () => {
 
   test('show their details by choice', async ({ app, page }) => {
     await page.getByRole('switch', { name: 'Show details in reminders' }).click();
-    await app.launch();
 
     await expect.poll(async () => JSON.stringify(await findClassReminder(app))).toContain('G312');
   });

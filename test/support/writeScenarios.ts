@@ -3,7 +3,7 @@ import { createLibraryInput } from './calls';
 import { thirdYearLogin } from './logins';
 import { parseTaipeiTime } from './time';
 
-const LEAVE_APPLICATION = {
+export const LEAVE_APPLICATION = {
   date: '2026-10-21',
   periods: [6, 7],
   kindLabel: '病假',

@@ -6,6 +6,7 @@ import { extractText } from 'unpdf';
 import { expect } from 'vitest';
 import { test as backendTest } from '../../../test/support/backendTest';
 import { thirdYearLogin } from '../../../test/support/logins';
+import { LEAVE_APPLICATION } from '../../../test/support/writeScenarios';
 
 const test = backendTest.extend({
   callAsStudent: async ({ backend }, provide) => {
@@ -15,14 +16,6 @@ const test = backendTest.extend({
 });
 
 const GRADES_REQUEST = { firstYear: 113, today: '2026-10-20', closedTermIds: [] };
-const APPLICATION = {
-  date: '2026-10-21',
-  periods: [6, 7],
-  kindLabel: '病假',
-  officialGround: '',
-  reason: '看診',
-  attachment: null,
-};
 
 test('getGrades leaves only the current term open', async ({ callAsStudent }) => {
   const { terms } = await callAsStudent(getGradesCall, GRADES_REQUEST);
@@ -104,7 +97,7 @@ test('applyForLeave uploads official leave with its ground and attachment', asyn
   const attachment = { mimeType: 'application/pdf', base64: btoa('%PDF-1.4') };
 
   await callAsStudent(applyForLeaveCall, {
-    ...APPLICATION,
+    ...LEAVE_APPLICATION,
     kindLabel: '公假',
     officialGround: '兵役事宜',
     attachment,
@@ -123,7 +116,9 @@ test.for([
 ])(
   'applyForLeave refuses %j without writing',
   async ([fields, cause], { backend, callAsStudent }) => {
-    expect(await callAsStudent(applyForLeaveCall, { ...APPLICATION, ...fields })).toMatchObject({
+    expect(
+      await callAsStudent(applyForLeaveCall, { ...LEAVE_APPLICATION, ...fields }),
+    ).toMatchObject({
       outcome: 'refused',
       cause,
     });
@@ -137,7 +132,7 @@ test('applyForLeave rejects an attachment whose content has another type', async
   const attachment = { mimeType: 'image/jpeg', base64: btoa('GIF89a') };
 
   await expect(
-    callAsStudent(applyForLeaveCall, { ...APPLICATION, attachment }),
+    callAsStudent(applyForLeaveCall, { ...LEAVE_APPLICATION, attachment }),
   ).rejects.toMatchObject({ code: 'invalid-request' });
 });
 
@@ -149,7 +144,7 @@ test('applyForLeave does not trust a success alert that the list contradicts', a
     responseOverrides: { 'ck001_ins.jsp': "<script>alert('存檔完成')</script>" },
   });
 
-  await expect(callAsStudent(applyForLeaveCall, APPLICATION)).rejects.toMatchObject({
+  await expect(callAsStudent(applyForLeaveCall, LEAVE_APPLICATION)).rejects.toMatchObject({
     code: 'result-unknown',
   });
 });

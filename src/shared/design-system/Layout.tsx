@@ -22,7 +22,8 @@ function renderStack(
 ): ReactNode {
   const layoutStyle = getLayoutStyle({
     flexDirection,
-    gap,
+    rowGap: gap,
+    columnGap: gap,
     alignItems: align,
     justifyContent: justify,
     flex: isFlexible ? 1 : undefined,

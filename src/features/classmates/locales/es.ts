@@ -2,7 +2,7 @@ import type { Translation } from '@/shared/i18n/translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  title: 'Compañeros',
+  title: 'Colegas',
   unnamed: 'Compañero',
   view: {
     code: 'Mi código',

@@ -1,6 +1,5 @@
 import { HOUR_MS, toSchoolDate } from '@nextbell/contract';
 import { getGradesCall } from '@nextbell/contract/grades';
-import * as z from 'zod/mini';
 import { profileQuery } from '@/features/schedule';
 import { defineQueryRecord, type Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';

@@ -8,7 +8,6 @@ import {
   type IsbnLookup,
 } from '@nextbell/contract/libraryCatalog';
 import DataLoader from 'dataloader';
-import * as z from 'zod/mini';
 import { defineQuery, defineQueryRecord, type Query } from '@/shared/api/query';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
