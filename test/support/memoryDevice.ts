@@ -46,5 +46,6 @@ export function createMemoryDevice() {
     notifier: createMemoryNotifier(),
     secureStore: createMemorySecureStore(),
     storage: createMemoryStorage(),
+    system: { closeInAppBrowser: () => undefined },
   };
 }

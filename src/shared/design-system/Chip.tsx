@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -65,6 +65,18 @@ export function ChipRow(props: ScrollViewProps): ReactNode {
   );
 }
 
+function RadioChip<Value>({
+  value,
+  onChange,
+  ...chipProps
+}: Pick<ChipProps, 'label' | 'isSelected'> &
+  Pick<ChoiceProps<Value>, 'value' | 'onChange'>): ReactNode {
+  return <Chip role="radio" {...chipProps} onPress={() => onChange(value)} />;
+}
+
+// `memo` drops the type parameter.
+const MemoizedRadioChip = memo(RadioChip) as typeof RadioChip;
+
 export function ChipGroup<Value>({
   label,
   options,
@@ -74,12 +86,12 @@ export function ChipGroup<Value>({
   return (
     <ChipRow role="radiogroup" aria-label={label}>
       {options.map(option => (
-        <Chip
+        <MemoizedRadioChip
           key={String(option.value)}
-          role="radio"
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          value={option.value}
+          onChange={onChange}
         />
       ))}
     </ChipRow>

@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,22 +45,28 @@ export function useContentPadding({
   };
 }
 
+const BackButton = memo(function BackButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="arrow-back"
+      color="main"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+});
+
 function BackBar({
   title,
   actions,
   isWide,
 }: Pick<ScreenFrameProps, 'title' | 'actions'> & { isWide: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   return (
     <Row gap={4} style={[styles.backBar, isWide && styles.wide]}>
-      <IconButton
-        icon="arrow-back"
-        color="main"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <Text role="heading" variant="section" numberOfLines={1} style={styles.flexible}>
         {title}
       </Text>

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { IconButton } from './IconButton';
@@ -11,7 +11,10 @@ interface SearchFieldProps extends Pick<
   onChange: (query: string) => void;
 }
 
-export function SearchField({ onChange, ...fieldProps }: SearchFieldProps): ReactNode {
+export const SearchField = memo(function SearchField({
+  onChange,
+  ...fieldProps
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [hasText, setHasText] = useState(Boolean(fieldProps.defaultValue));
@@ -48,4 +51,4 @@ export function SearchField({ onChange, ...fieldProps }: SearchFieldProps): Reac
       }
     />
   );
-}
+});

@@ -1,6 +1,9 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+// React Native provides this global, but its types omit it.
+declare function requestIdleCallback(callback: () => void): number;
+
 const PRELOAD_PAUSE_MS = 200;
 const pendingLoaders = new Set<() => Promise<unknown>>();
 
@@ -36,5 +39,6 @@ export async function preloadLazyComponents(): Promise<void> {
     // The first render repeats a failed load and reports the error.
     await loadComponent().catch(() => undefined);
     await new Promise<void>(resolve => setTimeout(resolve, PRELOAD_PAUSE_MS));
+    await new Promise<void>(resolve => requestIdleCallback(resolve));
   }
 }

@@ -53,8 +53,11 @@ export function createAppDriver(page) {
     listStoredRecords: async () =>
       (await app.dumpIndexedDb()).filter(({ database }) => database === 'nextbell'),
     readKeychain: () => page.evaluate(() => localStorage.getItem('dev.keychain.credentials')),
-    listNotifications: () =>
-      page.evaluate(() => JSON.parse(localStorage.getItem('dev.notifications') ?? '[]')),
+    /** Soonest first, whatever the order in which they were scheduled. */
+    async listNotifications() {
+      const text = await page.evaluate(() => localStorage.getItem('dev.notifications') ?? '[]');
+      return JSON.parse(text).sort((first, second) => first.fireAt - second.fireAt);
+    },
   };
   return app;
 }

@@ -1,11 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SyncBanner } from '@/features/sync';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
+import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Note } from '@/shared/sync';
@@ -43,6 +45,9 @@ export function NotesScreen(): ReactNode {
   const notes = useNotes();
   const [query, setQuery] = useState('');
   useBackgroundBatches(notes, getNoteIndex);
+  const isSearching = notes !== undefined && query.trim() !== '';
+  // The first keystroke only hides the overview, because unmounting it would delay the results.
+  const wasSearching = useDeferredValue(isSearching);
 
   return (
     <Screen
@@ -57,7 +62,12 @@ export function NotesScreen(): ReactNode {
     >
       <SearchField label={t('folders.search')} onChange={setQuery} />
       <SyncBanner />
-      {notes && query.trim() ? <SearchResults notes={notes} query={query} /> : <FolderOverview />}
+      {isSearching && <SearchResults notes={notes} query={query} />}
+      {!(isSearching && wasSearching) && (
+        <View style={isSearching ? { display: 'none' } : { gap: SECTION_GAP }}>
+          <FolderOverview />
+        </View>
+      )}
     </Screen>
   );
 }

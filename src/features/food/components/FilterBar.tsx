@@ -1,5 +1,5 @@
 import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
-import type { ReactNode } from 'react';
+import { memo, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { Chip, ChipRow } from '@/shared/design-system/Chip';
@@ -9,8 +9,36 @@ import { FILTER_FLAGS, type FoodFilters } from '../model/filters';
 
 interface FilterBarProps {
   filters: FoodFilters;
-  onChange: (filters: FoodFilters) => void;
+  onChange: Dispatch<SetStateAction<FoodFilters>>;
 }
+
+const ChoiceChips = memo(function ChoiceChips({
+  category,
+  maxPriceLevel,
+  onChange,
+}: Pick<FoodFilters, 'category' | 'maxPriceLevel'> & Pick<FilterBarProps, 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {' '}
+      <ChoiceChip
+        label={t('food.filter.category')}
+        options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
+        value={category}
+        onChange={value => onChange(filters => ({ ...filters, category: value }))}
+      />
+      <ChoiceChip
+        label={t('food.filter.price')}
+        options={PRICE_LEVELS.map(value => ({
+          value,
+          label: t('food.filter.maxPrice', { price: formatPriceLevel(value) }),
+        }))}
+        value={maxPriceLevel}
+        onChange={value => onChange(filters => ({ ...filters, maxPriceLevel: value }))}
+      />
+    </>
+  );
+});
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
@@ -32,20 +60,10 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   return (
     <ChipRow>
       {openNowChip}
-      <ChoiceChip
-        label={t('food.filter.category')}
-        options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
-        value={filters.category}
-        onChange={category => onChange({ ...filters, category })}
-      />
-      <ChoiceChip
-        label={t('food.filter.price')}
-        options={PRICE_LEVELS.map(value => ({
-          value,
-          label: t('food.filter.maxPrice', { price: formatPriceLevel(value) }),
-        }))}
-        value={filters.maxPriceLevel}
-        onChange={maxPriceLevel => onChange({ ...filters, maxPriceLevel })}
+      <ChoiceChips
+        category={filters.category}
+        maxPriceLevel={filters.maxPriceLevel}
+        onChange={onChange}
       />
       {otherChips}
     </ChipRow>

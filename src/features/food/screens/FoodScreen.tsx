@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import type { CampusId } from '@nextbell/contract';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
@@ -26,6 +27,19 @@ import { SortControl } from '../components/SortControl';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';
 import { dependsOnHoursOrPrice, EMPTY_FILTERS, filterPlaces } from '../model/filters';
 import { sortByDistance } from '../model/places';
+
+const WheelLink = memo(function WheelLink({ campusId }: { campusId: CampusId }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  return (
+    <GradientLink
+      icon="aperture-outline"
+      title={t('food.wheel.prompt')}
+      message={t('food.wheel.promptHint')}
+      onPress={() => navigate('wheel', { campus: campusId })}
+    />
+  );
+});
 
 export function FoodScreen(): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +69,11 @@ export function FoodScreen(): ReactNode {
   const rowProps = { now, favourites, origin: positionState.position, onOpen: setOpenPlaceId };
   const openPlace = allPlaces.find(({ id }) => id === openPlaceId);
 
+  const setQuery = useCallback(
+    (query: string) => setFilters(current => ({ ...current, query })),
+    [],
+  );
+
   function clearFilters(): void {
     setFilters(EMPTY_FILTERS);
     setSearchKey(key => key + 1);
@@ -64,11 +83,7 @@ export function FoodScreen(): ReactNode {
     <FilterControls>
       <Row>
         <Column isFlexible>
-          <PlaceSearchField
-            key={searchKey}
-            query={filters.query}
-            onChange={query => setFilters({ ...filters, query })}
-          />
+          <PlaceSearchField key={searchKey} query={filters.query} onChange={setQuery} />
         </Column>
         <IconButton
           isRaised
@@ -113,12 +128,7 @@ export function FoodScreen(): ReactNode {
             onPress: () => navigate('foodPlace', { campus: campusId }),
           }}
         >
-          <GradientLink
-            icon="aperture-outline"
-            title={t('food.wheel.prompt')}
-            message={t('food.wheel.promptHint')}
-            onPress={() => navigate('wheel', { campus: campusId })}
-          />
+          <WheelLink campusId={campusId} />
           <Column gap={8}>
             {controls}
             <Row wraps justify="space-between" style={styles.controlRow}>

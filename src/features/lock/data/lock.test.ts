@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@nextbell/contract';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { signOut } from '@/features/auth';
 import { accountRecord, getActiveAccount } from '@/shared/api/account';
 import { saveCredentials } from '@/shared/api/credentials';
@@ -123,6 +123,14 @@ describe('locking', () => {
     leaveApp(durationMs);
 
     expect(isLocked()).toBe(expected);
+  });
+
+  test('locking closes the in-app browser', () => {
+    const closeInAppBrowser = vi.spyOn(phone.device.system, 'closeInAppBrowser');
+
+    leaveApp(MINUTE_MS);
+
+    expect(closeInAppBrowser).toHaveBeenCalledOnce();
   });
 
   test('a short time in the background does not unlock a locked app', async () => {

@@ -1,5 +1,5 @@
 import type { Post } from '@nextbell/contract/boards';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedStatus, KeywordAlertsButton, NoMatches } from '@/features/boards';
 import { Button } from '@/shared/design-system/Button';
@@ -33,7 +33,11 @@ function getSearchFields({ title, source }: Post): SearchFields {
   return { names: [title], details: [source.zh, source.en] };
 }
 
-function UnreadSummary({ unreadIds }: { unreadIds: Set<string> }): ReactNode {
+const UnreadSummary = memo(function UnreadSummary({
+  unreadIds,
+}: {
+  unreadIds: Set<string>;
+}): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
   const count = unreadIds.size;
@@ -55,7 +59,7 @@ function UnreadSummary({ unreadIds }: { unreadIds: Set<string> }): ReactNode {
       )}
     </Row>
   );
-}
+});
 
 export function NewsScreen(): ReactNode {
   const { t } = useTranslation();
