@@ -1,7 +1,8 @@
-import type {
-  LinkingOptions,
-  NavigatorScreenParams,
-  ParamListBase,
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
 } from '@react-navigation/native';
 import {
   destinations,
@@ -19,6 +20,8 @@ function mapIdsToPaths(ids: readonly DestinationId[]): Record<string, string> {
 
 export const linking: LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> = {
   prefixes: ['nextbell://'],
+  // Compiling the pattern of every path would delay a launch that has no link.
+  getStateFromPath: (path, config) => (path === '/' ? undefined : getStateFromPath(path, config)),
   config: {
     // Gives a screen that a link opened somewhere to go back to.
     initialRouteName: TABS_ROUTE,

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { memoizeByKey } from '../runtime/memoizeByKey';
 import { createStyleCache } from './styleCache';
 import { createStyles, resolveColor, useTheme } from './theme';
 import { TYPOGRAPHY, WORDMARK_FONT, type ForegroundColor } from './tokens';
@@ -7,6 +13,7 @@ import { TYPOGRAPHY, WORDMARK_FONT, type ForegroundColor } from './tokens';
 /** Titles are already large; both platforms scale them less than body text. */
 const MAX_TITLE_SCALE = 1.4;
 const MIN_TITLE_FONT_SIZE = 20;
+const getTypographyStyle = memoizeByKey((style: TextStyle) => StyleSheet.create({ style }).style);
 const getColorStyle = createStyleCache();
 
 interface TextProps extends NativeTextProps {
@@ -33,7 +40,7 @@ export function Text({
         TYPOGRAPHY[variant].fontSize >= MIN_TITLE_FONT_SIZE ? MAX_TITLE_SCALE : undefined
       }
       style={[
-        styles[variant],
+        getTypographyStyle(TYPOGRAPHY[variant]),
         variant === 'wordmark' && WORDMARK_FONT,
         colorStyle,
         align && styles[align],
@@ -46,7 +53,6 @@ export function Text({
 }
 
 const useStyles = createStyles(() => ({
-  ...TYPOGRAPHY,
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

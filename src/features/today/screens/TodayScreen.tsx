@@ -10,6 +10,7 @@ import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { usePreloadedTab } from '@/shared/navigation/usePreloadedTab';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
@@ -45,18 +46,20 @@ export function TodayScreen(): ReactNode {
         title={t(hasSidebar ? 'today.title' : 'common.appName')}
         subtitle={joinDetails(formatDate(today), week !== null && t('format.week', { week }))}
       >
-        <IconButton
-          isRaised
-          icon="search-outline"
-          label={t('common.search')}
-          onPress={() => navigate('search')}
-        />
-        <IconButton
-          isRaised
-          icon="person-outline"
-          label={t('settings.title')}
-          onPress={() => navigate('settings')}
-        />
+        <Deferred>
+          <IconButton
+            isRaised
+            icon="search-outline"
+            label={t('common.search')}
+            onPress={() => navigate('search')}
+          />
+          <IconButton
+            isRaised
+            icon="person-outline"
+            label={t('settings.title')}
+            onPress={() => navigate('settings')}
+          />
+        </Deferred>
       </TabHeader>
       {hasPainted && <TimetableStatus schedule={schedule} />}
       {hasTwoColumns ? (
