@@ -6,6 +6,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
 import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { CARD_SIZE } from '../cards/canvas';
 import { CardCanvas } from '../cards/CardCanvas';
 import type { ReviewExport } from '../data/useReviewExport';
@@ -39,6 +40,7 @@ export function StoryPager({
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const stagedCards = useStagedItems(cards, 1);
   const windowSize = useWindowDimensions();
   const [pagerWidth, setPagerWidth] = useState(windowSize.width);
   const fittingScale = Math.min(
@@ -82,7 +84,7 @@ export function StoryPager({
           paddingHorizontal: (pagerWidth - frameSize.width) / 2,
         }}
       >
-        {cards.map(card => (
+        {stagedCards.map(card => (
           <View
             key={card.kind}
             accessible

@@ -10,6 +10,7 @@ import { Text } from '@/shared/design-system/Text';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import type { Schedule } from '@/shared/schedule/types';
 import { useReview } from '../data/useReview';
 import { useReviewExport } from '../data/useReviewExport';
@@ -67,7 +68,7 @@ export function TermStory({ schedule }: { schedule: Schedule }): ReactNode {
       />
       {isLargeText && <Text>{formatCardLabel(card)}</Text>}
       {progress === null ? (
-        <>
+        <Deferred>
           <Button
             icon="share-outline"
             label={t('review.shareCard')}
@@ -106,7 +107,7 @@ export function TermStory({ schedule }: { schedule: Schedule }): ReactNode {
               />
             )}
           </RowGroup>
-        </>
+        </Deferred>
       ) : (
         <ExportProgress fraction={progress} />
       )}

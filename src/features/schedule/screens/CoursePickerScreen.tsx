@@ -10,6 +10,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseLoad } from '@/shared/schedule/format';
 import { useRecord } from '@/shared/storage/useRecord';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
@@ -41,37 +42,39 @@ export function CoursePickerScreen(): ReactNode {
         message={t('schedule.picker.hint')}
       />
       <TranslationNotice />
-      <QueryState result={unitsResult}>
-        {units => (
-          <Column gap={12}>
-            <RowGroup>
-              <ChoiceRow
-                icon="school-outline"
-                label={t('schedule.picker.department')}
-                options={units.map(({ id, name }) => ({ value: id, label: name }))}
-                value={unitId}
-                onChange={setSelectedUnitId}
-              />
-            </RowGroup>
-            {unitId !== undefined && (
-              <ClassCourseList
-                key={unitId}
-                termId={termId}
-                unitId={unitId}
-                defaultClassName={profile?.className ?? ''}
-              />
-            )}
-          </Column>
+      <Deferred>
+        <QueryState result={unitsResult}>
+          {units => (
+            <Column gap={12}>
+              <RowGroup>
+                <ChoiceRow
+                  icon="school-outline"
+                  label={t('schedule.picker.department')}
+                  options={units.map(({ id, name }) => ({ value: id, label: name }))}
+                  value={unitId}
+                  onChange={setSelectedUnitId}
+                />
+              </RowGroup>
+              {unitId !== undefined && (
+                <ClassCourseList
+                  key={unitId}
+                  termId={termId}
+                  unitId={unitId}
+                  defaultClassName={profile?.className ?? ''}
+                />
+              )}
+            </Column>
+          )}
+        </QueryState>
+        {pickedCourses.length > 0 && (
+          <>
+            <Button label={t('common.done')} onPress={() => navigate('today')} />
+            <Section title={t('schedule.picker.picked')}>
+              <PickableCourses courses={pickedCourses} />
+            </Section>
+          </>
         )}
-      </QueryState>
-      {pickedCourses.length > 0 && (
-        <>
-          <Button label={t('common.done')} onPress={() => navigate('today')} />
-          <Section title={t('schedule.picker.picked')}>
-            <PickableCourses courses={pickedCourses} />
-          </Section>
-        </>
-      )}
+      </Deferred>
     </Screen>
   );
 }

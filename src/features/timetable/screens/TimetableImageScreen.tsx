@@ -18,6 +18,7 @@ import {
   listVisibleWeekdays,
 } from '@/shared/design-system/weekGridLayout';
 import { joinDetails } from '@/shared/i18n/format';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';
 import { formatCourseLoad } from '@/shared/schedule/format';
@@ -94,7 +95,9 @@ function ImageEditor({
     <>
       <Column gap={12}>
         <ImagePreview size={size} canvasRef={canvasRef}>
-          <Image {...imageProps} />
+          <Deferred>
+            <Image {...imageProps} />
+          </Deferred>
         </ImagePreview>
         <ChipGroup
           label={t('timetable.image.style')}
