@@ -87,6 +87,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'JSXText[value=/\\S/]', message: 'Put text in the locale files.' },
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside <Text> crashes on a phone.',
+        },
       ],
     },
   },

@@ -20,7 +20,6 @@ const ChoiceChips = memo(function ChoiceChips({
   const { t } = useTranslation();
   return (
     <>
-      {' '}
       <ChoiceChip
         label={t('food.filter.category')}
         options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
