@@ -1,4 +1,10 @@
-import { addDays, toInstant, type SchoolDate } from '@nextbell/contract';
+import {
+  addDays,
+  getErrorCode,
+  toInstant,
+  type ErrorCode,
+  type SchoolDate,
+} from '@nextbell/contract';
 import type { TermRoll } from '@nextbell/contract/attendance';
 import { t } from 'i18next';
 import { getRollQuery, getTimetableQuery, loadSchedule } from '@/features/schedule';
@@ -16,6 +22,8 @@ import { listCourseAttendance } from '../model/absences';
 import { formatAbsencesLeft } from '../model/format';
 
 const WARNING_LEAD_DAYS = 14;
+/** After any other error the roll would fail too, and could use up a silent login. */
+const TIMETABLE_PAGE_ERRORS: ErrorCode[] = ['not-in-menu', 'page-unrecognized', 'empty-result'];
 
 /** Dated by the course's next class after today. Today's own classes carry an `AbsenceBadge`. */
 function listWarnings(
@@ -55,7 +63,9 @@ async function refreshRoll(runtime: Runtime): Promise<void> {
   if (courses.length === 0) return;
   // A timetable refresh includes the roll, but a sign-in does not.
   const timetableQuery = getTimetableQuery(termId);
-  await refreshQuery(runtime, timetableQuery);
+  await refreshQuery(runtime, timetableQuery).catch((error: unknown) => {
+    if (!TIMETABLE_PAGE_ERRORS.includes(getErrorCode(error))) throw error;
+  });
   await refreshQuery(runtime, { ...getRollQuery(termId), staleTimeMs: timetableQuery.staleTimeMs });
 }
 
