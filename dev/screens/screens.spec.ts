@@ -12,10 +12,11 @@ test('sign-in', async ({ app, page }, testInfo) => {
 
 for (const [id, { path }] of Object.entries(destinations)) {
   test(`destination ${id}`, async ({ app, page }, testInfo) => {
-    await app.signIn({ campusData });
-    await page.waitForResponse(response =>
+    const listingsResponse = page.waitForResponse(response =>
       response.request().postData()?.includes('getCourseListings'),
     );
+    await app.signIn({ campusData });
+    await listingsResponse;
     await app.launch({ path });
     await captureScreen(page, testInfo, id);
   });

@@ -16,10 +16,11 @@ const TASKS = [
 
 test('study screens', async ({ app, page }, testInfo) => {
   const captureAs = name => captureScreen(page, testInfo, `study-${name}`);
-  await app.signIn();
-  await page.waitForResponse(response =>
+  const listingsResponse = page.waitForResponse(response =>
     response.request().postData()?.includes('getCourseListings'),
   );
+  await app.signIn();
+  await listingsResponse;
   await page.getByRole('tab', { name: /Tasks|待辦/ }).click();
   await page.getByText(/Nothing to hand in|沒有要交的作業/).waitFor();
   await captureAs('tasks-empty');

@@ -27,6 +27,7 @@ test('going offline shows the fetch time', async ({ page, context }) => {
 });
 
 test('an expired session is renewed without the student', async ({ app, school }) => {
+  await app.quit();
   await school.expireSessions();
 
   await app.launch({ now: NEXT_MORNING });
@@ -42,6 +43,7 @@ for (const [fault, message] of [
   ['garbage', 'Nextbell couldn’t read the school’s page'],
 ]) {
   test(`school fault "${fault}" keeps the cached timetable`, async ({ app, page, school }) => {
+    await app.quit();
     await school.configure({ fault, faultPath: '/utaipei/' });
 
     await app.launch({ now: NEXT_MORNING });
@@ -56,6 +58,7 @@ test('an empty response replaces the timetable only when accepted', async ({
   page,
   school,
 }) => {
+  await app.quit();
   await school.configure({ responseOverrides: { 'ag222.jsp': '學生目前無選課資料!' } });
   await app.launch({ now: NEXT_MORNING });
   await expect(page.getByRole('status')).toContainText('Showing the copy from 20 Oct, 09:45.');

@@ -67,6 +67,7 @@ test('the watch list notifies of a newly found item', async ({ app, page, school
   await app.pressButton(/^Add$/);
   await expect(page.getByText('1 possible match')).toBeVisible();
 
+  await app.quit();
   await publishPosts(school, 'lost-found', ['臺灣黑熊吊飾']);
   await app.launch({ now: '2026-10-20 12:30' });
   await app.pressButton('New match');

@@ -23,7 +23,7 @@ test('every destination settles while Firebase is unreachable', async ({ app, pa
 });
 
 test('every destination settles on corrupt storage with a full disk', async ({ app, page }) => {
-  await page.goto('/icon.svg');
+  await app.quit();
   await page.evaluate(corruptStudentRecords);
   await page.addInitScript(failEveryWrite);
   await app.launch();

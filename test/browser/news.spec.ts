@@ -55,6 +55,7 @@ test('a keyword alert opens the new notice', async ({ app, page, school }) => {
   await app.pressButton(/^Add$/);
   await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
 
+  await app.quit();
   await publishPosts(school, 'registrar', ['TOEIC 校園考']);
   await app.launch({ now: '2026-10-20 12:30' });
   await app.pressButton('New match');

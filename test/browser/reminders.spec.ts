@@ -83,6 +83,7 @@ test('a background refresh replaces class reminders with a closure alert', async
   await app.signIn({ now: '2026-10-19 19:00' });
   await app.pressButton('Turn on reminders');
   await expect(app.getSection('Highlights')).toContainText('Water cut');
+  await app.quit();
   await school.sendCommand('feeds', {
     closureAlerts: [
       {

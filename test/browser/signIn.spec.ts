@@ -99,6 +99,7 @@ test('the password is stored in the keychain only', async ({ app, page, request 
 test('a changed password returns to Sign-in', async ({ app, page, school }) => {
   await app.signIn();
   await expect(app.statusCard).toContainText('Data Structures');
+  await app.quit();
   await school.configure({ passwordOverrides: { [thirdYearLogin.studentId]: 'changed' } });
   await school.expireSessions();
 
@@ -131,7 +132,7 @@ test('the next student on the phone sees nothing of the previous one', async ({ 
 
 test('reinstalling erases the password that the keychain kept', async ({ app, page }) => {
   await app.signIn();
-  await page.goto('/icon.svg');
+  await app.quit();
   await page.evaluate(
     () =>
       new Promise(resolve =>

@@ -22,15 +22,20 @@ const STUDENTS = [
   },
 ];
 
+async function readStoredSession(app) {
+  const records = await app.listStoredRecords();
+  return records.map(({ value }) => /"sealedSession":"(.+?)"/.exec(value)?.[1]).find(Boolean);
+}
+
 for (const { login, firstClass, average, springClass } of STUDENTS) {
   test(`${login.studentId} gets through a term with one sign-in`, async ({ app, page, school }) => {
     async function returnAt(now, path) {
+      await app.quit();
       await school.expireSessions();
+      const expiredSession = await readStoredSession(app);
       await app.launch({ now, path });
       // Ending the app twice during a login would pause silent logins.
-      await page.waitForResponse(response =>
-        response.request().postData()?.includes('renewSession'),
-      );
+      await expect.poll(() => readStoredSession(app)).not.toBe(expiredSession);
     }
 
     await test.step('first day', async () => {

@@ -158,6 +158,7 @@ test('a corrected room and a hidden course survive a refresh', async ({ app, pag
 
 test('an empty response keeps the timetable and its fetch time', async ({ app, page, school }) => {
   await app.signIn({ now: '2026-10-20 09:45' });
+  await app.quit();
   await school.configure({ responseOverrides: { 'ag222.jsp': '學生目前無選課資料!' } });
 
   await app.launch({ path: 'timetable', now: '2026-10-21 07:00' });

@@ -22,6 +22,12 @@ export function createAppDriver(page) {
       await page.goto(`/${path}${path.includes('?') ? '&' : '?'}${query}`);
     },
 
+    /** Ends the app, so that only its next launch sees a change made to the school or the storage. */
+    async quit() {
+      await page.evaluate(waitForPendingWrites);
+      await page.goto('/icon.svg');
+    },
+
     async submitLogin({ studentId, password }) {
       await page.getByLabel(/^(Student ID|學號)$/).fill(studentId);
       await page.getByLabel(/^(Password|密碼)$/).fill(password);
