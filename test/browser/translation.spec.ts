@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { disconnectNetwork } from './support/network';
+import { addTask } from './support/tasks';
 
 const ORIGINAL_TITLE = '115-1 期中考試注意事項';
 const TRANSLATED_TITLE = '115-1 midterm exam guidelines';
@@ -52,6 +53,22 @@ test.describe('with translation on', () => {
     await app.openLink('library');
 
     await expect(page.getByRole('link', { name: /closed for the day/ })).toBeVisible();
+  });
+
+  test('a notice is translated in Today’s highlights', async ({ app }) => {
+    await app.launch({ now: '2026-11-10 09:00' });
+
+    await expect(app.getSection('Highlights')).toContainText(/power cut.*Translated by Google/i);
+  });
+
+  test('Deadlines leaves the student’s own task as it was typed', async ({ app, page }) => {
+    await app.openLink('tasks');
+    await addTask({ app, page }, { title: ORIGINAL_TITLE });
+
+    await app.pressButton('Deadlines');
+
+    await expect(page.getByRole('heading', { name: 'Deadlines' })).toBeVisible();
+    await expect(page.getByRole('button', { name: ORIGINAL_TITLE })).toBeVisible();
   });
 
   test('removing the language pack turns translation off', async ({ app, page }) => {

@@ -3,7 +3,7 @@ import type { IconName } from '../design-system/Icon';
 import type { Tone } from '../design-system/tokens';
 import type { DestinationLink } from '../navigation/link';
 
-/** Anything with a date, in one shape for highlights and digests. Texts are already translated. */
+/** Anything with a date, in one shape for highlights and digests. Texts are already localized. */
 export interface DatedItem {
   /** Stable, because dismissals refer to it. */
   id: string;

@@ -9,6 +9,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { formatItemTime } from '@/shared/schedule/formatItemTime';
+import { useTranslatedItem } from '@/shared/translation/useTranslatedItem';
 import type { Deadline } from '../model/timeline';
 
 export function DeadlineRow({
@@ -21,7 +22,7 @@ export function DeadlineRow({
   const { t } = useTranslation();
   const navigate = useNavigate();
   const openUrl = useOpenUrl();
-  const { link, url, icon, tone } = deadline;
+  const { link, url, icon, tone, title, source } = useTranslatedItem(deadline);
   const date = toSchoolDate(deadline.due);
 
   function openDeadline(): void {
@@ -33,8 +34,8 @@ export function DeadlineRow({
     <ListRow
       role={link ? 'button' : 'link'}
       leading={<DayTile date={date} tone={tone} />}
-      title={deadline.title}
-      subtitle={joinDetails(formatItemTime(deadline.interval, today), deadline.source)}
+      title={title}
+      subtitle={joinDetails(formatItemTime(deadline.interval, today), source)}
       trailing={
         date === today ? (
           <Badge tone="orange" label={t('format.today')} />

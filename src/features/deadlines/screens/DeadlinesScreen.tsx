@@ -14,6 +14,7 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import { getWeekNumber } from '@/shared/schedule/calendar';
 import { useItems } from '@/shared/schedule/useItems';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { DeadlineRow } from '../components/DeadlineRow';
 import { TermOverview } from '../components/TermOverview';
 import {
@@ -79,6 +80,7 @@ export function DeadlinesScreen(): ReactNode {
         />
       )}
       <SyncBanner />
+      <TranslationNotice />
       {isTermView ? (
         <TermOverview term={term} deadlines={deadlines} today={today} />
       ) : (

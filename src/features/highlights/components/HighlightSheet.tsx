@@ -11,6 +11,9 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 import { formatItemTime } from '@/shared/schedule/formatItemTime';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { useTranslatedItem } from '@/shared/translation/useTranslatedItem';
 import { dismissedItemIdsRecord } from '../data/dismissedItems';
 
 const MAX_DISMISSED_ID_COUNT = 1000;
@@ -26,7 +29,7 @@ export function HighlightSheet({
   const { records } = useRuntime();
   const openUrl = useOpenUrl();
   const today = useToday();
-  const { url, interval, tone } = item;
+  const { url, interval, tone, title } = useTranslatedItem(item);
 
   function setDismissed(isDismissed: boolean): Promise<void> {
     return records.update(dismissedItemIdsRecord, ids =>
@@ -35,7 +38,7 @@ export function HighlightSheet({
   }
 
   return (
-    <Sheet title={item.title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {closeSheet => (
         <>
           <RowGroup>
@@ -44,7 +47,7 @@ export function HighlightSheet({
               tone={tone}
               title={interval ? formatItemTime(interval, today) : t('highlights.noDate')}
             />
-            <ListRow
+            <TranslatedRow
               icon="megaphone-outline"
               tone={tone}
               title={item.source}
@@ -53,6 +56,7 @@ export function HighlightSheet({
               onPress={url ? () => openUrl(url) : undefined}
             />
           </RowGroup>
+          <TranslationNotice />
           <Button
             variant="secondary"
             icon="eye-off-outline"

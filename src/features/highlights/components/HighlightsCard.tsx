@@ -16,6 +16,8 @@ import { formatItemTime } from '@/shared/schedule/formatItemTime';
 import type { Schedule } from '@/shared/schedule/types';
 import { useItems } from '@/shared/schedule/useItems';
 import { useRecordEntry } from '@/shared/storage/useRecord';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { useTranslatedItem } from '@/shared/translation/useTranslatedItem';
 import { dismissedItemIdsRecord } from '../data/dismissedItems';
 import { selectHighlights } from '../model/selectHighlights';
 import { HighlightSheet } from './HighlightSheet';
@@ -32,15 +34,15 @@ interface HighlightRowProps {
 function HighlightRow({ item, today, onOpenSheet }: HighlightRowProps): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { interval, link } = item;
+  const { interval, link, title, source } = useTranslatedItem(item);
   return (
     <ListRow
       icon={item.icon}
       tone={item.tone}
-      title={item.title}
+      title={title}
       subtitle={joinDetails(
         interval ? formatItemTime(interval, today) : !link && t('highlights.notice'),
-        item.source,
+        source,
       )}
       trailing={
         interval &&
@@ -97,6 +99,7 @@ export function HighlightsCard({ schedule }: { schedule: Schedule }): ReactNode 
               />
             )}
           </RowGroup>
+          <TranslationNotice />
         </Section>
       )}
       {openItem && <HighlightSheet item={openItem} onClose={() => setOpenItem(null)} />}

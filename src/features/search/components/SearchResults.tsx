@@ -11,6 +11,8 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import {
   findFirstGroup,
   GROUP_IDS,
@@ -25,6 +27,8 @@ import { NoResults } from './NoResults';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
+/** The other groups hold names, or text that the student wrote. */
+const TRANSLATED_GROUP_IDS: GroupId[] = ['news', 'events'];
 
 interface ResultGroupProps {
   group: MatchGroup;
@@ -40,6 +44,8 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
   const today = useToday();
   const [expansion, setExpansion] = useState({ query, rowCount: INITIAL_ROW_COUNT });
   const rowCount = expansion.query === query ? expansion.rowCount : INITIAL_ROW_COUNT;
+  const isTranslated = TRANSLATED_GROUP_IDS.includes(group.id);
+  const ResultRow = isTranslated ? TranslatedRow : ListRow;
 
   function openTarget(target: SearchResult['target']): void {
     Keyboard.dismiss();
@@ -57,7 +63,7 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
         {group.entries.slice(0, rowCount).map((entry, index) => {
           const { target, ...rowProps } = entry.formatResult({ schedule, today, query });
           // Keyed by index, so that a keystroke updates the rows instead of remounting them.
-          return <ListRow key={index} {...rowProps} onPress={() => openTarget(target)} />;
+          return <ResultRow key={index} {...rowProps} onPress={() => openTarget(target)} />;
         })}
         {group.entries.length > rowCount && (
           <Button
@@ -67,6 +73,7 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
           />
         )}
       </RowGroup>
+      {isTranslated && <TranslationNotice />}
     </Section>
   );
 }
