@@ -59,7 +59,7 @@ test('asks before discarding a typed place', async ({ app, page }) => {
 
   await app.pressButton(/^Back$/);
 
-  await expect(app.getSheet('Discard changes?')).toBeVisible();
+  await expect(app.getSheet('Discard your changes?')).toBeVisible();
 });
 
 test('the wheel stops with the announced option under its pointer', async ({ app, page }) => {

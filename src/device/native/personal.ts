@@ -1,21 +1,8 @@
 import appSwitcherPrivacy from '@nextbell/app-switcher-privacy';
-import { Platform } from 'react-native';
 import { getModel } from 'react-native-device-info';
-import {
-  check,
-  PERMISSIONS,
-  request,
-  type Permission,
-  type PermissionStatus,
-} from 'react-native-permissions';
-import {
-  APP_ICONS,
-  type PermissionName,
-  type PermissionState,
-  type PersonalServices,
-} from '../personal';
-
-const ANDROID_13_API_LEVEL = 33;
+import { check, request, type PermissionStatus } from 'react-native-permissions';
+import { APP_ICONS, type PermissionState, type PersonalServices } from '../personal';
+import { getPlatformPermission } from './platformPermissions';
 
 /** The library's `denied` means "can be requested". */
 const STATE_BY_STATUS: Record<PermissionStatus, PermissionState> = {
@@ -25,20 +12,6 @@ const STATE_BY_STATUS: Record<PermissionStatus, PermissionState> = {
   denied: 'undetermined',
   unavailable: 'unavailable',
 };
-
-function getPlatformPermissions(): Record<PermissionName, Permission> {
-  const { ANDROID, IOS } = PERMISSIONS;
-  if (Platform.OS !== 'android')
-    return { camera: IOS.CAMERA, photos: IOS.PHOTO_LIBRARY, calendar: IOS.CALENDARS };
-  return {
-    camera: ANDROID.CAMERA,
-    photos:
-      Platform.Version >= ANDROID_13_API_LEVEL
-        ? ANDROID.READ_MEDIA_IMAGES
-        : ANDROID.READ_EXTERNAL_STORAGE,
-    calendar: ANDROID.WRITE_CALENDAR,
-  };
-}
 
 export const personalServices: PersonalServices = {
   appIcon: {
@@ -72,8 +45,8 @@ export const personalServices: PersonalServices = {
   },
 
   permissions: {
-    getState: async name => STATE_BY_STATUS[await check(getPlatformPermissions()[name])],
-    request: async name => STATE_BY_STATUS[await request(getPlatformPermissions()[name])],
+    getState: async name => STATE_BY_STATUS[await check(getPlatformPermission(name))],
+    request: async name => STATE_BY_STATUS[await request(getPlatformPermission(name))],
   },
 
   getDeviceModel: () => getModel(),

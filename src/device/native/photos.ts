@@ -1,13 +1,13 @@
 import type { Interval } from '@nextbell/contract';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import ImageEditor from '@react-native-community/image-editor';
-import { Image, Platform } from 'react-native';
+import { Image } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import { PERMISSIONS, request, RESULTS, type Permission } from 'react-native-permissions';
+import { request, RESULTS } from 'react-native-permissions';
 import {
   limitImageSize,
   type LibraryPhoto,
@@ -15,17 +15,10 @@ import {
   type PhotoService,
   type ScaledPhoto,
 } from '../media';
+import { getPlatformPermission } from './platformPermissions';
 
 const JPEG_QUALITY = 0.8;
 const LIBRARY_PAGE_SIZE = 500;
-const ANDROID_13_API_LEVEL = 33;
-
-function getLibraryPermission(): Permission {
-  if (Platform.OS !== 'android') return PERMISSIONS.IOS.PHOTO_LIBRARY;
-  return Platform.Version >= ANDROID_13_API_LEVEL
-    ? PERMISSIONS.ANDROID.READ_MEDIA_IMAGES
-    : PERMISSIONS.ANDROID.READ_EXTERNAL_STORAGE;
-}
 
 async function scalePhoto(sourceUri: string, maxSize: number): Promise<ScaledPhoto> {
   const size = await Image.getSize(sourceUri);
@@ -70,9 +63,7 @@ export const photos: PhotoService = {
 
   async takePhoto(maxSize) {
     // The picker does not ask on Android when the manifest declares the camera permission.
-    const status = await request(
-      Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
-    );
+    const status = await request(getPlatformPermission('camera'));
     if (status === RESULTS.UNAVAILABLE) return 'unavailable';
     if (status !== RESULTS.GRANTED) return 'denied';
     return toPhotoResult(await launchCamera({ mediaType: 'photo' }), maxSize);
@@ -83,7 +74,7 @@ export const photos: PhotoService = {
   },
 
   async listLibraryPhotos(takenDuring) {
-    const status = await request(getLibraryPermission());
+    const status = await request(getPlatformPermission('photos'));
     if (status !== RESULTS.GRANTED && status !== RESULTS.LIMITED) return 'denied';
     return { photos: await readLibrary(takenDuring), isLimited: status === RESULTS.LIMITED };
   },

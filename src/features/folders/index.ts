@@ -1,3 +1,4 @@
 export { CourseFolder, TakeClassPhotoButton } from './components/lazyComponents';
 export { usePinnedScope } from './data/notes';
 export { photoContribution } from './data/photoContribution';
+export { listNoteLines } from './model/note';

@@ -1,16 +1,10 @@
 import { Platform } from 'react-native';
-import {
-  check,
-  PERMISSIONS,
-  request,
-  RESULTS,
-  type PermissionStatus,
-} from 'react-native-permissions';
+import { check, request, RESULTS, type PermissionStatus } from 'react-native-permissions';
 import type { CameraPermission, ScanningServices } from '@/device/scanning';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
+import { getPlatformPermission } from '../platformPermissions';
 
-const CAMERA_PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+const CAMERA_PERMISSION = getPlatformPermission('camera');
 
 function toCameraPermission(status: PermissionStatus): CameraPermission {
   if (status === RESULTS.UNAVAILABLE) return 'unavailable';

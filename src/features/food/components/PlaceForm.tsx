@@ -5,20 +5,19 @@ import {
   PRICE_LEVELS,
   type FoodPlace,
 } from '@nextbell/contract/campus/food';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
-import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
+import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { removeOwnPlace, saveOwnPlace } from '../data/places';
 import { formatPriceLevel } from '../model/categories';
@@ -46,9 +45,7 @@ interface PlaceFormProps {
 export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
   const { t } = useTranslation();
   const { campusData, records } = useRuntime();
-  const navigation = useNavigation();
   const [isFinished, setIsFinished] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: standardSchemaResolver(placeFormSchema),
     defaultValues: { ...place, name: place.name.zh },
@@ -58,11 +55,6 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
     name: ['category', 'priceLevel', 'hours', 'position'],
   });
   const isListed = getListedPlaces(campusData).has(place.id);
-
-  usePreventRemove(formState.isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   const submitForm = handleSubmit(async values => {
     // The grade is never stored: it must lapse when the city's list no longer has the place.
@@ -133,18 +125,7 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
           />
         )}
       </Column>
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('food.form.discardTitle')}
-          message={t('food.form.discardMessage')}
-          confirmLabel={t('food.form.discard')}
-          onConfirm={() => {
-            navigation.dispatch(blockedAction);
-            return Promise.resolve();
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <FormExitGuard isDirty={formState.isDirty} isFinished={isFinished} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { t, type TFunction } from 'i18next';
+import { listNoteLines } from '@/features/folders';
 import type { GradeHistory } from '@/features/grades';
 import { sortBy } from '@/shared/collections';
 import { formatDateTime, joinDetails, joinList } from '@/shared/i18n/format';
@@ -99,10 +100,7 @@ export const listTaskEntries = memoizeByKey((tasks: readonly Task[]) =>
 );
 
 const getNoteEntry = memoizeByKey((note: Note): SearchEntry => {
-  const [title = '', ...otherLines] = [
-    ...note.body.split('\n'),
-    ...note.checklist.map(({ text }) => text),
-  ].filter(line => line.trim() !== '');
+  const [title = '', ...otherLines] = listNoteLines(note);
   return {
     id: note.id,
     fields: { names: [title], details: otherLines },

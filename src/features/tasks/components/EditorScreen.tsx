@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -7,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
-import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
 import type { IconName } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
 import { ScreenFrame } from '@/shared/design-system/ScreenFrame';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from '@/shared/design-system/tokens';
+import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
 
 interface EditorAction {
   variant: 'secondary' | 'danger';
@@ -39,19 +38,10 @@ export function EditorScreen<Values extends FieldValues>({
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isBusy, errorCode, submit } = useSubmission();
   const [isFinished, setIsFinished] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.formState.isDirty && !isFinished, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   async function finishWith(action: Promise<void>): Promise<void> {
     await action;
@@ -88,18 +78,7 @@ export function EditorScreen<Values extends FieldValues>({
           onPress={() => submit(form.handleSubmit(values => finishWith(onSave(values))))}
         />
       </Column>
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('tasks.editor.discardTitle')}
-          message={t('tasks.editor.discardMessage')}
-          confirmLabel={t('tasks.editor.discard')}
-          onConfirm={() => {
-            navigation.dispatch(blockedAction);
-            return Promise.resolve();
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <FormExitGuard isDirty={form.formState.isDirty} isFinished={isFinished} />
     </ScreenFrame>
   );
 }

@@ -78,9 +78,6 @@ export const en = {
     past_other: '{{count}} reminders are in the past and won’t ring.',
   },
   editor: {
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you entered hasn’t been saved.',
-    discard: 'Discard',
     missingTitle: 'This is no longer here',
     missingMessage: 'It may have been deleted on another device.',
     openTasks: 'Open Tasks',

@@ -89,9 +89,6 @@ export const es: Translation<typeof en> = {
     past_other: '{{count}} recordatorios ya pasaron y no sonarán.',
   },
   editor: {
-    discardTitle: '¿Descartar cambios?',
-    discardMessage: 'Lo que escribiste no se ha guardado.',
-    discard: 'Descartar',
     missingTitle: 'Esto ya no existe',
     missingMessage: 'Quizá se eliminó en otro dispositivo.',
     openTasks: 'Abrir Tareas',

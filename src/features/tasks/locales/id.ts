@@ -75,9 +75,6 @@ export const id: Translation<typeof en> = {
     past_other: '{{count}} pengingat sudah lewat dan tak akan berbunyi.',
   },
   editor: {
-    discardTitle: 'Buang perubahan?',
-    discardMessage: 'Isianmu belum disimpan.',
-    discard: 'Buang',
     missingTitle: 'Ini sudah tidak ada',
     missingMessage: 'Mungkin sudah dihapus di perangkat lain.',
     openTasks: 'Buka Tugas',

@@ -83,9 +83,6 @@ export const ja: Translation<typeof en> = {
     past_other: '{{count}}件の通知は時刻を過ぎているため届きません。',
   },
   editor: {
-    discardTitle: '変更を破棄しますか？',
-    discardMessage: '入力内容は保存されていません。',
-    discard: '破棄',
     missingTitle: 'この項目はもうありません',
     missingMessage: '別の端末で削除された可能性があります。',
     openTasks: 'タスクを開く',

@@ -83,9 +83,6 @@ export const ko: Translation<typeof en> = {
     past_other: '알림 {{count}}개는 시간이 지나 울리지 않아요.',
   },
   editor: {
-    discardTitle: '변경 내용을 버릴까요?',
-    discardMessage: '입력한 내용이 저장되지 않았어요.',
-    discard: '버리기',
     missingTitle: '더 이상 없는 항목이에요',
     missingMessage: '다른 기기에서 삭제되었을 수 있어요.',
     openTasks: '할 일 열기',

@@ -59,9 +59,6 @@ export const th: Translation<typeof en> = {
     past_other: 'การเตือน {{count}} ครั้งเลยเวลาแล้วและจะไม่ดัง',
   },
   editor: {
-    discardTitle: 'ทิ้งการแก้ไขไหม',
-    discardMessage: 'ข้อมูลที่กรอกยังไม่ได้บันทึก',
-    discard: 'ทิ้ง',
     missingTitle: 'ไม่มีรายการนี้แล้ว',
     missingMessage: 'อาจถูกลบจากอุปกรณ์อื่น',
     openTasks: 'เปิดหน้างาน',

@@ -72,9 +72,6 @@ export const vi: Translation<typeof en> = {
     past_other: '{{count}} lời nhắc đã qua giờ nên sẽ không báo.',
   },
   editor: {
-    discardTitle: 'Bỏ thay đổi?',
-    discardMessage: 'Nội dung bạn nhập chưa được lưu.',
-    discard: 'Bỏ',
     missingTitle: 'Mục này không còn nữa',
     missingMessage: 'Có thể đã bị xóa trên thiết bị khác.',
     openTasks: 'Mở Cần làm',

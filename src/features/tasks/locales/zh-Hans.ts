@@ -83,9 +83,6 @@ export const zhHans: Translation<typeof en> = {
     past_other: '有 {{count}} 个提醒的时间已过，不会通知。',
   },
   editor: {
-    discardTitle: '要放弃更改吗？',
-    discardMessage: '你输入的内容还没有保存。',
-    discard: '放弃',
     missingTitle: '找不到这个项目',
     missingMessage: '可能已在其他设备上删除。',
     openTasks: '前往待办',

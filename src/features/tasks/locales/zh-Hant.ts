@@ -64,9 +64,6 @@ export const zhHant: Translation<typeof en> = {
     past_other: '有 {{count}} 個提醒的時間已過，不會通知。',
   },
   editor: {
-    discardTitle: '要捨棄變更嗎？',
-    discardMessage: '你輸入的內容還沒有儲存。',
-    discard: '捨棄',
     missingTitle: '找不到這個項目',
     missingMessage: '可能已在其他裝置上刪除。',
     openTasks: '前往待辦',
