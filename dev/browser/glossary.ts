@@ -17,7 +17,8 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   時間: 'time', 日期: 'date', 地點: 'place', 教室: 'room', 報名: 'sign-up', 註冊組: 'Registrar', 圖書館: 'library',
   博愛校區: 'Bo’ai campus', 天母校區: 'Tianmu campus', 公誠樓: 'Gongcheng Building', 學生證: 'student ID card',
   雨傘: 'umbrella', 錢包: 'wallet', 鑰匙: 'keys', 耳機: 'earphones', 水壺: 'water bottle', 外套: 'jacket',
-  閉館一日: 'closed for the day', 停水通知: 'water outage', 水塔清洗: 'tank cleaning', 機車停車證開始申請: 'scooter permit applications open',
+  閉館一日: 'closed for the day', 停水通知: 'water outage', 勤樸樓近期將分區停電檢修: 'rolling power cuts soon in Qinpu Building',
+  水塔清洗: 'tank cleaning', 機車停車證開始申請: 'scooter permit applications open',
   黑色: 'black', 白色: 'white', 藍色: 'blue', 吉他社: 'guitar club', 攝影社: 'photography club', 與: 'and',
 };
 

@@ -79,3 +79,15 @@ test('unsent feedback is kept and previewed', async ({ app, page }) => {
     /The map is slow\s+Nextbell [\d.]+ · Web browser/,
   );
 });
+
+test('shared feedback stays a draft until it is cleared', async ({ app, page }) => {
+  await app.pressButton(/^Feedback$/);
+  await page.getByRole('textbox').fill('The map is slow');
+  await app.pressButton('Share feedback');
+  await app.launch({ path: 'settings/feedback' });
+  await expect(page.getByRole('textbox')).toHaveValue('The map is slow');
+
+  await app.pressButton('Clear');
+
+  await expect(page.getByRole('textbox')).toHaveValue('');
+});

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
@@ -26,10 +26,12 @@ function FeedbackForm({ draft }: { draft: string }): ReactNode {
   const { t } = useTranslation();
   const { device, records } = useRuntime();
   const { isBusy, errorCode, submit } = useSubmission();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, reset } = useForm({
     resolver: standardSchemaResolver(feedbackFormSchema),
     defaultValues: { text: draft },
   });
+  // The field is uncontrolled, so a new `key` clears it.
+  const [fieldKey, setFieldKey] = useState(0);
   const text = useWatch({ control, name: 'text' });
   const body = buildFeedbackBody(device, text);
   const fieldError = formState.errors.text;
@@ -39,14 +41,18 @@ function FeedbackForm({ draft }: { draft: string }): ReactNode {
     void records.cache(feedbackDraftRecord, text);
   }, [records, text]);
 
-  async function sendBody(): Promise<void> {
-    await sendFeedback(device, config.feedbackAddress, body);
-    await records.cache(feedbackDraftRecord, '');
+  // The draft outlives sending, because a mail app does not report whether the student cancelled.
+  const sendBody = (): Promise<void> => sendFeedback(device, config.feedbackAddress, body);
+
+  function clearDraft(): void {
+    reset({ text: '' });
+    setFieldKey(fieldKey + 1);
   }
 
   return (
     <>
       <FormTextField
+        key={fieldKey}
         multiline
         control={control}
         name="text"
@@ -57,7 +63,10 @@ function FeedbackForm({ draft }: { draft: string }): ReactNode {
             : translateFieldError(fieldError)
         }
       />
-      <Section title={t('settings.feedback.preview')}>
+      <Section
+        title={t('settings.feedback.preview')}
+        action={text ? { label: t('common.clear'), onPress: clearDraft } : undefined}
+      >
         <Card>
           <Text color="soft">{body}</Text>
         </Card>
