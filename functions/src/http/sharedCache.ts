@@ -1,3 +1,4 @@
+import { getErrorCode } from '@nextbell/contract';
 import { LRUCache } from 'lru-cache';
 import { getNumericSetting, type Settings } from '../settings';
 
@@ -25,11 +26,14 @@ export function createSharedCache<Value>({
   const cache = new LRUCache<string, PromiseSettledResult<Value>, () => Promise<Value>>({
     max: MAX_ENTRY_COUNT,
     ttl: ttlMs,
+    noDeleteOnFetchRejection: true,
     // Not `allowStaleOnFetchRejection`: that option discards the error when nothing is cached.
     async fetchMethod(_key, staleResult, { context: load, options }) {
       try {
         return { status: 'fulfilled', value: await load() };
       } catch (reason) {
+        // The app renews a session only on this error, so a stale value would never be replaced.
+        if (getErrorCode(reason) === 'session-expired') throw reason;
         options.ttl = Math.min(options.ttl ?? ttlMs, RETRY_DELAY_MS);
         if (allowStale && staleResult?.status === 'fulfilled') return staleResult;
         if (cacheFailures) return { status: 'rejected', reason };
