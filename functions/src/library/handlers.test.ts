@@ -1,4 +1,7 @@
-import { getLibraryAccountCall } from '@nextbell/contract/libraryAccount';
+import {
+  changeLibraryPasswordCall,
+  getLibraryAccountCall,
+} from '@nextbell/contract/libraryAccount';
 import { lookUpIsbnsCall, searchCatalogCall } from '@nextbell/contract/libraryCatalog';
 import { logInToLibraryCall } from '@nextbell/contract/librarySession';
 import { afterEach, expect, vi } from 'vitest';
@@ -72,6 +75,26 @@ test('a library session is bound to its student', async ({ backend }) => {
   await expect(fetchAccount(backend, thirdYearLogin, freshmanLogin)).rejects.toMatchObject({
     code: 'library-session-expired',
   });
+});
+
+test('a password change that the library could not complete is a refusal', async ({ backend }) => {
+  const reason = '無法完成密碼變更';
+  const inputs = ['a', 'b', 'c'].map(name => `<input type="password" name="${name}">`).join('');
+  await backend.school.configure({
+    responseOverrides: {
+      'changePassword.do': `<form action="result.do">${inputs}</form>`,
+      'result.do': `<script>alert('${reason}')</script>`,
+    },
+  });
+  const { sealedSession } = await logIn(backend, thirdYearLogin);
+
+  const { refusal } = await backend.call(
+    changeLibraryPasswordCall,
+    { sealedSession, input: { currentPassword: 'current', newPassword: 'new' } },
+    getIdentity(backend, thirdYearLogin),
+  );
+
+  expect(refusal).toEqual({ reason });
 });
 
 test('a login for another student does not reach the library', async ({ backend }) => {

@@ -6,7 +6,7 @@ import type { LibrarySession } from './session';
 import { fetchAccountPage, fetchPage, parseAlert } from './webpacPage';
 
 const FORM_SELECTOR = 'form:has(input[type="password"])';
-const SUCCESS_PATTERN = /(?<![不未])(成功|完成)|已(更新|變更|修改)/;
+const SUCCESS_PATTERN = /(?<![不未]|無法)(成功|完成)|已(更新|變更|修改)/;
 
 /** Assumes a form with three password fields: the current one, the new one and its repeat. */
 export async function changePassword(
