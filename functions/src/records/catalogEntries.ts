@@ -38,14 +38,14 @@ export async function findCatalogEntries(
   session: SisSession,
   { department, terms }: CatalogRequest,
 ): Promise<CatalogEntries> {
-  const entryByKey = new Map<string, CatalogEntry | null>();
-  await Promise.all(
-    terms.map(async ({ termId, names }) => {
-      const catalog = await loadTermCatalog(session, termId, department);
-      for (const key of names.map(getCourseKey)) {
-        entryByKey.set(key, catalog.get(key) ?? entryByKey.get(key) ?? null);
-      }
-    }),
+  const catalogs = await Promise.all(
+    terms.map(({ termId }) => loadTermCatalog(session, termId, department)),
   );
+  const entryByKey = new Map<string, CatalogEntry | null>();
+  for (const [index, { names }] of terms.entries()) {
+    for (const key of names.map(getCourseKey)) {
+      entryByKey.set(key, catalogs[index]?.get(key) ?? entryByKey.get(key) ?? null);
+    }
+  }
   return Object.fromEntries(entryByKey);
 }
