@@ -117,6 +117,12 @@ describe('signIn', () => {
     },
   );
 
+  test('reports the password as unsent when SIS_URL is missing', async ({ backend }) => {
+    backend.settings.SIS_URL = undefined;
+
+    await expect(backend.signIn(thirdYearLogin)).rejects.toMatchObject({ isPasswordUnsent: true });
+  });
+
   test('rejects an oversized password before contacting the school', async ({ backend }) => {
     const credentials = { ...thirdYearLogin, password: 'x'.repeat(257) };
 

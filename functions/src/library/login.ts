@@ -1,6 +1,7 @@
 import { AppError, getErrorCode } from '@nextbell/contract';
 import type { Credentials } from '@nextbell/contract/auth';
 import type { LibrarySystem } from '@nextbell/contract/librarySession';
+import { rethrowAsPasswordUnsent } from '../auth/passwordUnsent';
 import { getVisibleText, parseForm } from '../parsing/html';
 import type { Settings } from '../settings';
 import { SUMMARY_PATH } from './account';
@@ -70,8 +71,7 @@ export async function prepareLogin(
     const prepare = system === 'catalog' ? prepareCatalogLogin : prepareBookingLogin;
     return [session, await prepare(session)];
   } catch (error) {
-    if (!(error instanceof AppError)) throw error;
-    throw new AppError(error.code, error.message, { isPasswordUnsent: true });
+    return rethrowAsPasswordUnsent(error);
   }
 }
 

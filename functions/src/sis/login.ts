@@ -1,5 +1,6 @@
 import { AppError } from '@nextbell/contract';
 import type { Credentials } from '@nextbell/contract/auth';
+import { rethrowAsPasswordUnsent } from '../auth/passwordUnsent';
 import { decodeText } from '../http/httpClient';
 import { getText, parseForm, parseHtml, type HtmlDocument } from '../parsing/html';
 import type { Settings } from '../settings';
@@ -29,13 +30,13 @@ export function assertLoginNotRejected($: HtmlDocument): void {
   }
 }
 
-async function openEntryPage(session: SisSession): Promise<void> {
+async function openEntryPage(settings: Settings): Promise<SisSession> {
+  const session = new SisSession(settings);
   const response = await session.sendRequest('index_main.html').catch(() => null);
   if (!response || parseHtml(decodeText(response.body))('[name="pwd"], #pwd').length === 0) {
-    throw new AppError('school-unreachable', 'The SIS login form is unavailable', {
-      isPasswordUnsent: true,
-    });
+    throw new AppError('school-unreachable', 'The SIS login form is unavailable');
   }
+  return session;
 }
 
 async function submitCredentials(
@@ -87,8 +88,7 @@ async function confirmLogin(
 
 /** Transmits the password at most once: repeated failures lock the student's account. */
 export async function logIn(settings: Settings, credentials: Credentials): Promise<SisSession> {
-  const session = new SisSession(settings);
-  await openEntryPage(session);
+  const session = await openEntryPage(settings).catch(rethrowAsPasswordUnsent);
   try {
     session.menu = await confirmLogin(session, await submitCredentials(session, credentials));
     return session;
