@@ -60,11 +60,12 @@ export function parseForm($: HtmlDocument, selector: string): HtmlForm {
 }
 
 export function parseSelectOptions($: HtmlDocument, name: string): SelectOption[] {
-  const select = $(`select[name="${name}"], select#${name}`).first();
-  if (select.length === 0) throw new AppError('page-unrecognized', `No select named ${name}`);
-  return select
-    .find('option')
+  const [select] = $(`select[name="${name}"], select#${name}`);
+  if (!select) throw new AppError('page-unrecognized', `No select named ${name}`);
+  // Not `find`, which takes quadratic time in the number of children.
+  return $('option')
     .toArray()
+    .filter(option => $.contains(select, option))
     .map(option => ({
       value: option.attribs.value?.trim() ?? '',
       label: getText($(option)),
