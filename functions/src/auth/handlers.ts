@@ -1,4 +1,3 @@
-import { AppError } from '@nextbell/contract';
 import {
   renewSessionCall,
   signInCall,
@@ -11,7 +10,7 @@ import { logIn } from '../sis/login';
 import { fetchProfile } from '../sis/profile';
 import type { SisSession } from '../sis/session';
 import { fetchTimetable } from '../sis/timetable';
-import { consumeLoginAttempt, refundLoginAttempt, resetLoginAttempts } from './rateLimit';
+import { runRateLimitedLogin } from './rateLimit';
 import { deriveUid, sealSession } from './sealing';
 
 interface Login {
@@ -21,18 +20,10 @@ interface Login {
 
 async function verifyCredentials(context: Context, credentials: Credentials): Promise<Login> {
   const uid = deriveUid(context.settings, credentials.studentId);
-  await consumeLoginAttempt(uid, context.callerAddress);
-  try {
-    const session = await logIn(context.settings, credentials);
-    await resetLoginAttempts(uid, context.callerAddress);
-    return { uid, session };
-  } catch (error) {
-    // Retrying during an outage must not lock students out once the school is back.
-    if (error instanceof AppError && error.isPasswordUnsent) {
-      await refundLoginAttempt(uid, context.callerAddress);
-    }
-    throw error;
-  }
+  const session = await runRateLimitedLogin(uid, context.callerAddress, () =>
+    logIn(context.settings, credentials),
+  );
+  return { uid, session };
 }
 
 async function createGrant(context: Context, { uid, session }: Login): Promise<SessionGrant> {

@@ -2,14 +2,14 @@ import { AppError } from '@nextbell/contract';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 const WINDOW_SECONDS = 600;
-const limiterByUid = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
+const limiterByAccount = new RateLimiterMemory({ points: 10, duration: WINDOW_SECONDS });
 // A whole campus can share one address. Successful logins are refunded and do not count.
 const limiterByAddress = new RateLimiterMemory({ points: 1000, duration: WINDOW_SECONDS });
 
-export async function consumeLoginAttempt(uid: string, callerAddress: string): Promise<void> {
+async function consumeLoginAttempt(accountKey: string, callerAddress: string): Promise<void> {
   try {
     await limiterByAddress.consume(callerAddress);
-    await limiterByUid.consume(uid);
+    await limiterByAccount.consume(accountKey);
   } catch {
     throw new AppError('rate-limited', `Too many failed logins in ${WINDOW_SECONDS} seconds`, {
       isPasswordUnsent: true,
@@ -17,10 +17,28 @@ export async function consumeLoginAttempt(uid: string, callerAddress: string): P
   }
 }
 
-export async function refundLoginAttempt(uid: string, callerAddress: string): Promise<void> {
-  await Promise.all([limiterByUid.reward(uid), limiterByAddress.reward(callerAddress)]);
-}
-
-export async function resetLoginAttempts(uid: string, callerAddress: string): Promise<void> {
-  await Promise.all([limiterByUid.delete(uid), limiterByAddress.reward(callerAddress)]);
+/** Runs `logIn` unless `accountKey` or `callerAddress` has too many recent failures. */
+export async function runRateLimitedLogin<Session>(
+  accountKey: string,
+  callerAddress: string,
+  logIn: () => Promise<Session>,
+): Promise<Session> {
+  await consumeLoginAttempt(accountKey, callerAddress);
+  try {
+    const session = await logIn();
+    await Promise.all([
+      limiterByAccount.delete(accountKey),
+      limiterByAddress.reward(callerAddress),
+    ]);
+    return session;
+  } catch (error) {
+    // Retrying during an outage must not lock students out once the school is back.
+    if (error instanceof AppError && error.isPasswordUnsent) {
+      await Promise.all([
+        limiterByAccount.reward(accountKey),
+        limiterByAddress.reward(callerAddress),
+      ]);
+    }
+    throw error;
+  }
 }

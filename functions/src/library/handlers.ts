@@ -17,7 +17,7 @@ import {
   listStudyRoomsCall,
 } from '@nextbell/contract/roomBooking';
 import createLimiter from 'p-limit';
-import { consumeLoginAttempt, refundLoginAttempt, resetLoginAttempts } from '../auth/rateLimit';
+import { runRateLimitedLogin } from '../auth/rateLimit';
 import { deriveUid, sealSession } from '../auth/sealing';
 import { defineHandler, type Handler } from '../handler';
 import { fetchAccount, fetchLoanHistory } from './account';
@@ -41,16 +41,9 @@ const loginHandler = defineHandler(
         isPasswordUnsent: true,
       });
     }
-    const limiterKey = `library/${uid}`;
-    await consumeLoginAttempt(limiterKey, callerAddress);
-    const session = await logInToLibrary(settings, system, credentials).catch(
-      async (error: unknown) => {
-        const isPasswordUnsent = error instanceof AppError && error.isPasswordUnsent;
-        if (isPasswordUnsent) await refundLoginAttempt(limiterKey, callerAddress);
-        throw error;
-      },
+    const session = await runRateLimitedLogin(`library/${uid}`, callerAddress, () =>
+      logInToLibrary(settings, system, credentials),
     );
-    await resetLoginAttempts(limiterKey, callerAddress);
     return { sealedSession: await sealSession(settings, uid, session.serialize()) };
   },
 );
