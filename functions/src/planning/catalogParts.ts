@@ -13,7 +13,13 @@ import {
   loadUnits,
 } from '../sis/catalog';
 import { GENERAL_EDUCATION_CLASS, type ClassCourseRow } from '../sis/classTimetable';
-import { buildCourseId, isCourseCancelled, toCourse, type CourseRow } from '../sis/course';
+import {
+  isCourseCancelled,
+  mergeCourseRows,
+  removeCancelledMark,
+  toCourse,
+  type CourseRow,
+} from '../sis/course';
 import type { OfferingRow } from '../sis/offerings';
 import type { SisSession } from '../sis/session';
 import { loadCampusRoomTables, loadCommonTeacherTables, type EntryTable } from './bulkTables';
@@ -27,7 +33,7 @@ function toOffering(termId: string, row: CatalogRow): Offering {
   const course = toCourse(termId, row);
   return {
     ...course,
-    name: row.name.replace(/\s*[(（]停開[)）]/, ''),
+    name: removeCancelledMark(row.name),
     nameEn: collapseWhitespace(row.nameEn ?? '') || null,
     categoryName: row.category,
     campusId: course.slots[0]?.campusId ?? findCampusId(row.campus),
@@ -43,18 +49,9 @@ function toOffering(termId: string, row: CatalogRow): Offering {
 
 /** Rows with the same course id are merged. An earlier table's fields take precedence. */
 function mergeTables(termId: string, tables: CatalogTable[]): CatalogPart {
-  const rowById = new Map<string, CatalogRow>();
-  for (const row of tables.flatMap(table => table.items)) {
-    const id = buildCourseId(termId, row);
-    const earlierRow = rowById.get(id);
-    rowById.set(id, {
-      ...row,
-      ...earlierRow,
-      meetings: [...(earlierRow?.meetings ?? []), ...row.meetings],
-    });
-  }
+  const rows = tables.flatMap(table => table.items);
   return {
-    offerings: [...rowById.values()].map(row => toOffering(termId, row)),
+    offerings: mergeCourseRows(termId, rows).map(row => toOffering(termId, row)),
     skippedRowCount: tables.reduce((sum, table) => sum + table.skippedRowCount, 0),
   };
 }

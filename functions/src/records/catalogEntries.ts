@@ -1,4 +1,3 @@
-import { normalizeText } from '@nextbell/contract';
 import {
   getCourseKey,
   type CatalogEntries,
@@ -8,8 +7,7 @@ import {
 import { collapseWhitespace } from '../parsing/html';
 import { loadOfferings, loadUnits } from '../sis/catalog';
 import type { SisSession } from '../sis/session';
-
-const COMMON_COURSES_COLLEGE_ID = 'XS';
+import { isCommonUnit, isDepartmentUnit } from '../sis/units';
 
 /** The offerings of the student's department and of the common units, by course key. */
 async function loadTermCatalog(
@@ -17,12 +15,10 @@ async function loadTermCatalog(
   termId: string,
   department: string,
 ): Promise<Map<string, CatalogEntry>> {
-  const departmentName = normalizeText(department);
   const entryLists = await Promise.all(
     (await loadUnits(session, termId)).map(async unit => {
-      const isOwnDepartment =
-        departmentName !== '' && normalizeText(unit.name).includes(departmentName);
-      if (!isOwnDepartment && unit.collegeId !== COMMON_COURSES_COLLEGE_ID) return [];
+      const isOwnDepartment = isDepartmentUnit(unit, department);
+      if (!isOwnDepartment && !isCommonUnit(unit)) return [];
       const { items } = await loadOfferings(session, termId, unit);
       return items.map(({ name, nameEn, category }): [string, CatalogEntry] => [
         getCourseKey(name),

@@ -5,7 +5,7 @@ import type { ParsedTable, TableRow } from '../parsing/table';
 import type { MeetingEntry } from './meetingCell';
 import { buildSlots } from './slots';
 
-const CANCELLED_PATTERN = /[(（]停開[)）]/;
+const CANCELLED_PATTERN = / ?[(（]停開[)）]/;
 
 /** The columns that all course tables of the SIS share. */
 export const COURSE_COLUMNS = {
@@ -52,12 +52,16 @@ export function parseCourseCells(
   };
 }
 
+export function removeCancelledMark(name: string): string {
+  return name.replace(CANCELLED_PATTERN, '');
+}
+
 /** Stored user data refers to this id, so its format must never change. */
 export function buildCourseId(
   termId: string,
   { code, name }: Pick<CourseRow, 'code' | 'name'>,
 ): string {
-  return `${termId}:${code || normalizeText(name.replace(CANCELLED_PATTERN, ''))}`;
+  return `${termId}:${code || normalizeText(removeCancelledMark(name))}`;
 }
 
 export function isCourseCancelled(row: CourseRow): boolean {
@@ -88,16 +92,24 @@ export function toCourse(termId: string, row: CourseRow): Course {
   };
 }
 
-export function toTimetable(termId: string, table: ParsedTable<CourseRow>): Timetable {
-  // A course can span several rows, one per slot.
-  const rowsById = new Map<string, CourseRow>();
-  for (const row of table.items.filter(item => !isCourseCancelled(item))) {
+/** Combines the meetings of rows with the same course id. An earlier row's other fields win. */
+export function mergeCourseRows<Row extends CourseRow>(termId: string, rows: Row[]): Row[] {
+  const rowById = new Map<string, Row>();
+  for (const row of rows) {
     const id = buildCourseId(termId, row);
-    rowsById.set(id, {
+    const earlierRow = rowById.get(id);
+    rowById.set(id, {
       ...row,
-      meetings: [...(rowsById.get(id)?.meetings ?? []), ...row.meetings],
+      ...earlierRow,
+      meetings: [...(earlierRow?.meetings ?? []), ...row.meetings],
     });
   }
-  const courses = [...rowsById.values()].map(row => toCourse(termId, row));
+  return [...rowById.values()];
+}
+
+export function toTimetable(termId: string, table: ParsedTable<CourseRow>): Timetable {
+  const rows = table.items.filter(row => !isCourseCancelled(row));
+  // A course can span several rows, one per slot.
+  const courses = mergeCourseRows(termId, rows).map(row => toCourse(termId, row));
   return { termId, courses, skippedRowCount: table.skippedRowCount };
 }

@@ -1,12 +1,11 @@
-import { normalizeText, type CourseListing } from '@nextbell/contract';
+import type { CourseListing } from '@nextbell/contract';
 import type { Unit } from '@nextbell/contract/classes';
 import { collapseWhitespace } from '../parsing/html';
 import { loadOfferings, loadUnits } from './catalog';
 import { buildCourseId } from './course';
 import type { SisSession } from './session';
-import { MAX_BULK_CONCURRENCY } from './units';
+import { isCommonUnit, isDepartmentUnit, MAX_BULK_CONCURRENCY } from './units';
 
-const COMMON_COURSES_COLLEGE_ID = 'XS';
 /** Bounds the search, because some enrolled courses appear in no unit's offerings. */
 const MAX_SEARCHED_UNIT_COUNT = 24;
 
@@ -18,11 +17,8 @@ interface ListingsRequest {
 
 /** The student's department, then common courses, then the rest of that college, then others. */
 function sortUnitsByRelevance(units: Unit[], department: string): Unit[] {
-  const departmentName = normalizeText(department);
-  const ownUnits = units.filter(
-    unit => departmentName && normalizeText(unit.name).includes(departmentName),
-  );
-  const commonUnits = units.filter(unit => unit.collegeId === COMMON_COURSES_COLLEGE_ID);
+  const ownUnits = units.filter(unit => isDepartmentUnit(unit, department));
+  const commonUnits = units.filter(isCommonUnit);
   const collegeUnits = units.filter(unit => unit.collegeId === ownUnits[0]?.collegeId);
   return [...new Set([...ownUnits, ...commonUnits, ...collegeUnits, ...units])];
 }

@@ -1,3 +1,4 @@
+import { normalizeText } from '@nextbell/contract';
 import type { Unit } from '@nextbell/contract/classes';
 import createLimiter from 'p-limit';
 import { parseSelectOptions, type SelectOption } from '../parsing/html';
@@ -5,9 +6,19 @@ import type { SisSession } from './session';
 import { splitTermId } from './terms';
 
 export const MAX_BULK_CONCURRENCY = 4;
+const COMMON_COURSES_COLLEGE_ID = 'XS';
 
 /** Limits the concurrent requests of all shared bulk reads in this process. */
 export const limitBulkRequest = createLimiter(MAX_BULK_CONCURRENCY);
+
+export function isCommonUnit(unit: Unit): boolean {
+  return unit.collegeId === COMMON_COURSES_COLLEGE_ID;
+}
+
+export function isDepartmentUnit(unit: Unit, department: string): boolean {
+  const departmentName = normalizeText(department);
+  return departmentName !== '' && normalizeText(unit.name).includes(departmentName);
+}
 
 export function buildLookupFields(termId: string, unit?: Unit): Record<string, string> {
   const { year, termNumber } = splitTermId(termId);
