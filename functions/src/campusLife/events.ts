@@ -1,5 +1,6 @@
 import type { Interval } from '@nextbell/contract';
 import type { CampusEvent, PostDetails } from '@nextbell/contract/boards';
+import { findCount } from '../parsing/numbers';
 import { parseProseIntervals } from '../website/proseIntervals';
 import {
   findCategory,
@@ -33,8 +34,7 @@ function findSessions(text: PostText): Interval[] {
 }
 
 function parseCount(text: string | null | undefined): number | null {
-  const digits = /\d{1,6}/.exec(text?.normalize('NFKC').replace(/,(?=\d{3})/g, '') ?? '')?.[0];
-  return digits === undefined ? null : Number(digits);
+  return findCount(text ?? '', /(\d{1,6})/);
 }
 
 function findSeats(text: PostText): Pick<CampusEvent, 'capacity' | 'seatsLeft'> {

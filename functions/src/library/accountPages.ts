@@ -1,8 +1,10 @@
 import { AppError, type SchoolDate } from '@nextbell/contract';
 import type { Hold, Loan, PastLoan } from '@nextbell/contract/libraryAccount';
 import { getVisibleText, type HtmlDocument, type HtmlSelection } from '../parsing/html';
+import { findCount } from '../parsing/numbers';
+import { findDate } from '../parsing/rocDate';
 import { parseTable, type ParsedTable, type TableDefinition } from '../parsing/table';
-import { findCount, findDate, parseTitleCell } from './webpacPage';
+import { parseTitleCell } from './webpacPage';
 
 const TITLE_HEADERS = ['題名', '書名'];
 const LOAN_DATE_HEADERS = ['借書日期', '借閱日期', '借出日期'];

@@ -1,8 +1,10 @@
 import { AppError } from '@nextbell/contract';
 import type { Book, BookCopy, SearchPage } from '@nextbell/contract/libraryCatalog';
 import { getText, getVisibleText, type HtmlDocument } from '../parsing/html';
+import { findCount } from '../parsing/numbers';
+import { findDate } from '../parsing/rocDate';
 import { parseTable, type ParsedTable } from '../parsing/table';
-import { findBookId, findCount, findDate, splitTitle } from './webpacPage';
+import { findBookId, splitTitle } from './webpacPage';
 
 export type BookDescription = Omit<Book, 'id' | 'copies' | 'skippedRowCount'>;
 

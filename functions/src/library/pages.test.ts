@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { renderPage, renderTable } from '../../../dev/school/library/markup';
 import { parseHtml } from '../parsing/html';
+import { findDate } from '../parsing/rocDate';
 import { parseLoans } from './accountPages';
 import { parseBookDescription, parseCopies } from './catalogPages';
-import { findDate, parseAlert } from './webpacPage';
+import { parseAlert } from './webpacPage';
 
 const createPage = (headers, rows) => parseHtml(renderPage(renderTable('order', headers, rows)));
 

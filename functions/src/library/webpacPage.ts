@@ -1,13 +1,12 @@
-import { AppError, type SchoolDate } from '@nextbell/contract';
+import { AppError } from '@nextbell/contract';
 import { decodeText } from '../http/httpClient';
 import {
-  collapseWhitespace,
+  findAlertMessage,
   getText,
   parseHtml,
   type HtmlDocument,
   type HtmlSelection,
 } from '../parsing/html';
-import { parseRocDate } from '../parsing/rocDate';
 import type { LibrarySession } from './session';
 
 const HOME_REDIRECT_PATTERN =
@@ -38,8 +37,7 @@ function getImmediateScripts($: HtmlDocument): string {
 
 /** The message that the page shows on load, or an empty string. */
 export function parseAlert($: HtmlDocument): string {
-  const message = /alert\(\s*(["'])(.*?)\1\s*\)/s.exec(getImmediateScripts($))?.[2] ?? '';
-  return collapseWhitespace(message.replace(/\\[nr]/g, ' ').replace(/\\(["'])/g, '$1'));
+  return findAlertMessage(getImmediateScripts($));
 }
 
 /** A signed-out page has HTTP status 200 and a script that goes to the home page. */
@@ -49,18 +47,6 @@ export async function fetchAccountPage(session: LibrarySession, path: string): P
     throw new AppError('library-session-expired', 'The account page redirects to the home page');
   }
   return page;
-}
-
-/** The first year-first date in `text`, in the Gregorian or the ROC calendar. */
-export function findDate(text: string): SchoolDate | null {
-  const [dateText = ''] = /\d{3,4}[-/.]\d{1,2}[-/.]\d{1,2}/.exec(text.normalize('NFKC')) ?? [];
-  return parseRocDate(dateText);
-}
-
-/** The number that `pattern` captures in `text`, which may have thousands separators. */
-export function findCount(text: string, pattern: RegExp): number | null {
-  const digits = pattern.exec(text.normalize('NFKC').replace(/(?<=\d),(?=\d{3})/g, ''))?.[1];
-  return digits === undefined ? null : Number(digits);
 }
 
 export function findBookId(url: string | undefined): string | null {

@@ -50,6 +50,12 @@ export function getClickArguments(selection: HtmlSelection, functionName: string
   );
 }
 
+/** The message of the first `alert` call in `script`, or an empty string. */
+export function findAlertMessage(script: string): string {
+  const message = /alert\(\s*(["'])(.*?)\1\s*\)/s.exec(script)?.[2] ?? '';
+  return collapseWhitespace(message.replace(/\\[nr]/g, ' ').replace(/\\(["'])/g, '$1'));
+}
+
 export function parseForm($: HtmlDocument, selector: string): HtmlForm {
   const form = $(selector).first();
   if (form.length === 0) throw new AppError('page-unrecognized', `No form matches ${selector}`);

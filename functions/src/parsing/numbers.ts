@@ -21,6 +21,12 @@ export function parseNumberInRange(value: unknown, min: number, max: number): nu
   return parsed !== null && parsed >= min && parsed <= max ? parsed : null;
 }
 
+/** The number that `pattern` captures in `text`, which may have thousands separators. */
+export function findCount(text: string, pattern: RegExp): number | null {
+  const digits = pattern.exec(text.normalize('NFKC').replace(/(?<=\d),(?=\d{3})/g, ''))?.[1];
+  return digits === undefined ? null : Number(digits);
+}
+
 /** Converts a Chinese numeral below 100 (`二十一`) or one written digit by digit (`一一五`). */
 export function toArabicDigits(numeral: string): string {
   const toDigits = (part: string): string =>

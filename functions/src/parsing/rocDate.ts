@@ -13,6 +13,12 @@ export function parseRocDate(text: string): SchoolDate | null {
   return buildSchoolDate(year < ROC_YEAR_OFFSET ? year + ROC_YEAR_OFFSET : year, month, day);
 }
 
+/** The first year-first date in `text`, in the Gregorian or the ROC calendar. */
+export function findDate(text: string): SchoolDate | null {
+  const [dateText = ''] = /\d{3,4}[-/.]\d{1,2}[-/.]\d{1,2}/.exec(text.normalize('NFKC')) ?? [];
+  return parseRocDate(dateText);
+}
+
 export function parseRequiredRocDate(text: string): SchoolDate {
   const date = parseRocDate(text);
   if (!date) throw new AppError('page-unrecognized', 'A date cell is not an ROC date');

@@ -1,6 +1,6 @@
 import { AppError, type DateRange, type SchoolDate } from '@nextbell/contract';
 import type { ApprovalStep, LeaveList, LeaveRequest } from '@nextbell/contract/leave';
-import { getClickArguments, getText, type HtmlDocument } from '../parsing/html';
+import { findAlertMessage, getClickArguments, getText, type HtmlDocument } from '../parsing/html';
 import { formatRocDate, parseRequiredRocDate, parseRocDate } from '../parsing/rocDate';
 import type { ParsedTable } from '../parsing/table';
 import { findMenuItem, openMenuItem, type MenuTarget } from '../sis/menu';
@@ -110,16 +110,10 @@ export function parseLeaveForm($: HtmlDocument): LeaveForm {
 
 /** The text of the page's `alert`, ignoring alerts inside functions such as the idle check. */
 export function parseAlert($: HtmlDocument): string {
-  const messages = $('script')
+  const scripts = $('script')
     .toArray()
-    .map(
-      script =>
-        $(script)
-          .text()
-          .split(/\bfunction\b/)[0] ?? '',
-    )
-    .flatMap(code => /alert\(\s*(['"])(.*?)\1\s*\)/s.exec(code)?.[2] ?? []);
-  return (messages[0] ?? '').replace(/(\\[nr])+/g, ' ').trim();
+    .map(script => $(script).text());
+  return findAlertMessage(scripts.map(script => script.split(/\bfunction\b/)[0]).join('\n'));
 }
 
 function buildRangeFields({ startDate, endDate }: DateRange): Record<string, string> {

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { AppError, buildSchoolDate, type SchoolDate } from '@nextbell/contract';
+import { AppError, type SchoolDate } from '@nextbell/contract';
 import { webUrlSchema } from '@nextbell/contract/article';
 import { getText, type HtmlDocument, type HtmlSelection } from '../parsing/html';
+import { findDate } from '../parsing/rocDate';
 
 export interface BoardItem {
   /** The article number, which is unique across the school's sites; else the URL or its hash. */
@@ -36,11 +37,7 @@ function getItemId(url: string): string {
 
 /** Ignores the title, where a date is usually a deadline. */
 function findPublishedDate(link: HtmlSelection): SchoolDate | null {
-  const dateText = getText(link.closest('.d-item, tr').find('.mdate, [data-th="日期"]')).normalize(
-    'NFKC',
-  );
-  const [, year, month, day] = /(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})/.exec(dateText) ?? [];
-  return buildSchoolDate(Number(year), Number(month), Number(day));
+  return findDate(getText(link.closest('.d-item, tr').find('.mdate, [data-th="日期"]')));
 }
 
 /** A section page is free-form, so only its links to the site's own articles are items. */
