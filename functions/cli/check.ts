@@ -34,7 +34,7 @@ export async function checkPages(
   const session = await logIn(settings, credentials);
   const statusByPage: Record<string, string> = {};
   for (const [page, countItems] of Object.entries(pageChecks)) {
-    statusByPage[page] = await countItems(session, termId, credentials).then(
+    statusByPage[page] = await countItems(session, termId).then(
       itemCount => (itemCount > 0 ? 'read' : 'empty'),
       describeFailure,
     );

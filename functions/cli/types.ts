@@ -1,4 +1,3 @@
-import type { Credentials } from '@nextbell/contract/auth';
 import type { SisSession } from '../src/sis/session';
 
 export interface SavedFile {
@@ -17,8 +16,4 @@ export interface ReaderContext {
 export type Reader = (file: SavedFile, context: ReaderContext) => unknown;
 
 /** Fetches one page without writing anything, and returns its number of items. */
-export type PageCheck = (
-  session: SisSession,
-  termId: string,
-  credentials: Credentials,
-) => Promise<number>;
+export type PageCheck = (session: SisSession, termId: string) => Promise<number>;
