@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
@@ -45,13 +45,31 @@ function createSchoolApp(): SchoolApp {
   return app;
 }
 
+const assignedPorts = new Set<number>();
+
+/**
+ * Port 0 selects a port that no earlier school in this process had. The functions cache by URL, so
+ * a repeated port would serve one test the stale pages of another.
+ */
+async function listenOnPort(server: Server, requestedPort: number): Promise<number> {
+  await once(server.listen(requestedPort, LOOPBACK_HOST), 'listening');
+  const { port } = server.address() as AddressInfo;
+  if (requestedPort === 0 && assignedPorts.has(port)) {
+    await once(server.close(), 'close');
+    return listenOnPort(server, requestedPort);
+  }
+  assignedPorts.add(port);
+  return port;
+}
+
 /** Listens on loopback. Port 0 selects a free port. */
 export async function startMockSchool(port = 0): Promise<MockSchool> {
   const listener = getRequestListener(createSchoolApp().fetch, { overrideGlobalObjects: false });
   const server = createServer((request, response) => void listener(request, response));
-  await once(server.listen(port, LOOPBACK_HOST), 'listening');
+  // Only clients close idle connections, because closing one here can race with its next request.
+  server.keepAliveTimeout = 0;
   return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${await listenOnPort(server, port)}`,
     async close() {
       server.close();
       server.closeAllConnections();
