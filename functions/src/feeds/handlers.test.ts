@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getCampusStatusCall } from '@nextbell/contract/campusStatus';
 import { getTransitCall } from '@nextbell/contract/transit';
 import { describe, expect } from 'vitest';
 import { DEFAULT_NOW } from '../../../dev/environment';
 import { test } from '../../../test/support/backendTest';
+import { CACHE_EXPIRY_MS } from '../../../test/support/calls';
 import { parseTaipeiTime } from '../../../test/support/time';
 
 const identity = { uid: 'student' };
@@ -72,6 +74,7 @@ describe('getTransit', () => {
   }) => {
     const { bikes } = await loadTransit(backend);
     await backend.school.configure({ fault: 'down', clockOffsetMs: 0 });
+    await sleep(CACHE_EXPIRY_MS);
 
     expect((await loadTransit(backend)).bikes).toEqual(bikes);
   });
@@ -117,6 +120,7 @@ describe('getCampusStatus', () => {
   test('reports closures as unknown once the member feed fails', async ({ backend }) => {
     expect((await loadStatus(backend)).closures.isComplete).toBe(true);
     await backend.school.configure({ fault: 'garbage', faultPath: 'RssAtomFeed' });
+    await sleep(CACHE_EXPIRY_MS);
 
     expect((await loadStatus(backend)).closures.isComplete).toBe(false);
   });
