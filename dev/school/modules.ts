@@ -1,4 +1,3 @@
-import { campusLifeModule } from './campusLife';
 import { feedsModule } from './feeds';
 import { libraryModule } from './library';
 import type { SchoolModule } from './module';
@@ -18,5 +17,4 @@ export const schoolModules: SchoolModule[] = [
   recordsModule,
   planningModule,
   libraryModule,
-  campusLifeModule,
 ];

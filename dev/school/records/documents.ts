@@ -1,26 +1,21 @@
-import { createRequire } from 'node:module';
-import { resolve } from 'node:path';
 import { arrayBuffer as readArrayBuffer } from 'node:stream/consumers';
 import { getOfficialTermId } from '@nextbell/contract/campus/calendar';
 import { TERM_IDS } from '../data/courses';
 import { listEnrolledCourses } from '../data/students';
 import { getClassName } from '../data/units';
 import type { SchoolApp, SchoolContext } from '../module';
+import { createPdfDocument } from '../pdfDocument';
 import { renderAlert, renderForm, renderPage } from '../sis/markup';
 import { getToday } from './config';
 import { listGrades } from './grades';
-
-const FONT_MODULE = '@expo-google-fonts/noto-sans-tc/400Regular/NotoSansTC_400Regular.ttf';
 
 async function respondWithPdf(
   context: SchoolContext,
   title: string,
   lines: string[],
 ): Promise<Response> {
-  const { default: PdfDocument } = await import('pdfkit');
   const { id, name, classId } = context.var.student;
-  const document = new PdfDocument({ size: 'A4', margin: 56 });
-  document.font(createRequire(resolve('package.json')).resolve(FONT_MODULE));
+  const document = await createPdfDocument({ margin: 56 });
   document.fontSize(22).text(`範例大學 ${title}`, { align: 'center' }).moveDown();
   document
     .fontSize(12)

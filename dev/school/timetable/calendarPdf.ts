@@ -1,11 +1,9 @@
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { getWeekday } from '@nextbell/contract';
 import { ROC_YEAR_OFFSET } from '@nextbell/contract/campus/calendar';
+import { createPdfDocument } from '../pdfDocument';
 import { formatTermName, type MockNote } from './calendarNotes';
 
-const FONT_MODULE = '@expo-google-fonts/noto-sans-tc/400Regular/NotoSansTC_400Regular.ttf';
 const LINE_HEIGHT = 16;
 const LINES_PER_PAGE = 24;
 const NOTE_WRAP_PATTERN = /.{1,30}/g;
@@ -36,9 +34,7 @@ function buildRows(notes: MockNote[]): Row[] {
 
 /** With no `notes`, the PDF has only a drawing, as a scanned calendar has only a picture. */
 export async function renderCalendarPdf(termId: string, notes: MockNote[]): Promise<Buffer> {
-  const { default: PdfDocument } = await import('pdfkit');
-  const font = createRequire(join(process.cwd(), 'package.json')).resolve(FONT_MODULE);
-  const document = new PdfDocument({ size: 'A4', font, autoFirstPage: false });
+  const document = await createPdfDocument({ autoFirstPage: false });
   const headerRows: Row[] = [
     [[196, `${formatTermName(termId)}範例行事曆`]],
     [

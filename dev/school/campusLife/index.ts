@@ -1,3 +1,0 @@
-import type { SchoolModule } from '../module';
-
-export const campusLifeModule: SchoolModule = {};
