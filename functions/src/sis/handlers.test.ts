@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getCourseListingsCall, listTermsCall } from '@nextbell/contract';
 import { getRollCall } from '@nextbell/contract/attendance';
 import { getClassTimetableCall, listClassesCall, listUnitsCall } from '@nextbell/contract/classes';
 import { getTimetableCall } from '@nextbell/contract/timetable';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/backendTest';
+import { CACHE_EXPIRY_MS } from '../../../test/support/calls';
 import { freshmanLogin, thirdYearLogin } from '../../../test/support/logins';
 import { findMenuItem } from './menu';
 
@@ -82,6 +84,20 @@ test('an expired session does not fail another student’s concurrent shared req
   );
 
   expect(results[1].status).toBe('fulfilled');
+});
+
+test('a stale shared page is reloaded after the session is renewed', async ({ backend }) => {
+  const fetchTimetable = identity =>
+    backend.call(getClassTimetableCall, { termId, classId: '91001431' }, identity);
+  const expiredIdentity = await backend.signIn(thirdYearLogin);
+  await fetchTimetable(expiredIdentity);
+  await backend.school.expireSessions();
+  await sleep(CACHE_EXPIRY_MS);
+  await expect(fetchTimetable(expiredIdentity)).rejects.toMatchObject({ code: 'session-expired' });
+
+  await fetchTimetable(await backend.signIn(thirdYearLogin));
+
+  expect(await backend.school.countRequests('ag304_03')).toBe(3);
 });
 
 test('getTimetable includes the roll', async ({ backend }) => {
