@@ -8,8 +8,6 @@ test.for([getProfileCall, getTimetableCall])(
   '200 concurrent $name calls each return the caller’s data',
   { timeout: 180_000 },
   async (call, { backend }) => {
-    // The handlers and the mock school share one thread here.
-    backend.settings.UPSTREAM_TIMEOUT_MS = '120000';
     const sendCall = identity => backend.call(call, { termId: '115-1' }, identity);
     const students = [];
     for (const login of [thirdYearLogin, freshmanLogin, edgeCaseLogin]) {

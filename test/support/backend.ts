@@ -9,7 +9,12 @@ import { handlers } from '../../functions/src/handlers';
 export async function startBackend() {
   const server = await startMockSchool();
   const school = createSchoolControl(server.url);
-  const defaultSettings = { ...createFunctionSettings(server.url), ...FUNCTION_SECRETS };
+  const defaultSettings = {
+    ...createFunctionSettings(server.url),
+    ...FUNCTION_SECRETS,
+    // A loaded machine must not cause a timeout. A test of a hanging school sets its own.
+    UPSTREAM_TIMEOUT_MS: '120000',
+  };
 
   const backend = {
     school,

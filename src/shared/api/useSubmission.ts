@@ -22,7 +22,12 @@ export function useSubmission(): Submission {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setState({ isBusy: true, errorCode: null });
-    const errorCode = await action().then(() => null, getErrorCode);
+    let errorCode: ErrorCode | null = null;
+    try {
+      await action();
+    } catch (error) {
+      errorCode = getErrorCode(error);
+    }
     isBusyRef.current = false;
     setState({ isBusy: false, errorCode });
   }
