@@ -1,4 +1,4 @@
-import type { Book } from '@nextbell/contract/libraryCatalog';
+import type { Book, BookCopy } from '@nextbell/contract/libraryCatalog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
@@ -8,17 +8,48 @@ import type { Action } from '@/shared/design-system/Button';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Column, Row } from '@/shared/design-system/Layout';
+import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { getBookQuery, getIsbnLookupQuery } from '../data/catalogQueries';
 import { describeAvailability, describeCopy } from '../model/format';
 import { BookCover } from './BookCover';
 import { PlaceHoldButton } from './PlaceHoldButton';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
+
+/** The original stays below its translation, because it is the one printed on the spine. */
+function BookTitle({ title }: { title: string }): ReactNode {
+  const displayTitle = useTranslatedText(title);
+  return (
+    <>
+      <Text role="heading" variant="headline" selectable>
+        {displayTitle}
+      </Text>
+      {displayTitle !== title && (
+        <Text variant="strong" selectable>
+          {title}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The call number can contain Chinese, and must match the shelf label, so it is not translated. */
+function CopyRow({ copy }: { copy: BookCopy }): ReactNode {
+  const location = useTranslatedText(copy.location);
+  return (
+    <ListRow
+      title={copy.callNumber || copy.barcode}
+      subtitle={location}
+      trailing={<Badge {...describeCopy(copy)} />}
+    />
+  );
+}
 
 function BookDetails({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();
@@ -36,9 +67,7 @@ function BookDetails({ book }: { book: Book }): ReactNode {
         <Row gap={16}>
           {!isLargeText && <BookCover title={book.title} isLarge />}
           <Column isFlexible gap={6}>
-            <Text role="heading" variant="headline" selectable>
-              {book.title}
-            </Text>
+            <BookTitle title={book.title} />
             {book.author ? <Text color="soft">{book.author}</Text> : null}
             <Row>
               <Badge {...describeAvailability(book.copies)} />
@@ -50,12 +79,7 @@ function BookDetails({ book }: { book: Book }): ReactNode {
         <Section title={t('library.book.copies')}>
           <RowGroup>
             {book.copies.map((copy, index) => (
-              <TranslatedRow
-                key={index}
-                title={copy.callNumber || copy.barcode}
-                subtitle={copy.location}
-                trailing={<Badge {...describeCopy(copy)} />}
-              />
+              <CopyRow key={index} copy={copy} />
             ))}
           </RowGroup>
           <SkippedRowsBanner count={book.skippedRowCount} />

@@ -8,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { cancelHold } from '../data/accountActions';
 import { getHoldState } from '../model/account';
 import { BookRow } from './BookRow';
@@ -19,6 +20,7 @@ export function HoldRow({ hold, onCancel }: { hold: Hold; onCancel?: () => void 
   const { t } = useTranslation();
   const state = getHoldState(hold, useToday());
   const { bookId, title, location, placedDate, collectByDate } = hold;
+  const displayTitle = useTranslatedText(title);
   const dateText =
     state === 'ready' && collectByDate
       ? t('library.holds.collectBy', { date: formatDate(collectByDate, 'monthDay') })
@@ -33,7 +35,7 @@ export function HoldRow({ hold, onCancel }: { hold: Hold; onCancel?: () => void 
         onCancel && (
           <IconButton
             icon="close-circle-outline"
-            label={t('library.holds.cancelFor', { title })}
+            label={t('library.holds.cancelFor', { title: displayTitle })}
             onPress={onCancel}
           />
         )
@@ -47,6 +49,7 @@ export function HoldList({ holds }: { holds: Hold[] }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [selectedHold, setSelectedHold] = useState<Hold | null>(null);
+  const selectedTitle = useTranslatedText(selectedHold?.title ?? '');
   return (
     <>
       {holds.length > 0 && (
@@ -62,7 +65,7 @@ export function HoldList({ holds }: { holds: Hold[] }): ReactNode {
       )}
       {selectedHold && (
         <LibraryWriteSheet
-          title={t('library.holds.cancelFor', { title: selectedHold.title })}
+          title={t('library.holds.cancelFor', { title: selectedTitle })}
           confirmLabel={t('library.holds.cancel')}
           isDestructive
           successMessage={t('library.holds.cancelled')}

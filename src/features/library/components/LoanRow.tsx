@@ -9,6 +9,8 @@ import { createStyles } from '@/shared/design-system/theme';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useToday } from '@/shared/runtime/useNow';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { getElapsedFraction } from '../model/account';
 import { describeDueDate } from '../model/format';
 import { BookCover } from './BookCover';
@@ -26,6 +28,7 @@ export function LoanRow({ loan, isDueOnClosedDay, isRenewing, onRenew }: LoanRow
   const today = useToday();
   const isStacked = useIsLargeText();
   const { title, author, dueDate, renewalCount, renewalRefusal } = loan;
+  const displayTitle = useTranslatedText(title);
   const { label, tone } = describeDueDate(dueDate, today);
   const renewButton = !renewalRefusal && (
     <Button
@@ -37,11 +40,11 @@ export function LoanRow({ loan, isDueOnClosedDay, isRenewing, onRenew }: LoanRow
   );
 
   return (
-    <Column role="group" aria-label={title} gap={10} style={styles.row}>
+    <Column role="group" aria-label={displayTitle} gap={10} style={styles.row}>
       <Row gap={12}>
         {!isStacked && <BookCover title={title} />}
         <Column isFlexible gap={2}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{displayTitle}</Text>
           <Text variant="caption" color="quiet">
             {joinDetails(
               author,
@@ -67,9 +70,9 @@ export function LoanRow({ loan, isDueOnClosedDay, isRenewing, onRenew }: LoanRow
           </Text>
         )}
         {renewalRefusal && (
-          <Text variant="caption" color="quiet">
+          <TranslatedText variant="caption" color="quiet">
             {joinDetails(t('library.loans.notRenewable'), renewalRefusal.reason)}
-          </Text>
+          </TranslatedText>
         )}
       </Column>
       {isStacked && renewButton}

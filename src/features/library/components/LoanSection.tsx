@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button, type Action } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { renewLoans, type RenewalResult } from '../data/accountActions';
 import { useLibraryCalendar } from '../data/useLibraryCalendar';
 import { isDueOnClosedDay } from '../model/account';
@@ -36,7 +36,7 @@ function RenewalSheet({ results, errorCode, onClose }: RenewalSheetProps): React
           {!errorCode && (
             <RowGroup>
               {results.map(({ loan, refusal }) => (
-                <ListRow
+                <TranslatedRow
                   key={loan.id}
                   icon={refusal ? 'close' : 'checkmark'}
                   tone={refusal ? 'red' : 'green'}

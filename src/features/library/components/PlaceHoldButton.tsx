@@ -12,6 +12,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { placeHold } from '../data/accountActions';
 import { libraryAccountQuery } from '../data/accountQueries';
 import { HOLDS_LINK } from '../model/datedItems';
@@ -25,6 +26,7 @@ export function PlaceHoldButton({ book }: { book: Book }): ReactNode {
   const navigate = useNavigate();
   const holds = useRecord(libraryAccountQuery.record)?.holds ?? [];
   const [selectedCopy, setSelectedCopy] = useState<BookCopy>();
+  const displayTitle = useTranslatedText(book.title);
   const hold = findActiveHold(holds, { bookId: book.id, title: book.title });
   const copies = book.copies.filter(copy => copy.canHold);
 
@@ -56,7 +58,7 @@ export function PlaceHoldButton({ book }: { book: Book }): ReactNode {
       )}
       {selectedCopy && (
         <LibraryWriteSheet
-          title={book.title}
+          title={displayTitle}
           confirmLabel={t('library.holds.confirm')}
           successMessage={t('library.holds.placed')}
           write={() => placeHoldOnCopy(selectedCopy)}

@@ -82,10 +82,10 @@ export function LibraryScreen(): ReactNode {
       </Column>
       <Deferred>
         <DestinationTiles ids={['librarySearch', 'libraryLoans', 'libraryCard', 'rooms']} />
+        <TranslationNotice />
         <LibraryState result={accountResult} isOptional>
           {account => <AccountHighlights account={account} />}
         </LibraryState>
-        <TranslationNotice />
         <OpeningHoursSection calendar={calendar} campusId={campusChoice.value} />
         <Section title={t('library.home.more')}>
           <RowGroup>

@@ -8,6 +8,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { HoldList } from '../components/HoldList';
 import { LibraryState } from '../components/LibraryState';
 import { LoanHistory } from '../components/LoanHistory';
@@ -74,6 +75,7 @@ export function LoansScreen(): ReactNode {
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />
+      <TranslationNotice />
       {tab === 'history' ? (
         <LoanHistory />
       ) : (

@@ -16,6 +16,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookByIsbn } from '../components/BookDetails';
 import { BookRow } from '../components/BookRow';
 import { useCatalogSearch } from '../data/useCatalogSearch';
@@ -96,6 +97,7 @@ export function SearchScreen(): ReactNode {
               onChange={setField}
             />
           </Column>
+          {(input.kind === 'isbn' || books.length > 0) && <TranslationNotice />}
           {renderSummary()}
         </>
       }
