@@ -1,1 +1,2 @@
 export { campusStatusQuery } from './campusStatusQuery';
+export { isStatusLoading } from './isStatusLoading';

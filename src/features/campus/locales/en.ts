@@ -1,1 +1,7 @@
-export const en = { title: 'Campus', study: 'Study', getAround: 'Get around', life: 'Campus life' };
+export const en = {
+  title: 'Campus',
+  closureStatus: 'Closure status',
+  study: 'Study',
+  getAround: 'Get around',
+  life: 'Campus life',
+};

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   title: 'Campus',
+  closureStatus: 'Suspensión de clases',
   study: 'Estudio',
   getAround: 'Alrededores',
   life: 'Vida estudiantil',

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   title: 'Kampus',
+  closureStatus: 'Status libur',
   study: 'Belajar',
   getAround: 'Jelajah',
   life: 'Kehidupan kampus',

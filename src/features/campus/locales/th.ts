@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const th: Translation<typeof en> = {
   title: 'แคมปัส',
+  closureStatus: 'สถานะการหยุดเรียน',
   study: 'การเรียน',
   getAround: 'เดินทาง',
   life: 'ชีวิตนักศึกษา',

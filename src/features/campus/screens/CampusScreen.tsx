@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { campusStatusQuery } from '@/features/campus-status';
-import { LibraryStatusRow } from '@/features/library';
-import { ClosureStatusRow } from '@/features/notices';
 import { useSchedule } from '@/features/schedule';
 import { TransitSummary } from '@/features/transit';
-import { WeatherSummaryRow } from '@/features/weather';
-import { QueryBanner } from '@/shared/api/QueryState';
-import { useCachedQuery } from '@/shared/api/useCachedQuery';
-import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -18,6 +11,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
+import { CampusStatusRows } from '../components/CampusStatusRows';
 import { CampusTiles } from '../components/CampusTiles';
 
 export function CampusScreen(): ReactNode {
@@ -26,7 +20,6 @@ export function CampusScreen(): ReactNode {
   const navigate = useNavigate();
   const schedule = useSchedule();
   const campusChoice = useCampusChoice(schedule);
-  const result = useCachedQuery(campusStatusQuery);
   const campusId = campusChoice.value;
 
   return (
@@ -45,12 +38,7 @@ export function CampusScreen(): ReactNode {
           onPress={() => navigate('search')}
         />
       </Row>
-      <QueryBanner result={result} />
-      <RowGroup>
-        <LibraryStatusRow campusId={campusId} />
-        <WeatherSummaryRow campusId={campusId} />
-        <ClosureStatusRow schedule={schedule} />
-      </RowGroup>
+      <CampusStatusRows schedule={schedule} campusId={campusId} />
       <Deferred>
         <CampusTiles campusId={campusId} />
         <TransitSummary venue={{ campusId, rooms: [] }} />

@@ -10,7 +10,12 @@ import { useRecord } from '@/shared/storage/useRecord';
 import { getCurrentWeather } from '../model/forecast';
 import { formatCelsius, getAqiBand, getConditionIcon } from '../model/presentation';
 
-export function WeatherSummaryRow({ campusId }: { campusId: CampusId }): ReactNode {
+interface WeatherSummaryRowProps {
+  campusId: CampusId;
+  isLoading: boolean;
+}
+
+export function WeatherSummaryRow({ campusId, isLoading }: WeatherSummaryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const current = getCurrentWeather(
@@ -20,23 +25,34 @@ export function WeatherSummaryRow({ campusId }: { campusId: CampusId }): ReactNo
   );
   const { celsius, condition, rainPercent, airQuality } = current;
   const icon = getConditionIcon(current);
+  const summary = joinDetails(
+    celsius !== null && formatCelsius(celsius),
+    condition && t(`weather.condition.${condition}`),
+  );
+  const openWeather = (): void => navigate('weather', { campus: campusId });
 
+  if (!summary && isLoading) {
+    return (
+      <ListRow
+        icon="partly-sunny-outline"
+        tone="neutral"
+        title={t('weather.title')}
+        subtitle={t('common.loading')}
+        onPress={openWeather}
+      />
+    );
+  }
   return (
     <ListRow
       icon={icon.name}
       tone={icon.color}
-      title={
-        joinDetails(
-          celsius !== null && formatCelsius(celsius),
-          condition && t(`weather.condition.${condition}`),
-        ) || t('weather.unavailable')
-      }
+      title={summary || t('weather.unavailable')}
       subtitle={joinDetails(
         rainPercent !== null && t('weather.rainChance', { percent: rainPercent }),
         airQuality &&
           t('weather.airSummary', { band: t(`weather.band.${getAqiBand(airQuality.aqi).id}`) }),
       )}
-      onPress={() => navigate('weather', { campus: campusId })}
+      onPress={openWeather}
     />
   );
 }
