@@ -36,6 +36,19 @@ test('a linked free period arrives selected, in a room that is free', async ({ a
   await expect(page.getByRole('button', { name: 'Book 討論室 C' })).toBeVisible();
 });
 
+test('the chosen room and group size survive a change of date', async ({ app, page }) => {
+  await connectLibrary({ app, page }, { path: 'rooms' });
+  const room = page.getByRole('radio', { name: '討論室 B' });
+  await room.click();
+  await app.pressButton('Group size');
+  await page.getByRole('radio', { name: '6 people' }).click();
+
+  await page.getByRole('radio', { name: 'Wed 21 Oct' }).click();
+
+  await expect(app.getSection('Wed 21 Oct')).toContainText('Group size6 people');
+  await expect(room).toBeChecked();
+});
+
 test('a booking is extended and then cancelled', async ({ app, page, school }) => {
   await school.sendCommand('library-booking', {
     studentId: thirdYearLogin.studentId,

@@ -32,26 +32,38 @@ interface BookingFormProps {
   /** The rooms that have bookable hours on the date. */
   days: [RoomDay, ...RoomDay[]];
   selection: Interval | null;
+  /** Null until the student chooses a room. */
+  roomId: number | null;
+  groupSize: number;
   onSelect: (selection: Interval | null) => void;
+  onChangeRoom: (roomId: number) => void;
+  onChangeGroupSize: (groupSize: number) => void;
 }
 
 function toTimeOptions(instants: Instant[]): { value: Instant; label: string }[] {
   return instants.map(value => ({ value, label: toClockTime(value) }));
 }
 
-export function BookingForm({ days, selection, onSelect }: BookingFormProps): ReactNode {
+export function BookingForm({
+  days,
+  selection,
+  roomId,
+  groupSize,
+  onSelect,
+  onChangeRoom,
+  onChangeGroupSize,
+}: BookingFormProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const schedule = useSchedule();
   const { rules, now } = days[0];
-  const [groupSize, setGroupSize] = useState(rules.minGroupSize);
   // A linked time starts in a room that is free for it.
-  const [roomId, setRoomId] = useState(
+  const [defaultRoomId] = useState(
     () => days.find(day => selection && !findViolation(day, selection, groupSize))?.room.id,
   );
   const [draft, setDraft] = useState<BookingDraft | null>(null);
 
-  const day = days.find(({ room }) => room.id === roomId) ?? days[0];
+  const day = days.find(({ room }) => room.id === (roomId ?? defaultRoomId)) ?? days[0];
   const allHours = days.flatMap(({ bookableHours }) => bookableHours);
   const range = {
     start: Math.min(...allHours.map(({ start }) => start)),
@@ -69,7 +81,7 @@ export function BookingForm({ days, selection, onSelect }: BookingFormProps): Re
 
   return (
     <Column gap={12}>
-      <RoomPicker days={days} range={range} selectedRoomId={day.room.id} onChange={setRoomId} />
+      <RoomPicker days={days} range={range} selectedRoomId={day.room.id} onChange={onChangeRoom} />
       <RowGroup>
         <Column gap={10} style={styles.timeline}>
           <Row wraps justify="space-between">
@@ -115,7 +127,7 @@ export function BookingForm({ days, selection, onSelect }: BookingFormProps): Re
             label: t('rooms.people', { count }),
           }))}
           value={groupSize}
-          onChange={setGroupSize}
+          onChange={onChangeGroupSize}
         />
       </RowGroup>
       {violation && <Banner tone="red" title={t(`rooms.violation.${violation}`, { ...rules })} />}

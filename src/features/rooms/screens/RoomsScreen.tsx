@@ -49,6 +49,9 @@ function RoomBooking({ params }: { params: DestinationParams }): ReactNode {
     };
     return parseLinkedSelection(params, rules, limits);
   });
+  // Not state of the form, which unmounts while the rooms of another date load.
+  const [roomId, setRoomId] = useState<number | null>(null);
+  const [groupSize, setGroupSize] = useState(rules.minGroupSize);
   const isDateOffered = isDateInRange(date, dateRange);
   const roomsResult = useCachedQuery(getStudyRoomsQuery(date), { isEnabled: isDateOffered });
   const bookingsResult = useCachedQuery(bookingsQuery);
@@ -70,7 +73,11 @@ function RoomBooking({ params }: { params: DestinationParams }): ReactNode {
         <BookingForm
           days={[firstDay, ...otherDays]}
           selection={selection}
+          roomId={roomId}
+          groupSize={groupSize}
           onSelect={setSelection}
+          onChangeRoom={setRoomId}
+          onChangeGroupSize={setGroupSize}
         />
       );
     }
