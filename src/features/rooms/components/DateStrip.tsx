@@ -1,5 +1,5 @@
 import type { SchoolDate } from '@nextbell/contract';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { Text } from '@/shared/design-system/Text';
@@ -18,8 +18,9 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const [initialDate] = useState(value);
 
-  /** A linked date can lie beyond the first screenful. */
+  /** A linked date can lie beyond the first screenful. A tapped one is already visible. */
   function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ x: Math.max(layout.x - 3 * layout.width, 0), animated: false });
   }
@@ -44,7 +45,7 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
             aria-checked={isSelected}
             aria-label={joinDetails(formatDate(date), isClosed && t('library.state.closed'))}
             hasHaptics
-            onLayout={isSelected ? revealTile : undefined}
+            onLayout={date === initialDate ? revealTile : undefined}
             onPress={() => onChange(date)}
             style={[styles.tile, isClosed && styles.closed, isSelected && styles.selected]}
           >
@@ -67,7 +68,7 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  strip: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
+  strip: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN, marginBottom: 6 },
   content: { gap: 8, paddingHorizontal: PAGE_MARGIN },
   tile: {
     minWidth: 50,
