@@ -51,6 +51,27 @@ function TotalCard({ inputs }: { inputs: TuitionInputs }): ReactNode {
   );
 }
 
+function BillField({ field, text }: { field: TuitionField; text: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { records } = useRuntime();
+  // On a phone a new `defaultValue` replaces the typed text, and the stored `text` lags behind it.
+  const [initialText] = useState(text);
+  const isValid = parseTuitionField(field, text) !== null;
+  const errorKey = field === 'credits' ? 'invalidCredits' : 'invalidAmount';
+  return (
+    <TextField
+      label={t(`services.tuition.field.${field}`)}
+      inputMode={field === 'credits' ? 'decimal' : 'numeric'}
+      placeholder="0"
+      defaultValue={initialText}
+      error={isValid ? undefined : t(`services.tuition.${errorKey}`)}
+      onChangeText={typedText =>
+        runAction(records.patch(tuitionInputsRecord, { [field]: typedText }))
+      }
+    />
+  );
+}
+
 interface BillFieldsProps {
   title: string;
   fields: readonly TuitionField[];
@@ -58,30 +79,15 @@ interface BillFieldsProps {
 }
 
 function BillFields({ title, fields, inputs }: BillFieldsProps): ReactNode {
-  const { t } = useTranslation();
-  const { records } = useRuntime();
   const minWidth = useIsLargeText() ? '100%' : '40%';
   return (
     <Section title={title}>
       <Row wraps gap={12} align="flex-start">
-        {fields.map(field => {
-          const isValid = parseTuitionField(field, inputs[field]) !== null;
-          const errorKey = field === 'credits' ? 'invalidCredits' : 'invalidAmount';
-          return (
-            <Column key={field} isFlexible style={{ minWidth }}>
-              <TextField
-                label={t(`services.tuition.field.${field}`)}
-                inputMode={field === 'credits' ? 'decimal' : 'numeric'}
-                placeholder="0"
-                defaultValue={inputs[field]}
-                error={isValid ? undefined : t(`services.tuition.${errorKey}`)}
-                onChangeText={text =>
-                  runAction(records.patch(tuitionInputsRecord, { [field]: text }))
-                }
-              />
-            </Column>
-          );
-        })}
+        {fields.map(field => (
+          <Column key={field} isFlexible style={{ minWidth }}>
+            <BillField field={field} text={inputs[field]} />
+          </Column>
+        ))}
       </Row>
     </Section>
   );
