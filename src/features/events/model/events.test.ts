@@ -8,7 +8,7 @@ import {
 } from '../../../../test/support/schedule';
 import { parseTaipeiTime } from '../../../../test/support/time';
 import { planEventReminders } from './eventReminders';
-import { listEventClashes, listEventVenues } from './events';
+import { getSignUpStatus, listEventClashes, listEventVenues } from './events';
 
 await applyLanguage('en');
 
@@ -43,6 +43,16 @@ test('an event on a holiday has no clash', () => {
   expect(listEventClashes(schedule, createEvent([['10-20 10:00', '10-20 12:00']]), NOW)).toEqual(
     [],
   );
+});
+
+test.each([
+  ['is ahead', [['10-20 10:00', '10-20 12:00']], 'open'],
+  ['states no date', [], 'open'],
+  ['has ended', [['10-18 10:00', '10-18 12:00']], 'closed'],
+])('sign-up without a deadline for an event that %s', (_description, ranges, expectedStatus) => {
+  const event = createEvent(ranges, { signUpUrl: 'https://forms.example/1' });
+
+  expect(getSignUpStatus(event, NOW)).toBe(expectedStatus);
 });
 
 test('reminds before sign-up closes, on the previous evening and an hour ahead', () => {

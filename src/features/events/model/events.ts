@@ -59,14 +59,17 @@ export function listEventClashes(schedule: Schedule, event: CampusEvent, now: In
   return listClashingMeetings(schedule, { start: session.start, end });
 }
 
-/** Null if the notice mentions no sign-up. */
+/** Null if the notice mentions no sign-up. Sign-up closes with the last session at the latest. */
 export function getSignUpStatus(
   event: CampusEvent,
   now: Instant,
 ): 'open' | 'full' | 'closed' | null {
-  if (event.signUpDeadline !== null && event.signUpDeadline < now) return 'closed';
-  if (event.seatsLeft === 0) return 'full';
-  return event.signUpUrl !== null || event.signUpDeadline !== null ? 'open' : null;
+  const { sessions, seatsLeft, signUpDeadline, signUpUrl } = event;
+  if (signUpDeadline !== null && signUpDeadline < now) return 'closed';
+  if (seatsLeft === 0) return 'full';
+  if (signUpUrl === null && signUpDeadline === null) return null;
+  const hasEnded = sessions.length > 0 && !findNextSession(event, now);
+  return hasEnded ? 'closed' : 'open';
 }
 
 /** The events on `date` whose building is known. */
