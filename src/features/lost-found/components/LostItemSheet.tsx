@@ -20,7 +20,8 @@ export function LostItemSheet({
   const title = useTranslatedText(item.title);
 
   function openNotice(): void {
-    onClose();
+    // iOS presents the in-app browser on top of the sheet, and dismisses it with the sheet.
+    if (item.isArticle) onClose();
     openPost(item);
   }
 
