@@ -5,7 +5,7 @@ import { QueryState } from '@/shared/api/QueryState';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { EmptyState } from '@/shared/design-system/EmptyState';
-import { Text } from '@/shared/design-system/Text';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { joinList, localizeText } from '@/shared/i18n/format';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
@@ -68,11 +68,7 @@ export function FallbackNote({
 }): ReactNode {
   const { t } = useTranslation();
   if (!feed || feed.boards.some(board => board.topic === topic)) return null;
-  return (
-    <Text variant="caption" color="quiet">
-      {t('news.feed.fromNews')}
-    </Text>
-  );
+  return <Footnote>{t('news.feed.fromNews')}</Footnote>;
 }
 
 export function NoMatches(): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountRecord } from '@/shared/api/account';
 import { Card, RowGroup } from '@/shared/design-system/Card';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { Icon } from '@/shared/design-system/Icon';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -106,9 +107,7 @@ export function Checklist({ studentName }: { studentName: string }): ReactNode {
               <StepRow key={step.id} step={step} completed={completed} />
             ))}
           </RowGroup>
-          <Text variant="caption" color="quiet">
-            {t('freshman.checklistNote')}
-          </Text>
+          <Footnote>{t('freshman.checklistNote')}</Footnote>
         </Section>
       </Deferred>
     </>

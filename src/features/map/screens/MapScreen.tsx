@@ -8,10 +8,10 @@ import { QueryState } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { Column } from '@/shared/design-system/Layout';
 import { ScreenFrame, useContentPadding } from '@/shared/design-system/ScreenFrame';
 import { SearchField } from '@/shared/design-system/SearchField';
-import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/shared/design-system/tokens';
 import type { DestinationParams } from '@/shared/navigation/destination';
@@ -142,9 +142,7 @@ function MapContent({ params }: { params: DestinationParams }): ReactNode {
               <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
                 {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
                 {renderPanel()}
-                <Text variant="caption" color="quiet">
-                  {t('map.estimateNote')}
-                </Text>
+                <Footnote>{t('map.estimateNote')}</Footnote>
               </ScrollView>
             </Column>
           </>

@@ -14,6 +14,7 @@ import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
@@ -145,9 +146,7 @@ export function BookingForm({
           onPress={() => setDraft({ ...selection, room: day.room, groupSize })}
         />
       )}
-      <Text variant="caption" color="quiet">
-        {t('rooms.rules', { ...rules })}
-      </Text>
+      <Footnote>{t('rooms.rules', { ...rules })}</Footnote>
       {draft && (
         <ConfirmBookingSheet
           draft={draft}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -79,9 +80,7 @@ export function FitnessScreen(): ReactNode {
               />
             ))}
           </Column>
-          <Text variant="caption" color="quiet">
-            {t('services.fitness.note')}
-          </Text>
+          <Footnote>{t('services.fitness.note')}</Footnote>
         </Deferred>
       )}
     </Screen>

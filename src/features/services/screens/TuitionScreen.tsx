@@ -2,6 +2,7 @@ import type { TuitionRate } from '@nextbell/contract/campus/places';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/design-system/Chip';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -143,9 +144,7 @@ export function TuitionScreen(): ReactNode {
             />
           </Column>
         )}
-        <Text variant="caption" color="quiet">
-          {t('services.tuition.note')}
-        </Text>
+        <Footnote>{t('services.tuition.note')}</Footnote>
       </Deferred>
     </Screen>
   );

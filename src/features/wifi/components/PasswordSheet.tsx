@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
+import { Footnote } from '@/shared/design-system/Footnote';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Sheet } from '@/shared/design-system/Sheet';
-import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 
 /** The limit of `NEHotspotEAPSettings.password`. */
@@ -47,9 +47,7 @@ export function PasswordSheet({ ssid, onSubmit, onClose }: PasswordSheetProps): 
         autoCorrect={false}
         onSubmitEditing={() => runAction(submitForm())}
       />
-      <Text variant="caption" color="quiet">
-        {t('wifi.passwordUse')}
-      </Text>
+      <Footnote>{t('wifi.passwordUse')}</Footnote>
       <Button label={t('wifi.setUp')} onPress={() => runAction(submitForm())} />
     </Sheet>
   );
