@@ -79,6 +79,8 @@ test('adds up tuition from a preset and typed amounts', async ({ app, page }) =>
   await expect(app.getSection('Total this term')).toContainText(
     /NT\$27,200.*NT\$25,000.*NT\$2,200/,
   );
+  // On a phone, a `defaultValue` that follows the stored text would overwrite newer input.
+  await expect(page.getByLabel('Credits charged')).toHaveJSProperty('defaultValue', '');
 });
 
 test('places fitness results in the national bands', async ({ app, page }) => {

@@ -112,6 +112,17 @@ test('a typed ISBN is looked up once its check digit is corrected', async ({ app
   await expect(page.getByRole('heading', { name: '數位邏輯設計' })).toBeVisible();
 });
 
+test('a translated record keeps the original title', async ({ app, page }) => {
+  await app.signIn({ path: 'settings' });
+  await page.getByRole('switch', { name: 'Translate school content' }).click();
+  await expect(page.getByText('Ready, even offline')).toBeVisible();
+
+  await app.launch({ path: 'library/book?id=1010' });
+
+  await expect(page.getByRole('heading', { name: /library/i })).toBeVisible();
+  await expect(page.getByText('雨季的圖書館', { exact: true })).toBeVisible();
+});
+
 test('the term’s textbooks show their holdings', async ({ app, page }) => {
   await app.signIn({ path: 'textbooks' });
 
