@@ -1,7 +1,7 @@
 export { ArticleBody } from './components/ArticleBody';
 export { DateTile } from './components/DateTile';
 export { FactRows } from './components/FactRows';
-export { FallbackNote, FeedStatus, NoMatches } from './components/FeedStates';
+export { FallbackNote, FeedQueryState, FeedStatus, NoMatches } from './components/FeedStates';
 export { KeywordAlertsButton, KeywordSheet } from './components/KeywordSheet';
 export { NotificationsOffBanner } from './components/NotificationsOffBanner';
 export { PostCard } from './components/PostCard';

@@ -40,19 +40,26 @@ interface FeedStatusProps {
   topic?: BoardTopic;
 }
 
-/** The loading, error, offline and partly failed states of a feed, and its translation mark. */
-export function FeedStatus({ result, topic }: FeedStatusProps): ReactNode {
+/** The loading, error, offline and partly failed states of a feed. */
+export function FeedQueryState({ result, topic }: FeedStatusProps): ReactNode {
+  return (
+    <QueryState result={result}>
+      {feed =>
+        result.errorCode === null && (
+          <IncompleteFeedBanner
+            boards={feed.boards.filter(board => !topic || board.topic === topic)}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
+/** `FeedQueryState` and the translation notice, for a screen with one feed. */
+export function FeedStatus(props: FeedStatusProps): ReactNode {
   return (
     <>
-      <QueryState result={result}>
-        {feed =>
-          result.errorCode === null && (
-            <IncompleteFeedBanner
-              boards={feed.boards.filter(board => !topic || board.topic === topic)}
-            />
-          )
-        }
-      </QueryState>
+      <FeedQueryState {...props} />
       <TranslationNotice />
     </>
   );

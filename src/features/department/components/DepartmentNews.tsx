@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FeedStatus } from '@/features/boards';
+import { FeedQueryState } from '@/features/boards';
 import { listTopicPosts, NewsRows, useNews } from '@/features/news';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -23,7 +23,7 @@ export function DepartmentNews(): ReactNode {
       title={t('department.news')}
       action={posts.length > 0 ? { label: t('common.seeAll'), onPress: openNews } : undefined}
     >
-      {!isOfflineCopy && <FeedStatus result={news.result} topic="department" />}
+      {!isOfflineCopy && <FeedQueryState result={news.result} topic="department" />}
       {posts.length > 0 && <NewsRows posts={posts} news={news} />}
       {posts.length === 0 && feed && (
         <RowGroup>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FeedStatus, listUniquePosts } from '@/features/boards';
+import { FeedQueryState, listUniquePosts } from '@/features/boards';
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -9,6 +9,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { AdvisorSection } from '../components/AdvisorSection';
 import { DepartmentCard } from '../components/DepartmentCard';
 import { DepartmentNews } from '../components/DepartmentNews';
@@ -56,13 +57,14 @@ export function DepartmentScreen(): ReactNode {
         {data => <DepartmentCard profile={data} department={department} />}
       </QueryState>
       <Deferred>
+        <TranslationNotice />
         <AdvisorSection
           advisor={advisorName ? buildTeacher(advisorName, faculty, courses) : null}
           teachers={teachers}
         />
         {department?.tools && <DepartmentTools tools={department.tools} />}
         <DepartmentNews />
-        {facultyResult.errorCode !== 'offline' && <FeedStatus result={facultyResult} />}
+        {facultyResult.errorCode !== 'offline' && <FeedQueryState result={facultyResult} />}
         <TeacherSection
           title={t('department.faculty')}
           teachers={teachers.filter(teacher => teacher.facultyMember)}
