@@ -5,7 +5,6 @@ import { PostCard, SaveButton, useOpenPost, type SavedPosts } from '@/features/b
 import type { IconName } from '@/shared/design-system/Icon';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Column, Row } from '@/shared/design-system/Layout';
-import { Text } from '@/shared/design-system/Text';
 import type { Tone } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
@@ -45,9 +44,9 @@ export function ClubRow({ club, saved }: { club: Club; saved: SavedPosts<Club> }
               </TranslatedText>
             )}
             {details !== '' && (
-              <Text variant="caption" color="quiet">
+              <TranslatedText variant="caption" color="quiet">
                 {details}
-              </Text>
+              </TranslatedText>
             )}
           </Column>
         </Row>

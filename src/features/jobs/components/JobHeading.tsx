@@ -2,7 +2,6 @@ import type { Job } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '@/shared/design-system/Layout';
-import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 
@@ -17,12 +16,12 @@ export function JobHeading({
   return (
     <Column gap={2}>
       <TranslatedText variant={variant}>{job.title}</TranslatedText>
-      <Text color="quiet">
+      <TranslatedText color="quiet">
         {joinDetails(
           job.employer ?? localizeText(job.source),
           job.kind && t(`jobs.kind.${job.kind}`),
         )}
-      </Text>
+      </TranslatedText>
     </Column>
   );
 }

@@ -25,6 +25,7 @@ import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { JobBadges } from '../components/JobBadges';
 import { JobHeading } from '../components/JobHeading';
 import { WorkdayStrip } from '../components/Shifts';
@@ -135,9 +136,9 @@ export function JobsScreen(): ReactNode {
           onPress={() => navigate('job', { id: job.id })}
         >
           {job.pay !== null && (
-            <Text variant="strong" numberOfLines={2}>
+            <TranslatedText variant="strong" numberOfLines={2}>
               {job.pay}
-            </Text>
+            </TranslatedText>
           )}
           {job.shifts.length > 0 && <WorkdayStrip shifts={job.shifts} schedule={schedule} />}
           <JobBadges job={job} schedule={schedule} now={now} />

@@ -21,6 +21,7 @@ export function HoldRow({ hold, onCancel }: { hold: Hold; onCancel?: () => void 
   const state = getHoldState(hold, useToday());
   const { bookId, title, location, placedDate, collectByDate } = hold;
   const displayTitle = useTranslatedText(title);
+  const displayLocation = useTranslatedText(location);
   const dateText =
     state === 'ready' && collectByDate
       ? t('library.holds.collectBy', { date: formatDate(collectByDate, 'monthDay') })
@@ -29,7 +30,7 @@ export function HoldRow({ hold, onCancel }: { hold: Hold; onCancel?: () => void 
     <BookRow
       bookId={bookId}
       title={title}
-      subtitle={joinDetails(dateText, location)}
+      subtitle={joinDetails(dateText, displayLocation)}
       trailing={<Badge tone={TONE_BY_STATE[state]} label={t(`library.holds.state.${state}`)} />}
       accessory={
         onCancel && (

@@ -15,6 +15,7 @@ import {
   localizeText,
 } from '@/shared/i18n/format';
 import { useNow } from '@/shared/runtime/useNow';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { listReadyHolds, sortByDueDate } from '../model/account';
 import { formatStatus } from '../model/format';
 import { getLibraryDay, getLibraryStatus, type LibraryCalendar } from '../model/openingHours';
@@ -51,7 +52,7 @@ export function StatusCard({ calendar, campusId, account }: StatusCardProps): Re
         <Text role="heading" variant="title" color="onGradient">
           {formatStatus(status, today)}
         </Text>
-        {note ? <Text color="onGradientSoft">{note}</Text> : null}
+        {note ? <TranslatedText color="onGradientSoft">{note}</TranslatedText> : null}
       </Column>
       {account && (
         <GradientStats
