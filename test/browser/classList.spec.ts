@@ -96,9 +96,10 @@ test('courses can be picked when the personal timetable is unreadable', async ({
   await app.signIn();
   await app.pressButton('Pick your courses');
 
-  await page.getByRole('checkbox', { name: '線性代數' }).click();
+  await page.getByRole('checkbox', { name: 'Linear Algebra' }).click();
   await page.getByRole('radio', { name: '通識' }).click();
-  await page.getByRole('checkbox', { name: '藝術與社會' }).click();
+  await page.getByRole('checkbox', { name: 'Art and Society' }).click();
+  await expect(app.getSection('Your courses')).toContainText(/Linear Algebra.*Art and Society/);
   await app.pressButton('Done');
 
   await expect(app.getSection('Today’s classes')).toContainText(/Linear Algebra.*Art and Society/);

@@ -1,85 +1,74 @@
-import type { Course } from '@nextbell/contract';
+import type { Timetable } from '@nextbell/contract';
+import type { Unit } from '@nextbell/contract/classes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
-import { RowGroup } from '@/shared/design-system/Card';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
-import { runAction } from '@/shared/design-system/toast';
-import { CheckRow } from '@/shared/design-system/ToggleRows';
-import { joinDetails, joinList } from '@/shared/i18n/format';
-import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecord } from '@/shared/storage/useRecord';
+import { isChineseActive } from '@/shared/i18n/format';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
-import { getClassesQuery, getClassTimetableQuery } from '../data/classQueries';
-import { getPickedCoursesRecord } from '../data/records';
-import { useSchedule } from '../data/useSchedule';
-import { formatSlots } from '../model/formatSlots';
+import {
+  getClassesQuery,
+  getClassListingsQuery,
+  getClassTimetableQuery,
+} from '../data/classQueries';
+import { PickableCourses } from './PickableCourses';
 
-export function PickableCourses({ courses }: { courses: Course[] }): ReactNode {
-  const { records } = useRuntime();
-  const schedule = useSchedule();
-  const pickedRecord = getPickedCoursesRecord(schedule.termId);
-  const pickedCourses = useRecord(pickedRecord);
-  const names = useTranslatedTexts(courses.map(course => course.name));
+interface ClassCoursesProps {
+  timetable: Timetable;
+  unit: Unit;
+  classId: string;
+}
 
-  function setPicked(course: Course, isPicked: boolean): void {
-    runAction(
-      records.update(pickedRecord, current => {
-        const otherCourses = current.filter(({ id }) => id !== course.id);
-        return isPicked ? [...otherCourses, course] : otherCourses;
-      }),
-    );
-  }
+function ClassCourses({ timetable, unit, classId }: ClassCoursesProps): ReactNode {
+  const { t } = useTranslation();
+  const hasCourses = timetable.courses.length > 0;
+  // A failure is not reported, because the courses can be picked without their English names.
+  const listings = useCachedQuery(getClassListingsQuery(timetable, unit, classId), {
+    isEnabled: hasCourses && !isChineseActive(),
+  }).data;
 
+  if (hasCourses) return <PickableCourses courses={timetable.courses} listings={listings} />;
   return (
-    <RowGroup>
-      {courses.map((course, index) => (
-        <CheckRow
-          key={course.id}
-          title={names[index] ?? course.name}
-          subtitle={joinDetails(formatSlots(schedule, course.slots), joinList(course.teachers))}
-          isChecked={pickedCourses.some(({ id }) => id === course.id)}
-          onChange={isPicked => setPicked(course, isPicked)}
-        />
-      ))}
-    </RowGroup>
+    <EmptyState
+      icon="albums-outline"
+      title={t('schedule.picker.emptyTitle')}
+      message={t('schedule.picker.emptyMessage')}
+    />
   );
 }
 
-function ClassCourses({ termId, classId }: { termId: string; classId: string }): ReactNode {
-  const { t } = useTranslation();
+function ClassTimetable({
+  termId,
+  unit,
+  classId,
+}: {
+  termId: string;
+  unit: Unit;
+  classId: string;
+}): ReactNode {
   return (
     <QueryState result={useCachedQuery(getClassTimetableQuery(termId, classId))}>
-      {({ courses }) =>
-        courses.length > 0 ? (
-          <PickableCourses courses={courses} />
-        ) : (
-          <EmptyState
-            icon="albums-outline"
-            title={t('schedule.picker.emptyTitle')}
-            message={t('schedule.picker.emptyMessage')}
-          />
-        )
-      }
+      {timetable => <ClassCourses timetable={timetable} unit={unit} classId={classId} />}
     </QueryState>
   );
 }
 
 interface ClassCourseListProps {
   termId: string;
-  unitId: string;
+  unit: Unit;
   defaultClassName: string;
 }
 
 export function ClassCourseList({
   termId,
-  unitId,
+  unit,
   defaultClassName,
 }: ClassCourseListProps): ReactNode {
   const { t } = useTranslation();
-  const result = useCachedQuery(getClassesQuery(termId, unitId));
+  const result = useCachedQuery(getClassesQuery(termId, unit.id));
+  const labels = useTranslatedTexts((result.data ?? []).map(({ name }) => name));
   const [selectedClassId, setSelectedClassId] = useState<string>();
   const defaultClass =
     result.data?.find(({ name }) => name === defaultClassName) ?? result.data?.[0];
@@ -91,11 +80,16 @@ export function ClassCourseList({
         <>
           <ChipGroup
             label={t('schedule.picker.class')}
-            options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+            options={classes.map(({ id, name }, index) => ({
+              value: id,
+              label: labels[index] ?? name,
+            }))}
             value={classId}
             onChange={setSelectedClassId}
           />
-          {classId !== undefined && <ClassCourses termId={termId} classId={classId} />}
+          {classId !== undefined && (
+            <ClassTimetable termId={termId} unit={unit} classId={classId} />
+          )}
         </>
       )}
     </QueryState>

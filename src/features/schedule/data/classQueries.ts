@@ -1,4 +1,9 @@
-import { DAY_MS, type Timetable } from '@nextbell/contract';
+import {
+  DAY_MS,
+  getCourseListingsCall,
+  type CourseListing,
+  type Timetable,
+} from '@nextbell/contract';
 import {
   getClassTimetableCall,
   listClassesCall,
@@ -32,6 +37,20 @@ export function getClassTimetableQuery(termId: string, classId: string): Query<T
     key: `classTimetable/${termId}/${classId}`,
     call: getClassTimetableCall,
     getInput: () => ({ termId, classId }),
+    staleTimeMs: DAY_MS,
+  });
+}
+
+/** The English names of a class's courses, which its timetable lacks. */
+export function getClassListingsQuery(
+  { termId, courses }: Timetable,
+  unit: Unit,
+  classId: string,
+): Query<Record<string, CourseListing>> {
+  return defineQuery({
+    key: `classListings/${termId}/${classId}`,
+    call: getCourseListingsCall,
+    getInput: () => ({ termId, department: unit.name, courseIds: courses.map(({ id }) => id) }),
     staleTimeMs: DAY_MS,
   });
 }

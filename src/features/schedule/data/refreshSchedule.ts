@@ -1,4 +1,4 @@
-import type { Timetable } from '@nextbell/contract';
+import type { CourseListing, Timetable } from '@nextbell/contract';
 import { useEffect } from 'react';
 import { campusStatusQuery } from '@/features/campus-status';
 import { refreshQuery } from '@/shared/api/queryClient';
@@ -22,13 +22,12 @@ export async function refreshSchedule(runtime: Runtime): Promise<void> {
   ]);
 }
 
-/** Refreshes the sources of `schedule` while the screen is focused. Returns the timetable's state. */
-export function useScheduleRefresh({ termId, term, courses }: Schedule): QueryResult<Timetable> {
+/** The listings of the schedule's courses, by course id. Fetches them again for a new course. */
+export function useCourseListings({
+  termId,
+  courses,
+}: Schedule): Record<string, CourseListing> | null {
   const runtime = useRuntime();
-  useCachedQuery(profileQuery);
-  useCachedQuery(campusStatusQuery);
-  // With known dates, the Timetable tab and background refresh keep the calendar fresh instead.
-  useCachedQuery(academicCalendarQuery, { isEnabled: term === null });
   const listings = useCachedQuery(getCourseListingsQuery(termId), {
     isEnabled: courses.length > 0,
   }).data;
@@ -44,5 +43,15 @@ export function useScheduleRefresh({ termId, term, courses }: Schedule): QueryRe
     );
   }, [runtime, termId, unlistedCourseCount]);
 
-  return useCachedQuery(getTimetableQuery(termId));
+  return listings;
+}
+
+/** Refreshes the sources of `schedule` while the screen is focused. Returns the timetable's state. */
+export function useScheduleRefresh(schedule: Schedule): QueryResult<Timetable> {
+  useCachedQuery(profileQuery);
+  useCachedQuery(campusStatusQuery);
+  // With known dates, the Timetable tab and background refresh keep the calendar fresh instead.
+  useCachedQuery(academicCalendarQuery, { isEnabled: schedule.term === null });
+  useCourseListings(schedule);
+  return useCachedQuery(getTimetableQuery(schedule.termId));
 }

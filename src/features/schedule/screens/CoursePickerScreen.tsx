@@ -1,3 +1,4 @@
+import type { Course } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
@@ -14,11 +15,24 @@ import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseLoad } from '@/shared/schedule/format';
 import { useRecord } from '@/shared/storage/useRecord';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
-import { ClassCourseList, PickableCourses } from '../components/ClassCourseList';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
+import { ClassCourseList } from '../components/ClassCourseList';
+import { PickableCourses } from '../components/PickableCourses';
 import { getUnitsQuery } from '../data/classQueries';
 import { profileQuery } from '../data/queries';
 import { getPickedCoursesRecord } from '../data/records';
+import { useCourseListings } from '../data/refreshSchedule';
 import { useSchedule } from '../data/useSchedule';
+
+function PickedCourses({ courses }: { courses: Course[] }): ReactNode {
+  const { t } = useTranslation();
+  const listings = useCourseListings(useSchedule());
+  return (
+    <Section title={t('schedule.picker.picked')}>
+      <PickableCourses courses={courses} listings={listings} />
+    </Section>
+  );
+}
 
 export function CoursePickerScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +41,13 @@ export function CoursePickerScreen(): ReactNode {
   const profile = useRecord(profileQuery.record);
   const pickedCourses = useRecord(getPickedCoursesRecord(termId));
   const unitsResult = useCachedQuery(getUnitsQuery(termId));
+  const unitLabels = useTranslatedTexts((unitsResult.data ?? []).map(({ name }) => name));
   const [selectedUnitId, setSelectedUnitId] = useState<string>();
 
   const ownUnit = unitsResult.data?.find(
     unit => profile?.department && unit.name.includes(profile.department),
   );
-  const unitId = selectedUnitId ?? ownUnit?.id;
+  const selectedUnit = unitsResult.data?.find(({ id }) => id === selectedUnitId) ?? ownUnit;
 
   return (
     <Screen title={t('schedule.picker.title')} isRefreshable>
@@ -50,16 +65,19 @@ export function CoursePickerScreen(): ReactNode {
                 <ChoiceRow
                   icon="school-outline"
                   label={t('schedule.picker.department')}
-                  options={units.map(({ id, name }) => ({ value: id, label: name }))}
-                  value={unitId}
+                  options={units.map(({ id, name }, index) => ({
+                    value: id,
+                    label: unitLabels[index] ?? name,
+                  }))}
+                  value={selectedUnit?.id}
                   onChange={setSelectedUnitId}
                 />
               </RowGroup>
-              {unitId !== undefined && (
+              {selectedUnit && (
                 <ClassCourseList
-                  key={unitId}
+                  key={selectedUnit.id}
                   termId={termId}
-                  unitId={unitId}
+                  unit={selectedUnit}
                   defaultClassName={profile?.className ?? ''}
                 />
               )}
@@ -69,9 +87,7 @@ export function CoursePickerScreen(): ReactNode {
         {pickedCourses.length > 0 && (
           <>
             <Button label={t('common.done')} onPress={() => navigate('today')} />
-            <Section title={t('schedule.picker.picked')}>
-              <PickableCourses courses={pickedCourses} />
-            </Section>
+            <PickedCourses courses={pickedCourses} />
           </>
         )}
       </Deferred>
