@@ -2,7 +2,6 @@ import { areOverlapping, MINUTE_MS } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import type { Countdown } from '@/device/timeline';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Column } from '@/shared/design-system/Layout';
@@ -14,20 +13,21 @@ import { NotificationSettingsBanner } from '@/shared/runtime/NotificationSetting
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useAreNotificationsDenied } from '@/shared/runtime/useAreNotificationsDenied';
 import { useNow } from '@/shared/runtime/useNow';
-import { useRecord } from '@/shared/storage/useRecord';
 import { countdownSettingsRecord } from '../data/timelineInputs';
-import type { CountdownKind } from '../model/buildTimeline';
+import { listCountdowns, type CountdownKind, type TimelineInputs } from '../model/buildTimeline';
 import { CLASS_LEAD_MS, EXAM_LEAD_MS } from '../model/countdowns';
 import { CountdownCard } from './CountdownCard';
 
-export function CountdownSection({ countdowns }: { countdowns: Countdown[] }): ReactNode {
+export function CountdownSection({ inputs }: { inputs: TimelineInputs }): ReactNode {
   const { t } = useTranslation();
   const { device, records } = useRuntime();
-  const settings = useRecord(countdownSettingsRecord);
+  const settings = inputs.countdownSettings;
   const areNotificationsDenied = useAreNotificationsDenied();
   const now = useNow();
   const currentMinute = { start: now, end: now + MINUTE_MS };
-  const running = countdowns.filter(countdown => areOverlapping(countdown, currentMinute));
+  const running = listCountdowns(inputs, now).filter(countdown =>
+    areOverlapping(countdown, currentMinute),
+  );
   const usesLiveActivities = Platform.OS === 'ios';
 
   async function setEnabled(kind: CountdownKind, isEnabled: boolean): Promise<void> {

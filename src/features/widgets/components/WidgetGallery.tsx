@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AppTimeline, WidgetEntry, WidgetRow } from '@/device/timeline';
+import type { WidgetEntry, WidgetRow } from '@/device/timeline';
 import { Card } from '@/shared/design-system/Card';
 import { Icon, type IconName } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -9,19 +9,21 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, themes } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useNow } from '@/shared/runtime/useNow';
+import { buildCurrentEntries, type TimelineInputs } from '../model/buildTimeline';
 
 /** As many as a medium widget shows. */
 const VISIBLE_ROW_COUNT = 3;
 
 interface ContentProps {
-  entry: WidgetEntry | undefined;
+  entry: WidgetEntry;
   icon: IconName;
   isOnGradient?: boolean;
 }
 
 function SummaryContent({ entry, icon, isOnGradient }: ContentProps): ReactNode {
-  if (!entry) return null;
   const headingColor = isOnGradient ? 'onGradientSoft' : 'green';
   const mainColor = isOnGradient ? 'onGradient' : 'main';
   return (
@@ -81,7 +83,7 @@ function RowContent({ row }: { row: WidgetRow }): ReactNode {
 }
 
 function ListContent({ entry, icon }: ContentProps): ReactNode {
-  if (!entry || entry.rows.length === 0) return <SummaryContent entry={entry} icon={icon} />;
+  if (entry.rows.length === 0) return <SummaryContent entry={entry} icon={icon} />;
   return (
     <>
       <Row gap={6}>
@@ -103,33 +105,36 @@ function ListContent({ entry, icon }: ContentProps): ReactNode {
 }
 
 /** The widgets as the home screen shows them. They keep the brand colors under any accent. */
-export function WidgetGallery({ timeline }: { timeline: AppTimeline }): ReactNode {
+export function WidgetGallery({ inputs }: { inputs: TimelineInputs }): ReactNode {
   const { t } = useTranslation();
   const { Gradient } = useRuntime().device;
   const styles = useStyles();
+  const entries = buildCurrentEntries(inputs, useNow());
   const smallWidgetStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
   return (
     <Row gap={12} align="stretch" wraps>
       <View role="region" aria-label={t('widgets.kinds.nextClass')} style={smallWidgetStyle}>
         <Gradient colors={themes.light.gradient} style={[styles.widget, styles.square]}>
-          <SummaryContent entry={timeline.nextClass[0]} icon="notifications" isOnGradient />
+          <SummaryContent entry={entries.nextClass} icon="notifications" isOnGradient />
         </Gradient>
       </View>
       <View role="region" aria-label={t('widgets.kinds.exams')} style={smallWidgetStyle}>
         <Card style={[styles.widget, styles.square]}>
-          <SummaryContent entry={timeline.exams[0]} icon="create-outline" />
+          <SummaryContent entry={entries.exams} icon="create-outline" />
         </Card>
       </View>
-      <View role="region" aria-label={t('widgets.kinds.today')} style={styles.fullWidth}>
-        <Card style={styles.widget}>
-          <ListContent entry={timeline.today[0]} icon="calendar-outline" />
-        </Card>
-      </View>
-      <View role="region" aria-label={t('widgets.kinds.tasks')} style={styles.fullWidth}>
-        <Card style={styles.widget}>
-          <ListContent entry={timeline.tasks[0]} icon="checkbox-outline" />
-        </Card>
-      </View>
+      <Deferred>
+        <View role="region" aria-label={t('widgets.kinds.today')} style={styles.fullWidth}>
+          <Card style={styles.widget}>
+            <ListContent entry={entries.today} icon="calendar-outline" />
+          </Card>
+        </View>
+        <View role="region" aria-label={t('widgets.kinds.tasks')} style={styles.fullWidth}>
+          <Card style={styles.widget}>
+            <ListContent entry={entries.tasks} icon="checkbox-outline" />
+          </Card>
+        </View>
+      </Deferred>
     </Row>
   );
 }

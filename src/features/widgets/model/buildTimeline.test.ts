@@ -10,7 +10,7 @@ import {
   createSlot,
 } from '../../../../test/support/schedule';
 import { parseTaipeiTime } from '../../../../test/support/time';
-import { buildTimeline } from './buildTimeline';
+import { buildCurrentEntries, buildTimeline } from './buildTimeline';
 
 await applyLanguage('en');
 
@@ -193,6 +193,13 @@ test.each(WIDGET_KINDS)('an expired %s widget asks for an update', kind => {
     title: 'Open Nextbell to update',
     rows: [],
   });
+});
+
+test.each(WIDGET_KINDS)('the current %s entry is the first of the timeline', kind => {
+  const inputs = createInputs({ isLockEnabled: true });
+  const now = parseTaipeiTime('2026-09-14 10:30');
+
+  expect(buildCurrentEntries(inputs, now)[kind]).toEqual(buildTimeline(inputs, now)[kind][0]);
 });
 
 test('for 14 days, a published timeline shows the same as a fresh one', () => {

@@ -1,16 +1,23 @@
 import { toSchoolDate, type Instant } from '@nextbell/contract';
 import { t } from 'i18next';
-import { TIMELINE_VERSION, type AppTimeline } from '@/device/timeline';
+import {
+  TIMELINE_VERSION,
+  type AppTimeline,
+  type Countdown,
+  type WidgetEntry,
+  type WidgetKind,
+} from '@/device/timeline';
 import type { Timer } from '@/features/timer';
 import { sortBy } from '@/shared/collections';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
-import type { Schedule } from '@/shared/schedule/types';
+import type { Meeting, Schedule } from '@/shared/schedule/types';
 import { getNextClassContent, getTodayContent } from './classEntries';
 import { listClassCountdowns, listExamCountdowns, listTimerCountdowns } from './countdowns';
 import {
   buildEntries,
   buildUrl,
+  createEntry,
   getTimelineRange,
   MAX_ROW_COUNT,
   type TimelineItem,
@@ -46,23 +53,52 @@ function redactTimer(timer: Timer | null): Timer | null {
   return timer && { ...timer, subject: { ...timer.subject, task: null } };
 }
 
-export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline {
+function listTasks({ datedItems, isLockEnabled }: TimelineInputs): TimelineItem[] {
+  const tasks = listItems(datedItems, 'task');
+  return isLockEnabled ? tasks.map(redactTask) : tasks;
+}
+
+function listTimelineMeetings(schedule: Schedule, now: Instant): Meeting[] {
+  return listMeetings(schedule, getTimelineRange(now)).filter(isActiveMeeting);
+}
+
+/** The running and future countdowns, soonest first. */
+export function listCountdowns(inputs: TimelineInputs, now: Instant): Countdown[] {
   const { schedule, datedItems, countdownSettings, isLockEnabled } = inputs;
-  const range = getTimelineRange(now);
-  const meetings = listMeetings(schedule, range).filter(isActiveMeeting);
-  const exams = listItems(datedItems, 'exam');
-  const openTasks = listItems(datedItems, 'task');
-  const tasks = isLockEnabled ? openTasks.map(redactTask) : openTasks;
+  const { endDate } = getTimelineRange(now);
+  const meetings = listTimelineMeetings(schedule, now);
   const timer = isLockEnabled ? redactTimer(inputs.timer) : inputs.timer;
+  const countdowns = [
+    ...(countdownSettings.class ? listClassCountdowns(schedule, meetings) : []),
+    ...(countdownSettings.exam ? listExamCountdowns(listItems(datedItems, 'exam')) : []),
+    ...(countdownSettings.timer ? listTimerCountdowns(timer) : []),
+  ].filter(({ start, end }) => end > Math.max(start, now) && toSchoolDate(start) <= endDate);
+  return sortBy(countdowns, ({ start }) => start);
+}
+
+/** The timeline's first entry for each widget, without the cost of the later ones. */
+export function buildCurrentEntries(
+  inputs: TimelineInputs,
+  now: Instant,
+): Record<WidgetKind, WidgetEntry> {
+  const { schedule, datedItems } = inputs;
+  return {
+    nextClass: createEntry('nextClass', now, getNextClassContent(schedule, now)),
+    today: createEntry('today', now, getTodayContent(schedule, now)),
+    exams: createEntry('exams', now, getExamContent(listItems(datedItems, 'exam'), now)),
+    tasks: createEntry('tasks', now, getTaskContent(listTasks(inputs), now)),
+  };
+}
+
+export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline {
+  const { schedule, datedItems, isLockEnabled } = inputs;
+  const meetings = listTimelineMeetings(schedule, now);
+  const exams = listItems(datedItems, 'exam');
+  const tasks = listTasks(inputs);
 
   const classBoundaries = meetings.flatMap(({ start, end }) => [start, end]);
   const examBoundaries = exams.flatMap(({ start, end }) => [start, end]);
   const taskBoundaries = tasks.slice(0, MAX_ROW_COUNT).map(({ end }) => end);
-  const countdowns = [
-    ...(countdownSettings.class ? listClassCountdowns(schedule, meetings) : []),
-    ...(countdownSettings.exam ? listExamCountdowns(exams) : []),
-    ...(countdownSettings.timer ? listTimerCountdowns(timer) : []),
-  ].filter(({ start, end }) => end > Math.max(start, now) && toSchoolDate(start) <= range.endDate);
 
   return {
     version: TIMELINE_VERSION,
@@ -74,7 +110,7 @@ export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline
     ),
     exams: buildEntries('exams', now, examBoundaries, instant => getExamContent(exams, instant)),
     tasks: buildEntries('tasks', now, taskBoundaries, instant => getTaskContent(tasks, instant)),
-    countdowns: sortBy(countdowns, ({ start }) => start),
+    countdowns: listCountdowns(inputs, now),
     quickActions: listQuickActions(),
     searchItems: listSearchItems(schedule, isLockEnabled ? [] : tasks),
   };

@@ -41,7 +41,7 @@ export function getRowColors(tone: Tone): Pick<WidgetRow, 'lightColor' | 'darkCo
   return { lightColor: themes.light.tones[tone].ink, darkColor: themes.dark.tones[tone].ink };
 }
 
-function createEntry(kind: WidgetKind, start: Instant, content: EntryContent): WidgetEntry {
+export function createEntry(kind: WidgetKind, start: Instant, content: EntryContent): WidgetEntry {
   const { heading = t(`widgets.kinds.${kind}`), value = '', title, detail = '' } = content;
   return {
     start,
