@@ -29,13 +29,13 @@ export function useAllExams(schedule: Schedule): Exam[] | undefined {
   );
 }
 
-/** The exams of the term of `schedule`, in time order. */
-export function useTermExams(schedule: Schedule): Exam[] {
+/** The exams of the term of `schedule`, in time order. Undefined until loaded from the phone. */
+export function useTermExams(schedule: Schedule): Exam[] | undefined {
   const exams = useAllExams(schedule);
   const { term } = schedule;
   return useMemo(
     () =>
-      (exams ?? []).filter(
+      exams?.filter(
         exam =>
           !exam.isRemoved &&
           (exam.course ?? (term && isDateInRange(toSchoolDate(exam.start), term))),

@@ -27,13 +27,17 @@ function formatLocation(schedule: Schedule, venue: Venue): string {
   return joinDetails(formatVenue(schedule, venue), formatBuildingName(schedule.campusData, venue));
 }
 
+export function getExportKind({ course }: Meeting): ExportKind {
+  return course.isOwnEntry ? 'ownEntries' : 'classes';
+}
+
 function toExportEvent(schedule: Schedule, meeting: Meeting): ExportEvent {
   const { id, course, origin, start, end } = meeting;
   const extraMeeting = schedule.changes.extraMeetings.find(extra => extra.id === id);
   return {
     // A moved class keeps its original id, so that the calendar moves the event too.
     id: extraMeeting?.movedFromId ?? id,
-    kind: course.isOwnEntry ? 'ownEntries' : 'classes',
+    kind: getExportKind(meeting),
     start,
     end,
     title: formatCourseName(course),
@@ -46,7 +50,7 @@ function toExportEvent(schedule: Schedule, meeting: Meeting): ExportEvent {
 }
 
 /** The term's meetings that take place. */
-export function listMeetingEvents(schedule: Schedule): ExportEvent[] {
+export function listTermMeetings(schedule: Schedule): Meeting[] {
   const { term, changes } = schedule;
   if (!term) return [];
   // A class can be moved to before the term's first day.
@@ -54,9 +58,11 @@ export function listMeetingEvents(schedule: Schedule): ExportEvent[] {
     (earliest, { date }) => (date < earliest ? date : earliest),
     term.startDate,
   );
-  return listMeetings(schedule, { startDate, endDate: term.endDate })
-    .filter(isActiveMeeting)
-    .map(meeting => toExportEvent(schedule, meeting));
+  return listMeetings(schedule, { startDate, endDate: term.endDate }).filter(isActiveMeeting);
+}
+
+export function listMeetingEvents(schedule: Schedule): ExportEvent[] {
+  return listTermMeetings(schedule).map(meeting => toExportEvent(schedule, meeting));
 }
 
 /** One event per meeting, in UTC. Calendar apps disagree about recurrence rules with exceptions. */
