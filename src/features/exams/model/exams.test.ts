@@ -36,6 +36,10 @@ describe('automatic exams', () => {
     expect(listCourseExams({ fields: { credits: 0 } })).toEqual([]);
   });
 
+  test('skip a hidden course', () => {
+    expect(listCourseExams({ fields: { isHidden: true } })).toEqual([]);
+  });
+
   test('have only a week if the course does not meet in it', () => {
     expect(listCourseExams({ weekday: 5 })[1].week).toMatchObject({ startDate: '2026-12-21' });
   });

@@ -43,7 +43,9 @@ export type Countdown =
   | { kind: 'started' };
 
 export function listExamCourses(schedule: Schedule): ScheduledCourse[] {
-  return schedule.courses.filter(course => course.credits > 0 && course.slots.length > 0);
+  return schedule.courses.filter(
+    course => !course.isHidden && course.credits > 0 && course.slots.length > 0,
+  );
 }
 
 function findExamWeek(
