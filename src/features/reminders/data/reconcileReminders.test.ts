@@ -14,6 +14,7 @@ const twelveSlots = [1, 2, 3, 4].flatMap(weekday =>
 );
 const schedule = createSchedule([createCourse('course', twelveSlots)]);
 const planClasses = now => planRemindersOfType('class', { schedule }, now);
+const alert = { id: 'alert', type: reminderTypes.closure, fireAt: TERM_START };
 
 function createReconciler() {
   const { notifier, storage, clock } = createMemoryDevice();
@@ -67,10 +68,19 @@ test('cancels reminders that an earlier launch scheduled', async () => {
 
 test('delivers an overdue alert once', async () => {
   const { notifier, reconcile } = createReconciler();
-  const alert = { id: 'alert', type: reminderTypes.closure, fireAt: TERM_START };
 
   await reconcile([alert]);
   await reconcile([alert], TERM_START + HOUR_MS, { scheduledContent: new Map() });
+
+  expect(notifier.delivered).toHaveLength(1);
+});
+
+test('retries an alert whose delivery failed', async () => {
+  const { notifier, reconcile } = createReconciler();
+  vi.spyOn(notifier, 'schedule').mockRejectedValueOnce(new Error('Notifier unavailable'));
+  await expect(reconcile([alert])).rejects.toThrow('Notifier unavailable');
+
+  await reconcile([alert], TERM_START + HOUR_MS);
 
   expect(notifier.delivered).toHaveLength(1);
 });

@@ -61,24 +61,33 @@ export async function reconcileReminders({
     .filter(({ id }) => !delivered.has(id))
     .slice(0, notifier.maxPendingCount)
     .map(reminder => toNotification(reminder, now));
-  const pending = new Map(notifications.map(({ id, fireAt }) => [id, fireAt ?? now]));
+  const pending = new Map(
+    notifications.flatMap(({ id, fireAt }) => (fireAt === null ? [] : [[id, fireAt] as const])),
+  );
 
   for (const [id, fireAt] of ledgerEntries) {
     // A past reminder is left alone: with inexact alarms it may not have been delivered yet.
-    if (fireAt <= now || (pending.get(id) ?? now) > now) continue;
+    if (fireAt <= now || pending.has(id)) continue;
     await notifier.cancel(id);
     scheduledContent.delete(id);
   }
 
   // Written first, so that a notification is never pending without an entry to cancel it by.
   if (isCancelled()) return;
-  await records.cache(ledgerRecord, Object.fromEntries([...delivered, ...pending]));
+  const ledger = new Map([...delivered, ...pending]);
+  await records.cache(ledgerRecord, Object.fromEntries(ledger));
 
   for (const notification of notifications) {
     const content = JSON.stringify(notification);
     if (isCancelled() || scheduledContent.get(notification.id) === content) continue;
     await notifier.schedule(notification);
     scheduledContent.set(notification.id, content);
-    if (isCancelled()) await notifier.cancel(notification.id);
+    if (isCancelled()) {
+      await notifier.cancel(notification.id);
+    } else if (notification.fireAt === null) {
+      // Written only after delivery, so that a failed or interrupted run does not lose the alert.
+      ledger.set(notification.id, now);
+      await records.cache(ledgerRecord, Object.fromEntries(ledger));
+    }
   }
 }
