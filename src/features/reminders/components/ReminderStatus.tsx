@@ -1,4 +1,3 @@
-import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -12,15 +11,17 @@ import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { formatDateTime } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useNow } from '@/shared/runtime/useNow';
+import { useToday } from '@/shared/runtime/useNow';
 import { getReminderStore, requestNotificationPermission } from '../data/syncReminders';
+import { useScheduledReminders } from '../data/useScheduledReminders';
 
 /** The next reminder, or what keeps reminders from being delivered. */
 export function ReminderStatus(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const now = useNow();
-  const { permission, plan } = useStore(getReminderStore(runtime));
+  const today = useToday();
+  const permission = useStore(getReminderStore(runtime), state => state.permission);
+  const [next] = useScheduledReminders();
   const { notifier, system } = runtime.device;
   if (!permission) return <SkeletonRows rowCount={2} />;
 
@@ -43,7 +44,6 @@ export function ReminderStatus(): ReactNode {
     );
   }
 
-  const next = plan.find(reminder => reminder.fireAt > now);
   if (!next)
     return (
       <EmptyState
@@ -58,7 +58,7 @@ export function ReminderStatus(): ReactNode {
         <Row wraps justify="space-between">
           <Badge tone="onGradient" label={t('reminders.next')} />
           <Text variant="strong" color="onGradient" isTabular>
-            {formatDateTime(next.fireAt, toSchoolDate(now))}
+            {formatDateTime(next.fireAt, today)}
           </Text>
         </Row>
         <Column gap={2}>

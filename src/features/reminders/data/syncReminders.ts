@@ -15,7 +15,8 @@ import { reconcileReminders } from './reconcileReminders';
 interface ReminderState {
   /** Null until the first sync. */
   permission: NotificationPermission | null;
-  plan: Reminder[];
+  /** Soonest first. Excludes the alerts that are delivered at once. */
+  upcomingReminders: Reminder[];
   /** What the last completed sync was computed from. */
   inputs: unknown[];
   scheduledContent: Map<string, string>;
@@ -23,7 +24,7 @@ interface ReminderState {
 
 const createState = (): ReminderState => ({
   permission: null,
-  plan: [],
+  upcomingReminders: [],
   inputs: [],
   scheduledContent: new Map(),
 });
@@ -64,7 +65,8 @@ async function runSync(runtime: Runtime, skipIfUnchanged: boolean): Promise<void
   const scheduledContent = shallow(permission, previous.permission)
     ? previous.scheduledContent
     : new Map<string, string>();
-  store.setState({ permission, plan, scheduledContent });
+  const upcomingReminders = plan.filter(({ fireAt }) => fireAt > now);
+  store.setState({ permission, upcomingReminders, scheduledContent });
   const visiblePlan = shouldHideReminderDetails(records) ? plan.map(redactReminder) : plan;
   await reconcileReminders({
     notifier: device.notifier,

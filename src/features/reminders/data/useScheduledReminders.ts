@@ -7,6 +7,7 @@ import { getReminderStore } from './syncReminders';
 /** Soonest first. Empty without notification permission, because nothing is then scheduled. */
 export function useScheduledReminders(): Reminder[] {
   const now = useNow();
-  const { permission, plan } = useStore(getReminderStore(useRuntime()));
-  return permission?.status === 'granted' ? plan.filter(({ fireAt }) => fireAt > now) : [];
+  const { permission, upcomingReminders } = useStore(getReminderStore(useRuntime()));
+  if (permission?.status !== 'granted') return [];
+  return upcomingReminders.filter(({ fireAt }) => fireAt > now);
 }
