@@ -1,5 +1,5 @@
 import type { SchoolDate } from '@nextbell/contract';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';

@@ -1,5 +1,5 @@
 import { addDays, listDates, type DateRange, type SchoolDate } from '@nextbell/contract';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
 import { getWeekRange } from '@/shared/schedule/calendar';
 
 export function getMonthStart(date: SchoolDate): SchoolDate {

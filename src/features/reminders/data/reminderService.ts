@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import i18next from 'i18next';
 import { runAction } from '@/shared/design-system/toast';
 import { subscribeToForeground } from '@/shared/runtime/foreground';
@@ -10,14 +11,10 @@ export const reminderService: Service = {
   refresh: syncReminders,
 
   start(runtime) {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function scheduleSync(): void {
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => runAction(syncReminders(runtime, { skipIfUnchanged: true })),
-        DEBOUNCE_MS,
-      );
-    }
+    const scheduleSync = debounce(
+      () => runAction(syncReminders(runtime, { skipIfUnchanged: true })),
+      DEBOUNCE_MS,
+    );
 
     runAction(syncReminders(runtime));
     const unsubscribeFromRecords = runtime.records.subscribe(scheduleSync);
@@ -27,7 +24,7 @@ export const reminderService: Service = {
     i18next.on('languageChanged', scheduleSync);
 
     return () => {
-      clearTimeout(timer);
+      scheduleSync.cancel();
       unsubscribeFromRecords();
       unsubscribeFromForeground();
       i18next.off('languageChanged', scheduleSync);

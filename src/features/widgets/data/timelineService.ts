@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@nextbell/contract';
+import { debounce } from 'es-toolkit/function';
 import i18next from 'i18next';
 import { refreshSchedule } from '@/features/schedule';
 import { getActiveAccount } from '@/shared/api/account';
@@ -17,14 +18,10 @@ export const timelineService: Service = {
   },
 
   start(runtime) {
-    let debounceTimer: ReturnType<typeof setTimeout> | undefined;
-    function schedulePublication(): void {
-      clearTimeout(debounceTimer);
-      debounceTimer = setTimeout(
-        () => runAction(publishTimeline(runtime, { skipIfUnchanged: true })),
-        DEBOUNCE_MS,
-      );
-    }
+    const schedulePublication = debounce(
+      () => runAction(publishTimeline(runtime, { skipIfUnchanged: true })),
+      DEBOUNCE_MS,
+    );
 
     schedulePublication();
     const minuteTimer = setInterval(schedulePublication, MINUTE_MS);
@@ -35,7 +32,7 @@ export const timelineService: Service = {
     i18next.on('languageChanged', schedulePublication);
 
     return () => {
-      clearTimeout(debounceTimer);
+      schedulePublication.cancel();
       clearInterval(minuteTimer);
       for (const unsubscribe of subscriptions) unsubscribe();
       i18next.off('languageChanged', schedulePublication);
