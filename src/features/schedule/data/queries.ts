@@ -11,6 +11,7 @@ import {
 import { getAcademicCalendarCall } from '@nextbell/contract/academicCalendar';
 import { getOfficialTermId } from '@nextbell/contract/campus/calendar';
 import { defineQuery, defineQueryRecord, type Query } from '@/shared/api/query';
+import type { RecordStore } from '@/shared/storage/RecordStore';
 import { selectCourses } from '../model/buildSchedule';
 import { mergeCalendars } from '../model/mergeCalendars';
 import { getPickedCoursesRecord } from './records';
@@ -53,15 +54,19 @@ export function getTimetableQuery(termId: string): Query<Timetable> {
   };
 }
 
+/** The timetable and the picked courses of `termId` must be loaded. */
+export function listCourseIds(records: RecordStore, termId: string): string[] {
+  const timetable = records.get(getTimetableQuery(termId).record);
+  return selectCourses(timetable, records.get(getPickedCoursesRecord(termId))).map(({ id }) => id);
+}
+
 export function getCourseListingsQuery(termId: string): Query<Record<string, CourseListing>> {
   return defineQuery({
     key: `courseListings/${termId}`,
     call: getCourseListingsCall,
     getInput({ records }) {
-      const timetable = records.get(getTimetableQuery(termId).record);
-      const courses = selectCourses(timetable, records.get(getPickedCoursesRecord(termId)));
       const department = records.get(profileQuery.record)?.department ?? '';
-      return { termId, department, courseIds: courses.map(course => course.id) };
+      return { termId, department, courseIds: listCourseIds(records, termId) };
     },
     staleTimeMs: 30 * DAY_MS,
     isStatic: true,

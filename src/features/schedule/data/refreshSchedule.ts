@@ -10,6 +10,7 @@ import {
   academicCalendarQuery,
   getCourseListingsQuery,
   getTimetableQuery,
+  listCourseIds,
   profileQuery,
 } from './queries';
 import { loadSchedule } from './useSchedule';
@@ -20,6 +21,16 @@ export async function refreshSchedule(runtime: Runtime): Promise<void> {
     refreshQuery(runtime, getTimetableQuery(termId)),
     refreshQuery(runtime, campusStatusQuery),
   ]);
+}
+
+export async function refetchListings(runtime: Runtime, termId: string): Promise<void> {
+  const { records } = runtime;
+  const query = { ...getCourseListingsQuery(termId), staleTimeMs: 0 };
+  await refreshQuery(runtime, query);
+  // The call above may have joined a request that was sent before the latest course was added.
+  const listings = records.get(query.record) ?? {};
+  if (listCourseIds(records, termId).some(id => !(id in listings)))
+    await refreshQuery(runtime, query);
 }
 
 /** The listings of the schedule's courses, by course id. Fetches them again for a new course. */
@@ -38,9 +49,7 @@ export function useCourseListings({
   useEffect(() => {
     if (unlistedCourseCount === 0) return;
     // On failure a new course keeps its Chinese name until the next refresh.
-    refreshQuery(runtime, { ...getCourseListingsQuery(termId), staleTimeMs: 0 }).catch(
-      () => undefined,
-    );
+    refetchListings(runtime, termId).catch(() => undefined);
   }, [runtime, termId, unlistedCourseCount]);
 
   return listings;
