@@ -13,6 +13,8 @@ import type { Schedule } from '@/shared/schedule/types';
 import type { DayPlan, DayPlanItem } from '../model/dayPlan';
 import { getPeriodPosition } from '../model/periodPosition';
 
+const NOW_DOT_SIZE = 8;
+
 function NowLine({ bellTimes, rowHeight }: { bellTimes: BellTimes; rowHeight: number }): ReactNode {
   const styles = useStyles();
   const now = useNow();
@@ -22,8 +24,11 @@ function NowLine({ bellTimes, rowHeight }: { bellTimes: BellTimes; rowHeight: nu
     <View
       role="img"
       aria-label={t('timetable.nowAt', { time: toClockTime(now) })}
-      style={[styles.nowLine, { top: position * rowHeight }]}
-    />
+      style={[styles.nowMarker, { top: position * rowHeight - NOW_DOT_SIZE / 2 }]}
+    >
+      <View style={styles.nowDot} />
+      <View style={styles.nowLine} />
+    </View>
   );
 }
 
@@ -103,13 +108,20 @@ export function WeekView({
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  nowLine: {
+  nowMarker: {
     position: 'absolute',
-    left: 0,
+    left: -NOW_DOT_SIZE / 2,
     right: 2,
-    height: 2,
-    borderRadius: 1,
-    backgroundColor: tones.red.ink,
+    flexDirection: 'row',
+    alignItems: 'center',
     pointerEvents: 'none',
   },
+  nowDot: {
+    width: NOW_DOT_SIZE,
+    height: NOW_DOT_SIZE,
+    borderRadius: NOW_DOT_SIZE / 2,
+    backgroundColor: tones.red.ink,
+  },
+  // Translucent, because a solid line through a name looks like a cancelled class's strikethrough.
+  nowLine: { flex: 1, height: 2, opacity: 0.3, backgroundColor: tones.red.ink },
 }));
