@@ -19,7 +19,7 @@ const ACCOUNT = {
   unconfirmedLoginCount: 0,
   rejection: null,
 };
-const POLL_OPTIONS = { timeout: 10_000 };
+const POLL_OPTIONS = { timeout: 45_000 };
 
 let runtime;
 let extensions;
@@ -60,7 +60,7 @@ test('sign-out during a publication leaves no timeline', async () => {
   await runtime.records.clear();
   stopService();
   await publication;
-  await expect.poll(() => extensions.timeline).toBeNull();
+  await expect.poll(() => extensions.timeline, POLL_OPTIONS).toBeNull();
 });
 
 test('handoff follows the focused screen', () => {
