@@ -1,6 +1,8 @@
+import { campusStatusQuery } from '@/features/campus-status';
 import { featureServices } from '@/features/contributions';
 import { reminderService } from '@/features/reminders';
 import { getActiveAccount } from '@/shared/api/account';
+import { refreshQuery } from '@/shared/api/queryClient';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 
 /** Returns a function that stops the services. */
@@ -15,7 +17,12 @@ export function startServices(runtime: Runtime): () => void {
 
 export async function refreshInBackground(runtime: Runtime): Promise<void> {
   if (!getActiveAccount(runtime.records)) return;
+  const refreshReminders = async (): Promise<void> => reminderService.refresh?.(runtime);
   // A failure, e.g. being offline, must not keep reminders from being topped up.
-  await Promise.allSettled(featureServices.flatMap(service => service.refresh?.(runtime) ?? []));
-  await reminderService.refresh?.(runtime);
+  await Promise.allSettled([
+    // The system can end the refresh early, so a closure alert does not wait for the services.
+    refreshQuery(runtime, campusStatusQuery).then(refreshReminders),
+    ...featureServices.flatMap(service => service.refresh?.(runtime) ?? []),
+  ]);
+  await refreshReminders();
 }

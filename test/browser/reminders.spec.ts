@@ -75,7 +75,7 @@ test('warns that reminders may be late without exact alarms', async ({ app, page
   await expect(page.getByRole('status')).toContainText(/Reminders may be late.*Allow exact timing/);
 });
 
-test('a background refresh replaces class reminders with a closure alert', async ({
+test('a background refresh alerts of a closure while other calls hang', async ({
   app,
   page,
   school,
@@ -94,9 +94,14 @@ test('a background refresh replaces class reminders with a closure alert', async
   });
   await app.launch({ now: '2026-10-19 21:00', path: 'settings' });
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.route(/\/(personal|shared)$/, route => {
+    if (route.request().postData().includes('getCampusStatus')) return route.continue();
+  });
 
   await page.evaluate(() => window.dispatchEvent(new Event('backgroundrefresh')));
 
   await expect(page.getByRole('button', { name: 'Classes cancelled' })).toBeVisible();
-  expect(await findFirstFireTime(app, 'class')).toBe(parseTaipeiTime('2026-10-21 08:00'));
+  await expect
+    .poll(() => findFirstFireTime(app, 'class'))
+    .toBe(parseTaipeiTime('2026-10-21 08:00'));
 });
