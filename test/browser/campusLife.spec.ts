@@ -140,3 +140,15 @@ test('an added chat group is marked unofficial', async ({ app, page }) => {
 
   await expect(page.getByRole('link', { name: '班群' })).toContainText('chat.exampleUnofficial');
 });
+
+test('closing a sheet asks before it discards typed text', async ({ app, page }) => {
+  await app.signIn({ path: 'clubs?tab=chat' });
+  await app.pressButton('Add a group');
+  await page.getByLabel('Group name').fill('班群');
+
+  await app.pressButton('Close');
+  await expect(page.getByRole('dialog')).toContainText('Discard your changes?');
+  await app.pressButton('Discard');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

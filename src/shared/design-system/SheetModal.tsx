@@ -1,12 +1,14 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from './Banner';
 import { Coverable, CoverContext } from './Coverable';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -21,7 +23,7 @@ export interface SheetProps {
   title: string;
   /** Called after the closing animation. Unmount the sheet here. */
   onClose: () => void;
-  /** Ignores swipes and taps outside the sheet, which would discard typed input. */
+  /** Ignores swipes and taps outside the sheet, and asks before Close or Back discards the input. */
   hasUnsavedInput?: boolean;
   children: ReactNode | ((closeSheet: () => void) => ReactNode);
 }
@@ -48,7 +50,18 @@ export function SheetModal({
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
   const closeSheet = (): void => setIsClosing(true);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const finishClosing = useEffectEvent(onClose);
+
+  function requestClose(): void {
+    if (!hasUnsavedInput) {
+      closeSheet();
+      return;
+    }
+    setIsConfirmingDiscard(true);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
 
   useEffect(() => {
     if (!isClosing) return;
@@ -67,7 +80,7 @@ export function SheetModal({
       animationType="fade"
       aria-label={isCovered ? t('common.appName') : title}
       onRequestClose={() => {
-        if (!isCovered) closeSheet();
+        if (!isCovered) requestClose();
       }}
     >
       <Coverable>
@@ -94,7 +107,7 @@ export function SheetModal({
                 topInset={insets.top + PAGE_MARGIN}
                 onClose={closeSheet}
               >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
                   <Column
                     gap={16}
                     style={[
@@ -107,8 +120,16 @@ export function SheetModal({
                       <Text role="heading" variant="headline" style={styles.title}>
                         {title}
                       </Text>
-                      <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+                      <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
                     </Row>
+                    {isConfirmingDiscard && hasUnsavedInput && (
+                      <Banner
+                        tone="orange"
+                        title={t('common.discardTitle')}
+                        message={t('common.discardMessage')}
+                        action={{ label: t('common.discard'), onPress: closeSheet }}
+                      />
+                    )}
                     {typeof children === 'function' ? children(closeSheet) : children}
                   </Column>
                 </BottomSheetScrollView>
