@@ -1,5 +1,6 @@
 // AppTimeline.swift and AppTimeline.kt read this shape. All texts are already translated.
-import { HOUR_MS, MINUTE_MS, type Instant } from '@nextbell/contract';
+import { type Instant } from '@nextbell/contract';
+import { formatClockDigits } from '@/shared/i18n/format';
 
 /** Readers ignore a timeline of another version. */
 export const TIMELINE_VERSION = 1;
@@ -71,11 +72,8 @@ export function findEntry(entries: readonly WidgetEntry[], now: Instant): Widget
   return entries.filter(({ start }) => start <= now).at(-1) ?? entries[0];
 }
 
-/** The system clock's text, for previews: `mm:ss`, or `h:mm:ss` from one hour on. */
+/** The system clock's text, for previews. */
 export function formatCountdownClock({ start, end, countsUp }: Countdown, now: Instant): string {
   const durationMs = Math.max(0, countsUp ? now - start : end - now);
-  const hours = Math.floor(durationMs / HOUR_MS);
-  const minutes = String(Math.floor(durationMs / MINUTE_MS) % 60).padStart(2, '0');
-  const seconds = String(Math.floor(durationMs / 1000) % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
+  return formatClockDigits(Math.floor(durationMs / 1000));
 }

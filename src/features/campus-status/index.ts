@@ -1,2 +1,2 @@
 export { campusStatusQuery } from './campusStatusQuery';
-export { isStatusLoading } from './isStatusLoading';
+export { isStatusLoading, MAX_STATUS_AGE_MS } from './isStatusLoading';

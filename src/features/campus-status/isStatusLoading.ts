@@ -2,7 +2,7 @@ import { MINUTE_MS, type Instant } from '@nextbell/contract';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
 
 /** An older response no longer shows that nothing has been announced. */
-const MAX_STATUS_AGE_MS = 30 * MINUTE_MS;
+export const MAX_STATUS_AGE_MS = 30 * MINUTE_MS;
 
 /** Whether the cached status is missing or too old to use, and its refresh has not failed. */
 export function isStatusLoading(

@@ -110,3 +110,12 @@ export function formatMinutes(totalMinutes: number): string {
 export function formatDuration(durationMs: number): string {
   return formatMinutes(Math.ceil(durationMs / MINUTE_MS));
 }
+
+/** `mm:ss`, or `h:mm:ss` from one hour on. */
+export function formatClockDigits(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}

@@ -11,8 +11,8 @@ import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { FormTextField } from '@/shared/design-system/FormTextField';
-import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
+import { PasswordField } from '@/shared/design-system/PasswordField';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
@@ -43,7 +43,6 @@ export function SignInForm(): ReactNode {
   const runtime = useRuntime();
   const rejectedAccount = useRecord(accountRecord);
   const { isBusy, errorCode, submit } = useSubmission();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [hasLibraryField, setHasLibraryField] = useState(false);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: standardSchemaResolver(signInFormSchema),
@@ -63,14 +62,6 @@ export function SignInForm(): ReactNode {
     );
   }
 
-  const passwordProps = {
-    control,
-    secureTextEntry: !isPasswordVisible,
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    returnKeyType: 'go',
-  } as const;
-
   return (
     <Column gap={16}>
       <FormTextField
@@ -85,28 +76,19 @@ export function SignInForm(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        {...passwordProps}
+      <PasswordField
+        control={control}
         name="password"
-        icon="lock-closed-outline"
         label={t('auth.password')}
         autoComplete="current-password"
         onSubmitEditing={submitForm}
-        accessory={
-          <IconButton
-            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-            label={t(isPasswordVisible ? 'auth.hidePassword' : 'auth.showPassword')}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
       />
       {hasLibraryField ? (
-        <FormTextField
-          {...passwordProps}
+        <PasswordField
+          control={control}
           name="libraryPassword"
           icon="library-outline"
           label={t('auth.libraryPassword')}
-          autoComplete="off"
           autoFocus
           onSubmitEditing={submitForm}
         />

@@ -94,9 +94,7 @@ describe('when login responses are unclear', () => {
     const { phone } = await signInAndExpire(backend, { fault: 'hang', faultPath: 'login_check' });
     for (const expectedCount of [1, 2]) {
       void fetchConcurrently(await phone.launch(), 1);
-      await expect
-        .poll(() => backend.school.countRequests('login_check'), { timeout: 5000 })
-        .toBe(expectedCount);
+      await expect.poll(() => backend.school.countRequests('login_check')).toBe(expectedCount);
     }
 
     await expect(fetchTimetable(await phone.launch())).rejects.toMatchObject({

@@ -29,7 +29,7 @@ test('a burst of edits is one write of one note', async () => {
   const setMany = vi.spyOn(runtime.device.storage, 'setMany');
 
   for (const body of ['H', 'He', 'Heap']) editor.editDraft(() => ({ body }));
-  await expect.poll(() => listNotes()[0].body, { timeout: 10_000 }).toBe('Heap');
+  await expect.poll(() => listNotes()[0].body).toBe('Heap');
 
   expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
     'student/uid/synced/notes/note',

@@ -10,11 +10,11 @@ import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { Column } from '@/shared/design-system/Layout';
+import { PasswordField } from '@/shared/design-system/PasswordField';
 import { Text } from '@/shared/design-system/Text';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { getLibraryClient } from '../data/LibraryClient';
 import { formatLibraryError } from '../model/errors';
-import { PasswordField } from './PasswordField';
 
 const loginFormSchema = z.pick(credentialsSchema, { password: true });
 

@@ -97,6 +97,6 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     gap: 8,
   },
-  content: { rowGap: 4 },
+  content: { rowGap: 4, paddingVertical: 10 },
   detail: { flexShrink: 1 },
 }));

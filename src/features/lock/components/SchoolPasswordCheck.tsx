@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
-import { FormTextField } from '@/shared/design-system/FormTextField';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Column } from '@/shared/design-system/Layout';
+import { PasswordField } from '@/shared/design-system/PasswordField';
 import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -44,16 +44,11 @@ export function SchoolPasswordCheck({ onAccepted, onCancel }: SchoolPasswordChec
           {t('lock.reset.hint')}
         </Text>
       </Column>
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
         label={t('lock.reset.password')}
-        icon="lock-closed-outline"
         autoFocus
-        secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
         onSubmitEditing={() => void submitForm()}
       />
       <FieldError message={errorMessage} />

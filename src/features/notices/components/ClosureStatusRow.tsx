@@ -1,7 +1,7 @@
-import { MINUTE_MS, toSchoolDate } from '@nextbell/contract';
+import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { campusStatusQuery } from '@/features/campus-status';
+import { campusStatusQuery, MAX_STATUS_AGE_MS } from '@/features/campus-status';
 import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
 import { formatInterval, joinDetails } from '@/shared/i18n/format';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
@@ -9,9 +9,6 @@ import { useNow } from '@/shared/runtime/useNow';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecordEntry } from '@/shared/storage/useRecord';
 import { listClosureItems } from '../model/closureItems';
-
-/** An older response no longer shows that nothing has been announced. */
-const MAX_STATUS_AGE_MS = 30 * MINUTE_MS;
 
 export function ClosureStatusRow({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { addDays, getWeekday, listDates, toSchoolDate, type SchoolDate } from '@nextbell/contract';
-import { chunk, countBy } from 'es-toolkit';
+import { chunk, countBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

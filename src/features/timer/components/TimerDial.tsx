@@ -4,7 +4,7 @@ import { ProgressRing } from '@/shared/design-system/ProgressRing';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import type { Tone } from '@/shared/design-system/tokens';
-import { formatClockDigits } from '../model/presentation';
+import { formatClockDigits } from '@/shared/i18n/format';
 
 const DIAL_SIZE = 240;
 

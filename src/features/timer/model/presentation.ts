@@ -4,15 +4,6 @@ import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import type { StudySubject } from './timer';
 
-/** `mm:ss`, or `h:mm:ss` from one hour on. */
-export function formatClockDigits(totalSeconds: number): string {
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
-}
-
 export function formatStudiedCourse(course: StudySubject['course']): string {
   return course ? formatCourseName(course) : t('timer.generalStudy');
 }

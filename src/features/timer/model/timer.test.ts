@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@nextbell/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { formatClockDigits } from '@/shared/i18n/format';
 import { parseTaipeiTime } from '../../../../test/support/time';
-import { formatClockDigits } from './presentation';
 import {
   getElapsedMs,
   getEndTime,

@@ -19,7 +19,6 @@ const ACCOUNT = {
   unconfirmedLoginCount: 0,
   rejection: null,
 };
-const POLL_OPTIONS = { timeout: 45_000 };
 
 let runtime;
 let extensions;
@@ -32,14 +31,14 @@ beforeEach(async () => {
   runtime = await launchWithOwner(phone);
   await runtime.records.update(accountRecord, () => ACCOUNT);
   stopService = timelineService.start(runtime);
-  await expect.poll(() => extensions.timeline, POLL_OPTIONS).not.toBeNull();
+  await expect.poll(() => extensions.timeline).not.toBeNull();
 });
 
 afterEach(() => stopService());
 
 test('a change of language publishes translated texts', async () => {
   await applyLanguage('zh-Hant');
-  await expect.poll(() => extensions.timeline.tasks[0].title, POLL_OPTIONS).toBe('沒有待辦事項');
+  await expect.poll(() => extensions.timeline.tasks[0].title).toBe('沒有待辦事項');
 });
 
 test('unchanged inputs are not published again', async () => {
@@ -60,7 +59,7 @@ test('sign-out during a publication leaves no timeline', async () => {
   await runtime.records.clear();
   stopService();
   await publication;
-  await expect.poll(() => extensions.timeline, POLL_OPTIONS).toBeNull();
+  await expect.poll(() => extensions.timeline).toBeNull();
 });
 
 test('handoff follows the focused screen', () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
 import { Footnote } from '@/shared/design-system/Footnote';
-import { FormTextField } from '@/shared/design-system/FormTextField';
+import { PasswordField } from '@/shared/design-system/PasswordField';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
 
@@ -37,14 +37,10 @@ export function PasswordSheet({ ssid, onSubmit, onClose }: PasswordSheetProps): 
 
   return (
     <Sheet title={ssid} hasUnsavedInput={formState.isDirty} onClose={onClose}>
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
-        icon="lock-closed-outline"
         label={t('wifi.password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={() => runAction(submitForm())}
       />
       <Footnote>{t('wifi.passwordUse')}</Footnote>

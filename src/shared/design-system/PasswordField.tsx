@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/shared/design-system/FormTextField';
-import { IconButton } from '@/shared/design-system/IconButton';
+import { FormTextField } from './FormTextField';
+import { IconButton } from './IconButton';
 
 export function PasswordField<Values extends FieldValues, Output>(
   props: ComponentProps<typeof FormTextField<Values, Output>>,
