@@ -2,7 +2,12 @@ import { campuses } from '@nextbell/contract/campus/campuses';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listOccupiedCells, slotArbitrary } from '../../../../test/support/offerings';
-import { createCourse, createSchedule, createSlot } from '../../../../test/support/schedule';
+import {
+  createCourse,
+  createOwnEntry,
+  createSchedule,
+  createSlot,
+} from '../../../../test/support/schedule';
 import { parseTaipeiTime } from '../../../../test/support/time';
 import { getNextOccurrence, listBusyRuns, listSharedFreeSlots } from './overlap';
 import { listBusySlots } from './ownTimetable';
@@ -32,6 +37,20 @@ test('a timetable survives encoding and decoding', () => {
 
 test('a code has no course name or room by default', () => {
   expect(validCode).not.toMatch(/Secret|G312/);
+});
+
+test('an own entry is busy and unnamed even if course names are shared', () => {
+  const ownEntries = [createOwnEntry({ startTime: '13:10', endTime: '15:00' })];
+
+  expect(listBusySlots(createSchedule([], { customizations: { ownEntries } }), true)).toEqual([
+    { weekday: 2, periodStart: 6, periodEnd: 7, weeks: 'every', courseName: '' },
+  ]);
+});
+
+test('an own entry before the first period occupies no period', () => {
+  const ownEntries = [createOwnEntry({ startTime: '06:00', endTime: '07:00' })];
+
+  expect(listBusySlots(createSchedule([], { customizations: { ownEntries } }), false)).toEqual([]);
 });
 
 test.each([

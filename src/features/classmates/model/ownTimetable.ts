@@ -1,6 +1,7 @@
 import { normalizeText } from '@nextbell/contract';
 import { formatCourseName } from '@/shared/schedule/format';
-import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
+import { getBellTimes, listVisibleCourses } from '@/shared/schedule/meetings';
+import type { Schedule, ScheduledCourse, ScheduledSlot } from '@/shared/schedule/types';
 import { MAX_NICKNAME_LENGTH, type SharedTimetable } from './timetableCode';
 
 const MAX_COURSE_NAME_LENGTH = 20;
@@ -12,22 +13,31 @@ function shortenCourseName(course: ScheduledCourse): string {
     : characters.join('');
 }
 
+/** False for an own entry outside all periods, whose `periodStart` is only the adjacent period. */
+function occupiesPeriod(schedule: Schedule, { times }: ScheduledSlot): boolean {
+  if (!times) return true;
+  const [startTime, endTime] = times;
+  return getBellTimes(schedule, schedule.homeCampusId).some(
+    ([periodStartTime, periodEndTime]) => startTime < periodEndTime && periodStartTime < endTime,
+  );
+}
+
 /** The student's own entries, such as a job, count as busy but are never named. */
 export function listBusySlots(
   schedule: Schedule,
   includesCourseNames: boolean,
 ): SharedTimetable['slots'] {
-  return schedule.courses
-    .filter(course => !course.isHidden)
-    .flatMap(course =>
-      course.slots.map(({ weekday, periodStart, periodEnd, weeks }) => ({
+  return listVisibleCourses(schedule).flatMap(course =>
+    course.slots
+      .filter(slot => occupiesPeriod(schedule, slot))
+      .map(({ weekday, periodStart, periodEnd, weeks }) => ({
         weekday,
         periodStart,
         periodEnd,
         weeks,
         courseName: includesCourseNames && !course.isOwnEntry ? shortenCourseName(course) : '',
       })),
-    );
+  );
 }
 
 export function validateNickname(
