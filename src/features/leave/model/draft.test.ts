@@ -10,6 +10,7 @@ import { fillDays } from './classPeriods';
 import { createDraft, validateDraft } from './draft';
 import { changeRange, createLinkedDraft, createSickDraft } from './initialDraft';
 
+const MONDAY = '2026-10-19';
 const TUESDAY = '2026-10-20';
 const WEDNESDAY = '2026-10-21';
 const COURSES = [
@@ -55,6 +56,15 @@ test('extending the range keeps the chosen periods and fills the new day', () =>
     { date: TUESDAY, periods: [3] },
     { date: WEDNESDAY, periods: [1, 2] },
   ]);
+});
+
+test('extending the range keeps an absence on a day without listed classes', () => {
+  const absence = { date: MONDAY, periods: [5] };
+  const draft = createDraft({ startDate: MONDAY, endDate: MONDAY, days: [absence] });
+
+  expect(changeRange(schedule, draft, { startDate: MONDAY, endDate: TUESDAY }).days).toContainEqual(
+    absence,
+  );
 });
 
 test('invalid link parameters open the next day with classes', () => {

@@ -8,6 +8,7 @@ import {
   type Instant,
 } from '@nextbell/contract';
 import { getLeaveType } from '@nextbell/contract/leave';
+import { sortBy } from '@/shared/collections';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { findNextMeeting } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
@@ -56,10 +57,11 @@ export function createEditDraft(schedule: Schedule, request: DetailedRequest): L
 
 /** Keeps the student's choice on the days that stay in range, and fills the new days. */
 export function changeRange(schedule: Schedule, draft: LeaveDraft, range: DateRange): LeaveDraft {
-  const days = fillDays(schedule, range).flatMap(day =>
-    isDateInRange(day.date, draft) && !isRangeTooLong(draft)
-      ? draft.days.filter(({ date }) => date === day.date)
-      : [day],
-  );
+  if (isRangeTooLong(draft) || isRangeTooLong(range))
+    return { ...draft, ...range, days: fillDays(schedule, range) };
+
+  const keptDays = draft.days.filter(({ date }) => isDateInRange(date, range));
+  const newDays = fillDays(schedule, range).filter(({ date }) => !isDateInRange(date, draft));
+  const days = sortBy([...keptDays, ...newDays], ({ date }) => Date.parse(date));
   return { ...draft, ...range, days };
 }
