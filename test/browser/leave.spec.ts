@@ -78,6 +78,24 @@ test('refused same-day leave shows the reason and a message for each teacher', a
   await expect(page.getByRole('button', { name: 'Share message' })).toHaveCount(3);
 });
 
+test('translation applies to the school’s refusal but not to the student’s reason', async ({
+  app,
+  page,
+  school,
+}) => {
+  await school.sendCommand('records', { refusesSameDayLeave: true });
+  await app.signIn({ path: 'settings' });
+  await page.getByRole('switch', { name: 'Translate school content' }).click();
+  await expect(page.getByText('Ready, even offline')).toBeVisible();
+  await app.launch({ path: 'leave/sick' });
+  await page.getByLabel('Reason').fill('期中考');
+
+  await app.pressButton('Send request');
+
+  await expect(page.getByRole('alert')).toContainText(/The school says: .*application/);
+  await expect(app.getSection('Tell your teachers')).toContainText('Reason: 期中考');
+});
+
 test('acceptance 8: offline, sending leave fails and keeps a draft', async ({
   app,
   context,

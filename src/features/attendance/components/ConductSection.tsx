@@ -9,7 +9,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
-import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { getConductQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
 
@@ -27,13 +27,15 @@ const CONDUCT_KINDS = [
 function ConductRow({ entry }: { entry: ConductEntry }): ReactNode {
   const { t } = useTranslation();
   const kind = CONDUCT_KINDS.find(({ label }) => label === entry.kindLabel);
+  const kindLabel = useTranslatedText(entry.kindLabel);
+  const reason = useTranslatedText(entry.reason);
   const tone = kind?.tone ?? 'neutral';
   return (
-    <TranslatedRow
+    <ListRow
       icon={kind?.icon ?? 'document-outline'}
       tone={tone}
-      title={kind ? t(`attendance.conduct.${kind.id}`) : entry.kindLabel}
-      subtitle={joinDetails(formatDate(entry.date, 'fullDate'), entry.reason)}
+      title={kind ? t(`attendance.conduct.${kind.id}`) : kindLabel}
+      subtitle={joinDetails(formatDate(entry.date, 'fullDate'), reason)}
       trailing={<Badge tone={tone} label={`× ${entry.count}`} />}
     />
   );

@@ -1,3 +1,4 @@
+import type { MilitaryEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
@@ -7,9 +8,24 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
-import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { militaryServiceQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';
+
+function MilitaryRow({ item }: { item: MilitaryEntry }): ReactNode {
+  const subject = useTranslatedText(item.subject);
+  const status = useTranslatedText(item.status);
+  const note = useTranslatedText(item.note);
+  return (
+    <ListRow
+      icon="shield-outline"
+      tone="teal"
+      title={subject}
+      subtitle={joinDetails(item.date && formatDate(item.date, 'fullDate'), note)}
+      value={status}
+    />
+  );
+}
 
 export function MilitarySection(): ReactNode {
   const { t } = useTranslation();
@@ -27,15 +43,8 @@ export function MilitarySection(): ReactNode {
                 title={t('attendance.nothingOnRecord')}
               />
             )}
-            {items.map(({ subject, status, date, note }, index) => (
-              <TranslatedRow
-                key={index}
-                icon="shield-outline"
-                tone="teal"
-                title={subject}
-                subtitle={joinDetails(date && formatDate(date, 'fullDate'), note)}
-                value={status}
-              />
+            {items.map((item, index) => (
+              <MilitaryRow key={index} item={item} />
             ))}
           </RowGroup>
         )}

@@ -1,7 +1,7 @@
 import type { RollEntry } from '@nextbell/contract/attendance';
-import { getLeaveType } from '@nextbell/contract/leave';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKindName } from '@/features/leave';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
 import { Card, RowGroup } from '@/shared/design-system/Card';
@@ -14,6 +14,7 @@ import { formatDate, joinDetails, joinList } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { groupRoll, type RollGroup } from '../model/absences';
 import { formatPeriods } from '../model/format';
 import { KIND_TONES, RollCounts } from './RollCounts';
@@ -38,22 +39,19 @@ function RollRow({ group, isRequested }: { group: RollGroup; isRequested: boolea
   const navigate = useNavigate();
   const { date, kind, kindLabel, courses, entries } = group;
   const periods = entries.flatMap(entry => entry.period ?? []);
-  const otherLabels = entries
-    .filter(entry => entry.period === null)
-    .map(entry => entry.periodLabel);
-
-  function formatKind(): string {
-    if (kind === 'absent' || kind === 'late') return t(`attendance.kind.${kind}`);
-    const leaveType = getLeaveType(kindLabel);
-    return leaveType === 'other' ? kindLabel : t(`leave.typeName.${leaveType}`);
-  }
+  const otherLabels = useTranslatedTexts(
+    entries.filter(entry => entry.period === null).map(entry => entry.periodLabel),
+  );
+  const leaveKindName = useKindName(kindLabel);
+  const kindName =
+    kind === 'absent' || kind === 'late' ? t(`attendance.kind.${kind}`) : leaveKindName;
 
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
       tone={KIND_TONES[kind]}
       title={joinList(courses.map(formatCourseName)) || t('attendance.noClass')}
-      subtitle={`${joinDetails(formatKind(), formatDate(date))}\n${joinDetails(formatPeriods(periods), ...otherLabels)}`}
+      subtitle={`${joinDetails(kindName, formatDate(date))}\n${joinDetails(formatPeriods(periods), ...otherLabels)}`}
       accessory={
         kind === 'absent' &&
         courses.length > 0 && (

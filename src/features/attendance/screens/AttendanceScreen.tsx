@@ -25,6 +25,7 @@ function RecordsView({ schedule, roll }: { schedule: Schedule; roll: TermRoll })
   const leaveDays = useLeaveDays(schedule.termId);
   return (
     <>
+      <TranslationNotice />
       <RollList
         schedule={schedule}
         entries={roll.entries}
@@ -45,6 +46,7 @@ function AllTermsView({ termId, roll }: { termId: string; roll: TermRoll | null 
   return (
     <>
       {roll && <TermSummary currentRoll={roll} termIds={termIds} />}
+      <TranslationNotice />
       <ConductSection termIds={termIds} />
       <MilitarySection />
     </>
@@ -71,7 +73,6 @@ export function AttendanceScreen(): ReactNode {
           <>
             <SkippedRowsBanner count={roll.skippedRowCount} />
             {view === 'courses' && <CourseLimits schedule={schedule} entries={roll.entries} />}
-            {view === 'records' && <TranslationNotice />}
             {view === 'records' && <RecordsView schedule={schedule} roll={roll} />}
           </>
         )}

@@ -8,6 +8,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 
 const ICON_BY_STATE = {
   approved: { name: 'checkmark-circle', color: 'accent' },
@@ -29,19 +30,23 @@ export function ApprovalTimeline({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const visibleSteps = steps.filter(({ state }) => status === 'submitted' || state !== 'waiting');
+  const stateLabels = useTranslatedTexts(visibleSteps.map(step => step.stateLabel));
+  const notes = useTranslatedTexts(visibleSteps.map(step => step.note));
   const items: TimelineItem[] = [
     {
       state: 'approved',
       title: t('leave.step.applied'),
       detail: appliedDate ? formatDate(appliedDate) : '',
     },
-    ...steps
-      .filter(({ state }) => status === 'submitted' || state !== 'waiting')
-      .map(({ approver, state, stateLabel, note }) => ({
-        state,
-        title: t(`leave.step.${approver}`),
-        detail: joinDetails(state === 'unknown' ? stateLabel : t(`leave.step.${state}`), note),
-      })),
+    ...visibleSteps.map(({ approver, state }, index) => ({
+      state,
+      title: t(`leave.step.${approver}`),
+      detail: joinDetails(
+        state === 'unknown' ? stateLabels[index] : t(`leave.step.${state}`),
+        notes[index],
+      ),
+    })),
   ];
   if (status === 'withdrawn')
     items.push({ state: 'unknown', title: t('leave.status.withdrawn'), detail: '' });

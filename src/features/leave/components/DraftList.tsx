@@ -10,13 +10,40 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { deleteDraft, leaveStateRecord } from '../data/leaveState';
-import { getKindLabel } from '../model/draft';
-import { formatDateList, formatKind, formatLeaveDates } from '../model/format';
+import { useKindName } from '../data/useDisplayTexts';
+import { getKindLabel, type LeaveDraft } from '../model/draft';
+import { formatDateList, formatLeaveDates } from '../model/format';
+
+interface DraftRowProps {
+  draft: LeaveDraft;
+  isUnconfirmed: boolean;
+  onDelete: () => void;
+}
+
+function DraftRow({ draft, isUnconfirmed, onDelete }: DraftRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const kindName = useKindName(getKindLabel(draft));
+  return (
+    <ListRow
+      icon="create-outline"
+      tone="neutral"
+      title={formatDateList(draft.days) || formatLeaveDates(draft)}
+      subtitle={joinDetails(
+        t(isUnconfirmed ? 'leave.draft.unconfirmed' : 'leave.draft.notSent'),
+        kindName,
+      )}
+      accessory={
+        <IconButton icon="trash-outline" label={t('leave.draft.delete')} onPress={onDelete} />
+      }
+      onPress={() => navigate('leaveForm', { draft: draft.id })}
+    />
+  );
+}
 
 export function DraftList(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const navigate = useNavigate();
   const { drafts, unconfirmedWrites } = useRecord(leaveStateRecord);
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const unconfirmedIds = unconfirmedWrites.map(({ day }) => day.draftId);
@@ -27,27 +54,11 @@ export function DraftList(): ReactNode {
         <Section title={t('leave.draft.title')}>
           <RowGroup>
             {drafts.map(draft => (
-              <ListRow
+              <DraftRow
                 key={draft.id}
-                icon="create-outline"
-                tone="neutral"
-                title={formatDateList(draft.days) || formatLeaveDates(draft)}
-                subtitle={joinDetails(
-                  t(
-                    unconfirmedIds.includes(draft.id)
-                      ? 'leave.draft.unconfirmed'
-                      : 'leave.draft.notSent',
-                  ),
-                  formatKind(getKindLabel(draft)),
-                )}
-                accessory={
-                  <IconButton
-                    icon="trash-outline"
-                    label={t('leave.draft.delete')}
-                    onPress={() => setDeletingId(draft.id)}
-                  />
-                }
-                onPress={() => navigate('leaveForm', { draft: draft.id })}
+                draft={draft}
+                isUnconfirmed={unconfirmedIds.includes(draft.id)}
+                onDelete={() => setDeletingId(draft.id)}
               />
             ))}
           </RowGroup>

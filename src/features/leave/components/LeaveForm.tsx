@@ -15,6 +15,7 @@ import { runAction } from '@/shared/design-system/toast';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { saveDraft } from '../data/leaveState';
 import { getLeaveQuery } from '../data/queries';
 import { sendDraft, type SendReport } from '../data/sendDraft';
@@ -110,6 +111,7 @@ export function LeaveForm({
         onChange={changeDraft}
       />
       {report && !isHandover && <ReportCard report={report} />}
+      {report?.refusals.some(({ cause }) => cause === 'school') && <TranslationNotice />}
       {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
       {showsHandover ? (
         <HandoverPanel schedule={schedule} draft={draft} />

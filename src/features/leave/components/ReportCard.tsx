@@ -4,7 +4,21 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { formatDate } from '@/shared/i18n/format';
 import type { SendReport } from '../data/sendDraft';
-import { formatDateList, formatRefusal } from '../model/format';
+import { useRefusalText } from '../data/useDisplayTexts';
+import { formatDateList } from '../model/format';
+
+function RefusalRow({ refusal }: { refusal: SendReport['refusals'][number] }): ReactNode {
+  const { t } = useTranslation();
+  const refusalText = useRefusalText(refusal);
+  return (
+    <ListRow
+      icon="close-outline"
+      tone="red"
+      title={t('leave.report.refused', { date: formatDate(refusal.date) })}
+      subtitle={refusalText}
+    />
+  );
+}
 
 /** Lists what stands at the school after an attempt that did not send everything. */
 export function ReportCard({ report }: { report: SendReport }): ReactNode {
@@ -28,13 +42,7 @@ export function ReportCard({ report }: { report: SendReport }): ReactNode {
         />
       )}
       {refusals.map(refusal => (
-        <ListRow
-          key={refusal.date}
-          icon="close-outline"
-          tone="red"
-          title={t('leave.report.refused', { date: formatDate(refusal.date) })}
-          subtitle={formatRefusal(refusal)}
-        />
+        <RefusalRow key={refusal.date} refusal={refusal} />
       ))}
       {unconfirmedDate && (
         <ListRow

@@ -6,7 +6,8 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { joinDetails } from '@/shared/i18n/format';
-import { formatKind, formatLeaveDates } from '../model/format';
+import { useKindName } from '../data/useDisplayTexts';
+import { formatLeaveDates } from '../model/format';
 import type { DetailedRequest } from '../model/requests';
 import { RequestSheet } from './RequestSheet';
 
@@ -16,6 +17,27 @@ const STYLE_BY_STATUS = {
   rejected: { icon: 'close-outline', tone: 'red' },
   withdrawn: { icon: 'arrow-undo-outline', tone: 'neutral' },
 } as const;
+
+function RequestRow({
+  request,
+  onPress,
+}: {
+  request: DetailedRequest;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { kindLabel, reason, status } = request;
+  const kindName = useKindName(kindLabel);
+  return (
+    <ListRow
+      {...STYLE_BY_STATUS[status]}
+      title={formatLeaveDates(request)}
+      subtitle={joinDetails(kindLabel && kindName, reason)}
+      trailing={<Badge tone={STYLE_BY_STATUS[status].tone} label={t(`leave.status.${status}`)} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function RequestList({ requests }: { requests: DetailedRequest[] }): ReactNode {
   const { t } = useTranslation();
@@ -36,20 +58,9 @@ export function RequestList({ requests }: { requests: DetailedRequest[] }): Reac
     <Section title={t('leave.requests')}>
       <RowGroup>
         {requests.map(request => (
-          <ListRow
+          <RequestRow
             key={request.id}
-            {...STYLE_BY_STATUS[request.status]}
-            title={formatLeaveDates(request)}
-            subtitle={joinDetails(
-              request.kindLabel && formatKind(request.kindLabel),
-              request.reason,
-            )}
-            trailing={
-              <Badge
-                tone={STYLE_BY_STATUS[request.status].tone}
-                label={t(`leave.status.${request.status}`)}
-              />
-            }
+            request={request}
             onPress={() => setSelectedId(request.id)}
           />
         ))}

@@ -13,10 +13,18 @@ import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { withdrawRequest } from '../data/schoolWrites';
-import { formatKind, formatLeaveDates, formatRefusal } from '../model/format';
+import { useKindName, useRefusalText } from '../data/useDisplayTexts';
+import { formatLeaveDates } from '../model/format';
 import type { DetailedRequest } from '../model/requests';
 import { ApprovalTimeline } from './ApprovalTimeline';
+
+function RefusalBanner({ refusal }: { refusal: LeaveRefusal }): ReactNode {
+  const { t } = useTranslation();
+  const refusalText = useRefusalText(refusal);
+  return <Banner tone="red" title={t('leave.withdraw.refused')} message={refusalText} />;
+}
 
 function WithdrawalPrompt({
   request,
@@ -36,10 +44,7 @@ function WithdrawalPrompt({
     else onDismiss();
   }
 
-  if (refusal)
-    return (
-      <Banner tone="red" title={t('leave.withdraw.refused')} message={formatRefusal(refusal)} />
-    );
+  if (refusal) return <RefusalBanner refusal={refusal} />;
   return (
     <Column gap={8}>
       <Text color="soft">{t('leave.withdraw.warning')}</Text>
@@ -66,6 +71,7 @@ export function RequestSheet({
   const navigate = useNavigate();
   const { campusData } = useRuntime();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const kindName = useKindName(request.kindLabel);
   const periods = request.days.flatMap(day => day.periods);
 
   function editRequest(): void {
@@ -77,7 +83,7 @@ export function RequestSheet({
   }
 
   return (
-    <Sheet title={formatKind(request.kindLabel)} onClose={onClose}>
+    <Sheet title={kindName} onClose={onClose}>
       <Column gap={4}>
         <Text variant="strong">
           {joinDetails(formatLeaveDates(request), formatPeriods(periods))}
@@ -90,6 +96,7 @@ export function RequestSheet({
       <Card>
         <ApprovalTimeline request={request} />
       </Card>
+      <TranslationNotice />
       {isWithdrawing && (
         <WithdrawalPrompt request={request} onDismiss={() => setIsWithdrawing(false)} />
       )}

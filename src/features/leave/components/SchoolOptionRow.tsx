@@ -6,6 +6,8 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { leaveOptionsQuery } from '../data/queries';
 import type { LeaveDraft } from '../model/draft';
 
@@ -19,22 +21,25 @@ interface SchoolOptionRowProps {
 export function SchoolOptionRow({ field, draft, onChange }: SchoolOptionRowProps): ReactNode {
   const { t } = useTranslation();
   const result = useCachedQuery(leaveOptionsQuery);
+  const { kindLabels = [], officialGrounds = [] } = result.data ?? {};
+  const otherKindLabels = kindLabels.filter(label => getLeaveType(label) === 'other');
+  const values = field === 'officialGround' ? officialGrounds : otherKindLabels;
+  const labels = useTranslatedTexts(values);
   return (
     <QueryState result={result} skeleton={<SkeletonRows rowCount={1} />}>
-      {({ kindLabels, officialGrounds }) => {
-        const otherKindLabels = kindLabels.filter(label => getLeaveType(label) === 'other');
-        const labels = field === 'officialGround' ? officialGrounds : otherKindLabels;
-        return (
+      {() => (
+        <>
           <RowGroup>
             <ChoiceRow
               label={t(`leave.form.${field}`)}
-              options={labels.map(label => ({ value: label, label }))}
+              options={values.map((value, index) => ({ value, label: labels[index] ?? value }))}
               value={draft[field]}
               onChange={value => onChange({ [field]: value })}
             />
           </RowGroup>
-        );
-      }}
+          <TranslationNotice />
+        </>
+      )}
     </QueryState>
   );
 }

@@ -1,5 +1,5 @@
 import type { DateRange, SchoolDate } from '@nextbell/contract';
-import { getLeaveType, type LeaveRefusal } from '@nextbell/contract/leave';
+import { getLeaveType } from '@nextbell/contract/leave';
 import { t } from 'i18next';
 import { formatPeriods } from '@/features/attendance';
 import { formatDate, formatDateRange, joinDetails, joinList } from '@/shared/i18n/format';
@@ -7,9 +7,10 @@ import type { Schedule } from '@/shared/schedule/types';
 import { listCoveredClasses } from './classPeriods';
 import { getKindLabel, type LeaveDraft } from './draft';
 
-export function formatKind(kindLabel: string): string {
+/** `displayLabel` stands for a kind that only the school has a name for. */
+export function formatKind(kindLabel: string, displayLabel = kindLabel): string {
   const type = getLeaveType(kindLabel);
-  return type === 'other' && kindLabel ? kindLabel : t(`leave.typeName.${type}`);
+  return type === 'other' && kindLabel ? displayLabel : t(`leave.typeName.${type}`);
 }
 
 export function formatLeaveDates(range: DateRange): string {
@@ -18,10 +19,6 @@ export function formatLeaveDates(range: DateRange): string {
 
 export function formatDateList(days: { date: SchoolDate }[]): string {
   return joinList([...new Set(days.map(({ date }) => formatDate(date)))]);
-}
-
-export function formatRefusal({ cause, message }: LeaveRefusal): string {
-  return t(`leave.refusal.${cause}`, { message });
 }
 
 /** The request as plain text, to enter on the school's leave site. */

@@ -11,6 +11,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { DraftList } from '../components/DraftList';
 import { LeaveStatistics } from '../components/LeaveStatistics';
 import { RequestList } from '../components/RequestList';
@@ -55,6 +56,7 @@ export function LeaveScreen(): ReactNode {
             onChange={setTermId}
           />
         )}
+        <TranslationNotice />
         <DraftList />
         <SkippedRowsBanner count={result.data?.skippedRowCount ?? 0} />
         <QueryState result={result}>

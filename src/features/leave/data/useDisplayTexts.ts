@@ -1,0 +1,13 @@
+import type { LeaveRefusal } from '@nextbell/contract/leave';
+import { useTranslation } from 'react-i18next';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
+import { formatKind } from '../model/format';
+
+export function useKindName(kindLabel: string): string {
+  return formatKind(kindLabel, useTranslatedText(kindLabel));
+}
+
+export function useRefusalText({ cause, message }: LeaveRefusal): string {
+  const { t } = useTranslation();
+  return t(`leave.refusal.${cause}`, { message: useTranslatedText(message) });
+}
