@@ -11,6 +11,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { GraduationChecks } from '../components/GraduationChecks';
 import { Phases } from '../components/Phases';
 import { PlanChecks } from '../components/PlanChecks';
@@ -27,6 +28,7 @@ function PlanSections(): ReactNode {
       <Segments {...termChoice} />
       <PlannerBanner planner={planner} />
       <WishList plan={plan} />
+      <TranslationNotice />
       <PlanChecks planner={planner} onOpen={setOpenOffering} />
       <GraduationChecks planner={planner} onOpen={setOpenOffering} />
       <RowGroup>

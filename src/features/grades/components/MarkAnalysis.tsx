@@ -11,6 +11,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import {
   computeAverage,
   countByBand,
@@ -66,6 +67,7 @@ function InfluenceSection({ attempts }: { attempts: ScoredAttempt[] }): ReactNod
       .filter(({ change }) => change <= -MIN_DISPLAYED_CHANGE)
       .slice(-INFLUENCES_PER_DIRECTION),
   ];
+  const courseNames = useTranslatedTexts(strongest.map(({ attempt }) => formatCourseName(attempt)));
   if (strongest.length === 0) return null;
   return (
     <Section title={t('grades.analysis.influence')}>
@@ -73,7 +75,7 @@ function InfluenceSection({ attempts }: { attempts: ScoredAttempt[] }): ReactNod
         {strongest.map(({ attempt, change }, index) => (
           <ListRow
             key={index}
-            title={formatCourseName(attempt)}
+            title={courseNames[index] ?? attempt.name}
             subtitle={joinDetails(
               attempt.termId,
               t('grades.analysis.mark', { mark: attempt.score }),

@@ -13,6 +13,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { sumCredits } from '@/shared/schedule/credits';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { GradeRow } from '../components/GradeRow';
 import { MarkAnalysis } from '../components/MarkAnalysis';
 import { HiddenMarksState, TranscriptState, type GradesProps } from '../components/TranscriptState';
@@ -108,6 +109,7 @@ function Analysis(grades: GradesProps): ReactNode {
       </GradientCard>
       <Deferred>
         <RankSection {...grades} />
+        <TranslationNotice />
         <MarkAnalysis {...grades} />
         <MakeUpSection {...grades} />
       </Deferred>

@@ -11,7 +11,6 @@ import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';
-import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useCopyText } from '../data/useCopyText';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
@@ -21,7 +20,8 @@ import { OfferingBadges } from './OfferingBadges';
 function OfferingFacts({ offering, plan: { schedule } }: OfferingProps): ReactNode {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  const { slots, teachers, capacity, enrolledCount, code, note } = offering;
+  const { slots, teachers, capacity, enrolledCount, code } = offering;
+  const note = useTranslatedText(offering.note);
   return (
     <RowGroup>
       {slots.length === 0 && <ListRow icon="time-outline" title={t('schedule.noFixedTime')} />}
@@ -50,12 +50,7 @@ function OfferingFacts({ offering, plan: { schedule } }: OfferingProps): ReactNo
         <ListRow icon="lock-closed-outline" tone="orange" title={t('offerings.restricted')} />
       )}
       {note !== '' && (
-        <TranslatedRow
-          icon="reader-outline"
-          tone="yellow"
-          title={t('offerings.note')}
-          subtitle={note}
-        />
+        <ListRow icon="reader-outline" tone="yellow" title={t('offerings.note')} subtitle={note} />
       )}
       {code !== '' && (
         <ListRow

@@ -12,6 +12,7 @@ import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { getBellTimes } from '@/shared/schedule/meetings';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { PlanSummary } from '../components/PlanSummary';
 import type { PlannedCourse } from '../model/plan';
 import { buildPlanBlocks } from '../model/planBlocks';
@@ -59,6 +60,7 @@ export function TrialScreen(): ReactNode {
         />
         {plan.trialCourses.length > 0 && (
           <Section title={t('offerings.trial.courses')}>
+            <TranslationNotice />
             <RowGroup>
               {plan.trialCourses.map(course => (
                 <OfferingRow
