@@ -58,6 +58,7 @@ test('the course estimate uses the syllabus’s weights and the school’s midte
   await expect(page.getByRole('textbox', { name: 'Mark for Midterm exam' })).toHaveValue('56');
   // (60 × 100 − 56 × 30) / 70 = 61.71
   await expect(page.getByText('You need 61.8')).toBeVisible();
+  await expect(page.getByText('on average over the remaining 70%')).toBeVisible();
 });
 
 test('acceptance 8: offline, Grades shows the cached marks under a banner', async ({

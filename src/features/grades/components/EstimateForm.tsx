@@ -8,7 +8,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
-import { isChineseActive, joinList } from '@/shared/i18n/format';
+import { isChineseActive } from '@/shared/i18n/format';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';
@@ -83,10 +83,10 @@ export function EstimateForm({
     if (requirement.kind !== 'needed')
       return t(`grades.answerDetail.${requirement.kind}`, { score: requirement.score });
     const remainingParts = assessments.filter(item => item.score === null && item.percent > 0);
-    return t('grades.estimate.needed', {
-      parts: joinList(remainingParts.map(item => item.label)),
-      target,
-    });
+    if (remainingParts.length === 1)
+      return t('grades.estimate.needed', { part: remainingParts[0]?.label, target });
+    const percent = Math.round(sumBy(remainingParts, item => item.percent));
+    return t('grades.estimate.neededOnAverage', { percent, target });
   }
 
   return (
