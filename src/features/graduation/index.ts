@@ -2,6 +2,7 @@ import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
 export { graduationContribution } from './data/contribution';
 export { useAudit, useGraduationGaps } from './data/useAudit';
+export { countCreditsToGraduate } from './model/audit';
 export { findFilledGap, type GraduationGaps } from './model/gaps';
 
 export const CreditsCard = createLazyComponent(

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAudit } from '@/features/graduation';
+import { countCreditsToGraduate, useAudit } from '@/features/graduation';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -28,9 +28,9 @@ function ToolRows({ transcript, settings }: GradesProps): ReactNode {
   const audit = useAudit().data;
   const { targetAverage: target, retakeRule, hidesMarks } = settings;
   const average = getOverallAverage(transcript, retakeRule);
-  const requirement = audit?.total.target
-    ? solveTargetAverage(target, average, audit.total.target - audit.total.earned)
-    : null;
+  const remainingCredits = audit && countCreditsToGraduate(audit);
+  const requirement =
+    remainingCredits === null ? null : solveTargetAverage(target, average, remainingCredits);
   const makeUpCredits = sumCredits(listCoursesToMakeUp(transcript));
   const subtitles = {
     targetAverage: requirement

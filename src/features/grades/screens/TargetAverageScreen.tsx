@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAudit } from '@/features/graduation';
+import { countCreditsToGraduate, useAudit } from '@/features/graduation';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -46,11 +46,11 @@ function Calculator({
   transcript,
   settings,
   creditsToGraduate,
-}: GradesProps & { creditsToGraduate: number }): ReactNode {
+}: GradesProps & { creditsToGraduate: number | null }): ReactNode {
   const { t } = useTranslation();
   const updateSettings = useUpdateGradeSettings();
   const [targetText, setTargetText] = useState(String(settings.targetAverage));
-  const [creditsText, setCreditsText] = useState(String(creditsToGraduate));
+  const [creditsText, setCreditsText] = useState(String(creditsToGraduate ?? ''));
   const average = getOverallAverage(transcript, settings.retakeRule);
   const target = parseNumberInput(targetText, MAX_SCORE);
   const remainingCredits = parseNumberInput(creditsText, MAX_REMAINING_CREDITS);
@@ -106,12 +106,12 @@ function Calculator({
 
 export function TargetAverageScreen(): ReactNode {
   const { t } = useTranslation();
-  const total = useAudit().data?.total;
+  const audit = useAudit().data;
 
   function renderCalculator(grades: GradesProps): ReactNode {
     if (grades.settings.hidesMarks) return <HiddenMarksState />;
-    if (!total) return <SkeletonRows />;
-    return <Calculator {...grades} creditsToGraduate={total.target - total.earned} />;
+    if (!audit) return <SkeletonRows />;
+    return <Calculator {...grades} creditsToGraduate={countCreditsToGraduate(audit)} />;
   }
 
   return (

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { applyLanguage } from '@/app/locales';
 import { createGrade, createTermGrades, createTranscript } from '../../../../test/support/grades';
 import { createCourse } from '../../../../test/support/schedule';
-import { auditGraduation } from './audit';
+import { auditGraduation, countCreditsToGraduate } from './audit';
 import { buildAuditHtml } from './auditHtml';
 import { listTakenCourses } from './courses';
 import { findFilledGap, listGaps } from './gaps';
@@ -141,6 +141,15 @@ test('a master’s student gets none of the bachelor’s rules', () => {
     totalCredits: 0,
     requiredCourses: [],
   });
+});
+
+test.each([
+  ['學士班', 125],
+  ['碩士班', null],
+])('after 3 credits in programme %s, countCreditsToGraduate is %s', (program, expected) => {
+  const audit = runAudit({ '113-1': [createGrade('演算法', 3, 80)] }, { program });
+
+  expect(countCreditsToGraduate(audit)).toBe(expected);
 });
 
 test('a first-term student with a light load is on track', () => {

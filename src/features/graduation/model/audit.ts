@@ -39,6 +39,11 @@ export function isOutstanding({ standing }: CourseRequirement): boolean {
   return standing === 'missing' || standing === 'trial';
 }
 
+/** Includes the credits in progress. Null if the programme's total is unknown. */
+export function countCreditsToGraduate({ total }: Audit): number | null {
+  return total.target > 0 ? total.target - total.earned : null;
+}
+
 function checkRequirements(
   courses: AuditCourse[],
   rules: Rules,
