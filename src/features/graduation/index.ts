@@ -1,9 +1,9 @@
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 
 export { graduationContribution } from './data/contribution';
-export { useAudit, useGraduationGaps } from './data/useAudit';
+export { useAudit } from './data/useAudit';
 export { countCreditsToGraduate } from './model/audit';
-export { findFilledGap, type GraduationGaps } from './model/gaps';
+export { listGaps, type CreditGap, type GraduationGaps } from './model/gaps';
 
 export const CreditsCard = createLazyComponent(
   async () => (await import('./components/CreditsCard')).CreditsCard,

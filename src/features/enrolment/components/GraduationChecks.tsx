@@ -2,7 +2,7 @@ import { getCourseKey } from '@nextbell/contract/grades';
 import { countSeatsLeft, type Offering } from '@nextbell/contract/offerings';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAudit, useGraduationGaps } from '@/features/graduation';
+import { listGaps, useAudit } from '@/features/graduation';
 import { CatalogProgress, fitsFreePeriods, OfferingRow, type Planner } from '@/features/offerings';
 import { QueryState } from '@/shared/api/QueryState';
 import { sortBy } from '@/shared/collections';
@@ -106,17 +106,14 @@ export function GraduationChecks(props: GraduationChecksProps): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const auditResult = useAudit();
-  const gaps = useGraduationGaps();
+  const audit = auditResult.data;
   const { catalog, departmentCourseIds } = props.planner;
   const openGaps = useMemo(
     () =>
-      gaps &&
-      listOpenGaps(
-        gaps,
-        catalog.offerings.filter(offering => !offering.isCancelled),
-        departmentCourseIds,
-      ),
-    [gaps, catalog, departmentCourseIds],
+      audit?.total.target
+        ? listOpenGaps(listGaps(audit), catalog.offerings, departmentCourseIds)
+        : null,
+    [audit, catalog, departmentCourseIds],
   );
 
   return (

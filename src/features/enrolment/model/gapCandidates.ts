@@ -1,7 +1,9 @@
+import { getCourseKey } from '@nextbell/contract/grades';
 import type { Offering } from '@nextbell/contract/offerings';
 import { t } from 'i18next';
-import { findFilledGap, type GraduationGaps } from '@/features/graduation';
+import type { CreditGap, GraduationGaps } from '@/features/graduation';
 import { localizeText } from '@/shared/i18n/format';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { formatCourseName } from '@/shared/schedule/format';
 
 export interface OpenGap {
@@ -11,10 +13,8 @@ export interface OpenGap {
   candidates: Offering[];
 }
 
-interface CreditGap {
-  missing: number;
-  trial: number;
-}
+/** Memoized, because the gaps are listed again for each part of the catalog that arrives. */
+const getOfferingKey = memoizeByKey((offering: Offering) => getCourseKey(offering.name));
 
 function isUnfilled({ missing, trial }: CreditGap): boolean {
   return missing > trial;
@@ -30,24 +30,25 @@ export function listOpenGaps(
   offerings: Offering[],
   departmentCourseIds: ReadonlySet<string>,
 ): OpenGap[] {
-  const noGaps = { ...gaps, courses: [], fields: [] };
-  const listFillingOfferings = (singleGap: GraduationGaps): Offering[] =>
-    offerings.filter(
-      ({ name, categoryName }) =>
-        findFilledGap(singleGap, { name, category: categoryName }) !== null,
-    );
+  const eligibleOfferings = offerings.filter(
+    offering => !offering.isCancelled && !gaps.countedSubjectIds.has(getOfferingKey(offering)),
+  );
 
   const courseGaps = gaps.courses
     .filter(course => course.standing === 'missing')
     .map(course => ({
       title: formatCourseName(course),
       description: t('offerings.category.required'),
-      candidates: listFillingOfferings({ ...noGaps, courses: [course] }),
+      candidates: eligibleOfferings.filter(offering =>
+        course.keys.includes(getOfferingKey(offering)),
+      ),
     }));
   const fieldGaps = gaps.fields.filter(isUnfilled).map(field => ({
     title: localizeText(field.name),
     description: describeCreditGap(field),
-    candidates: listFillingOfferings({ ...noGaps, fields: [field] }),
+    candidates: eligibleOfferings.filter(({ categoryName }) =>
+      categoryName.includes(field.name.zh),
+    ),
   }));
   // Required and general credits are already listed, by course and by field.
   const electiveGaps = gaps.categories
@@ -55,7 +56,7 @@ export function listOpenGaps(
     .map(gap => ({
       title: t(gap.category === 'elective' ? 'enrolment.gaps.elective' : 'enrolment.gaps.free'),
       description: describeCreditGap(gap),
-      candidates: offerings.filter(
+      candidates: eligibleOfferings.filter(
         ({ id, category, credits }) =>
           category === 'elective' &&
           credits > 0 &&

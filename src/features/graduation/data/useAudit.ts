@@ -12,7 +12,6 @@ import type { QueryResult } from '@/shared/api/useCachedQuery';
 import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
 import { auditGraduation, type Audit } from '../model/audit';
 import { listTakenCourses } from '../model/courses';
-import { listGaps, type GraduationGaps } from '../model/gaps';
 import { resolveRules } from '../model/rules';
 import { auditSettingsRecord } from './settings';
 
@@ -84,10 +83,4 @@ export function useAudit(): AuditResult {
     ],
     isProvisional: catalogStatus === 'failed' || status === 'failed',
   };
-}
-
-/** Loads the grades if needed. Null until they are loaded, and if the rules are unknown. */
-export function useGraduationGaps(): GraduationGaps | null {
-  const audit = useAudit().data;
-  return useMemo(() => (audit?.total.target ? listGaps(audit) : null), [audit]);
 }

@@ -1,9 +1,8 @@
 import type { LocalizedText } from '@nextbell/contract';
-import { getCourseKey } from '@nextbell/contract/grades';
 import { isOutstanding, type Audit, type CourseRequirement } from './audit';
 import type { CreditCategory } from './rules';
 
-interface CreditGap {
+export interface CreditGap {
   /** After the earned and the current courses. */
   missing: number;
   /** The part of `missing` that the trial courses would fill. */
@@ -12,31 +11,23 @@ interface CreditGap {
 
 /** What the student still needs, assuming that the current courses are passed. */
 export interface GraduationGaps {
-  total: CreditGap;
   categories: (CreditGap & { category: CreditCategory })[];
   /** General-education fields. */
   fields: (CreditGap & { name: LocalizedText })[];
   /** Required courses, with standing `missing` or `trial`. */
   courses: CourseRequirement[];
+  /** Passed and current courses. Taking one again fills no gap. */
+  countedSubjectIds: ReadonlySet<string>;
 }
 
-export function listGaps({ total, categories, fields, requirements }: Audit): GraduationGaps {
+export function listGaps({ categories, fields, requirements, courses }: Audit): GraduationGaps {
+  const countedCourses = courses.filter(course => course.standing !== 'trial');
   return {
-    total,
     categories: categories.filter(({ missing }) => missing > 0),
     fields: fields
       .filter(({ missing }) => missing > 0)
       .map(({ field, missing, trial }) => ({ name: field.name, missing, trial })),
     courses: requirements.filter(isOutstanding),
+    countedSubjectIds: new Set(countedCourses.map(course => course.subjectId)),
   };
-}
-
-/** Which gap an offering would fill. `category` is the school's text, e.g. 藝術與美感領域. */
-export function findFilledGap(
-  gaps: GraduationGaps,
-  offering: { name: string; category: string },
-): 'course' | 'field' | null {
-  const key = getCourseKey(offering.name);
-  if (gaps.courses.some(course => course.keys.includes(key))) return 'course';
-  return gaps.fields.some(field => offering.category.includes(field.name.zh)) ? 'field' : null;
 }
