@@ -1,6 +1,7 @@
 export { CatalogProgress } from './components/CatalogProgress';
 export { OfferingRow } from './components/OfferingRow';
 export { OfferingSheet } from './components/OfferingSheet';
+export { PlanGrid } from './components/PlanGrid';
 export { PlannerBanner } from './components/PlannerBanner';
 export { getCatalogUnitsQuery } from './data/catalogQueries';
 export { useCatalog } from './data/useCatalog';

@@ -1,16 +1,14 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPlanBlocks, saveTrialCourse, type PlannedCourse } from '@/features/trial';
+import { saveTrialCourse } from '@/features/trial';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
-import { WeekGrid } from '@/shared/design-system/WeekGrid';
 import { DropTarget } from '@/shared/drag-drop/DropTarget';
-import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { getBellTimes } from '@/shared/schedule/meetings';
 import type { Planner } from '../data/usePlanner';
+import { PlanGrid } from './PlanGrid';
 
 interface TrialPaneProps {
   planner: Planner;
@@ -21,17 +19,10 @@ interface TrialPaneProps {
 export function TrialPane({ planner: { plan, catalog }, onOpen }: TrialPaneProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const navigate = useNavigate();
 
   function addCourse(offeringId: string): void {
-    const offering = catalog.offerings.find(({ id }) => id === offeringId);
+    const offering = catalog.offeringById.get(offeringId);
     if (offering) runAction(saveTrialCourse(runtime, offering));
-  }
-
-  function openCourse({ id }: PlannedCourse): void {
-    const trialCourse = plan.trialCourses.find(course => course.id === id);
-    if (trialCourse) onOpen(trialCourse);
-    else navigate('course', { id });
   }
 
   return (
@@ -40,10 +31,7 @@ export function TrialPane({ planner: { plan, catalog }, onOpen }: TrialPaneProps
         {t('tablet.trialHint')}
       </Text>
       <DropTarget kind="course" onDrop={addCourse}>
-        <WeekGrid
-          blocks={buildPlanBlocks(plan, openCourse)}
-          bellTimes={getBellTimes(plan.schedule, plan.schedule.homeCampusId)}
-        />
+        <PlanGrid plan={plan} onOpen={onOpen} />
       </DropTarget>
     </Section>
   );

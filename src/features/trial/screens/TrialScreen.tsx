@@ -1,21 +1,23 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfferingRow, OfferingSheet, PlannerBanner, usePlanner } from '@/features/offerings';
+import {
+  OfferingRow,
+  OfferingSheet,
+  PlanGrid,
+  PlannerBanner,
+  usePlanner,
+} from '@/features/offerings';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
-import { WeekGrid } from '@/shared/design-system/WeekGrid';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
-import { getBellTimes } from '@/shared/schedule/meetings';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { PlanSummary } from '../components/PlanSummary';
-import type { PlannedCourse } from '../model/plan';
-import { buildPlanBlocks } from '../model/planBlocks';
 
 export function TrialScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +29,6 @@ export function TrialScreen(): ReactNode {
     label: t('offerings.trial.findCourses'),
     onPress: () => navigate('offerings'),
   };
-
-  function openCourse({ id }: PlannedCourse): void {
-    const trialCourse = plan.trialCourses.find(course => course.id === id);
-    if (trialCourse) setOpenOffering(trialCourse);
-    else navigate('course', { id });
-  }
 
   return (
     <Screen
@@ -54,10 +50,7 @@ export function TrialScreen(): ReactNode {
         />
       )}
       <Deferred>
-        <WeekGrid
-          blocks={buildPlanBlocks(plan, openCourse)}
-          bellTimes={getBellTimes(plan.schedule, plan.schedule.homeCampusId)}
-        />
+        <PlanGrid plan={plan} onOpen={setOpenOffering} />
         {plan.trialCourses.length > 0 && (
           <Section title={t('offerings.trial.courses')}>
             <TranslationNotice />
