@@ -63,7 +63,6 @@ describe('exactly one request reaches the school', () => {
   test.for(['hang-after-write', 'expire-after-write'])(
     'after fault %s',
     async (fault, { backend, runtime }) => {
-      backend.settings.UPSTREAM_TIMEOUT_MS = '2000';
       await setWriteFaults(backend, fault);
 
       const report = await sendDraft(runtime, createSickDraft([TODAY]));
