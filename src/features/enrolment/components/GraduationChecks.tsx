@@ -1,4 +1,3 @@
-import { getCourseKey } from '@nextbell/contract/grades';
 import { countSeatsLeft, type Offering } from '@nextbell/contract/offerings';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ import { Section } from '@/shared/design-system/Section';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { formatCourseName } from '@/shared/schedule/format';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { listOpenGaps, type OpenGap } from '../model/gapCandidates';
 
 const PAGE_SIZE = 4;
@@ -66,12 +65,8 @@ function GapCandidates({
 function GapRow(props: GraduationChecksProps & { gap: OpenGap }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { description, candidates } = props.gap;
-  // The curriculum has only Chinese names.
-  const namesake = candidates.find(
-    ({ name }) => getCourseKey(name) === getCourseKey(props.gap.title),
-  );
-  const title = namesake ? formatCourseName(namesake) : props.gap.title;
+  const { description, candidates, isCourse } = props.gap;
+  const [title = props.gap.title] = useTranslatedTexts(isCourse ? [props.gap.title] : []);
   const rowProps = { icon: 'school-outline', tone: 'orange', title } as const;
   if (candidates.length === 0) {
     return (

@@ -19,6 +19,7 @@ import { Touchable } from '@/shared/design-system/Touchable';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 
 function WishRow({
   plan,
@@ -33,7 +34,7 @@ function WishRow({
   const runtime = useRuntime();
   const styles = useStyles();
   const copyText = useCopyText();
-  const name = formatCourseName(course);
+  const name = useTranslatedText(formatCourseName(course));
 
   function moveUp(): void {
     const courses = plan.trialCourses.filter(({ id }) => id !== course.id);

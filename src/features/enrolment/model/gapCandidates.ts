@@ -8,6 +8,8 @@ import { formatCourseName } from '@/shared/schedule/format';
 
 export interface OpenGap {
   title: string;
+  /** Whether `title` is a course's name rather than the app's own text. */
+  isCourse?: boolean;
   /** What is still missing after the trial courses. */
   description: string;
   candidates: Offering[];
@@ -36,13 +38,21 @@ export function listOpenGaps(
 
   const courseGaps = gaps.courses
     .filter(course => course.standing === 'missing')
-    .map(course => ({
-      title: formatCourseName(course),
-      description: t('offerings.category.required'),
-      candidates: eligibleOfferings.filter(offering =>
+    .map(course => {
+      const candidates = eligibleOfferings.filter(offering =>
         course.keys.includes(getOfferingKey(offering)),
-      ),
-    }));
+      );
+      // The curriculum has only Chinese names.
+      const namesake = candidates.find(
+        offering => getOfferingKey(offering) === getCourseKey(course.name),
+      );
+      return {
+        title: formatCourseName(namesake ?? course),
+        isCourse: true,
+        description: t('offerings.category.required'),
+        candidates,
+      };
+    });
   const fieldGaps = gaps.fields.filter(isUnfilled).map(field => ({
     title: localizeText(field.name),
     description: describeCreditGap(field),

@@ -10,6 +10,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
 import { FieldError, TextField } from '@/shared/design-system/TextField';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import type { DraftError, LeaveDraft } from '../model/draft';
 import { changeRange } from '../model/initialDraft';
 import { AttachmentField } from './AttachmentField';
@@ -34,6 +35,7 @@ export function LeaveFields({
   const { t } = useTranslation();
   const [initialReason] = useState(draft.reason);
   const { type, startDate, endDate } = draft;
+  const hasSchoolOptions = !isHandover && (type === 'official' || type === 'other');
 
   function getErrorMessage(...candidates: DraftError[]): string | undefined {
     const error = candidates.find(candidate => errors.includes(candidate));
@@ -65,7 +67,7 @@ export function LeaveFields({
           value={type}
           onChange={value => onChange({ type: value })}
         />
-        {!isHandover && (type === 'official' || type === 'other') && (
+        {hasSchoolOptions && (
           <SchoolOptionRow
             field={type === 'official' ? 'officialGround' : 'otherKindLabel'}
             draft={draft}
@@ -73,6 +75,7 @@ export function LeaveFields({
           />
         )}
         <FieldError message={getErrorMessage('noKind', 'noGround')} />
+        {hasSchoolOptions && <TranslationNotice />}
         <RowGroup>
           <DateTimeRow
             mode="date"

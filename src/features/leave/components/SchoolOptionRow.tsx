@@ -6,7 +6,6 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
-import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { leaveOptionsQuery } from '../data/queries';
 import type { LeaveDraft } from '../model/draft';
@@ -28,17 +27,14 @@ export function SchoolOptionRow({ field, draft, onChange }: SchoolOptionRowProps
   return (
     <QueryState result={result} skeleton={<SkeletonRows rowCount={1} />}>
       {() => (
-        <>
-          <RowGroup>
-            <ChoiceRow
-              label={t(`leave.form.${field}`)}
-              options={values.map((value, index) => ({ value, label: labels[index] ?? value }))}
-              value={draft[field]}
-              onChange={value => onChange({ [field]: value })}
-            />
-          </RowGroup>
-          <TranslationNotice />
-        </>
+        <RowGroup>
+          <ChoiceRow
+            label={t(`leave.form.${field}`)}
+            options={values.map((value, index) => ({ value, label: labels[index] ?? value }))}
+            value={draft[field]}
+            onChange={value => onChange({ [field]: value })}
+          />
+        </RowGroup>
       )}
     </QueryState>
   );

@@ -16,6 +16,8 @@ import { joinDetails, joinList } from '@/shared/i18n/format';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { getLookupTimetableQuery, type TimetableKind } from '../data/lookupQueries';
 
 interface LookupTimetableProps {
@@ -32,11 +34,14 @@ function TimetableContent({
   const { t } = useTranslation();
   // The lookup pages have no English names, but a stored catalog does.
   const { catalog } = useCatalog(schedule.termId, { isEnabled: false });
+  const titles = useTranslatedTexts(
+    timetable.courses.map(({ id, name }) =>
+      formatCourseName(catalog.offeringById.get(id) ?? { name, nameEn: null }),
+    ),
+  );
   const courses = timetable.courses.map((course, index) => ({
     ...course,
-    title: formatCourseName(
-      catalog.offeringById.get(course.id) ?? { name: course.name, nameEn: null },
-    ),
+    title: titles[index] ?? course.name,
     tone: COURSE_TONES[index % COURSE_TONES.length] ?? 'green',
   }));
   if (courses.length === 0) {
@@ -71,6 +76,7 @@ function TimetableContent({
         <WeekGrid blocks={blocks} bellTimes={schedule.campusData.campuses[campusId].bellTimes} />
       )}
       <Deferred>
+        <TranslationNotice />
         <Section
           title={t('schedule.courseCount', { count: courses.length })}
           detail={schedule.termId}
