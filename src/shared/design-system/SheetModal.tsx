@@ -25,6 +25,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Ignores swipes and taps outside the sheet, and asks before Close or Back discards the input. */
   hasUnsavedInput?: boolean;
+  /** Ignores swipes and taps outside the sheet, which would hide the result of a request. */
+  isBusy?: boolean;
   children: ReactNode | ((closeSheet: () => void) => ReactNode);
 }
 
@@ -41,6 +43,7 @@ export function SheetModal({
   title,
   onClose,
   hasUnsavedInput = false,
+  isBusy = false,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -89,7 +92,7 @@ export function SheetModal({
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            disabled={hasUnsavedInput}
+            disabled={hasUnsavedInput || isBusy}
             onPress={closeSheet}
             style={styles.scrim}
           />
@@ -103,7 +106,7 @@ export function SheetModal({
                 animationConfigs={ANIMATION_CONFIG}
                 backgroundComponent={SheetBackground}
                 handleComponent={SheetHandle}
-                enablePanDownToClose={!hasUnsavedInput}
+                enablePanDownToClose={!hasUnsavedInput && !isBusy}
                 topInset={insets.top + PAGE_MARGIN}
                 onClose={closeSheet}
               >

@@ -66,7 +66,7 @@ export function LibraryWriteSheet({
   }
 
   return (
-    <Sheet title={title} hasUnsavedInput={isBusy} onClose={onClose}>
+    <Sheet title={title} isBusy={isBusy} onClose={onClose}>
       {closeSheet => (
         <>
           {children}

@@ -51,11 +51,7 @@ export function LoginBanner({ system, errorCode }: LoginPromptProps): ReactNode 
         action={{ label: t('library.login.enterPassword'), onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
-        <Sheet
-          title={t('library.login.title')}
-          hasUnsavedInput
-          onClose={() => setIsSheetOpen(false)}
-        >
+        <Sheet title={t('library.login.title')} onClose={() => setIsSheetOpen(false)}>
           <LoginForm system={system} onSuccess={() => setIsResolved(true)} />
         </Sheet>
       )}

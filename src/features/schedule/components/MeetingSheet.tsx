@@ -38,6 +38,7 @@ export function MeetingSheet({ meeting, hidesLinks, onClose }: MeetingSheetProps
   const { records, device } = useRuntime();
   const schedule = useSchedule(meeting.course.termId);
   const [formMode, setFormMode] = useState<keyof typeof FORM_TITLE_KEYS | null>(null);
+  const [isDirty, setIsDirty] = useState(false);
 
   async function saveSlot(slot: MeetingSlot): Promise<void> {
     const { termId, changes } = schedule;
@@ -61,11 +62,20 @@ export function MeetingSheet({ meeting, hidesLinks, onClose }: MeetingSheetProps
   function renderContent(closeSheet: () => void): ReactNode {
     const { id, termId, isOwnEntry } = meeting.course;
     if (formMode === 'editEntry') {
-      return <OwnEntryForm termId={termId} entryId={id} onDone={closeSheet} />;
+      return (
+        <OwnEntryForm termId={termId} entryId={id} onDirtyChange={setIsDirty} onDone={closeSheet} />
+      );
     }
     if (formMode) {
       const submitSlot = (slot: MeetingSlot): Promise<void> => saveSlot(slot).then(closeSheet);
-      return <MeetingSlotForm schedule={schedule} meeting={meeting} onSubmit={submitSlot} />;
+      return (
+        <MeetingSlotForm
+          schedule={schedule}
+          meeting={meeting}
+          onDirtyChange={setIsDirty}
+          onSubmit={submitSlot}
+        />
+      );
     }
     return (
       <>
@@ -84,7 +94,7 @@ export function MeetingSheet({ meeting, hidesLinks, onClose }: MeetingSheetProps
   return (
     <Sheet
       title={formMode ? t(FORM_TITLE_KEYS[formMode]) : formatCourseName(meeting.course)}
-      hasUnsavedInput={formMode !== null}
+      hasUnsavedInput={isDirty}
       onClose={onClose}
     >
       {renderContent}

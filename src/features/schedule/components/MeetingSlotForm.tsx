@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { periodSchema, schoolDateSchema } from '@nextbell/contract';
 import { parseRoom } from '@nextbell/contract/campus/room';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
@@ -26,13 +26,21 @@ const slotFormSchema = z.object({
   room: z.string().check(z.maxLength(MAX_ROOM_LENGTH, 'tooLong')),
 });
 
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
 interface MeetingSlotFormProps {
   schedule: Schedule;
   meeting: Meeting;
+  onDirtyChange: (isDirty: boolean) => void;
   onSubmit: (slot: MeetingSlot) => Promise<void>;
 }
 
-export function MeetingSlotForm({ schedule, meeting, onSubmit }: MeetingSlotFormProps): ReactNode {
+export function MeetingSlotForm({
+  schedule,
+  meeting,
+  onDirtyChange,
+  onSubmit,
+}: MeetingSlotFormProps): ReactNode {
   const { t } = useTranslation();
   // After its last day a term is no longer shown, so a later meeting would never appear.
   const lastDate = schedule.term?.endDate ?? meeting.date;
@@ -50,6 +58,8 @@ export function MeetingSlotForm({ schedule, meeting, onSubmit }: MeetingSlotForm
     control,
     name: ['date', 'periodStart', 'periodEnd'],
   });
+  const { isDirty } = formState;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const bellTimes = getBellTimes(schedule, meeting.campusId);
   const toOption = (time: string, index: number): { value: number; label: string } => ({
@@ -58,8 +68,12 @@ export function MeetingSlotForm({ schedule, meeting, onSubmit }: MeetingSlotForm
   });
 
   function changeStart(newStart: number): void {
-    setValue('periodStart', newStart);
-    setValue('periodEnd', Math.min(newStart + periodEnd - periodStart, bellTimes.length));
+    setValue('periodStart', newStart, CHANGE_OPTIONS);
+    setValue(
+      'periodEnd',
+      Math.min(newStart + periodEnd - periodStart, bellTimes.length),
+      CHANGE_OPTIONS,
+    );
   }
 
   const submitForm = handleSubmit(({ room: roomText, ...time }) => {
@@ -79,7 +93,7 @@ export function MeetingSlotForm({ schedule, meeting, onSubmit }: MeetingSlotForm
           mode="date"
           label={t('schedule.meeting.date')}
           value={date}
-          onChange={value => setValue('date', value, { shouldValidate: true })}
+          onChange={value => setValue('date', value, CHANGE_OPTIONS)}
         />
         <ChoiceRow
           label={t('schedule.meeting.starts')}
@@ -91,7 +105,7 @@ export function MeetingSlotForm({ schedule, meeting, onSubmit }: MeetingSlotForm
           label={t('schedule.meeting.ends')}
           options={bellTimes.map(([, end], index) => toOption(end, index)).slice(periodStart - 1)}
           value={periodEnd}
-          onChange={value => setValue('periodEnd', value)}
+          onChange={value => setValue('periodEnd', value, CHANGE_OPTIONS)}
         />
       </RowGroup>
       <FieldError message={translateFieldError(formState.errors.date)} />

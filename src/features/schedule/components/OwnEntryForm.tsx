@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { weekParitySchema } from '@nextbell/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
@@ -39,10 +39,16 @@ interface OwnEntryFormProps {
   termId: string;
   /** Undefined for a new entry. */
   entryId?: string;
+  onDirtyChange: (isDirty: boolean) => void;
   onDone: () => void;
 }
 
-export function OwnEntryForm({ termId, entryId, onDone }: OwnEntryFormProps): ReactNode {
+export function OwnEntryForm({
+  termId,
+  entryId,
+  onDirtyChange,
+  onDone,
+}: OwnEntryFormProps): ReactNode {
   const { t } = useTranslation();
   const { records, device } = useRuntime();
   const { ownEntries } = useRecord(getCustomizationsRecord(termId));
@@ -55,8 +61,9 @@ export function OwnEntryForm({ termId, entryId, onDone }: OwnEntryFormProps): Re
     control,
     name: ['weekdays', 'startTime', 'endTime', 'weeks', 'tone', 'followsSchoolCalendar'],
   });
-  const { errors, isSubmitted, isSubmitting } = formState;
-  const changeOptions = { shouldValidate: isSubmitted };
+  const { errors, isDirty, isSubmitted, isSubmitting } = formState;
+  const changeOptions = { shouldDirty: true, shouldValidate: isSubmitted };
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit(async entry => {
     await saveOwnEntry(records, termId, entry);
@@ -109,7 +116,7 @@ export function OwnEntryForm({ termId, entryId, onDone }: OwnEntryFormProps): Re
             mode="time"
             label={t('schedule.meeting.starts')}
             value={startTime}
-            onChange={time => setValue('startTime', time)}
+            onChange={time => setValue('startTime', time, changeOptions)}
           />
           <DateTimeRow
             mode="time"
@@ -129,14 +136,14 @@ export function OwnEntryForm({ termId, entryId, onDone }: OwnEntryFormProps): Re
           label: t(`schedule.weeks.${value}`),
         }))}
         value={weeks}
-        onChange={value => setValue('weeks', value)}
+        onChange={value => setValue('weeks', value, changeOptions)}
       />
       <RowGroup>
-        <TonePicker value={tone} onChange={value => setValue('tone', value)} />
+        <TonePicker value={tone} onChange={value => setValue('tone', value, changeOptions)} />
         <SwitchRow
           title={t('schedule.ownEntry.skipHolidays')}
           isChecked={followsSchoolCalendar}
-          onChange={isChecked => setValue('followsSchoolCalendar', isChecked)}
+          onChange={isChecked => setValue('followsSchoolCalendar', isChecked, changeOptions)}
         />
       </RowGroup>
       <Button

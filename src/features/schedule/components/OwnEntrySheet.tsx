@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { OwnEntryForm } from './OwnEntryForm';
@@ -11,13 +11,21 @@ interface OwnEntrySheetProps {
 
 export function OwnEntrySheet({ termId, entryId, onClose }: OwnEntrySheetProps): ReactNode {
   const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
   return (
     <Sheet
       title={t(entryId ? 'schedule.ownEntry.edit' : 'schedule.ownEntry.add')}
-      hasUnsavedInput
+      hasUnsavedInput={isDirty}
       onClose={onClose}
     >
-      {closeSheet => <OwnEntryForm termId={termId} entryId={entryId} onDone={closeSheet} />}
+      {closeSheet => (
+        <OwnEntryForm
+          termId={termId}
+          entryId={entryId}
+          onDirtyChange={setIsDirty}
+          onDone={closeSheet}
+        />
+      )}
     </Sheet>
   );
 }
