@@ -50,6 +50,17 @@ test('英文(I) satisfies the handbook’s 英文(一)', () => {
   );
 });
 
+test.each([
+  [50, 'missing'],
+  [70, 'earned'],
+])('a year-long course whose second half has the mark %i is %s', (mark, expectedStanding) => {
+  const createHalf = final => ({ ...createGrade('英文(I)', 1, final), isYearLong: true });
+
+  const audit = runAudit({ '113-1': [createHalf(80)], '113-2': [createHalf(mark)] });
+
+  expect(getStanding(audit, '英文(一)')).toBe(expectedStanding);
+});
+
 test('a course that was passed twice counts once', () => {
   const audit = runAudit({
     '113-1': [createGrade('機率', 3, 61)],

@@ -34,6 +34,8 @@ export interface Audit extends CreditSummary {
   projection: Projection;
 }
 
+type KeyedCourse = AuditCourse & { key: string };
+
 /** Neither passed nor being taken. */
 export function isOutstanding({ standing }: CourseRequirement): boolean {
   return standing === 'missing' || standing === 'trial';
@@ -44,6 +46,18 @@ export function countCreditsToGraduate({ total }: Audit): number | null {
   return total.target > 0 ? total.target - total.earned : null;
 }
 
+/** `matches` is sorted by certainty. A year-long course is as certain as its less certain half. */
+function getMatchedStanding(
+  matches: KeyedCourse[],
+  requiredCredits: number | null,
+): Standing | undefined {
+  const [first] = matches;
+  if (!first || first.subjectId === first.key) return first?.standing;
+  const halves = matches.filter(({ key }) => key === first.key);
+  const lacksOtherHalf = halves.length === 1 && first.credits < (requiredCredits ?? 0);
+  return lacksOtherHalf ? undefined : halves.at(-1)?.standing;
+}
+
 function checkRequirements(
   courses: AuditCourse[],
   rules: Rules,
@@ -52,13 +66,13 @@ function checkRequirements(
   const keyedCourses = courses.map(course => ({ ...course, key: getCourseKey(course.name) }));
   return rules.requiredCourses.map(requiredCourse => {
     const name = requiredCourse.names.join(' / ');
-    const match = keyedCourses.find(({ key }) => requiredCourse.keys.includes(key));
+    const matches = keyedCourses.filter(({ key }) => requiredCourse.keys.includes(key));
     const unmatchedStanding = settings.substitutedNames.includes(name) ? 'substituted' : 'missing';
     return {
       ...requiredCourse,
       name,
-      nameEn: match?.nameEn ?? null,
-      standing: match?.standing ?? unmatchedStanding,
+      nameEn: matches[0]?.nameEn ?? null,
+      standing: getMatchedStanding(matches, requiredCourse.credits) ?? unmatchedStanding,
     };
   });
 }
