@@ -61,6 +61,12 @@ test('the course estimate uses the syllabus’s weights and the school’s midte
   await expect(page.getByText('on average over the remaining 70%')).toBeVisible();
 });
 
+test('a linked course’s chip is scrolled into view', async ({ app, page }) => {
+  await app.signIn({ path: 'grades/estimate?course=115-1:0107' });
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('acceptance 8: offline, Grades shows the cached marks under a banner', async ({
   app,
   context,

@@ -56,12 +56,12 @@ test('finds the news that an earlier screen cached', async ({ app }) => {
   await expect(app.getSection('News')).toContainText('獎學金');
 });
 
-test('a past term’s course opens that term’s grades', async ({ app, page }) => {
-  await app.signIn({ path: 'grades' });
-  await expect(page.getByText('基礎攝影')).toBeVisible();
-  await app.openLink('search?query=攝影');
+test('a past course is found by its English name, and opens its term', async ({ app, page }) => {
+  await app.signIn({ path: 'grades?term=113-1' });
+  await expect(page.getByText('Calculus I', { exact: true })).toBeVisible();
+  await app.openLink('search?query=calculus');
 
-  await app.getSection('Courses').getByRole('button', { name: '基礎攝影' }).click();
+  await app.getSection('Courses').getByRole('button', { name: '113-1' }).click();
 
-  await expect(page).toHaveURL(/grades\?term=114-2/);
+  await expect(page).toHaveURL(/grades\?term=113-1/);
 });

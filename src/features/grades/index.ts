@@ -7,7 +7,7 @@ export { gradesContribution } from './data/contribution';
 export { gradesQuery } from './data/gradesQuery';
 export { useCatalogEntries } from './data/useCatalogEntries';
 export { useEnrolledTermIds } from './data/useEnrolledTermIds';
-export { useTranscript } from './data/useTranscript';
+export { useCachedTranscript, useTranscript } from './data/useTranscript';
 export { getClassEntryYear } from './model/entryYear';
 export { formatAverage } from './model/format';
 export { completesCourse, earnsCredits } from './model/marks';
@@ -18,4 +18,3 @@ export type { Attempt, Transcript } from './model/transcript';
 export const GradeSummaryCard = createLazyComponent(
   async () => (await import('./components/GradeSummaryCard')).GradeSummaryCard,
 );
-export type { GradeHistory } from './model/gradeHistory';

@@ -1,10 +1,13 @@
-import { memo, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { memo, useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';
 import { Touchable } from './Touchable';
+
+/** Fits the narrowest phone. */
+const ALWAYS_VISIBLE_WIDTH = 300;
 
 interface ChipProps {
   label: string;
@@ -12,6 +15,7 @@ interface ChipProps {
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
   onPress: () => void;
 }
 
@@ -21,6 +25,7 @@ export function Chip({
   icon,
   role = 'button',
   isSelected,
+  onLayout,
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -30,6 +35,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
+      onLayout={onLayout}
       onPress={onPress}
       style={styles.target}
     >
@@ -51,7 +57,7 @@ export interface ChoiceProps<Value> {
 }
 
 /** A row that scrolls to the edges of the page. */
-export function ChipRow(props: ScrollViewProps): ReactNode {
+export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
@@ -69,7 +75,7 @@ function RadioChip<Value>({
   value,
   onChange,
   ...chipProps
-}: Pick<ChipProps, 'label' | 'isSelected'> &
+}: Pick<ChipProps, 'label' | 'isSelected' | 'onLayout'> &
   Pick<ChoiceProps<Value>, 'value' | 'onChange'>): ReactNode {
   return <Chip role="radio" {...chipProps} onPress={() => onChange(value)} />;
 }
@@ -83,15 +89,24 @@ export function ChipGroup<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const [initialIndex] = useState(() => options.findIndex(option => option.value === value));
+  // A tapped chip is visible, but the initial one can lie beyond the edge of the screen.
+  const revealChip = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const x = layout.x + layout.width - ALWAYS_VISIBLE_WIDTH;
+    if (x > 0) scrollRef.current?.scrollTo({ x, animated: false });
+  }, []);
+
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
-      {options.map(option => (
+    <ChipRow ref={scrollRef} role="radiogroup" aria-label={label}>
+      {options.map((option, index) => (
         <MemoizedRadioChip
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
           value={option.value}
           onChange={onChange}
+          onLayout={index > 0 && index === initialIndex ? revealChip : undefined}
         />
       ))}
     </ChipRow>

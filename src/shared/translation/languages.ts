@@ -10,3 +10,10 @@ export function getTargetLanguage(appLanguage: string): string | null {
 export function containsChinese(text: string): boolean {
   return /\p{Script=Han}/u.test(text);
 }
+
+/** The app's Japanese texts have Chinese characters too, and differ from Chinese by their kana. */
+export function needsTranslation(text: string, targetLanguage: string): boolean {
+  const isJapanese =
+    targetLanguage === 'ja' && /[\p{Script=Hiragana}\p{Script=Katakana}]/u.test(text);
+  return containsChinese(text) && !isJapanese;
+}

@@ -2,7 +2,7 @@ import DataLoader from 'dataloader';
 import type { Runtime } from '../runtime/createRuntime';
 import { memoizeByKey } from '../runtime/memoizeByKey';
 import { createSerialQueue } from '../runtime/serialQueue';
-import { containsChinese, SOURCE_LANGUAGE } from './languages';
+import { containsChinese, needsTranslation, SOURCE_LANGUAGE } from './languages';
 import { getTranslationCacheRecord, mergeTranslations, type Translations } from './records';
 import { getTranslationStore } from './translationStore';
 
@@ -17,7 +17,7 @@ async function translateSegments(
 ): Promise<string> {
   let translation = '';
   for (const segment of text.split(/(\n| · )/)) {
-    translation += containsChinese(segment)
+    translation += needsTranslation(segment, language)
       ? await device.translator.translateText(segment, SOURCE_LANGUAGE, language)
       : segment;
   }

@@ -1,11 +1,15 @@
 import type { DatedItem } from '../schedule/datedItem';
 import { useTranslatedTexts } from './useTranslatedTexts';
 
-/** Translates an item's `title` and `source`, unless the student may have written them. */
+/** The field that has the school's own words. The app or the student wrote the others. */
+function findSchoolField({ kind, interval, url }: DatedItem): 'title' | 'source' | null {
+  if (kind === 'loan') return 'source';
+  const isUndatedNotice = interval === null && url !== undefined;
+  return isUndatedNotice || ['deadline', 'event', 'job'].includes(kind) ? 'title' : null;
+}
+
 export function useTranslatedItem<Item extends DatedItem>(item: Item): Item {
-  const isStudentText = item.kind === 'task' || item.kind === 'exam';
-  const [title = item.title, source = item.source] = useTranslatedTexts(
-    isStudentText ? [] : [item.title, item.source],
-  );
-  return { ...item, title, source };
+  const field = findSchoolField(item);
+  const [text] = useTranslatedTexts(field ? [item[field]] : []);
+  return field ? { ...item, [field]: text } : item;
 }

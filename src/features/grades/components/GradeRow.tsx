@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive, joinDetails } from '@/shared/i18n/format';
 import { formatCourseName } from '@/shared/schedule/format';
-import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { HIDDEN_MARK } from '../model/format';
 import { earnsCredits, isFailing, type Mark } from '../model/marks';
 import { getMakeUpState, type Attempt } from '../model/transcript';
@@ -43,7 +42,6 @@ export function GradeRow({
 }: GradesProps & { attempt: Attempt }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const courseName = useTranslatedText(formatCourseName(attempt));
   const { midterm, final } = attempt;
   const showsMidterm = final.kind === 'pending' && midterm.kind !== 'pending';
 
@@ -56,8 +54,8 @@ export function GradeRow({
   }
 
   return (
-    <ListRow
-      title={courseName}
+    <TranslatedRow
+      title={formatCourseName(attempt)}
       subtitle={joinDetails(
         t(`schedule.category.${attempt.category}`),
         t('schedule.credits', { count: attempt.credits }),

@@ -43,6 +43,12 @@ function getCatalogQuery(
   });
 }
 
+/** The entries that `useCatalogEntries` has stored. Sends no request. */
+export function useCachedCatalogEntries(cacheName: string): CatalogEntries {
+  const department = useRecord(profileQuery.record)?.department ?? '';
+  return useRecord(getCatalogQuery(cacheName, department, []).record) ?? NO_ENTRIES;
+}
+
 /** Looks `courses` up in their terms' offerings: each one once, or again after `maxAgeDays`. */
 export function useCatalogEntries(
   cacheName: string,

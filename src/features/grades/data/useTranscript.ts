@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
+import { useRecord } from '@/shared/storage/useRecord';
 import { buildTranscript, type Transcript } from '../model/transcript';
 import { gradesQuery } from './gradesQuery';
-import { useCatalogEntries, type Catalog } from './useCatalogEntries';
+import { useCachedCatalogEntries, useCatalogEntries, type Catalog } from './useCatalogEntries';
+
+const CATALOG_CACHE_NAME = 'transcript';
 
 export interface TranscriptResult extends QueryResult<Transcript> {
   /** English names and general-education fields arrive after the marks. */
@@ -15,10 +18,17 @@ export function useTranscript(): TranscriptResult {
   const courses = (history?.terms ?? []).flatMap(term =>
     term.courses.map(({ name }) => ({ termId: term.termId, name })),
   );
-  const { entries, status } = useCatalogEntries('transcript', courses);
+  const { entries, status } = useCatalogEntries(CATALOG_CACHE_NAME, courses);
   const transcript = useMemo(
     () => history && buildTranscript(history, entries),
     [history, entries],
   );
   return { ...result, data: transcript, catalogStatus: status };
+}
+
+/** Sends no request. Null until the grades have been fetched once. */
+export function useCachedTranscript(): Transcript | null {
+  const history = useRecord(gradesQuery.record);
+  const entries = useCachedCatalogEntries(CATALOG_CACHE_NAME);
+  return useMemo(() => history && buildTranscript(history, entries), [history, entries]);
 }

@@ -18,7 +18,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';
-import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { useUpdateAuditSettings } from '../data/settings';
 import { isOutstanding, type Audit, type CourseRequirement } from '../model/audit';
 import { formatCategory } from '../model/labels';
@@ -75,7 +75,6 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
     const nameEn = course.nameEn ?? entries[course.keys[offeredIndex] ?? '']?.nameEn ?? null;
     return { ...course, nameEn, offeredName: course.names[offeredIndex] };
   });
-  const titles = useTranslatedTexts(courses.map(formatCourseName));
   const selectedCourse = courses.find(({ name }) => name === selectedName);
   const canExpand = !isExpanded && courses.length > COLLAPSED_COURSE_COUNT;
   const missingByCategory = audit.categories
@@ -107,10 +106,10 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
         )}
         {courses
           .slice(0, isExpanded ? undefined : COLLAPSED_COURSE_COUNT)
-          .map(({ offeredName, ...course }, index) => (
-            <ListRow
+          .map(({ offeredName, ...course }) => (
+            <TranslatedRow
               key={course.name}
-              title={titles[index] ?? course.name}
+              title={formatCourseName(course)}
               subtitle={joinDetails(
                 course.credits !== null && t('schedule.credits', { count: course.credits }),
                 offeredName && t('graduation.missing.offered'),

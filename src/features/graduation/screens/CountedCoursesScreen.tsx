@@ -6,7 +6,6 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Footnote } from '@/shared/design-system/Footnote';
-import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
@@ -15,8 +14,8 @@ import { joinDetails } from '@/shared/i18n/format';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { sumCredits } from '@/shared/schedule/credits';
 import { formatCourseName } from '@/shared/schedule/format';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
-import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { CategoryRings } from '../components/CategoryRings';
 import { useUpdateAuditSettings } from '../data/settings';
 import { useAudit } from '../data/useAudit';
@@ -38,17 +37,16 @@ interface GroupSectionProps {
 
 function GroupSection({ title, courses, onSelect }: GroupSectionProps): ReactNode {
   const { t } = useTranslation();
-  const titles = useTranslatedTexts(courses.map(formatCourseName));
   if (courses.length === 0) return null;
   const earnedCredits = sumCredits(courses.filter(course => course.standing === 'earned'));
   return (
     <Section title={title} detail={t('graduation.courses.earned', { credits: earnedCredits })}>
       <RowGroup>
-        {courses.map((course, index) => (
-          <ListRow
+        {courses.map(course => (
+          <TranslatedRow
             key={course.subjectId}
             {...APPEARANCE_BY_STANDING[course.standing]}
-            title={titles[index] ?? course.name}
+            title={formatCourseName(course)}
             subtitle={joinDetails(course.termId, t('schedule.credits', { count: course.credits }))}
             trailing={
               course.standing !== 'earned' && (

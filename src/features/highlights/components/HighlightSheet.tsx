@@ -11,9 +11,9 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 import { formatItemTime } from '@/shared/schedule/formatItemTime';
-import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { useTranslatedItem } from '@/shared/translation/useTranslatedItem';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { dismissedItemIdsRecord } from '../data/dismissedItems';
 
 const MAX_DISMISSED_ID_COUNT = 1000;
@@ -30,6 +30,7 @@ export function HighlightSheet({
   const openUrl = useOpenUrl();
   const today = useToday();
   const { url, interval, tone, title } = useTranslatedItem(item);
+  const sourceText = useTranslatedText(item.originalText ?? '');
 
   function setDismissed(isDismissed: boolean): Promise<void> {
     return records.update(dismissedItemIdsRecord, ids =>
@@ -47,11 +48,11 @@ export function HighlightSheet({
               tone={tone}
               title={interval ? formatItemTime(interval, today) : t('highlights.noDate')}
             />
-            <TranslatedRow
+            <ListRow
               icon="megaphone-outline"
               tone={tone}
               title={item.source}
-              subtitle={item.originalText}
+              subtitle={sourceText}
               role="link"
               onPress={url ? () => openUrl(url) : undefined}
             />

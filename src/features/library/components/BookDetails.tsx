@@ -14,8 +14,7 @@ import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { TranslatedRow } from '@/shared/translation/TranslatedRow';
-import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
+import { useTranslatedText, useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { getBookQuery, getIsbnLookupQuery } from '../data/catalogQueries';
 import { describeAvailability, describeCopy } from '../model/format';
 import { BookCover } from './BookCover';
@@ -60,6 +59,7 @@ function BookDetails({ book }: { book: Book }): ReactNode {
     { title: t('library.scan.isbn'), value: book.isbn },
     { title: t('library.search.field.subject'), value: joinList(book.subjects) },
   ].filter(fact => fact.value);
+  const factValues = useTranslatedTexts(facts.map(fact => fact.value));
 
   return (
     <>
@@ -89,8 +89,8 @@ function BookDetails({ book }: { book: Book }): ReactNode {
       {facts.length > 0 && (
         <Section title={t('library.book.details')}>
           <RowGroup>
-            {facts.map(fact => (
-              <TranslatedRow key={fact.title} {...fact} />
+            {facts.map(({ title }, index) => (
+              <ListRow key={title} title={title} value={factValues[index]} />
             ))}
           </RowGroup>
         </Section>

@@ -10,6 +10,7 @@ import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { renewLoans, type RenewalResult } from '../data/accountActions';
 import { useLibraryCalendar } from '../data/useLibraryCalendar';
 import { isDueOnClosedDay } from '../model/account';
@@ -24,6 +25,7 @@ interface RenewalSheetProps {
 
 function RenewalSheet({ results, errorCode, onClose }: RenewalSheetProps): ReactNode {
   const { t } = useTranslation();
+  const reasons = useTranslatedTexts(results.map(({ refusal }) => refusal?.reason ?? ''));
   const renewedCount = results.filter(result => !result.refusal).length;
   const title = errorCode
     ? t('library.loans.renew')
@@ -35,7 +37,7 @@ function RenewalSheet({ results, errorCode, onClose }: RenewalSheetProps): React
           <WriteFailure errorCode={errorCode} />
           {!errorCode && (
             <RowGroup>
-              {results.map(({ loan, refusal }) => (
+              {results.map(({ loan, refusal }, index) => (
                 <TranslatedRow
                   key={loan.id}
                   icon={refusal ? 'close' : 'checkmark'}
@@ -45,7 +47,7 @@ function RenewalSheet({ results, errorCode, onClose }: RenewalSheetProps): React
                     refusal
                       ? joinDetails(
                           t('library.loans.notRenewed'),
-                          refusal.reason || t('library.noReason'),
+                          refusal.reason ? reasons[index] : t('library.noReason'),
                         )
                       : t('library.loans.nowDue', { date: formatDate(loan.dueDate) })
                   }

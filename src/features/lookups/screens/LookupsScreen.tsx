@@ -10,7 +10,7 @@ import { sortBy } from '@/shared/collections';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { GradientLink } from '@/shared/design-system/GradientLink';
 import { IconTile } from '@/shared/design-system/IconTile';
-import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
+import { ListRow } from '@/shared/design-system/ListRow';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
 import { Monogram } from '@/shared/design-system/Monogram';
 import { SearchField } from '@/shared/design-system/SearchField';
@@ -24,8 +24,8 @@ import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import { createSearchIndex, searchIndex } from '@/shared/search';
 import { useRecord } from '@/shared/storage/useRecord';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
-import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { LookupPage } from '../components/LookupPage';
 import { TIMETABLE_KINDS, useLookupEntries, type TimetableKind } from '../data/lookupQueries';
 
@@ -54,10 +54,6 @@ function findLinkedEntry(
     teacher ? normalizeText(entry.name) === normalizeText(teacher) : entry.id === id,
   );
   return matches.length === 1 ? matches[0] : undefined;
-}
-
-function UnitRow({ title, ...rowProps }: ListRowProps): ReactNode {
-  return <ListRow {...rowProps} title={useTranslatedText(title)} />;
 }
 
 /** Shows the timetable that the parameters identify, or else the list to pick one from. */
@@ -95,7 +91,7 @@ export function LookupsScreen(): ReactNode {
   const matches = searchIndex(index, query);
   const ownUnit = query === '' ? matches.find(row => row.isOwnDepartment) : undefined;
   // Teachers' and rooms' names are not translated.
-  const EntryRow = kind === 'class' ? UnitRow : ListRow;
+  const EntryRow = kind === 'class' ? TranslatedRow : ListRow;
   return (
     <ListScreen
       title={t('lookups.title')}

@@ -5,7 +5,7 @@ import { listUniquePosts, useSavedPosts, type Topic } from '@/features/boards';
 import { facultyTopic } from '@/features/department';
 import { eventsTopic } from '@/features/events';
 import { ownPlacesRecord } from '@/features/food';
-import { gradesQuery } from '@/features/grades';
+import { useCachedTranscript } from '@/features/grades';
 import { newsTopic } from '@/features/news';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Schedule } from '@/shared/schedule/types';
@@ -40,7 +40,7 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
   const faculty = useCachedPosts(facultyTopic);
   const news = useCachedPosts(newsTopic);
   const events = useCachedPosts(eventsTopic);
-  const gradeHistory = useRecord(gradesQuery.record);
+  const transcript = useCachedTranscript();
   const ownFoodPlaces = useRecord(ownPlacesRecord);
 
   const entriesByGroup = useMemo(() => {
@@ -49,7 +49,7 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
       features: listFeatureEntries(t),
       courses: [
         ...listCourseEntries(schedule.courses),
-        ...listPastCourseEntries(gradeHistory, schedule.termId),
+        ...listPastCourseEntries(transcript, schedule.termId),
       ],
       tasks: listTaskEntries(tasks),
       notes: listNoteEntries(notes),
@@ -59,7 +59,7 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
       events: events.map(createEventEntry),
       places: listPlaceEntries(schedule.campusData, ownFoodPlaces),
     };
-  }, [t, schedule, tasks, notes, faculty, news, events, gradeHistory, ownFoodPlaces]);
+  }, [t, schedule, tasks, notes, faculty, news, events, transcript, ownFoodPlaces]);
 
   // Indexes ahead of the first keystroke.
   const allEntries = useMemo(

@@ -1,6 +1,6 @@
 import { t, type TFunction } from 'i18next';
 import { listNoteLines } from '@/features/folders';
-import type { GradeHistory } from '@/features/grades';
+import type { Transcript } from '@/features/grades';
 import { sortBy } from '@/shared/collections';
 import { formatDateTime, joinDetails, joinList } from '@/shared/i18n/format';
 import { destinations } from '@/shared/navigation/destinations';
@@ -54,23 +54,21 @@ export const listCourseEntries = memoizeByKey((courses: ScheduledCourse[]): Sear
 
 /** Newest first. Each opens its term's grades, and shows no mark. */
 export function listPastCourseEntries(
-  history: GradeHistory | null,
+  transcript: Transcript | null,
   currentTermId: string,
 ): SearchEntry[] {
-  const pastTerms = history?.terms.filter(({ termId }) => termId !== currentTermId) ?? [];
-  return pastTerms.reverse().flatMap(({ termId, courses }) =>
-    courses.map(({ name }, index): SearchEntry => ({
-      id: `${termId}/${index}`,
-      fields: { names: [name] },
-      formatResult: () => ({
-        title: name,
-        subtitle: joinDetails(t('grades.title'), termId),
-        icon: 'school-outline',
-        tone: 'neutral',
-        target: { link: { id: 'grades', params: { term: termId } } },
-      }),
-    })),
-  );
+  const attempts = transcript?.attempts.filter(({ termId }) => termId !== currentTermId) ?? [];
+  return attempts.reverse().map((attempt, index) => ({
+    id: `${attempt.termId}/${index}`,
+    fields: { names: [attempt.name, attempt.nameEn] },
+    formatResult: () => ({
+      title: formatCourseName(attempt),
+      subtitle: joinDetails(t('grades.title'), attempt.termId),
+      icon: 'school-outline',
+      tone: 'neutral',
+      target: { link: { id: 'grades', params: { term: attempt.termId } } },
+    }),
+  }));
 }
 
 const getTaskEntry = memoizeByKey((task: Task): SearchEntry => ({
