@@ -3,6 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { LockGate } from '@/features/lock';
 import { ThemeContext } from '@/shared/design-system/theme';
 import { createTheme } from '@/shared/design-system/tokens';
+import { I18nProvider } from '@/shared/i18n/useTranslation';
 import { preferencesRecord } from '@/shared/preferences';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { RuntimeContext } from '@/shared/runtime/RuntimeContext';
@@ -40,7 +41,9 @@ export function App({ runtime, bootstrap }: AppProps): ReactNode {
   if (!isReady) return null;
   return (
     <RuntimeContext value={runtime}>
-      <ThemedApp />
+      <I18nProvider>
+        <ThemedApp />
+      </I18nProvider>
     </RuntimeContext>
   );
 }

@@ -6,10 +6,10 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getActiveAccount } from '@/shared/api/account';
 import { useTheme } from '@/shared/design-system/theme';
 import type { Theme } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, STACK_IDS, TABS_ROUTE } from '@/shared/navigation/destinations';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordSelector } from '@/shared/storage/useRecord';

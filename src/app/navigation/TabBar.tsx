@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/shared/design-system/Icon';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, TAB_IDS } from '@/shared/navigation/destinations';
 
 /** Five labels must fit side by side on a 320-point screen. */

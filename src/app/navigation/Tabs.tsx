@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, TAB_IDS } from '@/shared/navigation/destinations';
 import { renderScreenLayout } from './ScreenLayout';
 import { screens } from './screens';

@@ -1,11 +1,11 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Dimensions, View } from 'react-native';
 import { Button } from '@/shared/design-system/Button';
 import { createStyles } from '@/shared/design-system/theme';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TABS_ROUTE } from '@/shared/navigation/destinations';
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 

@@ -2,10 +2,10 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Chip } from '@/shared/design-system/Chip';
 import { useTheme } from '@/shared/design-system/theme';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DateTimePickerProps } from '../types';
 
 export function DateTimePicker({

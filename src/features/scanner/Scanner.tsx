@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import type { CodeFormat } from '@/device/scanning';
 import type { Unsubscribe } from '@/device/types';
@@ -10,6 +9,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { RADIUS, themes } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useCameraPermission } from './useCameraPermission';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../design-system/Banner';
 import { EmptyState } from '../design-system/EmptyState';
 import { SkeletonRows } from '../design-system/Skeleton';
 import { formatTimestamp, joinDetails } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { useToday } from '../runtime/useNow';
 import type { QueryResult } from './useCachedQuery';
 import { useRecoveryAction } from './useRecoveryAction';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../design-system/Button';
 import { runAction } from '../design-system/toast';
+import { useTranslation } from '../i18n/useTranslation';
 import { useOpenUrl } from '../navigation/useOpenUrl';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { refreshActiveQueries } from './queryClient';

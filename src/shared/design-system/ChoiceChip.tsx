@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { Chip, type ChoiceProps } from './Chip';
 import { ChoiceSheet } from './ChoiceSheet';
 

@@ -1,7 +1,7 @@
 import type { SchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';

@@ -1,9 +1,9 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { memo, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/useTranslation';
 import { Deferred } from '../runtime/Deferred';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { IconButton } from './IconButton';
@@ -70,7 +70,7 @@ function BackBar({
       <Text role="heading" variant="section" numberOfLines={1} style={styles.flexible}>
         {title}
       </Text>
-      {actions}
+      <Deferred>{actions}</Deferred>
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 import { useTheme } from './theme';

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, View, type GestureResponderEvent } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';

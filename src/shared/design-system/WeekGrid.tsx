@@ -1,9 +1,9 @@
 import type { BellTimes } from '@nextbell/contract';
 import { sumBy } from 'es-toolkit/math';
 import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatWeekday, isChineseActive } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { CARD_SHADOW, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';

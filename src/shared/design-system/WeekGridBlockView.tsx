@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { formatWeekday, joinDetails } from '../i18n/format';
+import { useTranslation } from '../i18n/useTranslation';
 import { formatPeriods } from '../schedule/format';
 import { abbreviateLongWords } from './abbreviateLongWords';
 import { Icon } from './Icon';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '../design-system/Chip';
 import { runAction } from '../design-system/toast';
 import { preferencesRecord } from '../preferences';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecord } from '../storage/useRecord';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
+import { useTranslation } from './useTranslation';
 
 export function useLanguageChoice(): ChoiceProps<Language | null> {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../design-system/Card';
 import { ListRow } from '../design-system/ListRow';
+import { useTranslation } from '../i18n/useTranslation';
 import { destinations, type DestinationId } from './destinations';
 import { DraggableDestination } from './DraggableDestination';
 import { useNavigate } from './useNavigate';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '../design-system/IconTile';
 import { Text } from '../design-system/Text';
 import { createStyles } from '../design-system/theme';
 import { Touchable } from '../design-system/Touchable';
 import { useIsLargeText } from '../design-system/useIsLargeText';
+import { useTranslation } from '../i18n/useTranslation';
 import type { DestinationParams } from './destination';
 import { destinations, type DestinationId } from './destinations';
 import { DraggableDestination } from './DraggableDestination';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowLayout } from '../design-system/useWindowLayout';
 import { Draggable } from '../drag-drop/Draggable';
 import type { DragSourceProps } from '../drag-drop/DragSource';
+import { useTranslation } from '../i18n/useTranslation';
 import { destinations, type DestinationId } from './destinations';
 import { PINNABLE_IDS } from './pinnableIds';
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../design-system/ConfirmSheet';
+import { useTranslation } from '../i18n/useTranslation';
 
 interface FormExitGuardProps {
   isDirty: boolean;

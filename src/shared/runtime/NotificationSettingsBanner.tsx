@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../design-system/Banner';
 import { runAction } from '../design-system/toast';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRuntime } from './RuntimeContext';
 
 /** Links to the system settings. Render it while the notification permission is denied. */

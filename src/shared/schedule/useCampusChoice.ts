@@ -1,7 +1,7 @@
 import { CAMPUS_IDS, campusIdSchema, type CampusId } from '@nextbell/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '../design-system/Chip';
+import { useTranslation } from '../i18n/useTranslation';
 import { useDestinationParams } from '../navigation/useNavigate';
 import { useClockSelector } from '../runtime/useNow';
 import { formatCampusName } from './format';

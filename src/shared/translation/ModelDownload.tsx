@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../design-system/Banner';
 import { Button } from '../design-system/Button';
 import { Column } from '../design-system/Layout';
 import { ProgressBar } from '../design-system/ProgressBar';
 import { Text } from '../design-system/Text';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { downloadModels } from './models';
 import { useTranslationState } from './translationStore';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../design-system/Button';
 import { Icon } from '../design-system/Icon';
 import { Row } from '../design-system/Layout';
 import { Text } from '../design-system/Text';
 import { createStyles } from '../design-system/theme';
 import { RADIUS } from '../design-system/tokens';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { ModelDownload } from './ModelDownload';
 import { getTranslationStore, useTranslationState } from './translationStore';

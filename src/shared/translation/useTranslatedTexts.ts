@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { useTranslation } from '../i18n/useTranslation';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecord, useRecordSelector } from '../storage/useRecord';
 import { containsChinese, getTargetLanguage } from './languages';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRollQuery, useSchedule } from '@/features/schedule';
 import { Badge } from '@/shared/design-system/Badge';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import { listCourseAttendance } from '../model/absences';

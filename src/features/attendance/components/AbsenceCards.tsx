@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRollQuery, useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { StatCard } from '@/shared/design-system/StatCard';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { ScheduledCourse } from '@/shared/schedule/types';

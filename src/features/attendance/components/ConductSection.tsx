@@ -1,6 +1,5 @@
 import type { ConductEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { sortBy } from '@/shared/collections';
@@ -9,6 +8,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { getConductQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';

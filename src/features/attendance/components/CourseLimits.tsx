@@ -1,6 +1,5 @@
 import type { RollEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
 import { Card, RowGroup } from '@/shared/design-system/Card';
@@ -16,6 +15,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseName } from '@/shared/schedule/format';

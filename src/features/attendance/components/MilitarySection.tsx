@@ -1,6 +1,5 @@
 import type { MilitaryEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { militaryServiceQuery } from '../data/queries';
 import { SkippedRowsBanner } from './SkippedRowsBanner';

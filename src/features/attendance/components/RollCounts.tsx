@@ -1,8 +1,8 @@
 import type { RollEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { countEntries } from '../model/absences';
 
 export const COUNTED_KINDS = ['absent', 'late', 'leave'] as const;

@@ -1,6 +1,5 @@
 import type { RollEntry } from '@nextbell/contract/attendance';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKindName } from '@/features/leave';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDate, joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';

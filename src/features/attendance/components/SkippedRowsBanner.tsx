@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function SkippedRowsBanner({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();

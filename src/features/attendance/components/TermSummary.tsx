@@ -1,7 +1,6 @@
 import type { TermRoll } from '@nextbell/contract/attendance';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -12,6 +11,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getPastRollsQuery } from '../data/queries';
 import { countEntries } from '../model/absences';
 import { COUNTED_KINDS, KIND_TONES, RollCounts } from './RollCounts';

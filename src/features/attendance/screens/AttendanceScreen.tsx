@@ -1,6 +1,5 @@
 import type { TermRoll } from '@nextbell/contract/attendance';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEnrolledTermIds } from '@/features/grades';
 import { useLeaveDays } from '@/features/leave';
 import { getRollQuery, useSchedule, useScheduleRefresh } from '@/features/schedule';
@@ -9,6 +8,7 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';

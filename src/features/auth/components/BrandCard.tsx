@@ -1,11 +1,11 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function BrandCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const TOPICS = [
   { key: 'phone', icon: 'phone-portrait-outline', tone: 'green' },

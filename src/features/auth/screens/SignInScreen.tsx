@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Chip } from '@/shared/design-system/Chip';
 import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { LANGUAGE_NAMES, resolveLanguage } from '@/shared/i18n/languages';
 import { useLanguageChoice } from '@/shared/i18n/useLanguageChoice';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { BrandCard } from '../components/BrandCard';
 import { PasswordUseSheet } from '../components/PasswordUseSheet';

@@ -1,6 +1,5 @@
 import type { ArticleBlock, ArticleContent } from '@nextbell/contract/article';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -8,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { ArticleImage } from './ArticleImage';
 import { ArticleTable } from './ArticleTable';

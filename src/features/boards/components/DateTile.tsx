@@ -2,12 +2,12 @@ import type { SchoolDate } from '@nextbell/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, type Tone } from '@/shared/design-system/tokens';
 import { getDateLocale } from '@/shared/i18n/activeLanguage';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Decorative: the adjacent text must state the date. */
 export function DateTile({ date, tone }: { date: SchoolDate; tone: Tone }): ReactNode {

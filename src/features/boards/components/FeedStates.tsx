@@ -1,12 +1,12 @@
 import type { BoardStatus, BoardTopic, Feed, Post } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { joinList, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 

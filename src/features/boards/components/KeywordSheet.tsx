@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { useRecord } from '@/shared/storage/useRecord';
 import type { KeywordEditorProps } from './KeywordEditor';

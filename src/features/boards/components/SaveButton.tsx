@@ -1,7 +1,7 @@
 import type { Post } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { SavedPosts } from '../data/savedPosts';
 
 export function SaveButton<Item extends Post>({

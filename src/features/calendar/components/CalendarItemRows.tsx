@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
 import { DayTile } from '@/shared/design-system/DayTile';
@@ -9,6 +8,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TONE_BY_KIND, type CalendarItem } from '../model/calendarItems';
 

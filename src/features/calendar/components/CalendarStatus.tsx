@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { academicCalendarQuery } from '@/features/schedule';
 import { QueryBanner } from '@/shared/api/QueryState';
@@ -7,6 +6,7 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { useRecoveryAction } from '@/shared/api/useRecoveryAction';
 import { Banner } from '@/shared/design-system/Banner';
 import { joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { calendarEntriesQuery } from '../data/calendarEntriesQuery';
 
 /** Refreshes the calendar, and reports when the screen shows saved or bundled dates instead. */

@@ -1,11 +1,11 @@
 import type { SchoolDate } from '@nextbell/contract';
 import { groupBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { CalendarItem } from '../model/calendarItems';
 import { getMonthStart } from '../model/months';
 import { CalendarItemRows } from './CalendarItemRows';

@@ -6,7 +6,6 @@ import {
   type Term,
 } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { Row } from '@/shared/design-system/Layout';
@@ -16,6 +15,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { listWeekdays } from '@/shared/design-system/weekGridLayout';
 import { formatDate, formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getWeekNumber } from '@/shared/schedule/calendar';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';
 import { useRecord } from '@/shared/storage/useRecord';

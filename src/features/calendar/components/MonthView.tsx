@@ -1,11 +1,11 @@
 import { addDays, isDateInRange, type SchoolDate, type Term } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
 import { SwipePager } from '@/shared/design-system/SwipePager';
 import { Text } from '@/shared/design-system/Text';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { areRangesOverlapping } from '@/shared/schedule/calendar';
 import type { CalendarItem } from '../model/calendarItems';

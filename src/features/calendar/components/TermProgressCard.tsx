@@ -1,6 +1,5 @@
 import { countDaysBetween, type DateRange, type SchoolDate, type Term } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
@@ -8,6 +7,7 @@ import { Row } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
 import { formatDate, formatDateRange } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getWeekNumber } from '@/shared/schedule/calendar';
 import type { CalendarItem } from '../model/calendarItems';
 

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Button } from '@/shared/design-system/Button';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Segments } from '@/shared/design-system/Segments';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useToday } from '@/shared/runtime/useNow';

@@ -1,6 +1,5 @@
 import type { CampusId } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery, isStatusLoading } from '@/features/campus-status';
 import { LibraryStatusRow } from '@/features/library';
 import { ClosureStatusRow } from '@/features/notices';
@@ -9,6 +8,7 @@ import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import { listUpcomingClosures } from '@/shared/schedule/closures';
 import type { Schedule } from '@/shared/schedule/types';

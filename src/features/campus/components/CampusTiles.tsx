@@ -1,8 +1,8 @@
 import type { CampusId } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsFreshman } from '@/features/freshman';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 

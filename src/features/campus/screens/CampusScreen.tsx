@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { TransitSummary } from '@/features/transit';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { TabHeader } from '@/shared/design-system/TabHeader';
 import { createStyles } from '@/shared/design-system/theme';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';

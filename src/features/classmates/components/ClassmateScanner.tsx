@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Scanner } from '@/features/scanner';
 import { Banner } from '@/shared/design-system/Banner';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { classmatesRecord, MAX_CLASSMATE_COUNT, saveClassmate } from '../data/records';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -7,6 +6,7 @@ import { Section } from '@/shared/design-system/Section';
 import type { Tone } from '@/shared/design-system/tokens';
 import { WeekGrid, type WeekGridBlock } from '@/shared/design-system/WeekGrid';
 import { joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';

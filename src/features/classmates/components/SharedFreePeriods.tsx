@@ -1,6 +1,5 @@
 import { toClockTime, toSchoolDate, type BellTimes } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sortBy } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -8,6 +7,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { formatDuration, formatInterval } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import type { WeeklySlot } from '@/shared/schedule/clashes';

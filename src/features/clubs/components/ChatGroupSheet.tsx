@@ -1,11 +1,11 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { chatGroupSchema, type ChatGroup } from '../model/chatGroup';
 
 interface ChatGroupSheetProps {

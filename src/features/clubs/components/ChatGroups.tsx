@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
@@ -9,6 +8,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { createItemId, defineSavedKind, useSavedItems } from '@/shared/sync';

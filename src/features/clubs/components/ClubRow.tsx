@@ -1,6 +1,5 @@
 import type { Club } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PostCard, SaveButton, useOpenPost, type SavedPosts } from '@/features/boards';
 import type { IconName } from '@/shared/design-system/Icon';
 import { IconTile } from '@/shared/design-system/IconTile';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import type { Tone } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeedStatus } from '@/features/boards';
 import { listTopicPosts, NewsRows, useNews } from '@/features/news';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 
 export function ExchangeNotices(): ReactNode {

@@ -2,15 +2,15 @@ import { CAMPUS_IDS, type CampusId } from '@nextbell/contract';
 import type { Club } from '@nextbell/contract/boards';
 import { STUDENT_ASSOCIATION_PAGE } from '@nextbell/contract/campus/sitePages';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeedStatus, NoMatches, useTopicPosts } from '@/features/boards';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
-import { Column } from '@/shared/design-system/Layout';
+import { FilterControls } from '@/shared/design-system/FilterControls';
 import { ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Segments } from '@/shared/design-system/Segments';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -53,7 +53,7 @@ export function ClubsScreen(): ReactNode {
     <>
       <FeedStatus result={result} />
       {posts.length > 0 && (
-        <Column gap={8}>
+        <FilterControls>
           <SearchField label={t('clubs.search')} onChange={setQuery} />
           <ChipGroup<ClubFilter>
             label={t('common.campus')}
@@ -65,7 +65,7 @@ export function ClubsScreen(): ReactNode {
             value={filter}
             onChange={setFilter}
           />
-        </Column>
+        </FilterControls>
       )}
       {posts.length > 0 && clubs.length === 0 && <NoMatches />}
       {posts.length === 0 && result.data && (

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { commuteRecord } from '../model/commute';

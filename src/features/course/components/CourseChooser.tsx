@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TimetableStatus } from '@/features/schedule';
 import { Banner } from '@/shared/design-system/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Schedule } from '@/shared/schedule/types';
 import { CourseListSection } from './CourseListSection';
 

@@ -1,12 +1,12 @@
 import { schoolDateSchema } from '@nextbell/contract';
 import { uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatSlots, getVenueLink, MeetingSheet } from '@/features/schedule';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { formatInterval, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow, useToday } from '@/shared/runtime/useNow';
 import {

@@ -1,7 +1,6 @@
 import type { GradingItem, Syllabus } from '@nextbell/contract/syllabus';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, type CourseTone } from '@/shared/design-system/tokens';
 import { isChineseActive } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 

@@ -25,8 +25,8 @@ export function InfoTab({ schedule, course }: CourseTabProps): ReactNode {
           <CourseAbsenceCard course={course} />
         </Row>
       )}
-      <CourseFacts schedule={schedule} course={course} officeHours={result.data?.officeHours} />
       <Deferred>
+        <CourseFacts schedule={schedule} course={course} officeHours={result.data?.officeHours} />
         <QueryState result={result} skeleton={<SkeletonRows rowCount={2} />}>
           {syllabus => (
             <>

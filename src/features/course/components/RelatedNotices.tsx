@@ -1,13 +1,13 @@
 import { toInstant } from '@nextbell/contract';
 import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { NewsRows, useNews } from '@/features/news';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { formatInterval, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useToday } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';

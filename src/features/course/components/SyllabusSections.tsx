@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import type { Syllabus, Textbook } from '@/features/syllabus';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { GradingCard } from './GradingCard';

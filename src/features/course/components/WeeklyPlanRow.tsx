@@ -1,6 +1,5 @@
 import { toInstant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { WeeklyPlanItem } from '@/features/syllabus';
 import { AddTaskButton } from '@/features/tasks';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { getTermWeekRange } from '@/shared/schedule/calendar';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';

@@ -1,6 +1,5 @@
 import { termIdSchema } from '@nextbell/contract';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CourseFolder } from '@/features/folders';
 import { formatSlots, useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { CourseTasks } from '@/features/tasks';
@@ -10,6 +9,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import { CourseChooser } from '../components/CourseChooser';

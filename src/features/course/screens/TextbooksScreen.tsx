@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TimetableStatus, useSchedule } from '@/features/schedule';
 import { getSyllabusQuery, type Syllabus } from '@/features/syllabus';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -13,6 +12,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

@@ -1,11 +1,11 @@
 import { toSchoolDate, type SchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { DayTile } from '@/shared/design-system/DayTile';
 import { Icon } from '@/shared/design-system/Icon';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { formatItemTime } from '@/shared/schedule/formatItemTime';

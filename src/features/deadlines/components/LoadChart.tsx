@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -7,6 +6,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, type Tone } from '@/shared/design-system/tokens';
 import { joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { sumLoad, type Deadline, type TermWeek } from '../model/timeline';
 
 const CHART_HEIGHT = 112;

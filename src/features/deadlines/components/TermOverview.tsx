@@ -1,7 +1,6 @@
 import type { SchoolDate, Term } from '@nextbell/contract';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
@@ -10,6 +9,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { useTheme } from '@/shared/design-system/theme';
 import { formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { getWeekNumber } from '@/shared/schedule/calendar';
 import { listTermWeeks, type Deadline, type TermWeek } from '../model/timeline';

@@ -1,7 +1,6 @@
 import { addDays, isDateInRange, toSchoolDate, type Instant, type Term } from '@nextbell/contract';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { datedItemSource } from '@/features/contributions';
 import { useSchedule } from '@/features/schedule';
 import { SyncBanner } from '@/features/sync';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { SectionListScreen, type ListSection } from '@/shared/design-system/SectionListScreen';
 import { Segments } from '@/shared/design-system/Segments';
 import { formatDate, formatDateRange } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import { getWeekNumber } from '@/shared/schedule/calendar';

@@ -1,7 +1,6 @@
 import type { Profile } from '@nextbell/contract';
 import type { Department } from '@nextbell/contract/campus/sitePages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '@/shared/design-system/Button';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Icon, type IconName } from '@/shared/design-system/Icon';
@@ -11,6 +10,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { GRADIENT_OVERLAY, MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useContact } from '@/shared/navigation/useContact';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

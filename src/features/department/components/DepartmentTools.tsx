@@ -1,6 +1,5 @@
 import type { Department } from '@nextbell/contract/campus/sitePages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FactRows } from '@/features/boards';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 
 /** Renders nothing unless the syllabus of `course` states office hours. */

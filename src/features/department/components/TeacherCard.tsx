@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Monogram } from '@/shared/design-system/Monogram';
 import { Text } from '@/shared/design-system/Text';
 import { formatDateTime, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow, useToday } from '@/shared/runtime/useNow';
 import { formatRoomLabels } from '@/shared/schedule/format';
 import { findNextMeeting } from '@/shared/schedule/meetings';

@@ -1,7 +1,7 @@
 import type { FacultyMember } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FactRows } from '@/features/boards';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { buildMapParams } from '@/shared/navigation/mapLink';
 import { useContact } from '@/shared/navigation/useContact';
 import { useNavigate } from '@/shared/navigation/useNavigate';

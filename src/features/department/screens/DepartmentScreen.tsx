@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeedQueryState, listUniquePosts } from '@/features/boards';
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
@@ -7,6 +6,7 @@ import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRecord } from '@/shared/storage/useRecord';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeedStatus, listUniquePosts } from '@/features/boards';
 import { CourseListSection } from '@/features/course';
 import { useSchedule } from '@/features/schedule';
@@ -9,6 +8,7 @@ import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { SyllabusOfficeHours } from '../components/SyllabusOfficeHours';

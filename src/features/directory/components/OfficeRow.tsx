@@ -1,12 +1,12 @@
 import type { Office } from '@nextbell/contract/campus/places';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { buildMapParams } from '@/shared/navigation/mapLink';
 import { useContact } from '@/shared/navigation/useContact';
 import { useNavigate } from '@/shared/navigation/useNavigate';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Icon } from '@/shared/design-system/Icon';
 import { Row } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useContact } from '@/shared/navigation/useContact';
 
 interface PhoneRowProps {

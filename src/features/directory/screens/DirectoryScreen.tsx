@@ -1,6 +1,5 @@
 import { CAMPUS_IDS } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { sortBy } from '@/shared/collections';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -9,6 +8,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCampusName } from '@/shared/schedule/format';

@@ -1,7 +1,6 @@
 import { CAMPUS_IDS } from '@nextbell/contract';
 import type { EmergencyLine } from '@nextbell/contract/campus/places';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
 import { Row } from '@/shared/design-system/Layout';
@@ -13,8 +12,10 @@ import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useContact } from '@/shared/navigation/useContact';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCampusName } from '@/shared/schedule/format';
 import { PhoneRow } from '../components/PhoneRow';
@@ -69,41 +70,43 @@ export function EmergencyScreen(): ReactNode {
             <CallCard key={line.phoneNumber} line={line} />
           ))}
       </Row>
-      <Section title={t('directory.emergency.address')}>
-        <RowGroup>
-          {CAMPUS_IDS.map(id => (
+      <Deferred>
+        <Section title={t('directory.emergency.address')}>
+          <RowGroup>
+            {CAMPUS_IDS.map(id => (
+              <ListRow
+                key={id}
+                icon="location-outline"
+                tone="neutral"
+                title={addresses[id]}
+                subtitle={formatCampusName(campusData, id)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+        <Section title={t('directory.emergency.campus')}>
+          <RowGroup>
+            {renderLines('campus')}
+            {CAMPUS_IDS.map(id => (
+              <PhoneRow
+                key={id}
+                title={t('directory.switchboard', { campus: formatCampusName(campusData, id) })}
+                phoneNumber={switchboards[id]}
+              />
+            ))}
             <ListRow
-              key={id}
-              icon="location-outline"
-              tone="neutral"
-              title={addresses[id]}
-              subtitle={formatCampusName(campusData, id)}
+              role="link"
+              title={t('directory.emergency.safetyCenter')}
+              subtitle={t('directory.emergency.safetyCenterHint')}
+              trailing={<Icon name="open-outline" color="quiet" />}
+              onPress={() => openUrl(safetyCenterUrl)}
             />
-          ))}
-        </RowGroup>
-      </Section>
-      <Section title={t('directory.emergency.campus')}>
-        <RowGroup>
-          {renderLines('campus')}
-          {CAMPUS_IDS.map(id => (
-            <PhoneRow
-              key={id}
-              title={t('directory.switchboard', { campus: formatCampusName(campusData, id) })}
-              phoneNumber={switchboards[id]}
-            />
-          ))}
-          <ListRow
-            role="link"
-            title={t('directory.emergency.safetyCenter')}
-            subtitle={t('directory.emergency.safetyCenterHint')}
-            trailing={<Icon name="open-outline" color="quiet" />}
-            onPress={() => openUrl(safetyCenterUrl)}
-          />
-        </RowGroup>
-      </Section>
-      <Section title={t('directory.emergency.support')}>
-        <RowGroup>{renderLines('support')}</RowGroup>
-      </Section>
+          </RowGroup>
+        </Section>
+        <Section title={t('directory.emergency.support')}>
+          <RowGroup>{renderLines('support')}</RowGroup>
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { DocumentKind } from '@nextbell/contract/documents';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PDF_MIME_TYPE } from '@/device/documents';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Badge } from '@/shared/design-system/Badge';
@@ -15,6 +14,7 @@ import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { formatFileSize } from '@/shared/fileSize';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';

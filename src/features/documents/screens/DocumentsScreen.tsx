@@ -1,10 +1,10 @@
 import { DOCUMENT_KINDS } from '@nextbell/contract/documents';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/shared/api/useIsOnline';
 import { Banner } from '@/shared/design-system/Banner';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DocumentCard } from '../components/DocumentCard';
 
 export function DocumentsScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { countSeatsLeft, type Offering } from '@nextbell/contract/offerings';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listGaps, useAudit } from '@/features/graduation';
 import { CatalogProgress, fitsFreePeriods, OfferingRow, type Planner } from '@/features/offerings';
 import { QueryState } from '@/shared/api/QueryState';
@@ -13,6 +12,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { listOpenGaps, type OpenGap } from '../model/gapCandidates';

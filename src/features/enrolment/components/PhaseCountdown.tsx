@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS, toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
 import { formatDuration, formatInterval } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Phase } from '../model/phases';
 

@@ -1,7 +1,6 @@
 import { addDays, toClockTime, toInstant, toSchoolDate, type Instant } from '@nextbell/contract';
 import { PHASE_KINDS, type EnrolmentPhase } from '@nextbell/contract/enrolment';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -10,6 +9,7 @@ import { DateTimeRow } from '@/shared/design-system/DateTimeRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { FieldError } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { createItemId, useSavedItems } from '@/shared/sync';

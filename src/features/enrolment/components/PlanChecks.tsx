@@ -1,6 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listOfferingIssues, OfferingRow, type Planner } from '@/features/offerings';
 import type { Plan } from '@/features/trial';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -11,6 +10,7 @@ import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Section } from '@/shared/design-system/Section';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getCreditLimitsQuery } from '../data/queries';
 import { checkCredits, DEFAULT_CREDIT_LIMITS } from '../model/creditLimits';

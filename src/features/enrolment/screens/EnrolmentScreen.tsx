@@ -1,6 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OfferingSheet, PlannerBanner, usePlanner } from '@/features/offerings';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';

@@ -2,9 +2,9 @@ import { toSchoolDate, type Instant } from '@nextbell/contract';
 import type { CampusEvent } from '@nextbell/contract/boards';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FactRows, getDeadlineTone } from '@/features/boards';
 import { formatDateTime, joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { buildMapParams } from '@/shared/navigation/mapLink';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 

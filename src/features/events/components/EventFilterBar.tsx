@@ -1,10 +1,10 @@
 import { CAMPUS_IDS, type CampusId } from '@nextbell/contract';
 import { EVENT_CATEGORIES, type CampusEvent } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '@/shared/design-system/Chip';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 export interface EventFilter {

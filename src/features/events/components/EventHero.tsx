@@ -1,12 +1,12 @@
 import { toSchoolDate, type Instant } from '@nextbell/contract';
 import type { CampusEvent } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { formatInterval } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { findNextSession } from '../model/events';
 

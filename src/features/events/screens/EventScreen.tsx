@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotificationsOffBanner, PostNotice, RemovedPost, useTopicPosts } from '@/features/boards';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
@@ -9,6 +8,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Text } from '@/shared/design-system/Text';
 import { formatTimeRange } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';

@@ -1,6 +1,5 @@
 import type { CampusEvent } from '@nextbell/contract/boards';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FallbackNote,
   FeedStatus,
@@ -14,6 +13,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CourseChoiceRow, DateRow, EditorScreen } from '@/features/tasks';
 import { Banner } from '@/shared/design-system/Banner';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -9,6 +8,7 @@ import { DateTimeRow } from '@/shared/design-system/DateTimeRow';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Column } from '@/shared/design-system/Layout';
 import { FieldError } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { createItemId, examCollection, saveSyncedItem } from '@/shared/sync';

@@ -1,9 +1,9 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePinnedScope } from '@/features/folders';
 import { StatCard } from '@/shared/design-system/StatCard';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Exam } from '../model/exams';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { StatCard } from '@/shared/design-system/StatCard';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { useUpcomingExams } from '../data/useExams';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { EditorLoader } from '@/features/tasks';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { ExamForm } from '../components/ExamForm';
 import { useAllExams } from '../data/useExams';

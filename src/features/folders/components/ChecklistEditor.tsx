@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
 import { showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { createItemId, SYNC_LIMITS, type ChecklistItem } from '@/shared/sync';
 import type { NoteEditor } from '../data/NoteEditor';
 import { toChecklist, type DraftItem } from '../model/draft';

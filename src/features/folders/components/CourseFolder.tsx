@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import type { ScheduledCourse } from '@/shared/schedule/types';

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import type { Schedule } from '@/shared/schedule/types';
 import { useNotes } from '../data/notes';

@@ -1,6 +1,5 @@
 import { countBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -10,6 +9,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { Note } from '@/shared/sync';
 import { useFolder } from '../data/useFolder';

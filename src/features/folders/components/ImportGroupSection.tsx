@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { formatDateTime, formatInterval } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { ImportGroup } from '../model/filing';

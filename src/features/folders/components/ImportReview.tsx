@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { difference, union } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Column } from '@/shared/design-system/Layout';
 import { ListScreen } from '@/shared/design-system/ListScreen';
 import { Text } from '@/shared/design-system/Text';
 import { runAction, showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { importPhotos } from '../data/importPhotos';
 import type { ImportGroup } from '../model/filing';

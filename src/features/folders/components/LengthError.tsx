@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function LengthError({ text, maxLength }: { text: string; maxLength: number }): ReactNode {
   const { t } = useTranslation();

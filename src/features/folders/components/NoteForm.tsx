@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -8,6 +7,7 @@ import { Card } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
 import { runAction, showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FIRST_FRAME_ROW_COUNT, StagedRow } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';

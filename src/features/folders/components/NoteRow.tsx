@@ -1,6 +1,5 @@
 import type { SchoolDate } from '@nextbell/contract';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as InlineText } from 'react-native';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
@@ -8,6 +7,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { Note } from '@/shared/sync';
 import { useFolder } from '../data/useFolder';

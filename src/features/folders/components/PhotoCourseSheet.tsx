@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { useSchedule } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { Sheet } from '@/shared/design-system/Sheet';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { RADIUS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 
 interface PhotoCourseSheetProps {

@@ -1,11 +1,11 @@
 import type { Term } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/design-system/Button';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { formatDateTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useToday } from '@/shared/runtime/useNow';
 import { groupPhotosByWeek, type Photo } from '../model/photo';

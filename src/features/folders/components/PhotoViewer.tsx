@@ -1,12 +1,12 @@
 import { toClockTime, toSchoolDate } from '@nextbell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { ScreenFrame } from '@/shared/design-system/ScreenFrame';
 import { Text } from '@/shared/design-system/Text';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { formatDateTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { patchPhoto } from '../data/photos';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { IconButton } from '@/shared/design-system/IconButton';
 import type { ForegroundColor } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { useClassCamera } from './useClassCamera';
 

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { NoteEditor } from '../data/NoteEditor';
 
 /** Saves before the screen closes, and asks for confirmation if the save fails. */

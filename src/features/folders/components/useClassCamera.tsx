@@ -1,12 +1,12 @@
 import type { Instant } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScaledPhoto } from '@/device/media';
 import { useSchedule } from '@/features/schedule';
 import { Button } from '@/shared/design-system/Button';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { runAction, showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
 import { MAX_PHOTO_SIZE, savePhoto } from '../data/photos';

@@ -1,7 +1,7 @@
 import { termIdSchema } from '@nextbell/contract';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import type { Tone } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 

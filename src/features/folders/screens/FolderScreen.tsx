@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '@/features/sync';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { CourseFolder } from '../components/CourseFolder';
 import { MissingItemScreen } from '../components/MissingItemScreen';

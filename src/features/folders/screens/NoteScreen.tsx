@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';

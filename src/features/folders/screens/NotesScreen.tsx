@@ -1,5 +1,4 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SyncBanner } from '@/features/sync';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Note } from '@/shared/sync';

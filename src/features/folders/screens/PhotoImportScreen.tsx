@@ -1,6 +1,5 @@
 import { DAY_MS, toInstant } from '@nextbell/contract';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { LibraryListing } from '@/device/media';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { ImportReview } from '../components/ImportReview';

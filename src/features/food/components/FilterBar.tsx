@@ -1,9 +1,9 @@
 import { FOOD_CATEGORIES, PRICE_LEVELS } from '@nextbell/contract/campus/food';
 import { memo, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { Chip, ChipRow } from '@/shared/design-system/Chip';
 import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatPriceLevel } from '../model/categories';
 import { FILTER_FLAGS, type FoodFilters } from '../model/filters';
 

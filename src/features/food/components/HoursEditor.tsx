@@ -1,6 +1,5 @@
 import type { OpeningPeriod } from '@nextbell/contract/campus/food';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -12,6 +11,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { FieldError } from '@/shared/design-system/TextField';
 import { formatWeekday } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatPeriodTimes, WEEKDAYS } from '../model/format';
 
 /** Two periods for each weekday. */

@@ -7,7 +7,6 @@ import {
 } from '@nextbell/contract/campus/food';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -17,7 +16,9 @@ import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { removeOwnPlace, saveOwnPlace } from '../data/places';
 import { formatPriceLevel } from '../model/categories';
@@ -103,28 +104,30 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
           onChange={value => setValue('priceLevel', value, MARK_DIRTY)}
         />
       </RowGroup>
-      <HoursEditor hours={hours} onChange={value => setValue('hours', value, MARK_DIRTY)} />
-      {!isListed && (
-        <PositionPicker
-          campusId={place.campusId}
-          position={position}
-          onChange={value => setValue('position', value, MARK_DIRTY)}
-        />
-      )}
-      <Column gap={8}>
-        <Button
-          label={t('common.save')}
-          isBusy={formState.isSubmitting}
-          onPress={() => runAction(submitForm())}
-        />
-        {ownPlace && (
-          <Button
-            variant="danger"
-            label={t(isListed ? 'food.form.reset' : 'common.delete')}
-            onPress={() => removePlace(ownPlace)}
+      <Deferred>
+        <HoursEditor hours={hours} onChange={value => setValue('hours', value, MARK_DIRTY)} />
+        {!isListed && (
+          <PositionPicker
+            campusId={place.campusId}
+            position={position}
+            onChange={value => setValue('position', value, MARK_DIRTY)}
           />
         )}
-      </Column>
+        <Column gap={8}>
+          <Button
+            label={t('common.save')}
+            isBusy={formState.isSubmitting}
+            onPress={() => runAction(submitForm())}
+          />
+          {ownPlace && (
+            <Button
+              variant="danger"
+              label={t(isListed ? 'food.form.reset' : 'common.delete')}
+              onPress={() => removePlace(ownPlace)}
+            />
+          )}
+        </Column>
+      </Deferred>
       <FormExitGuard isDirty={formState.isDirty} isFinished={isFinished} />
     </>
   );

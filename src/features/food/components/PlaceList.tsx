@@ -1,9 +1,9 @@
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Column } from '@/shared/design-system/Layout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FIRST_FRAME_ROW_COUNT, StagedRow } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';

@@ -1,11 +1,11 @@
 import type { CampusId, Position } from '@nextbell/contract';
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { MapMarker } from '@/device/places';
 import { CampusMap } from '@/features/map';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { getDistanceMeters } from '@/shared/schedule/travel';
 import { CATEGORY_STYLES } from '../model/categories';

@@ -1,7 +1,6 @@
 import type { Instant, Position } from '@nextbell/contract';
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDistance } from '@/features/map';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { IconTile } from '@/shared/design-system/IconTile';
@@ -11,6 +10,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getDistanceMeters } from '@/shared/schedule/travel';
 import type { Favourites } from '@/shared/sync';
 import { CATEGORY_STYLES, formatPriceLevel } from '../model/categories';

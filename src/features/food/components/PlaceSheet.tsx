@@ -1,6 +1,5 @@
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CampusMap } from '@/features/map';
 import { Button } from '@/shared/design-system/Button';
@@ -10,6 +9,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { formatMinutes, joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';

@@ -1,12 +1,12 @@
 import type { CampusId, Position } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MapMarker } from '@/device/places';
 import { CampusMap } from '@/features/map';
 import { Button } from '@/shared/design-system/Button';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { usePosition } from '@/shared/runtime/usePosition';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Chip } from '@/shared/design-system/Chip';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { PositionState } from '@/shared/runtime/usePosition';
 
 interface SortControlProps extends PositionState {

@@ -1,7 +1,6 @@
 import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { shuffle } from 'es-toolkit/array';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
@@ -14,6 +13,7 @@ import { Section } from '@/shared/design-system/Section';
 import { TextField } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';

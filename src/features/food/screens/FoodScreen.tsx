@@ -1,6 +1,5 @@
 import type { CampusId } from '@nextbell/contract';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -14,6 +13,7 @@ import { SearchField } from '@/shared/design-system/SearchField';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';

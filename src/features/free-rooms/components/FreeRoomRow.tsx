@@ -1,6 +1,5 @@
 import { HOUR_MS, toClockTime, type Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
@@ -8,6 +7,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatBuildingName, formatFloors } from '@/shared/schedule/format';
 import { useFavourites } from '@/shared/sync';

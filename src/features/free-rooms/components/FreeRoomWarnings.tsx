@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refreshActiveQueries } from '@/shared/api/queryClient';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { FreeRooms } from '../data/useFreeRooms';
 

@@ -1,6 +1,5 @@
 import { toClockTime, toSchoolDate, type CampusData } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
@@ -8,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDuration, formatMinutes, formatTimestamp, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import type { DestinationId } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';

@@ -1,9 +1,9 @@
 import { toClockTime, toInstant, toSchoolDate, type Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/design-system/Chip';
 import { Row } from '@/shared/design-system/Layout';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 interface TimeChoiceProps {

@@ -1,6 +1,5 @@
 import { clockTimeSchema, toInstant, type Instant } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { ChipGroup } from '@/shared/design-system/Chip';
@@ -11,6 +10,7 @@ import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { formatDateTime, joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow, useToday } from '@/shared/runtime/useNow';

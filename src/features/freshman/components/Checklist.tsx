@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { accountRecord } from '@/shared/api/account';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -11,6 +10,7 @@ import { ProgressRing } from '@/shared/design-system/ProgressRing';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
 import { useContact } from '@/shared/navigation/useContact';
 import { useNavigate } from '@/shared/navigation/useNavigate';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
 import { IconTile } from '@/shared/design-system/IconTile';
@@ -7,6 +6,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 

@@ -1,6 +1,5 @@
 import { countDaysBetween } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateTile } from '@/features/boards';
 import { useSchedule } from '@/features/schedule';
 import { Badge } from '@/shared/design-system/Badge';
@@ -9,6 +8,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { formatDateRange, formatRelativeDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { listKeyDates } from '../model/intake';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Card } from '@/shared/design-system/Card';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { listTermAverages } from '../model/averages';
 import { formatAverage, formatChange, getDisplayedChange, HIDDEN_MARK } from '../model/format';
 import type { TranscriptTerm } from '../model/transcript';

@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GradingItem } from '@/features/syllabus';
 import { Card } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -9,6 +8,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { FieldError } from '@/shared/design-system/TextField';
 import { showToast } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { newGradeReminderType } from '../data/contribution';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useGradeSettings, useUpdateGradeSettings } from '../data/settings';
 
 export function HideMarksButton({ isRaised }: { isRaised?: boolean }): ReactNode {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { ChipGroup } from '@/shared/design-system/Chip';
@@ -10,6 +9,7 @@ import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import {

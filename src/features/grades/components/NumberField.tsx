@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { isInvalidNumberInput } from '../model/numberInput';
 
 interface NumberFieldProps extends TextFieldProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Column } from '@/shared/design-system/Layout';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { getTermAverage } from '../model/averages';

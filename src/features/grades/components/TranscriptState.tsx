@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useGradeSettings, useUpdateGradeSettings, type GradeSettings } from '../data/settings';
 import { useTranscript } from '../data/useTranscript';
 import type { Transcript } from '../model/transcript';

@@ -1,6 +1,5 @@
 import { getCourseKey } from '@nextbell/contract/grades';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule, useScheduleRefresh } from '@/features/schedule';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { QueryBanner } from '@/shared/api/QueryState';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';

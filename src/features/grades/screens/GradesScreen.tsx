@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countCreditsToGraduate, useAudit } from '@/features/graduation';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations } from '@/shared/navigation/destinations';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';

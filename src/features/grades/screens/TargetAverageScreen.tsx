@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countCreditsToGraduate, useAudit } from '@/features/graduation';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -7,6 +6,8 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { AnswerCard } from '../components/AnswerCard';
 import { NumberField } from '../components/NumberField';
 import { HiddenMarksState, TranscriptState, type GradesProps } from '../components/TranscriptState';
@@ -80,26 +81,32 @@ function Calculator({
         }
         detail={describeRequirement()}
       />
-      <Card>
-        <NumberField
-          icon="flag-outline"
-          label={t('grades.target.title')}
-          text={targetText}
-          max={MAX_SCORE}
-          onChangeText={changeTarget}
-        />
-        <NumberField
-          icon="layers-outline"
-          label={t('grades.target.credits')}
-          text={creditsText}
-          max={MAX_REMAINING_CREDITS}
-          onChangeText={setCreditsText}
-        />
-        <Footnote>{t('grades.target.creditsHint')}</Footnote>
-      </Card>
-      {average && hasInput && remainingCredits > 0 && (
-        <CalculationSection average={average} target={target} remainingCredits={remainingCredits} />
-      )}
+      <Deferred>
+        <Card>
+          <NumberField
+            icon="flag-outline"
+            label={t('grades.target.title')}
+            text={targetText}
+            max={MAX_SCORE}
+            onChangeText={changeTarget}
+          />
+          <NumberField
+            icon="layers-outline"
+            label={t('grades.target.credits')}
+            text={creditsText}
+            max={MAX_REMAINING_CREDITS}
+            onChangeText={setCreditsText}
+          />
+          <Footnote>{t('grades.target.creditsHint')}</Footnote>
+        </Card>
+        {average && hasInput && remainingCredits > 0 && (
+          <CalculationSection
+            average={average}
+            target={target}
+            remainingCredits={remainingCredits}
+          />
+        )}
+      </Deferred>
     </>
   );
 }

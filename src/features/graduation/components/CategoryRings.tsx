@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -7,6 +6,7 @@ import { ProgressRing } from '@/shared/design-system/ProgressRing';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Audit } from '../model/audit';
 import { formatCategory } from '../model/labels';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Card } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -8,6 +7,7 @@ import { ProgressRing } from '@/shared/design-system/ProgressRing';
 import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Audit } from '../model/audit';
 
 const RING_SIZE = 120;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PDF_MIME_TYPE } from '@/device/documents';
 import { profileQuery } from '@/features/schedule';
 import { getActiveAccount } from '@/shared/api/account';
@@ -7,6 +6,7 @@ import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { Audit } from '../model/audit';

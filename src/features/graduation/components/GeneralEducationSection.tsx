@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -7,6 +6,7 @@ import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Audit } from '../model/audit';
 
 export function GeneralEducationSection({ audit }: { audit: Audit }): ReactNode {

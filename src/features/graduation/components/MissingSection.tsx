@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCatalogEntries } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
@@ -15,6 +14,7 @@ import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/features/grades';
 import { Button } from '@/shared/design-system/Button';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { FieldError, TextField } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRecord } from '@/shared/storage/useRecord';
 import { auditSettingsRecord, useUpdateAuditSettings } from '../data/settings';
 import {

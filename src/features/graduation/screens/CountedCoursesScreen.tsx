@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -11,6 +10,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { sumCredits } from '@/shared/schedule/credits';
 import { formatCourseName } from '@/shared/schedule/format';

@@ -1,6 +1,5 @@
 import { KNOWN_ENTRY_YEARS } from '@nextbell/contract/campus/curricula';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IncompleteTermsBanner } from '@/features/grades';
 import { QueryState } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
@@ -11,6 +10,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getTermYear } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
@@ -15,6 +14,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { OwnRulesSheet } from '../components/OwnRulesSheet';
 import { useUpdateAuditSettings } from '../data/settings';

@@ -1,6 +1,5 @@
 import { toSchoolDate, type SchoolDate } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { datedItemSource } from '@/features/contributions';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
@@ -9,6 +8,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useLastBoundary } from '@/shared/runtime/useNow';
 import type { DatedItem } from '@/shared/schedule/datedItem';

@@ -1,12 +1,12 @@
 import { toSchoolDate, type Instant } from '@nextbell/contract';
 import type { Job } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getDeadlineTone } from '@/features/boards';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
 import type { Tone } from '@/shared/design-system/tokens';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Schedule } from '@/shared/schedule/types';
 import { getJobFit, type JobFit } from '../model/jobs';
 

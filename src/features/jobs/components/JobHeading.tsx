@@ -1,8 +1,8 @@
 import type { Job } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/shared/design-system/Layout';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 
 export function JobHeading({

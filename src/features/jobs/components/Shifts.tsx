@@ -1,6 +1,5 @@
 import type { Shift } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatTimeRange, formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import { findClashingCourse, toShiftInterval } from '../model/jobs';

@@ -1,6 +1,5 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FactRows,
   NotificationsOffBanner,
@@ -15,6 +14,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { formatDateTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';

@@ -1,6 +1,5 @@
 import { JOB_KINDS, type Job } from '@nextbell/contract/boards';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FallbackNote,
   FeedStatus,
@@ -20,6 +19,7 @@ import { ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Text } from '@/shared/design-system/Text';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';

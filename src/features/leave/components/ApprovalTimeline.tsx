@@ -1,6 +1,5 @@
 import type { ApprovalStep, LeaveRequest } from '@nextbell/contract/leave';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Icon } from '@/shared/design-system/Icon';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 
 const ICON_BY_STATE = {

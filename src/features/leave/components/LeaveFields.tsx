@@ -2,13 +2,14 @@ import type { SchoolDate } from '@nextbell/contract';
 import { LEAVE_TYPES, MAX_REASON_LENGTH } from '@nextbell/contract/leave';
 import { sumBy } from 'es-toolkit/math';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { DateTimeRow } from '@/shared/design-system/DateTimeRow';
 import { Column } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
 import { FieldError, TextField } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import type { DraftError, LeaveDraft } from '../model/draft';
@@ -91,27 +92,29 @@ export function LeaveFields({
           />
         </RowGroup>
       </Column>
-      <Section
-        title={t('leave.form.periods')}
-        detail={t('leave.periodCount', { count: sumBy(draft.days, day => day.periods.length) })}
-      >
-        <PeriodPicker schedule={schedule} draft={draft} onChange={days => onChange({ days })} />
-        <FieldError message={getErrorMessage('noPeriods')} />
-      </Section>
-      <TextField
-        multiline
-        label={t('leave.form.reason')}
-        defaultValue={initialReason}
-        error={getErrorMessage('noReason', 'reasonTooLong', 'reasonHasLink')}
-        onChangeText={reason => onChange({ reason })}
-      />
-      <Section title={t('leave.attachment.title')}>
-        <AttachmentField
-          attachment={draft.attachment}
-          onChange={attachment => onChange({ attachment })}
+      <Deferred>
+        <Section
+          title={t('leave.form.periods')}
+          detail={t('leave.periodCount', { count: sumBy(draft.days, day => day.periods.length) })}
+        >
+          <PeriodPicker schedule={schedule} draft={draft} onChange={days => onChange({ days })} />
+          <FieldError message={getErrorMessage('noPeriods')} />
+        </Section>
+        <TextField
+          multiline
+          label={t('leave.form.reason')}
+          defaultValue={initialReason}
+          error={getErrorMessage('noReason', 'reasonTooLong', 'reasonHasLink')}
+          onChangeText={reason => onChange({ reason })}
         />
-        <FieldError message={getErrorMessage('noAttachment')} />
-      </Section>
+        <Section title={t('leave.attachment.title')}>
+          <AttachmentField
+            attachment={draft.attachment}
+            onChange={attachment => onChange({ attachment })}
+          />
+          <FieldError message={getErrorMessage('noAttachment')} />
+        </Section>
+      </Deferred>
     </>
   );
 }

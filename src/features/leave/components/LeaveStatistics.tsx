@@ -1,12 +1,12 @@
 import type { TermRoll } from '@nextbell/contract/attendance';
 import { getLeaveType, LEAVE_TYPES, type LeaveRequest } from '@nextbell/contract/leave';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** Counts the periods in the school's roll, which also holds leave that was granted on paper. */
 export function LeaveStatistics({

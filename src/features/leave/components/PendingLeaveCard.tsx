@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { sortBy } from '@/shared/collections';
 import { StatCard } from '@/shared/design-system/StatCard';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRecord } from '@/shared/storage/useRecord';
 import { leaveStateRecord } from '../data/leaveState';

@@ -1,6 +1,5 @@
 import { listDates, toClockTime } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPeriods } from '@/features/attendance';
 import { setMembership } from '@/shared/collections';
 import { Banner } from '@/shared/design-system/Banner';
@@ -9,6 +8,7 @@ import { Chip } from '@/shared/design-system/Chip';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import { listLeaveClasses } from '../model/classPeriods';

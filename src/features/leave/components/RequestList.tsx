@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useKindName } from '../data/useDisplayTexts';
 import { formatLeaveDates } from '../model/format';
 import type { DetailedRequest } from '../model/requests';

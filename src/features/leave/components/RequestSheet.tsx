@@ -1,6 +1,5 @@
 import type { LeaveRefusal, LeaveRequest } from '@nextbell/contract/leave';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPeriods } from '@/features/attendance';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
@@ -11,6 +10,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';

@@ -1,11 +1,11 @@
 import { getLeaveType } from '@nextbell/contract/leave';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { leaveOptionsQuery } from '../data/queries';
 import type { LeaveDraft } from '../model/draft';

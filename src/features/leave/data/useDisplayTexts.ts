@@ -1,5 +1,5 @@
 import type { LeaveRefusal } from '@nextbell/contract/leave';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { formatKind } from '../model/format';
 

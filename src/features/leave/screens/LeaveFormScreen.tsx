@@ -1,9 +1,9 @@
 import { termIdSchema } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Screen } from '@/shared/design-system/Screen';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import { useRecordEntry } from '@/shared/storage/useRecord';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useLocationPermission } from '@/shared/runtime/useLocationPermission';
 import { useRecord } from '@/shared/storage/useRecord';

@@ -1,6 +1,5 @@
 import type { Book, BookCopy } from '@nextbell/contract/libraryCatalog';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Badge } from '@/shared/design-system/Badge';
@@ -13,6 +12,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useTranslatedText, useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import { getBookQuery, getIsbnLookupQuery } from '../data/catalogQueries';

@@ -1,11 +1,11 @@
 import encodeBarcode from 'jsbarcode';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/shared/design-system/Text';
 import { RADIUS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 // Readers need dark bars on a light ground in either theme.
 const BAR_COLOR = '#000000';

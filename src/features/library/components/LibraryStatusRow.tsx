@@ -2,9 +2,9 @@ import { countDaysBetween, toSchoolDate, type CampusId, type SchoolDate } from '
 import type { LibraryAccount } from '@nextbell/contract/libraryAccount';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';

@@ -1,12 +1,12 @@
 import { getErrorCode } from '@nextbell/contract';
 import type { LibrarySystem, Refusal } from '@nextbell/contract/librarySession';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { showToast } from '@/shared/design-system/toast';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatLibraryError } from '../model/errors';
 import { WriteFailure } from './WriteFailure';
 

@@ -1,12 +1,12 @@
 import type { PastLoan } from '@nextbell/contract/libraryAccount';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { loanHistoryQuery } from '../data/accountQueries';
 import { BookRow } from './BookRow';
 import { LibraryState } from './LibraryState';

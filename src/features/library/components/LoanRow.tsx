@@ -1,6 +1,5 @@
 import type { Loan } from '@nextbell/contract/libraryAccount';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
@@ -8,6 +7,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';

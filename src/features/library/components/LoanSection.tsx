@@ -1,13 +1,13 @@
 import type { ErrorCode } from '@nextbell/contract';
 import type { Loan } from '@nextbell/contract/libraryAccount';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button, type Action } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';

@@ -1,12 +1,12 @@
 import type { ErrorCode } from '@nextbell/contract';
 import type { LibrarySystem } from '@nextbell/contract/librarySession';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
 import { Card } from '@/shared/design-system/Card';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { formatLibraryError } from '../model/errors';
 

@@ -1,7 +1,6 @@
 import { addDays, listDates, toInstant, type CampusId, type SchoolDate } from '@nextbell/contract';
 import type { Notice } from '@nextbell/contract/campusStatus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatRelativeDate, formatTimeRange, joinList, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useToday } from '@/shared/runtime/useNow';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';

@@ -1,7 +1,6 @@
 import { toSchoolDate, type CampusId } from '@nextbell/contract';
 import type { LibraryAccount } from '@nextbell/contract/libraryAccount';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
@@ -14,6 +13,7 @@ import {
   joinList,
   localizeText,
 } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { listReadyHolds, sortByDueDate } from '../model/account';

@@ -1,6 +1,5 @@
 import type { Textbook } from '@nextbell/contract/syllabus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Badge } from '@/shared/design-system/Badge';
 import { Icon } from '@/shared/design-system/Icon';
@@ -10,6 +9,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE, type Tone } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationLink } from '@/shared/navigation/link';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useToday } from '@/shared/runtime/useNow';

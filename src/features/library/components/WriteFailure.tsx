@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@nextbell/contract';
 import type { LibrarySystem, Refusal } from '@nextbell/contract/librarySession';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatLibraryError, isPasswordError } from '../model/errors';
 import { LoginBanner } from './LoginPrompt';
 

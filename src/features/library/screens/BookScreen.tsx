@@ -1,9 +1,9 @@
 import { parseIsbn } from '@nextbell/contract/isbn';
 import { bookIdSchema } from '@nextbell/contract/libraryCatalog';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookById, BookByIsbn } from '../components/BookDetails';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { accountRecord } from '@/shared/api/account';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { useRecord } from '@/shared/storage/useRecord';

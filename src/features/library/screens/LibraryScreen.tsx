@@ -1,6 +1,5 @@
 import type { LibraryAccount } from '@nextbell/contract/libraryAccount';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -10,6 +9,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';

@@ -1,12 +1,12 @@
 import { parseIsbn, type IsbnError } from '@nextbell/contract/isbn';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Scanner } from '@/features/scanner';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { TextField } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 
 export function ScanScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { SEARCH_FIELDS, type SearchField as CatalogField } from '@nextbell/contract/libraryCatalog';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
@@ -14,6 +13,7 @@ import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';

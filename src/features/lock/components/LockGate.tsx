@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Coverable, CoverContext } from '@/shared/design-system/Coverable';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Column } from '@/shared/design-system/Layout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';

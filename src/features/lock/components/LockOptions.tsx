@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { formatMinutes } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { lockSettingsRecord } from '../data/settings';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { loadPasscode, MIN_PASSCODE_LENGTH, verifyPasscode } from '../data/passcode';
 import { useAttempts } from '../data/useAttempts';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH, setPasscode } from '../data/passcode';
 import { PasscodeInput } from './PasscodeInput';

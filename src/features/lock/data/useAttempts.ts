@@ -1,7 +1,7 @@
 import { getErrorCode, type ErrorCode } from '@nextbell/contract';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { subscribeToForeground } from '@/shared/runtime/foreground';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { getWaitSeconds, MAX_FAILURE_COUNT, NO_ATTEMPTS } from '../model/attempts';

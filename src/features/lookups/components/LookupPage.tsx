@@ -1,11 +1,11 @@
 import type { LookupEntry } from '@nextbell/contract/lookups';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getClassesQuery, profileQuery } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import type { TimetableKind } from '../data/lookupQueries';

@@ -1,6 +1,5 @@
 import type { Timetable } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/features/offerings';
 import { formatSlots } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
@@ -13,6 +12,7 @@ import { Section } from '@/shared/design-system/Section';
 import { COURSE_TONES } from '@/shared/design-system/tokens';
 import { WeekGrid, type WeekGridBlock } from '@/shared/design-system/WeekGrid';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';

@@ -1,10 +1,10 @@
 import type { LostItem } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FactRows, useOpenPost } from '@/features/boards';
 import { Button } from '@/shared/design-system/Button';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 

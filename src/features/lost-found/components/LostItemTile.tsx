@@ -1,6 +1,5 @@
 import type { LostItem } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Card } from '@/shared/design-system/Card';
 import type { IconName } from '@/shared/design-system/Icon';
@@ -11,6 +10,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import type { Tone } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatRelativeDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeywordSheet } from '@/features/boards';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { lostFoundTopic } from '../data/lostFoundTopic';
 
 export function WatchListCard({

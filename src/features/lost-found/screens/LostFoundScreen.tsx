@@ -1,7 +1,6 @@
 import type { LostItem } from '@nextbell/contract/boards';
 import { chunk } from 'es-toolkit/array';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FallbackNote,
   FeedStatus,
@@ -16,6 +15,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { ListScreen } from '@/shared/design-system/ListScreen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';

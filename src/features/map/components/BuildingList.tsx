@@ -1,7 +1,6 @@
 import { toSchoolDate, type CampusId } from '@nextbell/contract';
 import { campusLayouts } from '@nextbell/contract/campus/layouts';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatTimestamp, isChineseActive, joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';

@@ -1,11 +1,11 @@
 import type { CampusId } from '@nextbell/contract';
 import { campusLayouts, type Footprint } from '@nextbell/contract/campus/layouts';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MapPolygon, MapViewProps } from '@/device/places';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCampusName } from '@/shared/schedule/format';

@@ -1,6 +1,5 @@
 import { chunk } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/shared/design-system/Banner';
 import { ChipGroup } from '@/shared/design-system/Chip';
@@ -12,6 +11,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Floor } from '../model/floors';
 import { formatFloor, type MapTarget } from '../model/target';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Layer, LayerItem } from '../model/layers';
 
 interface LayerListProps {

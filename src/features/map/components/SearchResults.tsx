@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCampusName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import { searchEntries } from '../model/entries';

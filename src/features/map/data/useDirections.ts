@@ -1,8 +1,8 @@
 import { campusLayouts } from '@nextbell/contract/campus/layouts';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '@/shared/design-system/Chip';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import { usePosition, type PositionState } from '@/shared/runtime/usePosition';
 import type { Schedule } from '@/shared/schedule/types';

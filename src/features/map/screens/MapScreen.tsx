@@ -1,6 +1,5 @@
 import type { CampusId } from '@nextbell/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { FreeRoomWarnings } from '@/features/free-rooms';
 import { useSchedule } from '@/features/schedule';
@@ -14,6 +13,7 @@ import { ScreenFrame, useContentPadding } from '@/shared/design-system/ScreenFra
 import { SearchField } from '@/shared/design-system/SearchField';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';

@@ -1,6 +1,5 @@
 import type { Post } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaveButton } from '@/features/boards';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -8,6 +7,7 @@ import { Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { SelectableRow } from '@/shared/navigation/SelectableRow';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import type { News } from '../data/useNews';

@@ -1,11 +1,11 @@
 import type { Feed, Post } from '@nextbell/contract/boards';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { COURSE_TONES } from '@/shared/design-system/tokens';
 import { formatDate, formatRelativeDate, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 
 interface PostBylineProps {

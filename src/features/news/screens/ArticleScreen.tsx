@@ -1,6 +1,5 @@
 import { webUrlSchema } from '@nextbell/contract/article';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ArticleBody,
   getArticleQuery,
@@ -14,6 +13,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

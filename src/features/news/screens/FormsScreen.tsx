@@ -1,6 +1,5 @@
 import { FORM_TOPICS, type FormPage } from '@nextbell/contract/campus/sitePages';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NoMatches } from '@/features/boards';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
@@ -8,6 +7,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';

@@ -1,6 +1,5 @@
 import type { Post } from '@nextbell/contract/boards';
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeedStatus, KeywordAlertsButton, NoMatches } from '@/features/boards';
 import { Button } from '@/shared/design-system/Button';
 import { ChipGroup } from '@/shared/design-system/Chip';
@@ -13,9 +12,9 @@ import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { SearchFields } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
@@ -107,13 +106,13 @@ export function NewsScreen(): ReactNode {
       title={t('news.title')}
       isRefreshable
       actions={
-        <Deferred>
+        <>
           <Button variant="link" label={t('news.forms.title')} onPress={() => navigate('forms')} />
           <KeywordAlertsButton
             record={newsTopic.keywordsRecord}
             placeholder={t('news.keywordExample')}
           />
-        </Deferred>
+        </>
       }
       header={
         <>

@@ -1,9 +1,9 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery, MAX_STATUS_AGE_MS } from '@/features/campus-status';
 import { ListRow, type ListRowProps } from '@/shared/design-system/ListRow';
 import { formatInterval, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Schedule } from '@/shared/schedule/types';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Catalog } from '../model/catalog';
 
 export function CatalogProgress({ catalog }: { catalog: Catalog }): ReactNode {

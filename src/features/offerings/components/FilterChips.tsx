@@ -1,10 +1,10 @@
 import { CAMPUS_IDS } from '@nextbell/contract';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/shared/design-system/Chip';
 import { ChoiceChip } from '@/shared/design-system/ChoiceChip';
 import { listWeekdays } from '@/shared/design-system/weekGridLayout';
 import { formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCampusName } from '@/shared/schedule/format';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';

@@ -1,9 +1,9 @@
 import { countSeatsLeft, type Offering } from '@nextbell/contract/offerings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Row } from '@/shared/design-system/Layout';
 import { isChineseActive } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const CATEGORY_TONES = { required: 'green', elective: 'blue', genEd: 'purple' } as const;
 const FEW_SEATS_THRESHOLD = 5;

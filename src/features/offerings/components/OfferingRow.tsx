@@ -1,6 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatSlots } from '@/features/schedule';
 import { Banner } from '@/shared/design-system/Banner';
 import { Icon } from '@/shared/design-system/Icon';
@@ -10,6 +9,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { Draggable } from '@/shared/drag-drop/Draggable';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatSlots } from '@/features/schedule';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
@@ -10,6 +9,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useCopyText } from '../data/useCopyText';

@@ -1,8 +1,8 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildPlanBlocks, type Plan, type PlannedCourse } from '@/features/trial';
 import { WeekGrid } from '@/shared/design-system/WeekGrid';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getBellTimes } from '@/shared/schedule/meetings';
 

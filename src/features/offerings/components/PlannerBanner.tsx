@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Planner } from '../data/usePlanner';
 
 /** Explains why the plan on screen may be incomplete or out of date. */

@@ -1,11 +1,11 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { saveTrialCourse } from '@/features/trial';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { DropTarget } from '@/shared/drag-drop/DropTarget';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Planner } from '../data/usePlanner';
 import { PlanGrid } from './PlanGrid';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 export function useCopyText(): (text: string) => void {

@@ -1,10 +1,10 @@
 import { termIdSchema } from '@nextbell/contract';
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { useSchedule } from '@/features/schedule';
 import type { ChoiceProps } from '@/shared/design-system/Chip';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { getNextTermId } from '@/shared/schedule/calendar';

@@ -1,5 +1,4 @@
 import type { Offering } from '@nextbell/contract/offerings';
-import { useTranslation } from 'react-i18next';
 import { formatSlots } from '@/features/schedule';
 import {
   findAlternativeSection,
@@ -9,6 +8,7 @@ import {
   type Plan,
 } from '@/features/trial';
 import { runAction, showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Catalog } from '../model/catalog';
 

@@ -1,6 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { sortBy } from '@/shared/collections';
 import { Button } from '@/shared/design-system/Button';
@@ -14,6 +13,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NearestLimitCard } from '@/features/attendance';
 import {
   GradeSummaryCard,
@@ -18,6 +17,7 @@ import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { TabHeader } from '@/shared/design-system/TabHeader';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationTiles } from '@/shared/navigation/DestinationTiles';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';

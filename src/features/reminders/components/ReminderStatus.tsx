@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -10,6 +9,7 @@ import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { formatDateTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { getReminderStore, requestNotificationPermission } from '../data/syncReminders';

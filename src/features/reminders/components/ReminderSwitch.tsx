@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { formatDateTime } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import type { ReminderType } from '@/shared/schedule/reminder';

@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
 import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { CARD_SIZE } from '../cards/canvas';
 import { CardCanvas } from '../cards/CardCanvas';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Card, RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import type { Schedule } from '@/shared/schedule/types';

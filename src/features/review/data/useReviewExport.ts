@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { SharedFile } from '@/device/sharing';
 import { showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { createSerialQueue } from '@/shared/runtime/serialQueue';
 import type { ReviewCard } from '../model/types';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TimetableStatus, useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useToday } from '@/shared/runtime/useNow';
 import { useTermParam } from '@/shared/schedule/useTermParam';

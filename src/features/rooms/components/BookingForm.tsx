@@ -7,7 +7,6 @@ import {
   type Interval,
 } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -19,6 +18,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDuration, formatTimeRange, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import { listActiveMeetingsOn } from '@/shared/schedule/meetings';
 import { findViolation, type RoomDay } from '../model/bookingRules';

@@ -1,13 +1,13 @@
 import { toClockTime, toSchoolDate, type Instant } from '@nextbell/contract';
 import type { Booking } from '@nextbell/contract/roomBooking';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LibraryState, LibraryWriteSheet, useLibraryCalendar } from '@/features/library';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { RowGroup } from '@/shared/design-system/Card';
 import { CheckRow } from '@/shared/design-system/ToggleRows';
 import { formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { extendBooking } from '../data/bookingActions';

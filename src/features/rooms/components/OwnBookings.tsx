@@ -1,7 +1,6 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { Booking } from '@nextbell/contract/roomBooking';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LibraryWriteSheet } from '@/features/library';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
@@ -16,6 +15,7 @@ import {
   formatTimeRange,
   joinDetails,
 } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { cancelBooking } from '../data/bookingActions';

@@ -1,12 +1,12 @@
 import { toClockTime, type Interval } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { listAvailableIntervals, type RoomDay } from '../model/bookingRules';
 import { TimelineTrack } from './TimelineTrack';
 

@@ -1,6 +1,5 @@
 import { HOUR_MS, toClockTime, type Interval } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatTimeRange, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Meeting } from '@/shared/schedule/types';

@@ -10,13 +10,13 @@ import {
 } from '@nextbell/contract';
 import type { StudyRoom } from '@nextbell/contract/roomBooking';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getLibraryDay, LibraryState, useLibraryCalendar } from '@/features/library';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';

@@ -1,12 +1,12 @@
 import type { Timetable } from '@nextbell/contract';
 import type { Unit } from '@nextbell/contract/classes';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { ChipGroup } from '@/shared/design-system/Chip';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { isChineseActive } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import {
   getClassesQuery,

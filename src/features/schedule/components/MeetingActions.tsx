@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { setMembership } from '@/shared/collections';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { ExtraMeeting, Meeting, Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';

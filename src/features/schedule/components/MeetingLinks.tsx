@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/shared/design-system/Button';
 import { Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationLink } from '@/shared/navigation/link';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { Meeting } from '@/shared/schedule/types';

@@ -1,6 +1,5 @@
 import { toClockTime } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
@@ -8,6 +7,7 @@ import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
 

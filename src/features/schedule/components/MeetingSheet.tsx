@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { showToast } from '@/shared/design-system/toast';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Meeting } from '@/shared/schedule/types';

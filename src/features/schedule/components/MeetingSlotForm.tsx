@@ -3,7 +3,6 @@ import { periodSchema, schoolDateSchema } from '@nextbell/contract';
 import { parseRoom } from '@nextbell/contract/campus/room';
 import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -13,6 +12,7 @@ import { FormTextField, translateFieldError } from '@/shared/design-system/FormT
 import { FieldError } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
 import type { MeetingSlot } from '../data/meetingChanges';

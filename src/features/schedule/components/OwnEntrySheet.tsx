@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/shared/design-system/Sheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { OwnEntryForm } from './OwnEntryForm';
 
 interface OwnEntrySheetProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { QueryBanner, QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useToday } from '@/shared/runtime/useNow';

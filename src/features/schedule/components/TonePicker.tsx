@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/shared/design-system/Icon';
 import { Row } from '@/shared/design-system/Layout';
@@ -11,6 +10,7 @@ import {
   type CourseTone,
 } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface TonePickerProps {
   value: CourseTone;

@@ -1,6 +1,5 @@
 import type { Course } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Button } from '@/shared/design-system/Button';
@@ -10,6 +9,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { formatCourseLoad } from '@/shared/schedule/format';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
 import { DraggableDestination } from '@/shared/navigation/DraggableDestination';
 import { useNavigate } from '@/shared/navigation/useNavigate';

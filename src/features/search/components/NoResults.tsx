@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 export function NoResults(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';

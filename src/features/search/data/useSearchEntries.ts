@@ -1,12 +1,12 @@
 import { type Post } from '@nextbell/contract/boards';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listUniquePosts, useSavedPosts, type Topic } from '@/features/boards';
 import { facultyTopic } from '@/features/department';
 import { eventsTopic } from '@/features/events';
 import { ownPlacesRecord } from '@/features/food';
 import { useCachedTranscript } from '@/features/grades';
 import { newsTopic } from '@/features/news';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';

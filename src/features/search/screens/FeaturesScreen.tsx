@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { filterByQuery } from '@/shared/search';
 import { FeatureRows } from '../components/FeatureRows';

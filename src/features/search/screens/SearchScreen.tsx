@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Screen } from '@/shared/design-system/Screen';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { SearchResults } from '../components/SearchResults';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { IconTile } from '@/shared/design-system/IconTile';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRecord } from '@/shared/storage/useRecord';

@@ -5,7 +5,6 @@ import {
   type FitnessTest,
 } from '@nextbell/contract/campus/fitnessNorms';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -16,6 +15,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordEntry } from '@/shared/storage/useRecord';

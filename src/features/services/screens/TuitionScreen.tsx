@@ -1,6 +1,5 @@
 import type { TuitionRate } from '@nextbell/contract/campus/places';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/shared/design-system/Chip';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { GradientCard } from '@/shared/design-system/GradientCard';
@@ -13,6 +12,7 @@ import { TextField } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordEntry } from '@/shared/storage/useRecord';

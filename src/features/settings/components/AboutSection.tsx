@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { APP_ICONS, type AppIconName } from '@/device/personal';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -7,6 +6,7 @@ import { Icon } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
 import { runAction } from '@/shared/design-system/toast';
 import { APP_ICON_GRADIENTS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { SwatchGroup } from './SwatchGroup';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
 import { runAction, showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { listSyncedItems, SYNCED_COLLECTIONS } from '@/shared/sync';
 import { deleteCloudData } from '@/shared/sync/syncService';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FirstWeekdayRow } from '@/features/timetable';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { useLanguageChoice } from '@/shared/i18n/useLanguageChoice';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { APPEARANCES, preferencesRecord } from '@/shared/preferences';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { localDataSource } from '@/features/contributions';
 import { useSchedule } from '@/features/schedule';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { FieldError } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { LocalData } from '@/shared/schedule/contribution';
 import { useItems } from '@/shared/schedule/useItems';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { profileQuery } from '@/features/schedule';
 import { accountRecord } from '@/shared/api/account';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -8,6 +7,7 @@ import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 

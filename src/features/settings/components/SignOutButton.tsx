@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { signOut } from '@/features/auth';
 import { Button } from '@/shared/design-system/Button';
 import { ConfirmSheet } from '@/shared/design-system/ConfirmSheet';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { LocalDataWarning } from './LocalDataWarning';
 

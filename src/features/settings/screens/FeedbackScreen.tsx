@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { Card } from '@/shared/design-system/Card';
@@ -11,6 +10,7 @@ import { Section } from '@/shared/design-system/Section';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordEntry } from '@/shared/storage/useRecord';
 import config from '../config.json';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PermissionState } from '@/device/personal';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { runAction } from '@/shared/design-system/toast';
 import type { Tone } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import {
   PERMISSION_IDS,

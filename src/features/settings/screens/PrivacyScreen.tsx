@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PasswordUseSheet } from '@/features/auth';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DeleteCloudDataButton } from '../components/DeleteCloudDataButton';
 
 const TOPICS = [

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SyncSection } from '@/features/sync';
 import { TranslationSettings } from '@/features/translation';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { AboutSection } from '../components/AboutSection';

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/shared/design-system/Icon';
 import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { runAction } from '@/shared/design-system/toast';
 import { THEME_COLORS, THEME_GRADIENTS } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { preferencesRecord } from '@/shared/preferences';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { AppIconPicker } from '../components/AppIconPicker';
@@ -37,7 +38,9 @@ export function ThemeScreen(): ReactNode {
         }
         onChange={themeColor => runAction(records.patch(preferencesRecord, { themeColor }))}
       />
-      <AppIconPicker />
+      <Deferred>
+        <AppIconPicker />
+      </Deferred>
     </Screen>
   );
 }

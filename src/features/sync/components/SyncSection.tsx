@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { formatTimestamp, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { useUnsentChanges } from '@/shared/sync/outbox';
 import { useSyncStatus } from '../data/useSyncStatus';

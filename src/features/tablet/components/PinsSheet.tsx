@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { CheckRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
 import { PINNABLE_IDS } from '@/shared/navigation/pinnableIds';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

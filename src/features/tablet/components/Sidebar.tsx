@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Text } from '@/shared/design-system/Text';
@@ -7,6 +6,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { DropTarget } from '@/shared/drag-drop/DropTarget';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, TAB_IDS, type DestinationId } from '@/shared/navigation/destinations';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { setPinned, usePinIds } from '../data/pins';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CommandMenu, KeyCommand } from '@/device/keyboard';
 import { refreshActiveQueries } from '@/shared/api/queryClient';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, TAB_IDS, type DestinationId } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

@@ -1,8 +1,8 @@
 import type { Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import type { ScheduledCourse } from '@/shared/schedule/types';
 import { taskCollection, useSyncedActions, useSyncedItem } from '@/shared/sync';

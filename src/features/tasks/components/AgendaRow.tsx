@@ -1,6 +1,5 @@
 import { countDaysBetween, toClockTime, toSchoolDate, type Instant } from '@nextbell/contract';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   formatExamOrigin,
@@ -19,6 +18,7 @@ import { runAction } from '@/shared/design-system/toast';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { Draggable } from '@/shared/drag-drop/Draggable';
 import { formatDateTime, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';

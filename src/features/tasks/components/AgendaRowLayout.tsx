@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { SwipeableRow, type SwipeAction } from '@/shared/design-system/SwipeableRow';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 interface AgendaRowLayoutProps {
   leading: ReactNode;

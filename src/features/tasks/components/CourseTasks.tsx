@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUpcomingExams } from '@/features/exams';
 import { useSchedule } from '@/features/schedule';
 import { SyncBanner } from '@/features/sync';
@@ -8,6 +7,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useNow } from '@/shared/runtime/useNow';
 import type { ScheduledCourse } from '@/shared/schedule/types';

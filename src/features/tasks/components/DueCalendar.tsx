@@ -1,7 +1,6 @@
 import { addDays, getWeekday, listDates, toSchoolDate, type SchoolDate } from '@nextbell/contract';
 import { chunk, countBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { formatDate, formatDateRange, formatWeekday, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { getWeekRange } from '@/shared/schedule/calendar';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';

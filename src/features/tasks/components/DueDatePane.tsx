@@ -1,11 +1,11 @@
 import type { SchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { DropTarget } from '@/shared/drag-drop/DropTarget';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { moveTask, useOpenTasks } from '../data/tasks';
 import { DueCalendar } from './DueCalendar';

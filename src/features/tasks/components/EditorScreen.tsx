@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmission } from '@/shared/api/useSubmission';
@@ -11,6 +10,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { ScreenFrame } from '@/shared/design-system/ScreenFrame';
 import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
 
 interface EditorAction {

@@ -2,7 +2,6 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { toClockTime, toInstant, toSchoolDate } from '@nextbell/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Chip } from '@/shared/design-system/Chip';
@@ -11,6 +10,8 @@ import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { FieldError } from '@/shared/design-system/TextField';
+import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { changeSyncedItem, createItemId, taskCollection, type Task } from '@/shared/sync';
@@ -103,38 +104,40 @@ export function TaskForm({ task, defaultCourseId }: TaskFormProps): ReactNode {
         returnKeyType="done"
       />
       <CourseChoiceRow courseId={courseId} onChange={changeCourse} />
-      <Section title={t('tasks.form.due')}>
-        <Row wraps role="radiogroup" aria-label={t('tasks.form.due')} style={{ rowGap: 0 }}>
-          {dueChoices.map(choice => (
-            <Chip
-              key={choice.id}
-              role="radio"
-              label={t(`tasks.dueChoice.${choice.id}`)}
-              isSelected={choice.id === selectedChoiceId}
-              onPress={() => setDue(choice.due)}
+      <Deferred>
+        <Section title={t('tasks.form.due')}>
+          <Row wraps role="radiogroup" aria-label={t('tasks.form.due')} style={{ rowGap: 0 }}>
+            {dueChoices.map(choice => (
+              <Chip
+                key={choice.id}
+                role="radio"
+                label={t(`tasks.dueChoice.${choice.id}`)}
+                isSelected={choice.id === selectedChoiceId}
+                onPress={() => setDue(choice.due)}
+              />
+            ))}
+          </Row>
+          <RowGroup>
+            <DateRow
+              label={t('tasks.form.date')}
+              date={date}
+              onChange={value => setValue('date', value, SET_VALUE_OPTIONS)}
             />
-          ))}
-        </Row>
-        <RowGroup>
-          <DateRow
-            label={t('tasks.form.date')}
-            date={date}
-            onChange={value => setValue('date', value, SET_VALUE_OPTIONS)}
-          />
-          <DateTimeRow
-            mode="time"
-            label={t('tasks.form.time')}
-            value={time}
-            onChange={value => setValue('time', value, SET_VALUE_OPTIONS)}
-          />
-        </RowGroup>
-        <FieldError message={formState.errors.date && t('tasks.form.dateOutOfRange')} />
-      </Section>
-      <ReminderField
-        due={due}
-        choice={reminders}
-        onChange={value => setValue('reminders', value, SET_VALUE_OPTIONS)}
-      />
+            <DateTimeRow
+              mode="time"
+              label={t('tasks.form.time')}
+              value={time}
+              onChange={value => setValue('time', value, SET_VALUE_OPTIONS)}
+            />
+          </RowGroup>
+          <FieldError message={formState.errors.date && t('tasks.form.dateOutOfRange')} />
+        </Section>
+        <ReminderField
+          due={due}
+          choice={reminders}
+          onChange={value => setValue('reminders', value, SET_VALUE_OPTIONS)}
+        />
+      </Deferred>
     </EditorScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { taskCollection, taskSchema, useSyncedItems } from '@/shared/sync';
 import { EditorLoader } from '../components/EditorLoader';

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { refreshSyllabuses, useUpcomingExams } from '@/features/exams';
 import { useSchedule } from '@/features/schedule';
@@ -12,6 +11,7 @@ import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { TabHeader } from '@/shared/design-system/TabHeader';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { destinations } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';

@@ -1,9 +1,9 @@
 import { HOUR_MS, toClockTime } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useTimerClock } from '../data/useTimerClock';
 import { formatSubject } from '../model/presentation';
 import { getElapsedMs, getEndTime, getTimerStatus, type Timer } from '../model/timer';

@@ -1,12 +1,12 @@
 import { toDayInterval, type SchoolDate } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '@/shared/design-system/ChoiceSheet';
 import { Row } from '@/shared/design-system/Layout';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { StatCard } from '@/shared/design-system/StatCard';
 import { runAction } from '@/shared/design-system/toast';
 import { formatMinutes } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { timerSettingsRecord } from '../data/records';

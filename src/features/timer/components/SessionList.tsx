@@ -1,6 +1,5 @@
 import type { SchoolDate } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
@@ -8,6 +7,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { formatDateTime, formatMinutes, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { removeMember, setMember } from '@/shared/storage/mapMembers';
 import { studySessionsRecord } from '../data/records';

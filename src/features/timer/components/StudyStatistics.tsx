@@ -1,12 +1,12 @@
 import { addDays, areOverlapping, MINUTE_MS, toDayInterval } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { formatDateRange, formatMinutes } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { getWeekRange } from '@/shared/schedule/calendar';
 import { useRecords } from '@/shared/storage/useRecord';

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/design-system/Button';
 import { Column } from '@/shared/design-system/Layout';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { formatDuration, formatMinutes } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { timerRecord, timerSettingsRecord } from '../data/records';

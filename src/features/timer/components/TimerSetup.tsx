@@ -1,6 +1,5 @@
 import { MINUTE_MS, toClockTime } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { useOpenTasks } from '@/features/tasks';
 import { Button } from '@/shared/design-system/Button';
@@ -11,6 +10,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Segments } from '@/shared/design-system/Segments';
 import { runAction } from '@/shared/design-system/toast';
 import { formatMinutes } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';

@@ -1,11 +1,11 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatSlots, OwnEntrySheet } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import type { IconName } from '@/shared/design-system/Icon';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseLoad, formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';

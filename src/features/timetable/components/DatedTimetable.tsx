@@ -1,8 +1,8 @@
 import { isDateInRange, listDates, type SchoolDate, type Term } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SwipePager } from '@/shared/design-system/SwipePager';
 import { formatDate, formatDateRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { areRangesOverlapping } from '@/shared/schedule/calendar';
 import type { Schedule } from '@/shared/schedule/types';
 import type { ViewMode } from '../data/viewSettings';

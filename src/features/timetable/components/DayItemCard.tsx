@@ -1,6 +1,5 @@
 import { isInInterval, toClockTime, type Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -9,6 +8,7 @@ import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, type Tone } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDuration, joinDetails, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName, formatPeriods, formatVenue } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import type { DayPlanItem } from '../model/dayPlan';

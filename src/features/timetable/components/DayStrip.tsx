@@ -1,6 +1,5 @@
 import type { SchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
@@ -8,6 +7,7 @@ import { createStyles, resolveColor, useTheme } from '@/shared/design-system/the
 import { RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DayPlan } from '../model/dayPlan';
 
 const MAX_DOT_COUNT = 4;

@@ -1,6 +1,5 @@
 import { MINUTE_MS, toClockTime, toSchoolDate, type Instant } from '@nextbell/contract';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -9,6 +8,7 @@ import { Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Schedule } from '@/shared/schedule/types';
 import type { DayPlan, DayPlanItem } from '../model/dayPlan';

@@ -1,11 +1,11 @@
 import type { Term } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Button } from '@/shared/design-system/Button';
 import { Column } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { showToast } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { syncDeviceCalendar } from '../data/syncDeviceCalendar';
 import { buildIcsText, type ExportEvent } from '../model/exportEvents';

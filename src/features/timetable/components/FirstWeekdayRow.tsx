@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/shared/design-system/ChoiceSheet';
 import { runAction } from '@/shared/design-system/toast';
 import { formatWeekday } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';
 import { useRecord } from '@/shared/storage/useRecord';

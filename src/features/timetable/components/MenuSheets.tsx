@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OwnEntrySheet } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { destinations, type DestinationId } from '@/shared/navigation/destinations';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';

@@ -1,9 +1,9 @@
 import { isDateInRange, type DateRange, type SchoolDate, type Term } from '@nextbell/contract';
 import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
 import { formatDate, formatWeekday, joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DayPlan } from '../model/dayPlan';
 
 interface PageBannersProps {

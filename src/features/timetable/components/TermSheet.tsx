@@ -1,6 +1,5 @@
 import type { Term } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { termsQuery } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -13,6 +12,7 @@ import { CheckRow } from '@/shared/design-system/ToggleRows';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useToday } from '@/shared/runtime/useNow';
 import { getCurrentTermId, getTermWeekRange, getWeekNumber } from '@/shared/schedule/calendar';
 import type { Schedule } from '@/shared/schedule/types';

@@ -1,5 +1,4 @@
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/shared/design-system/Icon';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -8,6 +7,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Schedule } from '@/shared/schedule/types';
 import type { Selection } from '../data/useSelection';
 import { OptionsSheet, ShareSheet } from './MenuSheets';

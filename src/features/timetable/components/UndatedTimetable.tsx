@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/shared/design-system/Banner';
 import { WeekGrid } from '@/shared/design-system/WeekGrid';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { getBellTimes } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';

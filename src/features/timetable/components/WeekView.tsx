@@ -1,11 +1,11 @@
 import { getWeekday, toClockTime, type BellTimes, type SchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '@/shared/design-system/theme';
 import { WeekGrid, type WeekGridBlock, type WeekGridDay } from '@/shared/design-system/WeekGrid';
 import { formatDate, formatTimeRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import { formatCourseName, formatRoomLabels } from '@/shared/schedule/format';
 import { getBellTimes } from '@/shared/schedule/meetings';

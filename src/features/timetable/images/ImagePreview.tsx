@@ -1,5 +1,4 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '@/shared/design-system/theme';
 import {
@@ -8,6 +7,7 @@ import {
   RADIUS,
   RAISED_SHADOW,
 } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { ImageSize } from './parts';
 
 /** The same for every style, so that the controls below stay in position. */

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { SharedFile } from '@/device/sharing';
 import { TimetableStatus, useSchedule } from '@/features/schedule';
@@ -18,6 +17,7 @@ import {
   listVisibleWeekdays,
 } from '@/shared/design-system/weekGridLayout';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import { setMembership } from '@/shared/collections';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { updateCardList, useCardList, type CardOrder } from '@/shared/sync';
 import { moveCard, type CardId } from '../model/cardLayout';

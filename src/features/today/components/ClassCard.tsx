@@ -1,6 +1,5 @@
 import { HOUR_MS, type Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
@@ -11,6 +10,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDuration, formatTimeRange, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@nextbell/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GapSheet, useGapSuggestions, type GapProps } from '@/features/free-rooms';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
@@ -8,6 +7,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDuration, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useClockSelector } from '@/shared/runtime/useNow';
 import { NoteRow } from './NoteRow';
 

@@ -1,7 +1,6 @@
 import { countDaysBetween, toClockTime, toDayInterval, type SchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MeetingRow } from '@/features/schedule';
 import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -11,6 +10,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { formatDate, formatTimestamp, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import type { Closure } from '@/shared/schedule/closures';
 import type { Meeting, Schedule } from '@/shared/schedule/types';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AbsenceBadge } from '@/features/attendance';
 import { Badge } from '@/shared/design-system/Badge';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column } from '@/shared/design-system/Layout';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DayListItem } from '../model/dayList';
 
 export function MeetingMarker({

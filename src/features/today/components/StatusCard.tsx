@@ -1,7 +1,7 @@
 import { toSchoolDate } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
 import { getDayStatus } from '../model/dayStatus';

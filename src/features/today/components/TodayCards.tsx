@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { ReminderPrompt } from '@/features/reminders';
 import { getTimetableQuery } from '@/features/schedule';
 import { findDepartureMeeting } from '@/features/transit';
@@ -8,6 +7,7 @@ import { Banner } from '@/shared/design-system/Banner';
 import { Button } from '@/shared/design-system/Button';
 import { FadeIn } from '@/shared/design-system/FadeIn';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useClockSelector } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';

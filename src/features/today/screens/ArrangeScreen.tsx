@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
 import { Button } from '@/shared/design-system/Button';
 import { Screen } from '@/shared/design-system/Screen';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { EMPTY_CARD_ORDER, updateCardList, useCardList, type CardOrder } from '@/shared/sync';

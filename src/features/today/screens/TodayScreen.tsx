@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MeetingSheet, useSchedule } from '@/features/schedule';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -8,6 +7,7 @@ import { TabHeader } from '@/shared/design-system/TabHeader';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { usePreloadedTab } from '@/shared/navigation/usePreloadedTab';
 import { Deferred } from '@/shared/runtime/Deferred';

@@ -1,12 +1,12 @@
 import type { CampusId } from '@nextbell/contract';
 import type { Transit } from '@nextbell/contract/transit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { usePinnedRouteIds } from '../data/pins';

@@ -1,6 +1,5 @@
 import { toClockTime, toSchoolDate, type CampusId } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/shared/design-system/Badge';
 import { Button } from '@/shared/design-system/Button';
 import { Card } from '@/shared/design-system/Card';
@@ -9,6 +8,7 @@ import { Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { formatWeekday, joinList } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useNow } from '@/shared/runtime/useNow';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';

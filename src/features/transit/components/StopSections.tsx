@@ -1,9 +1,9 @@
 import { uniqBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sortBy } from '@/shared/collections';
 import { Section } from '@/shared/design-system/Section';
 import { localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
 import { listTransitOptions } from '../model/options';

@@ -1,9 +1,9 @@
 import type { Instant } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -8,6 +7,7 @@ import { Column } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { BestOptionCard } from '../components/BestOptionCard';

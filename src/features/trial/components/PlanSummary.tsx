@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '@/shared/design-system/Layout';
 import { StatCard } from '@/shared/design-system/StatCard';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { listClashingCourses } from '@/shared/schedule/clashes';
 import { sumCredits } from '@/shared/schedule/credits';
 import type { Plan } from '../model/plan';

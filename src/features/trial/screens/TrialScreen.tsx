@@ -1,6 +1,5 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   OfferingRow,
   OfferingSheet,
@@ -13,6 +12,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { Segments } from '@/shared/design-system/Segments';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';

@@ -1,7 +1,6 @@
 import { toClockTime } from '@nextbell/contract';
 import type { AirQuality } from '@nextbell/contract/weather';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/shared/design-system/Badge';
 import { Card } from '@/shared/design-system/Card';
@@ -11,6 +10,7 @@ import { Text } from '@/shared/design-system/Text';
 import { useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { AQI_BANDS, getAqiBand } from '../model/presentation';
 
 function AirQualityReading({

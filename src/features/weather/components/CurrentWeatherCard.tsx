@@ -1,12 +1,12 @@
 import { toClockTime } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { GradientStats } from '@/shared/design-system/GradientStats';
 import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { CurrentWeather } from '../model/forecast';
 import { formatCelsius, formatPercent, getConditionIcon } from '../model/presentation';
 

@@ -1,12 +1,12 @@
 import type { SchoolDate } from '@nextbell/contract';
 import type { Forecast } from '@nextbell/contract/weather';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { formatRelativeDate, joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { listDayForecasts } from '../model/forecast';
 import { formatCelsius, getConditionIcon } from '../model/presentation';
 

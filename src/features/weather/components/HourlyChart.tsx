@@ -1,7 +1,6 @@
 import { HOUR_MS, toClockTime, type Instant } from '@nextbell/contract';
 import type { Forecast } from '@nextbell/contract/weather';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 import { RowGroup } from '@/shared/design-system/Card';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Section } from '@/shared/design-system/Section';
 import { Text } from '@/shared/design-system/Text';
 import { useTheme } from '@/shared/design-system/theme';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { getForecastPoint } from '../model/forecast';
 import { formatCelsius, formatPercent, getConditionIcon } from '../model/presentation';
 import { isRainLikely } from '../model/trips';

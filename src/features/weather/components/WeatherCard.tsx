@@ -1,7 +1,6 @@
 import { MINUTE_MS, toClockTime, toSchoolDate } from '@nextbell/contract';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { commuteRecord } from '@/features/commute';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -14,6 +13,7 @@ import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { useClockSelector } from '@/shared/runtime/useNow';
 import { getCurrentCampusId } from '@/shared/schedule/meetings';

@@ -1,7 +1,6 @@
 import { HOUR_MS, toSchoolDate, type CampusId } from '@nextbell/contract';
 import type { Weather } from '@nextbell/contract/weather';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusStatusQuery } from '@/features/campus-status';
 import { useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';

@@ -1,6 +1,5 @@
 import { areOverlapping, MINUTE_MS } from '@nextbell/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Footnote } from '@/shared/design-system/Footnote';
@@ -9,6 +8,7 @@ import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { formatDuration } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { NotificationSettingsBanner } from '@/shared/runtime/NotificationSettingsBanner';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useAreNotificationsDenied } from '@/shared/runtime/useAreNotificationsDenied';

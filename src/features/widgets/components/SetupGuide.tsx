@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const IOS_TOPICS = [
   { id: 'homeScreen', hint: 'homeScreenIos', icon: 'apps-outline', tone: 'teal' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Screen } from '@/shared/design-system/Screen';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { CountdownSection } from '../components/CountdownSection';
 import { SetupGuide } from '../components/SetupGuide';

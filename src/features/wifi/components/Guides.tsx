@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -9,6 +8,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 const CERTIFICATE_STEP = Platform.OS === 'android' ? 'certificateAndroid' : 'certificateIos';
 

@@ -1,6 +1,5 @@
 import type { EnterpriseNetwork } from '@nextbell/contract/campus/places';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { WifiSetupResult } from '@/device/places';
 import { accountRecord } from '@/shared/api/account';
 import { loadCredentials } from '@/shared/api/credentials';
@@ -13,6 +12,7 @@ import { Icon } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { buildUsername, buildWifiProfile } from '../model/wifiProfile';

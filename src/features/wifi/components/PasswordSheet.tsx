@@ -1,13 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '@/shared/design-system/Button';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { PasswordField } from '@/shared/design-system/PasswordField';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { runAction } from '@/shared/design-system/toast';
+import { useTranslation } from '@/shared/i18n/useTranslation';
 
 /** The limit of `NEHotspotEAPSettings.password`. */
 const MAX_PASSWORD_LENGTH = 64;
