@@ -1,5 +1,6 @@
 import { memo, useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import { useStagedItems } from '../runtime/useStagedItems';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -8,6 +9,8 @@ import { Touchable } from './Touchable';
 
 /** Fits the narrowest phone. */
 const ALWAYS_VISIBLE_WIDTH = 300;
+/** About as many chips as fit across a phone. */
+const FIRST_FRAME_CHIP_COUNT = 5;
 
 interface ChipProps {
   label: string;
@@ -91,6 +94,7 @@ export function ChipGroup<Value>({
 }: ChoiceProps<Value>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [initialIndex] = useState(() => options.findIndex(option => option.value === value));
+  const stagedOptions = useStagedItems(options, Math.max(initialIndex, 0) + FIRST_FRAME_CHIP_COUNT);
   // A tapped chip is visible, but the initial one can lie beyond the edge of the screen.
   const revealChip = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const x = layout.x + layout.width - ALWAYS_VISIBLE_WIDTH;
@@ -99,7 +103,7 @@ export function ChipGroup<Value>({
 
   return (
     <ChipRow ref={scrollRef} role="radiogroup" aria-label={label}>
-      {options.map((option, index) => (
+      {stagedOptions.map((option, index) => (
         <MemoizedRadioChip
           key={String(option.value)}
           label={option.label}

@@ -4,6 +4,8 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 
@@ -16,11 +18,12 @@ interface CourseListSectionProps {
 /** Links to each course's screen. Renders nothing if `courses` is empty. */
 export function CourseListSection({ title, schedule, courses }: CourseListSectionProps): ReactNode {
   const navigate = useNavigate();
+  const stagedCourses = useStagedItems(courses, FIRST_FRAME_ROW_COUNT);
   if (courses.length === 0) return null;
   return (
     <Section title={title}>
       <RowGroup>
-        {courses.map(course => (
+        {stagedCourses.map(course => (
           <ListRow
             key={course.id}
             icon="book-outline"

@@ -62,7 +62,7 @@ export interface TermWeek extends DeadlineWeek {
 }
 
 /** The items that have a date, in time order. */
-export function listDeadlines(items: DatedItem[]): Deadline[] {
+export function listDeadlines(items: readonly DatedItem[]): Deadline[] {
   const deadlines = uniqBy(items, ({ id }) => id).flatMap(item => {
     const { interval } = item;
     if (!interval) return [];

@@ -16,7 +16,7 @@ function isCurrent({ interval, leadDays }: DatedItem, now: Instant): boolean {
 
 /** Closures first, then whatever starts soonest. */
 export function selectHighlights(
-  items: DatedItem[],
+  items: readonly DatedItem[],
   dismissedIds: string[],
   now: Instant,
 ): DatedItem[] {

@@ -11,7 +11,7 @@ export interface PlanData {
   commute: Commute;
   forecasts: Weather['forecasts'];
   datedItems: DatedItem[];
-  featureReminders: Reminder[];
+  featureReminders: readonly Reminder[];
   /** Times during which class reminders are paused. */
-  pauses: Interval[];
+  pauses: readonly Interval[];
 }

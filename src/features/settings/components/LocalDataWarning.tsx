@@ -12,7 +12,7 @@ import { useItems } from '@/shared/schedule/useItems';
 import { useUnsentChanges } from '@/shared/sync/outbox';
 import { exportLocalData } from '../data/exportLocalData';
 
-function useLocalData(): LocalData[] {
+function useLocalData(): readonly LocalData[] {
   const { t } = useTranslation();
   const entries = useItems(localDataSource, useSchedule());
   const changes = useUnsentChanges();

@@ -14,7 +14,10 @@ function getMimeType(mediaId: string): string {
 }
 
 /** Shares one JSON file with every entry's value, and the files that the entries refer to. */
-export async function exportLocalData({ device }: Runtime, entries: LocalData[]): Promise<void> {
+export async function exportLocalData(
+  { device }: Runtime,
+  entries: readonly LocalData[],
+): Promise<void> {
   const now = device.clock.getNow();
   const data = Object.fromEntries(entries.map(({ key, value }) => [key, value]));
   const files: SharedFile[] = [
