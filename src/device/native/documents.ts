@@ -15,6 +15,7 @@ import {
   type DocumentServices,
   type PdfService,
 } from '../documents';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 /** iOS only. Android takes its margins from the page's `@page` rule. */
 const PAGE_PADDING_POINTS = 36;
@@ -57,7 +58,8 @@ const pdf: PdfService = {
         destination: 'cachesDirectory',
       });
       if (copy.status === 'error') throw new AppError('storage-failed', copy.copyError);
-      return { uri: copy.localUri, name: file.name ?? '', byteCount: file.size };
+      const uri = await moveToTemporaryDirectory(copy.localUri, 'pdf');
+      return { uri, name: file.name ?? '', byteCount: file.size };
     } catch (error) {
       if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) return 'cancelled';
       throw error;

@@ -15,7 +15,9 @@ import {
   type PhotoService,
   type ScaledPhoto,
 } from '../media';
+import { removePath } from './files';
 import { getPlatformPermission } from './platformPermissions';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 const JPEG_QUALITY = 0.8;
 const LIBRARY_PAGE_SIZE = 500;
@@ -29,7 +31,7 @@ async function scalePhoto(sourceUri: string, maxSize: number): Promise<ScaledPho
     format: 'jpeg',
     quality: JPEG_QUALITY,
   });
-  return { uri, width, height };
+  return { uri: await moveToTemporaryDirectory(uri, 'jpg'), width, height };
 }
 
 /** The picker's own scaling keeps PNG and HEIC files in their format, so it is not used. */
@@ -37,7 +39,11 @@ async function toPhotoResult(response: ImagePickerResponse, maxSize: number): Pr
   if (response.didCancel) return 'cancelled';
   if (response.errorCode === 'permission') return 'denied';
   const uri = response.assets?.[0]?.uri;
-  return uri ? scalePhoto(uri, maxSize).catch(() => 'unavailable' as const) : 'unavailable';
+  if (!uri) return 'unavailable';
+  const result = await scalePhoto(uri, maxSize).catch(() => 'unavailable' as const);
+  // The picker returns its own full-size copy, and never deletes it.
+  await removePath(uri);
+  return result;
 }
 
 async function readLibrary(interval: Interval, cursor?: string): Promise<LibraryPhoto[]> {

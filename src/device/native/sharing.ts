@@ -6,6 +6,7 @@ import FileShare from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { sanitizeFileName, type SharedFile, type Sharing, type SharingServices } from '../sharing';
 import { deviceCalendar } from './deviceCalendar';
+import { toFileUrl } from './files';
 import { resetTemporaryDirectory } from './temporaryFiles';
 
 /** Android 10, from which an app adds to shared storage without a permission. */
@@ -26,10 +27,6 @@ async function writeTemporaryFiles(files: SharedFile[]): Promise<string[]> {
     paths.push(path);
   }
   return paths;
-}
-
-function toFileUrl(path: string): string {
-  return `file://${encodeURI(path)}`;
 }
 
 async function requestSavePermission(isImage: boolean): Promise<boolean> {

@@ -7,7 +7,12 @@ jest.mock('@nextbell/device-calendar', () => ({
 }));
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
-  FileSystem: { exists: jest.fn(async () => false) },
+  FileSystem: {
+    exists: jest.fn(async () => false),
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+    unlink: jest.fn(),
+  },
 }));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
