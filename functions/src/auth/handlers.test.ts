@@ -1,20 +1,9 @@
 import { getTimetableCall } from '@nextbell/contract/timetable';
-import { afterEach, describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { VISITOR_LOGIN } from '../../../dev/school/sis/login';
 import { test } from '../../../test/support/backendTest';
 import { edgeCaseLogin, freshmanLogin, thirdYearLogin } from '../../../test/support/logins';
-
-const realFetch = globalThis.fetch;
-
-/** Other requests have no timeout, so that a slow machine cannot fail an earlier step. */
-function shortenTimeout(backend, pathPart) {
-  backend.settings.UPSTREAM_TIMEOUT_MS = '50';
-  vi.stubGlobal('fetch', (url, init) =>
-    realFetch(url, url.includes(pathPart) ? init : { ...init, signal: null }),
-  );
-}
-
-afterEach(() => vi.unstubAllGlobals());
+import { shortenTimeout } from '../../../test/support/shortenTimeout';
 
 describe('signIn', () => {
   test('returns the token, profile and timetable in one response', async ({ backend }) => {
@@ -84,7 +73,7 @@ describe('signIn', () => {
         ['perchk', false],
       ])('at %s reports school-unreachable', async ([faultPath, isPasswordUnsent], { backend }) => {
         backend.settings.UID_KEY = fault.padEnd(32, '-');
-        if (fault === 'hang') shortenTimeout(backend, faultPath);
+        if (fault === 'hang') shortenTimeout(backend, faultPath, 50);
         await backend.school.configure({ fault, faultPath });
 
         await expect(backend.signIn(thirdYearLogin)).rejects.toMatchObject({

@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { loadSchedule } from '@/features/schedule';
+import { shortenTimeout } from '../../../../test/support/shortenTimeout';
 import { test } from '../../../../test/support/signedInTest';
 import { parseTaipeiTime } from '../../../../test/support/time';
 import { createDraft } from '../model/draft';
@@ -64,6 +65,7 @@ describe('exactly one request reaches the school', () => {
     'after fault %s',
     async (fault, { backend, runtime }) => {
       await setWriteFaults(backend, fault);
+      shortenTimeout(backend, 'ck001_ins', 3000);
 
       const report = await sendDraft(runtime, createSickDraft([TODAY]));
 

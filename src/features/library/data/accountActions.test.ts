@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { test } from '../../../../test/support/backendTest';
 import { createLibraryPhone } from '../../../../test/support/libraryPhone';
 import { edgeCaseLogin, thirdYearLogin } from '../../../../test/support/logins';
+import { shortenTimeout } from '../../../../test/support/shortenTimeout';
 import { cancelHold, changeLibraryPassword, placeHold, renewLoans } from './accountActions';
 import { libraryAccountQuery } from './accountQueries';
 
@@ -80,7 +81,7 @@ describe('placeHold', () => {
   test('a timeout is reported as unknown and not retried', async ({ backend }) => {
     const { runtime } = await createLibraryPhone(backend);
     await libraryAccountQuery.fetch(runtime);
-    backend.settings.UPSTREAM_TIMEOUT_MS = '2000';
+    shortenTimeout(backend, 'reserveAdd', 3000);
     await backend.school.configure({ fault: 'hang', faultPath: 'reserveAdd' });
 
     await expect(placeTestHold(runtime)).rejects.toMatchObject({ code: 'result-unknown' });
