@@ -22,7 +22,7 @@ const ENGLISH_BY_TERM: Record<string, string> = {
   作業系統的第一堂課: 'a first course in operating systems', 城南散步地圖: 'walks in the south of the city',
   雨季的圖書館: 'the library in the rainy season', 給初學者的機率論: 'probability for beginners',
   此書已有他人預約: 'another reader has reserved it', 資訊科學系: 'computer science', 藝術與社會: 'art and society',
-  線性代數: 'linear algebra',
+  線性代數: 'linear algebra', 討論室: 'discussion room',
   黑色: 'black', 白色: 'white', 藍色: 'blue', 吉他社: 'guitar club', 攝影社: 'photography club', 與: 'and',
 };
 

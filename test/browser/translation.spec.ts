@@ -1,4 +1,6 @@
+import { thirdYearLogin } from '../support/logins';
 import { expect, test } from './support/fixtures';
+import { submitLibraryPassword } from './support/library';
 import { disconnectNetwork } from './support/network';
 import { addTask } from './support/tasks';
 
@@ -53,6 +55,21 @@ test.describe('with translation on', () => {
     await app.openLink('library');
 
     await expect(page.getByRole('link', { name: /closed for the day/ })).toBeVisible();
+  });
+
+  test('a study room’s name is translated', async ({ app, page }) => {
+    await app.openLink('rooms');
+    await submitLibraryPassword({ app, page }, thirdYearLogin.libraryPassword);
+
+    await expect(page.getByRole('radio', { name: 'Discussion room A' })).toBeVisible();
+  });
+
+  test('an event on the map is translated', async ({ app, page }) => {
+    await app.launch({ path: 'map?campus=A', now: '2026-10-21 09:00' });
+
+    await page.getByRole('radio', { name: 'Events today' }).click();
+
+    await expect(app.getSection('Events today')).toContainText('talk');
   });
 
   test('a notice is translated in Today’s highlights', async ({ app }) => {

@@ -23,6 +23,8 @@ export interface DatedItem {
     | 'job';
   title: string;
   source: string;
+  /** The field that has the school's own words, which may be machine-translated. */
+  translatableField?: 'title' | 'source';
   /** Null for a notice whose text has no parsable date. */
   interval: Interval | null;
   /** How long before `interval` starts the item becomes a highlight. */

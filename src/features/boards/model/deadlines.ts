@@ -45,6 +45,7 @@ export function createDeadlineItem(
     kind,
     title: post.title,
     source: label,
+    translatableField: 'title',
     interval: { start: dueAt, end: dueAt + MINUTE_MS },
     leadDays: CLOSING_SOON_DAYS,
     link,

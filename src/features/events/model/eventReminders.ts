@@ -81,6 +81,7 @@ export function listEventItems(event: CampusEvent): DatedItem[] {
     kind: 'event',
     title: event.title,
     source: event.organizer ?? localizeText(event.source),
+    translatableField: 'title',
     interval,
     leadDays: 1,
     link: getEventLink(event),

@@ -3,6 +3,8 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { TranslatedRow } from '@/shared/translation/TranslatedRow';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import type { Layer, LayerItem } from '../model/layers';
 
 interface LayerListProps {
@@ -23,17 +25,23 @@ export function LayerList({ layer, items, onSelectItem }: LayerListProps): React
     );
   }
   return (
-    <RowGroup role="region" aria-label={t(`map.layer.${layer}`)}>
-      {items.map(item => (
-        <ListRow
-          key={item.id}
-          icon={item.icon}
-          tone={item.tone}
-          title={item.title}
-          subtitle={item.subtitle}
-          onPress={() => onSelectItem(item)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup role="region" aria-label={t(`map.layer.${layer}`)}>
+        {items.map(item => {
+          const ItemRow = item.isTranslatable ? TranslatedRow : ListRow;
+          return (
+            <ItemRow
+              key={item.id}
+              icon={item.icon}
+              tone={item.tone}
+              title={item.title}
+              subtitle={item.subtitle}
+              onPress={() => onSelectItem(item)}
+            />
+          );
+        })}
+      </RowGroup>
+      {items.some(item => item.isTranslatable) && <TranslationNotice />}
+    </>
   );
 }

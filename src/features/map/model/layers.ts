@@ -25,6 +25,8 @@ export type Layer = (typeof LAYERS)[number];
 export interface LayerItem {
   id: string;
   title: string;
+  /** `title` has the school's own words, which may be machine-translated. */
+  isTranslatable?: boolean;
   subtitle: string;
   icon: IconName;
   tone: Tone;
@@ -65,6 +67,7 @@ export function listEventItems(
     .map(({ id, title, session, campusId, room }) => ({
       id: `${id}/${session.start}`,
       title,
+      isTranslatable: true,
       subtitle: joinDetails(formatInterval(session, toSchoolDate(now)), room.label),
       icon: 'ticket-outline',
       tone: 'pink',

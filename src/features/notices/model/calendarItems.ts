@@ -16,7 +16,15 @@ export function listCalendarItems({ calendar, links }: CampusData): DatedItem[] 
     };
     if (event.kind === 'deadline')
       return [
-        { ...fields, kind: 'deadline', title, leadDays: 10, icon: 'flag-outline', tone: 'orange' },
+        {
+          ...fields,
+          kind: 'deadline',
+          title,
+          translatableField: 'title',
+          leadDays: 10,
+          icon: 'flag-outline',
+          tone: 'orange',
+        },
       ];
     if (event.kind !== 'holiday' || !event.isNational) return [];
     return [

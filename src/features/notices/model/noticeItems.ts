@@ -42,8 +42,9 @@ export function listNoticeItems(
     if (intervals.length === 0) {
       const isExpired =
         publishedDate !== null && countDaysBetween(publishedDate, today) > UNDATED_NOTICE_DAYS;
+      if (isExpired) return [];
       // The original title, because the notice may just as well be calling a cut off.
-      return isExpired ? [] : [{ ...fields, id: `notice/${id}`, title, interval: null }];
+      return [{ ...fields, id: `notice/${id}`, title, translatableField: 'title', interval: null }];
     }
     return intervals.map(interval => ({
       ...fields,

@@ -21,6 +21,7 @@ import { formatDuration, formatTimeRange, joinList } from '@/shared/i18n/format'
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { formatCourseName } from '@/shared/schedule/format';
 import { listActiveMeetingsOn } from '@/shared/schedule/meetings';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { findViolation, type RoomDay } from '../model/bookingRules';
 import { listSteps } from '../model/selection';
 import { ConfirmBookingSheet, type BookingDraft } from './ConfirmBookingSheet';
@@ -65,6 +66,7 @@ export function BookingForm({
   const [draft, setDraft] = useState<BookingDraft | null>(null);
 
   const day = days.find(({ room }) => room.id === (roomId ?? defaultRoomId)) ?? days[0];
+  const roomName = useTranslatedText(day.room.name);
   const allHours = days.flatMap(({ bookableHours }) => bookableHours);
   const range = {
     start: Math.min(...allHours.map(({ start }) => start)),
@@ -142,7 +144,7 @@ export function BookingForm({
       )}
       {selection && !violation && (
         <Button
-          label={t('rooms.book', { roomName: day.room.name })}
+          label={t('rooms.book', { roomName })}
           onPress={() => setDraft({ ...selection, room: day.room, groupSize })}
         />
       )}

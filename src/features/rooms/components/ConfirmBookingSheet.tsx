@@ -9,6 +9,7 @@ import { formatDuration, formatInterval } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { bookRoom } from '../data/bookingActions';
 import { formatCheckInDeadline } from '../model/bookingReminders';
 
@@ -32,6 +33,7 @@ export function ConfirmBookingSheet({
   const runtime = useRuntime();
   const today = useToday();
   const { room, groupSize, start, end } = draft;
+  const roomName = useTranslatedText(room.name);
 
   async function sendBooking(): Promise<Refusal> {
     await runtime.device.notifier.requestPermission();
@@ -42,7 +44,7 @@ export function ConfirmBookingSheet({
 
   return (
     <LibraryWriteSheet
-      title={room.name}
+      title={roomName}
       system="booking"
       confirmLabel={t('rooms.confirm')}
       successMessage={t('rooms.booked')}

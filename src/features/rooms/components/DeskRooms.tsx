@@ -9,6 +9,7 @@ import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { formatCampusName } from '@/shared/schedule/format';
+import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 
 /** The published desk-only rooms, and those of `listedRooms` that cannot be booked online. */
 export function DeskRooms({ listedRooms }: { listedRooms: StudyRoom[] }): ReactNode {
@@ -28,11 +29,12 @@ export function DeskRooms({ listedRooms }: { listedRooms: StudyRoom[] }): ReactN
         .join('\n'),
     })),
   );
-  const listedRows = listedRooms
-    .filter(room => !room.isBookable)
-    .map(room => ({
-      title: joinDetails(room.name, formatCampusName(campusData, bookingRules.campusId)),
-    }));
+  const listedNames = useTranslatedTexts(
+    listedRooms.filter(room => !room.isBookable).map(room => room.name),
+  );
+  const listedRows = listedNames.map(name => ({
+    title: joinDetails(name, formatCampusName(campusData, bookingRules.campusId)),
+  }));
 
   return (
     <Section title={t('rooms.desk.title')}>

@@ -18,6 +18,7 @@ import {
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useNow } from '@/shared/runtime/useNow';
+import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { cancelBooking } from '../data/bookingActions';
 import { formatCheckInDeadline } from '../model/bookingReminders';
 import { ExtendBookingSheet } from './ExtendBookingSheet';
@@ -32,6 +33,7 @@ function BookingCard({ booking, onExtend, onCancel }: BookingCardProps): ReactNo
   const { t } = useTranslation();
   const { bookingRules } = useRuntime().campusData.library;
   const now = useNow();
+  const roomName = useTranslatedText(booking.roomName);
   const progressText = booking.isCheckedIn
     ? t('rooms.timeLeft', { duration: formatDuration(booking.end - now) })
     : formatCheckInDeadline(booking, bookingRules);
@@ -47,7 +49,7 @@ function BookingCard({ booking, onExtend, onCancel }: BookingCardProps): ReactNo
             label={formatRelativeDate(toSchoolDate(booking.start), toSchoolDate(now))}
           />
         </Row>
-        <Text color="soft">{joinDetails(booking.roomName, progressText)}</Text>
+        <Text color="soft">{joinDetails(roomName, progressText)}</Text>
       </Column>
       <Row wraps gap={20}>
         <Button variant="secondary" icon="add" label={t('rooms.extend')} onPress={onExtend} />
@@ -66,6 +68,7 @@ export function OwnBookings({ bookings }: { bookings: Booking[] }): ReactNode {
   const today = toSchoolDate(useNow());
   const [extendedBooking, setExtendedBooking] = useState<Booking | null>(null);
   const [cancelledBooking, setCancelledBooking] = useState<Booking | null>(null);
+  const cancelledRoomName = useTranslatedText(cancelledBooking?.roomName ?? '');
 
   return (
     <>
@@ -99,7 +102,7 @@ export function OwnBookings({ bookings }: { bookings: Booking[] }): ReactNode {
           onClose={() => setCancelledBooking(null)}
         >
           <Text color="soft">
-            {joinDetails(cancelledBooking.roomName, formatInterval(cancelledBooking, today))}
+            {joinDetails(cancelledRoomName, formatInterval(cancelledBooking, today))}
           </Text>
         </LibraryWriteSheet>
       )}

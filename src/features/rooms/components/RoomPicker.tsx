@@ -7,6 +7,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { listAvailableIntervals, type RoomDay } from '../model/bookingRules';
 import { TimelineTrack } from './TimelineTrack';
 
@@ -44,7 +45,7 @@ export function RoomPicker({ days, range, selectedRoomId, onChange }: RoomPicker
             />
             <Column isFlexible gap={6}>
               <Row wraps justify="space-between">
-                <Text variant="strong">{name}</Text>
+                <TranslatedText variant="strong">{name}</TranslatedText>
                 <Text variant="caption" color="quiet">
                   {firstGap
                     ? t('rooms.freeFrom', { time: toClockTime(firstGap.start) })

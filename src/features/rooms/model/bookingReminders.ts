@@ -62,6 +62,7 @@ export function toDatedItem({ id, roomName, start, end }: Booking): DatedItem {
     kind: 'booking',
     title: t('rooms.booking'),
     source: roomName,
+    translatableField: 'source',
     interval: { start, end },
     leadDays: 1,
     link: { id: 'rooms' },

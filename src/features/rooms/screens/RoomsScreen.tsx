@@ -22,6 +22,7 @@ import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
 import { formatCampusName } from '@/shared/schedule/format';
+import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookingForm } from '../components/BookingForm';
 import { DateStrip } from '../components/DateStrip';
 import { DeskRooms } from '../components/DeskRooms';
@@ -138,6 +139,7 @@ export function RoomsScreen(): ReactNode {
   const params = useDestinationParams();
   return (
     <Screen title={t('rooms.title')} isRefreshable>
+      <TranslationNotice />
       {/* The key applies a new link to a screen that is already open. */}
       <RoomBooking key={JSON.stringify(params)} params={params} />
     </Screen>

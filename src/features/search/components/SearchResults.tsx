@@ -27,8 +27,6 @@ import { NoResults } from './NoResults';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
-/** The other groups hold names, or text that the student wrote. */
-const TRANSLATED_GROUP_IDS: GroupId[] = ['news', 'events'];
 
 interface ResultGroupProps {
   group: MatchGroup;
@@ -44,8 +42,9 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
   const today = useToday();
   const [expansion, setExpansion] = useState({ query, rowCount: INITIAL_ROW_COUNT });
   const rowCount = expansion.query === query ? expansion.rowCount : INITIAL_ROW_COUNT;
-  const isTranslated = TRANSLATED_GROUP_IDS.includes(group.id);
-  const ResultRow = isTranslated ? TranslatedRow : ListRow;
+  const results = group.entries
+    .slice(0, rowCount)
+    .map(entry => entry.formatResult({ schedule, today, query }));
 
   function openTarget(target: SearchResult['target']): void {
     Keyboard.dismiss();
@@ -60,8 +59,8 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
       detail={t('search.resultCount', { count: group.entries.length })}
     >
       <RowGroup>
-        {group.entries.slice(0, rowCount).map((entry, index) => {
-          const { target, ...rowProps } = entry.formatResult({ schedule, today, query });
+        {results.map(({ target, isTranslatable, ...rowProps }, index) => {
+          const ResultRow = isTranslatable ? TranslatedRow : ListRow;
           // Keyed by index, so that a keystroke updates the rows instead of remounting them.
           return <ResultRow key={index} {...rowProps} onPress={() => openTarget(target)} />;
         })}
@@ -73,7 +72,7 @@ function ResultGroup({ group, schedule, query }: ResultGroupProps): ReactNode {
           />
         )}
       </RowGroup>
-      {isTranslated && <TranslationNotice />}
+      {results.some(result => result.isTranslatable) && <TranslationNotice />}
     </Section>
   );
 }

@@ -48,6 +48,7 @@ export function createNewsEntry(post: Post): SearchEntry {
     fields: { names: [], details: [title, source.zh, source.en] },
     formatResult: ({ today }) => ({
       title,
+      isTranslatable: true,
       subtitle: joinDetails(
         localizeText(source),
         publishedDate && formatRelativeDate(publishedDate, today),
@@ -66,6 +67,7 @@ export function createEventEntry(event: CampusEvent): SearchEntry {
     fields: { names: [], details: [title, organizer, venue] },
     formatResult: ({ today }) => ({
       title,
+      isTranslatable: true,
       subtitle: joinDetails(sessions[0] && formatInterval(sessions[0], today), venue),
       icon: 'ticket-outline',
       tone: 'pink',

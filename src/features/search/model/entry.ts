@@ -22,6 +22,8 @@ export type GroupId = (typeof GROUP_IDS)[number];
 
 export interface SearchResult {
   title: string;
+  /** `title` has the school's own words, which may be machine-translated. */
+  isTranslatable?: boolean;
   subtitle?: string;
   icon: IconName;
   tone: Tone;
