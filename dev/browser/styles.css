@@ -36,6 +36,12 @@ body :is([dir='auto'], input, textarea) {
   visibility: hidden;
 }
 
+/* As on a phone, a covered screen keeps its layout. The web stack's `display: none` discards it. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* Text fields draw their own focus ring. */
 input,
 textarea {
