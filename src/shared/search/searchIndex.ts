@@ -136,7 +136,7 @@ export function searchIndex<Item>(index: SearchIndex<Item>, query: string): Item
   return itemsByRank.flat();
 }
 
-/** For lists of up to a few hundred items. For longer lists, keep the result of `createSearchIndex`. */
+/** For lists of up to a few hundred items. For longer lists, use `createSearcher`. */
 export function filterByQuery<Item>(
   items: readonly Item[],
   query: string,

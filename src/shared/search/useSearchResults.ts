@@ -1,21 +1,13 @@
 import { useMemo } from 'react';
-import { useHasPainted } from '../runtime/useHasPainted';
-import { createSearchIndex, searchIndex, type SearchFields } from './searchIndex';
+import { useBackgroundBatches } from '../runtime/useBackgroundBatches';
+import type { Searcher } from './searcher';
 
-/** Indexes `items` after the first frame. `items` and `getFields` must keep their identity. */
+/** Indexes `items` in the background. `searcher` and `items` must keep their identity. */
 export function useSearchResults<Item>(
+  searcher: Searcher<Item>,
   items: readonly Item[],
   query: string,
-  getFields: (item: Item) => SearchFields,
 ): readonly Item[] {
-  const hasQuery = query.trim() !== '';
-  const needsIndex = useHasPainted() || hasQuery;
-  const index = useMemo(
-    () => createSearchIndex(needsIndex ? items : [], getFields),
-    [needsIndex, items, getFields],
-  );
-  return useMemo(
-    () => (hasQuery ? searchIndex(index, query) : items),
-    [hasQuery, index, items, query],
-  );
+  useBackgroundBatches(items, searcher.indexItem);
+  return useMemo(() => searcher.search(items, query), [searcher, items, query]);
 }

@@ -14,7 +14,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import type { SearchFields } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { ChatGroups } from '../components/ChatGroups';
 import { ClubRow } from '../components/ClubRow';
@@ -25,9 +25,10 @@ const TABS = ['clubs', 'exchange', 'chat'] as const;
 type Tab = (typeof TABS)[number];
 type ClubFilter = CampusId | 'all' | 'saved';
 
-function getSearchFields({ title, introduction }: Club): SearchFields {
-  return { names: [title], details: [introduction] };
-}
+const clubSearcher = createSearcher(({ title, introduction }: Club) => ({
+  names: [title],
+  details: [introduction],
+}));
 
 export function ClubsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function ClubsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ClubFilter>('all');
 
-  const clubs = useSearchResults(posts, query, getSearchFields).filter(club =>
+  const clubs = useSearchResults(clubSearcher, posts, query).filter(club =>
     filter === 'saved' ? saved.isSaved(club) : filter === 'all' || club.campusIds.includes(filter),
   );
 

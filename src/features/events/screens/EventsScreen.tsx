@@ -17,7 +17,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import type { SearchFields } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { EventCard } from '../components/EventCard';
 import { EventFilterBar, type EventFilter } from '../components/EventFilterBar';
@@ -25,9 +25,10 @@ import { EventHero } from '../components/EventHero';
 import { eventsTopic } from '../data/eventsTopic';
 import { listEventClashes, listUpcomingEvents } from '../model/events';
 
-function getSearchFields({ title, organizer, venue }: CampusEvent): SearchFields {
-  return { names: [title], details: [organizer, venue] };
-}
+const eventSearcher = createSearcher(({ title, organizer, venue }: CampusEvent) => ({
+  names: [title],
+  details: [organizer, venue],
+}));
 
 export function EventsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function EventsScreen(): ReactNode {
   }
 
   const upcomingEvents = useMemo(() => listUpcomingEvents(posts, now), [posts, now]);
-  const events = useSearchResults(upcomingEvents, query, getSearchFields).filter(matchesFilter);
+  const events = useSearchResults(eventSearcher, upcomingEvents, query).filter(matchesFilter);
   const nextFollowedEvent = upcomingEvents.find(followed.isSaved);
   const featuredEvent = nextFollowedEvent ?? upcomingEvents[0];
   const featuredLabel = t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findExcerpt, searchNotes } from './noteSearch';
+import { findExcerpt, noteSearcher } from './noteSearch';
 
 const createNote = (body, itemTexts = []) => ({
   body,
@@ -21,7 +21,7 @@ test.each([
 test('every word must occur, in the body or the checklist', () => {
   const notes = [createNote('Trees'), createNote('Trees', ['Read about heaps'])];
 
-  expect(searchNotes(notes, 'heap tree')).toEqual([notes[1]]);
+  expect(noteSearcher.search(notes, 'heap tree')).toEqual([notes[1]]);
 });
 
 test('a match late in a long line is shown with its context', () => {

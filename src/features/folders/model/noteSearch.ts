@@ -1,5 +1,4 @@
-import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
-import { createSearchIndex, searchIndex } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { splitFoldedWords } from '@/shared/search/foldText';
 import type { Note } from '@/shared/sync';
 import { listNoteLines } from './note';
@@ -16,17 +15,10 @@ export interface Excerpt {
   after: string;
 }
 
-/** Memoized per note, so that an edit re-indexes only that note. */
-export const getNoteIndex = memoizeByKey((note: Note) =>
-  createSearchIndex([note], () => ({ names: [], details: listNoteLines(note) })),
-);
-
-const getCombinedIndex = memoizeByKey((notes: readonly Note[]) => notes.flatMap(getNoteIndex));
-
-/** The notes that contain every word of `query`. */
-export function searchNotes(notes: readonly Note[], query: string): Note[] {
-  return searchIndex(getCombinedIndex(notes), query);
-}
+export const noteSearcher = createSearcher((note: Note) => ({
+  names: [],
+  details: listNoteLines(note),
+}));
 
 function splitAroundMatch(line: string, term: string): Omit<Excerpt, 'lineIndex'> | null {
   const characters = line.match(/\P{M}\p{M}*/gu) ?? [];

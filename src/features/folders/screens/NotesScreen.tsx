@@ -14,11 +14,11 @@ import type { Note } from '@/shared/sync';
 import { FolderOverview } from '../components/FolderOverview';
 import { NoteList } from '../components/NoteList';
 import { useNotes } from '../data/notes';
-import { getNoteIndex, searchNotes } from '../model/noteSearch';
+import { noteSearcher } from '../model/noteSearch';
 
 function SearchResults({ notes, query }: { notes: readonly Note[]; query: string }): ReactNode {
   const { t } = useTranslation();
-  const matches = searchNotes(notes, query);
+  const matches = noteSearcher.search(notes, query);
   if (matches.length === 0) {
     return (
       <EmptyState
@@ -44,7 +44,7 @@ export function NotesScreen(): ReactNode {
   const navigate = useNavigate();
   const notes = useNotes();
   const [query, setQuery] = useState('');
-  useBackgroundBatches(notes, getNoteIndex);
+  useBackgroundBatches(notes, noteSearcher.indexItem);
   const isSearching = notes !== undefined && query.trim() !== '';
   // The first keystroke only hides the overview, because unmounting it would delay the results.
   const wasSearching = useDeferredValue(isSearching);

@@ -1,7 +1,6 @@
 import type { Instant } from '@nextbell/contract';
 import type { FoodCategory, FoodPlace, PriceLevel } from '@nextbell/contract/campus/food';
-import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
-import { createSearchIndex, searchIndex } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { createStatusReader, isOpen } from './openingHours';
 
 export const FILTER_FLAGS = ['openNow', 'closingSoon', 'favourites', 'graded'] as const;
@@ -21,12 +20,10 @@ export const EMPTY_FILTERS: FoodFilters = {
   flags: [],
 };
 
-const getSearchIndex = memoizeByKey((places: FoodPlace[]) =>
-  createSearchIndex(places, ({ name, address }) => ({
-    names: [name.zh, name.en],
-    details: [address],
-  })),
-);
+export const placeSearcher = createSearcher(({ name, address }: FoodPlace) => ({
+  names: [name.zh, name.en],
+  details: [address],
+}));
 
 /** A place with an unknown price or unknown hours never passes a filter on them. */
 export function filterPlaces(
@@ -41,13 +38,14 @@ export function filterPlaces(
     favourites: place => favouriteIds.includes(place.id),
     graded: place => place.hygieneGrade !== null,
   };
-  const matches = query.trim() ? searchIndex(getSearchIndex(places), query) : places;
-  return matches.filter(
-    place =>
-      (category === null || place.category === category) &&
-      (maxPriceLevel === null || (place.priceLevel ?? Infinity) <= maxPriceLevel) &&
-      flags.every(flag => predicates[flag](place)),
-  );
+  return placeSearcher
+    .search(places, query)
+    .filter(
+      place =>
+        (category === null || place.category === category) &&
+        (maxPriceLevel === null || (place.priceLevel ?? Infinity) <= maxPriceLevel) &&
+        flags.every(flag => predicates[flag](place)),
+    );
 }
 
 export function dependsOnHoursOrPrice({ maxPriceLevel, flags }: FoodFilters): boolean {

@@ -16,6 +16,7 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/shared/design-system/tokens
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import { useNow } from '@/shared/runtime/useNow';
 import { usePosition } from '@/shared/runtime/usePosition';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
@@ -25,7 +26,12 @@ import { PlaceMap } from '../components/PlaceMap';
 import { PlaceSheet } from '../components/PlaceSheet';
 import { SortControl } from '../components/SortControl';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';
-import { dependsOnHoursOrPrice, EMPTY_FILTERS, filterPlaces } from '../model/filters';
+import {
+  dependsOnHoursOrPrice,
+  EMPTY_FILTERS,
+  filterPlaces,
+  placeSearcher,
+} from '../model/filters';
 import { sortByDistance } from '../model/places';
 
 const WheelLink = memo(function WheelLink({ campusId }: { campusId: CampusId }): ReactNode {
@@ -57,6 +63,7 @@ export function FoodScreen(): ReactNode {
   const [isSortedByDistance, setIsSortedByDistance] = useState(true);
   const [isMapShown, setIsMapShown] = useState(false);
   const [openPlaceId, setOpenPlaceId] = useState(useDestinationParams().id ?? null);
+  useBackgroundBatches(allPlaces, placeSearcher.indexItem);
 
   const sortOrigin = isSortedByDistance ? positionState.position : null;
   const places = useMemo(() => {

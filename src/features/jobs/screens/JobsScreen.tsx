@@ -23,7 +23,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import type { SearchFields } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
 import { JobBadges } from '../components/JobBadges';
@@ -34,9 +34,10 @@ import { fitsFreePeriods, isJobOpen, sortJobs } from '../model/jobs';
 
 type KindFilter = (typeof JOB_KINDS)[number] | 'all' | 'saved';
 
-function getSearchFields({ title, employer }: Job): SearchFields {
-  return { names: [title], details: [employer] };
-}
+const jobSearcher = createSearcher(({ title, employer }: Job) => ({
+  names: [title],
+  details: [employer],
+}));
 
 export function JobsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -61,11 +62,7 @@ export function JobsScreen(): ReactNode {
     () => openJobs.filter(job => fitsFreePeriods(schedule, job)).length,
     [openJobs, schedule],
   );
-  const jobs = useSearchResults(
-    kindFilter === 'saved' ? savedJobs : openJobs,
-    query,
-    getSearchFields,
-  )
+  const jobs = useSearchResults(jobSearcher, kindFilter === 'saved' ? savedJobs : openJobs, query)
     .filter(job => kindFilter === 'all' || kindFilter === 'saved' || job.kind === kindFilter)
     .filter(job => !requiresFit || fitsFreePeriods(schedule, job));
   const hasJobs = openJobs.length + savedJobs.length > 0;

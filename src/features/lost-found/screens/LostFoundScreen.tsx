@@ -17,7 +17,7 @@ import { SearchField } from '@/shared/design-system/SearchField';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
-import type { SearchFields } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { useRecord } from '@/shared/storage/useRecord';
 import { LostItemSheet } from '../components/LostItemSheet';
@@ -27,9 +27,10 @@ import { getItemText, lostFoundTopic } from '../data/lostFoundTopic';
 
 const GRID_GAP = 12;
 
-function getSearchFields({ title, description, foundLocation }: LostItem): SearchFields {
-  return { names: [title], details: [description, foundLocation] };
-}
+const itemSearcher = createSearcher(({ title, description, foundLocation }: LostItem) => ({
+  names: [title],
+  details: [description, foundLocation],
+}));
 
 export function LostFoundScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ export function LostFoundScreen(): ReactNode {
     () => new Set(allItems.filter(item => findMatchingKeyword(keywords, getItemText(item)))),
     [allItems, keywords],
   );
-  const items = sortBy(useSearchResults(allItems, query, getSearchFields), item =>
+  const items = sortBy(useSearchResults(itemSearcher, allItems, query), item =>
     matches.has(item) ? 0 : 1,
   );
   const selectedItem = allItems.find(item => item.id === selectedId);

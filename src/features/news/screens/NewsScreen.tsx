@@ -16,7 +16,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import type { SearchFields } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { NewsRow } from '../components/NewsRow';
 import { newsTopic } from '../data/newsTopic';
@@ -28,9 +28,10 @@ import { listBoardPosts } from '../model/newsPosts';
 const ALL_SOURCES = Symbol('all');
 const SAVED_SOURCE = Symbol('saved');
 
-function getSearchFields({ title, source }: Post): SearchFields {
-  return { names: [title], details: [source.zh, source.en] };
-}
+const postSearcher = createSearcher(({ title, source }: Post) => ({
+  names: [title],
+  details: [source.zh, source.en],
+}));
 
 const UnreadSummary = memo(function UnreadSummary({
   unreadIds,
@@ -74,11 +75,7 @@ export function NewsScreen(): ReactNode {
   const board = feed?.boards.find(({ id }) => id === (selectedSource ?? params.board));
   const showsSaved = selectedSource === SAVED_SOURCE;
   const boardPosts = useMemo(() => listBoardPosts(feed, board ? [board.id] : null), [feed, board]);
-  const posts = useSearchResults(
-    showsSaved ? news.saved.posts : boardPosts,
-    query,
-    getSearchFields,
-  );
+  const posts = useSearchResults(postSearcher, showsSaved ? news.saved.posts : boardPosts, query);
 
   function renderEmptyState(): ReactNode {
     if (query.trim()) return <NoMatches />;

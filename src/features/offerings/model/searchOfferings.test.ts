@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 import { createOffering } from '../../../../test/support/offerings';
 import { createSlot } from '../../../../test/support/schedule';
 import { listCatalogSources } from './catalogSources';
-import { indexOfferings, NO_FILTERS, searchOfferings } from './searchOfferings';
+import { NO_FILTERS, searchOfferings } from './searchOfferings';
 
-const index = indexOfferings([
+const offerings = [
   createOffering('0102', [createSlot(2, 3, 4)], {
     name: '線性代數',
     nameEn: 'Linear Algebra',
@@ -17,10 +17,10 @@ const index = indexOfferings([
     campusId: 'B',
   }),
   createOffering('0300', [], { name: '貨幣銀行學', nameEn: 'Money and Banking' }),
-]);
+];
 
 function searchCodes(query, filters = {}, plannedCourses = []) {
-  return searchOfferings(index, query, { ...NO_FILTERS, ...filters }, plannedCourses).map(
+  return searchOfferings(offerings, query, { ...NO_FILTERS, ...filters }, plannedCourses).map(
     ({ code }) => code,
   );
 }

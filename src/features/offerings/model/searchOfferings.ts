@@ -1,9 +1,8 @@
 import type { CampusId, ClassSlot } from '@nextbell/contract';
 import type { Offering } from '@nextbell/contract/offerings';
 import type { PlannedCourse } from '@/features/trial';
-import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { hasClashingSlot, listClashingCourses } from '@/shared/schedule/clashes';
-import { createSearchIndex, searchIndex, type SearchIndex } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
 import { parseSlotQuery } from './slotQuery';
 
 export interface OfferingFilters {
@@ -22,17 +21,12 @@ export const NO_FILTERS: OfferingFilters = {
   fitsFreePeriods: false,
 };
 
-const indexOffering = memoizeByKey((offering: Offering) =>
-  createSearchIndex([offering], ({ name, nameEn, teachers, code, className, categoryName }) => ({
+export const offeringSearcher = createSearcher(
+  ({ name, nameEn, teachers, code, className, categoryName }: Offering) => ({
     names: [name, nameEn],
     details: [...teachers, code, className, categoryName],
-  })),
+  }),
 );
-
-/** Reuses the entries of offerings that it has seen, so each arriving part costs only its own. */
-export function indexOfferings(offerings: Offering[]): SearchIndex<Offering> {
-  return offerings.flatMap(indexOffering);
-}
 
 /** A course with no fixed time is not known to fit. */
 export function fitsFreePeriods(offering: Offering, plannedCourses: PlannedCourse[]): boolean {
@@ -53,18 +47,20 @@ function matchesTime(slots: ClassSlot[], { weekday, period }: OfferingFilters): 
 }
 
 export function searchOfferings(
-  index: SearchIndex<Offering>,
+  offerings: readonly Offering[],
   query: string,
   filters: OfferingFilters,
   plannedCourses: PlannedCourse[],
 ): Offering[] {
   const { slot, text } = parseSlotQuery(query);
-  return searchIndex(index, text).filter(
-    offering =>
-      (slot === null || hasClashingSlot(offering.slots, [slot])) &&
-      (filters.campusId === null || offering.campusId === filters.campusId) &&
-      (filters.category === null || offering.category === filters.category) &&
-      matchesTime(offering.slots, filters) &&
-      (!filters.fitsFreePeriods || fitsFreePeriods(offering, plannedCourses)),
-  );
+  return offeringSearcher
+    .search(offerings, text)
+    .filter(
+      offering =>
+        (slot === null || hasClashingSlot(offering.slots, [slot])) &&
+        (filters.campusId === null || offering.campusId === filters.campusId) &&
+        (filters.category === null || offering.category === filters.category) &&
+        matchesTime(offering.slots, filters) &&
+        (!filters.fitsFreePeriods || fitsFreePeriods(offering, plannedCourses)),
+    );
 }

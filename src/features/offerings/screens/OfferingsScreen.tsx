@@ -16,6 +16,7 @@ import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
+import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
@@ -25,7 +26,7 @@ import { OfferingRow } from '../components/OfferingRow';
 import { OfferingSheet } from '../components/OfferingSheet';
 import { PlannerBanner } from '../components/PlannerBanner';
 import { usePlanner, type Planner } from '../data/usePlanner';
-import { indexOfferings, NO_FILTERS, searchOfferings } from '../model/searchOfferings';
+import { NO_FILTERS, offeringSearcher, searchOfferings } from '../model/searchOfferings';
 
 const TrialPane = createOnDemandComponent(
   async () => (await import('../components/TrialPane')).TrialPane,
@@ -111,15 +112,16 @@ export function OfferingsScreen(): ReactNode {
   const hasPainted = useHasPainted();
   const { hasTwoColumns } = useWindowLayout();
   const enrolledCourses = plan.schedule.courses;
-  const index = useMemo(() => {
+  const offerings = useMemo(() => {
     if (!hasPainted) return [];
     // Enrolled courses cannot be added, so they come last among equal matches.
     const enrolledIds = new Set(enrolledCourses.map(({ id }) => id));
-    return indexOfferings(sortBy(catalog.offerings, ({ id }) => Number(enrolledIds.has(id))));
+    return sortBy(catalog.offerings, ({ id }) => Number(enrolledIds.has(id)));
   }, [catalog, enrolledCourses, hasPainted]);
+  useBackgroundBatches(offerings, offeringSearcher.indexItem);
   const results = useMemo(
-    () => searchOfferings(index, query, filters, plan.courses),
-    [index, query, filters, plan],
+    () => searchOfferings(offerings, query, filters, plan.courses),
+    [offerings, query, filters, plan],
   );
 
   return (

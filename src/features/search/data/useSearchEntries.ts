@@ -12,7 +12,7 @@ import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import { noteCollection, taskCollection, useSyncedItems } from '@/shared/sync';
 import { createEventEntry, createNewsEntry, listTeacherEntries } from '../model/boardEntries';
-import { getEntryIndex, type EntriesByGroup } from '../model/entry';
+import { entrySearcher, type EntriesByGroup } from '../model/entry';
 import { listPlaceEntries, listRoomEntries } from '../model/placeEntries';
 import {
   listCourseEntries,
@@ -66,6 +66,6 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
     () => (entriesByGroup ? Object.values(entriesByGroup).flat() : []),
     [entriesByGroup],
   );
-  useBackgroundBatches(allEntries, getEntryIndex);
+  useBackgroundBatches(allEntries, entrySearcher.indexItem);
   return entriesByGroup;
 }

@@ -3,9 +3,8 @@ import type { Post } from '@nextbell/contract/boards';
 import type { IconName } from '@/shared/design-system/Icon';
 import type { Tone } from '@/shared/design-system/tokens';
 import type { DestinationLink } from '@/shared/navigation/link';
-import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import type { Schedule } from '@/shared/schedule/types';
-import { createSearchIndex, searchIndex, type SearchFields } from '@/shared/search';
+import { createSearcher, type SearchFields } from '@/shared/search';
 
 export const GROUP_IDS = [
   'features',
@@ -48,17 +47,10 @@ export type EntriesByGroup = Record<GroupId, readonly SearchEntry[]>;
 
 export interface MatchGroup {
   id: GroupId;
-  entries: SearchEntry[];
+  entries: readonly SearchEntry[];
 }
 
-/** Memoized per entry, so that an edit re-indexes only the edited item. */
-export const getEntryIndex = memoizeByKey((entry: SearchEntry) =>
-  createSearchIndex([entry], ({ fields }) => fields),
-);
-
-const getGroupIndex = memoizeByKey((entries: readonly SearchEntry[]) =>
-  entries.flatMap(getEntryIndex),
-);
+export const entrySearcher = createSearcher((entry: SearchEntry) => entry.fields);
 
 /** The best match comes first. Null if nothing matches. */
 export function searchGroup(
@@ -66,7 +58,7 @@ export function searchGroup(
   id: GroupId,
   query: string,
 ): MatchGroup | null {
-  const entries = searchIndex(getGroupIndex(entriesByGroup[id]), query);
+  const entries = entrySearcher.search(entriesByGroup[id], query);
   return entries.length > 0 ? { id, entries } : null;
 }
 
