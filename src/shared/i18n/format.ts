@@ -12,6 +12,7 @@ import {
 } from '@nextbell/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
 import i18next, { t } from 'i18next';
 import { getDateLocale } from './activeLanguage';
 
@@ -39,8 +40,15 @@ export function joinList(items: string[]): string {
   return items.join(t('format.listSeparator'));
 }
 
+/** Cached, because lists repeat few dates, and date-fns parses the pattern on every call. */
+const formatCachedDate = memoize(
+  ({ date, style }: { date: SchoolDate; style: DateStyle }) =>
+    format(parseISO(date), t(`format.date.${style}`), { locale: getDateLocale() }),
+  { getCacheKey: ({ date, style }) => `${i18next.language}/${style}/${date}` },
+);
+
 export function formatDate(date: SchoolDate, style: DateStyle = 'weekdayDate'): string {
-  return format(parseISO(date), t(`format.date.${style}`), { locale: getDateLocale() });
+  return formatCachedDate({ date, style });
 }
 
 /** `weekday` is 1 for Monday. */

@@ -1,6 +1,6 @@
 import type { SchoolDate } from '@nextbell/contract';
 import i18next from 'i18next';
-import { shallow } from 'zustand/shallow';
+import { memoizeShallow } from '../runtime/memoizeShallow';
 import type { RecordDefinition, RecordsOf } from '../storage/record';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Schedule } from './types';
@@ -11,29 +11,37 @@ export interface ItemSource<Item> {
   listItems(records: RecordStore, schedule: Schedule, today: SchoolDate): readonly Item[];
 }
 
+interface ItemContext {
+  schedule: Schedule;
+  today: SchoolDate;
+  language: string;
+}
+
 /** `listItems` receives the values of the records that `getRecords` names. It is memoized. */
 export function defineItemSource<Values, Item>(
   getRecords: (schedule: Schedule) => RecordsOf<Values>,
   listItems: (values: Values, schedule: Schedule, today: SchoolDate) => Item[],
 ): ItemSource<Item> {
-  let cache: { values: Values; context: unknown[]; items: Item[] } | undefined;
+  const getItems = memoizeShallow((values: Values, context: ItemContext) =>
+    listItems(values, context.schedule, context.today),
+  );
   return {
     listRecords: schedule => Object.values(getRecords(schedule)),
-    listItems(records, schedule, today) {
-      const values = records.getAll(getRecords(schedule));
-      const context = [schedule, today, i18next.language];
-      if (!cache || !shallow(cache.values, values) || !shallow(cache.context, context)) {
-        cache = { values, context, items: listItems(values, schedule, today) };
-      }
-      return cache.items;
-    },
+    listItems: (records, schedule, today) =>
+      getItems(records.getAll(getRecords(schedule)), {
+        schedule,
+        today,
+        language: i18next.language,
+      }),
   };
 }
 
+/** Its list keeps its identity until the list of one of `sources` changes. */
 export function combineItemSources<Item>(sources: ItemSource<Item>[]): ItemSource<Item> {
+  const joinLists = memoizeShallow((lists: (readonly Item[])[]) => lists.flat());
   return {
     listRecords: schedule => sources.flatMap(source => source.listRecords(schedule)),
     listItems: (records, schedule, today) =>
-      sources.flatMap(source => source.listItems(records, schedule, today)),
+      joinLists(sources.map(source => source.listItems(records, schedule, today))),
   };
 }

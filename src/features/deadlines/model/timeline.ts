@@ -10,6 +10,7 @@ import {
 import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { sortBy } from '@/shared/collections';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { getTermWeekRange, getWeekRange } from '@/shared/schedule/calendar';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 
@@ -62,7 +63,7 @@ export interface TermWeek extends DeadlineWeek {
 }
 
 /** The items that have a date, in time order. */
-export function listDeadlines(items: readonly DatedItem[]): Deadline[] {
+export const listDeadlines = memoizeByKey((items: readonly DatedItem[]): Deadline[] => {
   const deadlines = uniqBy(items, ({ id }) => id).flatMap(item => {
     const { interval } = item;
     if (!interval) return [];
@@ -72,7 +73,7 @@ export function listDeadlines(items: readonly DatedItem[]): Deadline[] {
     return [{ ...item, interval, category, due }];
   });
   return sortBy(deadlines, ({ due }) => due);
-}
+});
 
 /** Only tasks and loans stay open after their time. */
 export function listOverdue(deadlines: Deadline[], now: Instant): Deadline[] {

@@ -1,22 +1,26 @@
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import { loadSchedule } from '@/features/schedule';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { refreshQuery } from '@/shared/api/queryClient';
 import type { Runtime } from '@/shared/runtime/createRuntime';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import type { Contribution } from '@/shared/schedule/contribution';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 import type { ItemSource } from '@/shared/schedule/itemSource';
 import { examCollection, listSyncedItems } from '@/shared/sync';
-import { listExamCourses, listExams, type Exam } from '../model/exams';
+import { listExamCourses, type Exam } from '../model/exams';
 import { formatExamOrigin, formatExamTitle } from '../model/format';
 import {
   examEveningReminderType,
   examStartReminderType,
   planExamReminders,
 } from '../model/reminders';
-import { getSyllabusRecords } from './useExams';
+import { getExams, getSyllabusRecords } from './useExams';
 
 function createExamSource<Item>(mapExam: (exam: Exam) => Item | Item[]): ItemSource<Item> {
+  const mapExams = memoizeShallow(({ exams }: { exams: Exam[]; language: string }) =>
+    exams.filter(exam => !exam.isRemoved).flatMap(mapExam),
+  );
   return {
     listRecords: schedule => [
       examCollection.record,
@@ -25,9 +29,10 @@ function createExamSource<Item>(mapExam: (exam: Exam) => Item | Item[]): ItemSou
     listItems(records, schedule) {
       const syllabuses = records.getAll(getSyllabusRecords(schedule));
       const storedExams = listSyncedItems(records.get(examCollection.record));
-      return listExams(schedule, syllabuses, storedExams)
-        .filter(exam => !exam.isRemoved)
-        .flatMap(mapExam);
+      return mapExams({
+        exams: getExams(schedule, syllabuses, storedExams),
+        language: i18next.language,
+      });
     },
   };
 }

@@ -2,6 +2,7 @@ import { isDateInRange, toSchoolDate } from '@nextbell/contract';
 import { useMemo } from 'react';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { useLastBoundary } from '@/shared/runtime/useNow';
 import type { Schedule } from '@/shared/schedule/types';
 import type { RecordsOf } from '@/shared/storage/record';
@@ -15,6 +16,9 @@ export const getSyllabusRecords = memoizeByKey((schedule: Schedule): RecordsOf<S
   ),
 );
 
+/** Shared by all screens and item sources. */
+export const getExams = memoizeShallow(listExams);
+
 /** In time order, with past and removed exams. Undefined until loaded from the phone. */
 export function useAllExams(schedule: Schedule): Exam[] | undefined {
   const syllabusRecords = getSyllabusRecords(schedule);
@@ -24,7 +28,7 @@ export function useAllExams(schedule: Schedule): Exam[] | undefined {
   );
   const storedExams = useSyncedItems(examCollection);
   return useMemo(
-    () => (isLoaded && storedExams ? listExams(schedule, syllabuses, storedExams) : undefined),
+    () => (isLoaded && storedExams ? getExams(schedule, syllabuses, storedExams) : undefined),
     [isLoaded, schedule, syllabuses, storedExams],
   );
 }

@@ -10,6 +10,7 @@ import {
   type Instant,
   type Interval,
 } from '@nextbell/contract';
+import { memoize } from 'es-toolkit/function';
 import type { Syllabus } from '@/features/syllabus';
 import { sortBy } from '@/shared/collections';
 import { getTermWeekRange } from '@/shared/schedule/calendar';
@@ -68,12 +69,15 @@ function findExamWeek(
 
 /** The school and the syllabuses name only weeks, so an exam is expected at the first class in its week. */
 function listAutomaticExams(schedule: Schedule, syllabuses: Syllabuses): Exam[] {
+  const listWeekMeetings = memoize((week: DateRange) => listMeetings(schedule, week), {
+    getCacheKey: ({ startDate, endDate }) => `${startDate}/${endDate}`,
+  });
   return listExamCourses(schedule).flatMap(course =>
     EXAM_KINDS.flatMap((kind): Exam[] => {
       const examWeek = findExamWeek(schedule, kind, syllabuses[course.id]);
       if (!examWeek) return [];
       const { week, origin } = examWeek;
-      const meeting = listMeetings(schedule, week).find(
+      const meeting = listWeekMeetings(week).find(
         other => other.course === course && isActiveMeeting(other) && other.origin !== 'added',
       );
       const { start, end } = meeting ?? toDayInterval(week.startDate, week.endDate);

@@ -24,5 +24,6 @@ export const sortNotes = memoizeByKey((notes: readonly Note[]) =>
 
 /** Two devices can each pin a note while offline; the later edit is then the scope. */
 export function findPinnedNote(notes: readonly Note[], courseId: string | undefined): Note | null {
-  return sortNotes(notes).find(note => note.pinned && note.courseId === courseId) ?? null;
+  const pinnedNotes = notes.filter(note => note.pinned && note.courseId === courseId);
+  return sortNotes(pinnedNotes)[0] ?? null;
 }

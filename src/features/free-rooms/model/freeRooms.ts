@@ -47,30 +47,32 @@ export function isClassroom({ room, name }: RoomUsage): boolean {
   return room.buildingCode !== null && !SPORTS_VENUE_PATTERN.test(name);
 }
 
-function listClassIntervals(
+/** Returns a function that lists a room's classes on `date`. */
+function createClassReader(
   { schedule, campusId }: FreeRoomSources,
-  usage: RoomUsage,
   date: SchoolDate,
-): Interval[] {
+): (usage: RoomUsage) => Interval[] {
   const { calendar, campuses } = schedule.campusData;
   const week = getWeekNumber(schedule.term, date);
-  if (week === null) return [];
+  if (week === null) return () => [];
   const weekday = getTimetableWeekday(calendar, date);
   const otherParity = week % 2 === 1 ? 'even' : 'odd';
-  return (usage.slots ?? [])
-    .filter(slot => slot.weekday === weekday && slot.weeks !== otherParity)
-    .map(slot => {
-      // A room timetable does not say which program's bells apply, so both are covered.
-      const day = getPeriodInterval(campuses[campusId].bellTimes, date, slot);
-      const evening = getPeriodInterval(campuses[campusId].eveningProgramBellTimes, date, slot);
-      return { start: Math.min(day.start, evening.start), end: Math.max(day.end, evening.end) };
-    });
+  return usage =>
+    (usage.slots ?? [])
+      .filter(slot => slot.weekday === weekday && slot.weeks !== otherParity)
+      .map(slot => {
+        // A room timetable does not say which program's bells apply, so both are covered.
+        const day = getPeriodInterval(campuses[campusId].bellTimes, date, slot);
+        const evening = getPeriodInterval(campuses[campusId].eveningProgramBellTimes, date, slot);
+        return { start: Math.min(day.start, evening.start), end: Math.max(day.end, evening.end) };
+      });
 }
 
 /** The rooms that are known to be free at `instant`: favourites first, then those free for longest. */
 export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeRoom[] {
   const { campusId, usages, bookings, favouriteIds } = sources;
   const date = toSchoolDate(instant);
+  const listClassIntervals = createClassReader(sources, date);
   const classrooms = uniqBy(usages.filter(isClassroom), usage => usage.room.label);
 
   const freeRooms = classrooms.flatMap(({ id, room, capacity }): FreeRoom[] => {
@@ -78,7 +80,7 @@ export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeR
     const roomUsages = usages.filter(usage => usage.room.label === room.label);
     if (roomUsages.some(usage => usage.slots === null)) return [];
     const busyIntervals = [
-      ...roomUsages.flatMap(usage => listClassIntervals(sources, usage, date)),
+      ...roomUsages.flatMap(listClassIntervals),
       ...bookings.filter(
         booking =>
           booking.room.label === room.label && (booking.room.campusId ?? campusId) === campusId,

@@ -1,6 +1,6 @@
 import type { Course } from '@nextbell/contract';
 import { getCourseKey, type CatalogEntries } from '@nextbell/contract/grades';
-import { uniqBy } from 'es-toolkit/array';
+import { groupBy, uniqBy } from 'es-toolkit/array';
 import { completesCourse, earnsCredits, getTermNumber, type Attempt } from '@/features/grades';
 import { sortBy } from '@/shared/collections';
 import type { Rules } from './rules';
@@ -45,13 +45,14 @@ function fromAttempt(attempt: Attempt): TakenCourse[] {
 }
 
 function fromCourse(
-  { attempts, catalog }: CourseSources,
+  attemptsByKey: Map<string, Attempt[]>,
+  catalog: CatalogEntries,
   course: Course,
   standing: Standing,
 ): TakenCourse[] {
   const { termId, name, credits, category } = course;
   const key = getCourseKey(name);
-  const sameNameAttempts = attempts.filter(attempt => getCourseKey(attempt.name) === key);
+  const sameNameAttempts = attemptsByKey.get(key) ?? [];
   if (sameNameAttempts.some(attempt => attempt.termId === termId)) return [];
   const isYearLong = sameNameAttempts.some(attempt => attempt.subjectId !== key);
   const catalogEntry = catalog[key] ?? null;
@@ -72,10 +73,16 @@ function fromCourse(
 
 /** Every passed, current and trial course, repeats included. */
 export function listTakenCourses(sources: CourseSources): TakenCourse[] {
+  const { attempts, catalog } = sources;
+  const attemptsByKey = new Map(
+    Object.entries(groupBy(attempts, ({ name }) => getCourseKey(name))),
+  );
   return [
-    ...sources.attempts.flatMap(fromAttempt),
-    ...sources.enrolledCourses.flatMap(course => fromCourse(sources, course, 'inProgress')),
-    ...sources.trialCourses.flatMap(course => fromCourse(sources, course, 'trial')),
+    ...attempts.flatMap(fromAttempt),
+    ...sources.enrolledCourses.flatMap(course =>
+      fromCourse(attemptsByKey, catalog, course, 'inProgress'),
+    ),
+    ...sources.trialCourses.flatMap(course => fromCourse(attemptsByKey, catalog, course, 'trial')),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { countDaysBetween, DAY_MS, toSchoolDate, type Instant } from '@nextbell/contract';
+import { DAY_MS, toDayInterval, toSchoolDate, type Instant } from '@nextbell/contract';
 import { uniqBy } from 'es-toolkit/array';
 import { sortBy } from '@/shared/collections';
 import type { DatedItem } from '@/shared/schedule/datedItem';
@@ -6,12 +6,8 @@ import type { DatedItem } from '@/shared/schedule/datedItem';
 /** A notice with no date may concern any day, so it ranks behind only today and tomorrow. */
 const UNDATED_RANK_OFFSET_MS = 2 * DAY_MS;
 
-function isCurrent({ interval, leadDays }: DatedItem, now: Instant): boolean {
-  if (!interval) return true;
-  return (
-    interval.end > now &&
-    countDaysBetween(toSchoolDate(now), toSchoolDate(interval.start)) <= leadDays
-  );
+function isCurrent({ interval, leadDays }: DatedItem, now: Instant, endOfToday: Instant): boolean {
+  return !interval || (interval.end > now && interval.start < endOfToday + leadDays * DAY_MS);
 }
 
 /** Closures first, then whatever starts soonest. */
@@ -20,8 +16,9 @@ export function selectHighlights(
   dismissedIds: string[],
   now: Instant,
 ): DatedItem[] {
+  const endOfToday = toDayInterval(toSchoolDate(now)).end;
   const currentItems = items.filter(
-    item => isCurrent(item, now) && !dismissedIds.includes(item.id),
+    item => isCurrent(item, now, endOfToday) && !dismissedIds.includes(item.id),
   );
   const byStart = sortBy(
     currentItems,

@@ -6,6 +6,7 @@ import { profileQuery } from '@/features/schedule';
 import { getQueryClient, getQueryOptions, refreshQuery } from '@/shared/api/queryClient';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { useIsFocusedDeferred } from '@/shared/navigation/useIsFocusedDeferred';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord, useRecords, useRecordSelector } from '@/shared/storage/useRecord';
 import { buildCatalog, type Catalog } from '../model/catalog';
@@ -20,6 +21,9 @@ export interface CatalogState {
   /** The combined state of all parts. `fetchedAt` is the oldest part's. */
   catalogResult: QueryResult<Catalog>;
 }
+
+/** Shared by the planning screens. */
+const getCatalog = memoizeShallow(buildCatalog);
 
 /** With `isEnabled` false, only the stored parts are read. */
 export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogState {
@@ -38,7 +42,7 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   );
 
   const parts = useRecords<(CatalogPart | null)[]>(queries.map(query => query.record));
-  const catalog = useMemo(() => buildCatalog(Object.values(parts)), [parts]);
+  const catalog = useMemo(() => getCatalog(Object.values(parts)), [parts]);
   const departmentCourseIds = useMemo(() => {
     const departmentParts = Object.values(parts).filter((_part, index) =>
       isDepartmentSource(sources[index], units ?? [], department),

@@ -8,10 +8,13 @@ const BELL_PATH =
   'M0-46c-22 0-33 17-33 37 0 20-5 27-11 34-3 4 0 9 5 9h78c5 0 8-5 5-9-6-7-11-14-11-34 0-20-11-37-33-37zM-13 40a13 13 0 0 0 26 0zM7-44v-4a7 7 0 0 0-14 0v4z';
 const ORBIT_RADII = [106, 138];
 const PLANET_COLORS = ['#A5F3FC', '#F9A8D4', '#FDBA74', '#BEF264', '#DDD6FE'];
+/** More would overlap. */
+const MAX_PLANET_COUNT = 20;
 
 /** The app's bell, circled by one dot for each course. */
 export function BellOrbits({ courseCount }: { courseCount: number }): ReactNode {
   const { background, accent, muted } = PALETTES.cover;
+  const planetCount = Math.min(courseCount, MAX_PLANET_COUNT);
   return (
     <Svg width={CONTENT_WIDTH} height={CONTENT_WIDTH}>
       <G transform={`translate(${CENTER} ${CENTER})`}>
@@ -20,13 +23,13 @@ export function BellOrbits({ courseCount }: { courseCount: number }): ReactNode 
         ))}
         <Circle r={76} fill={accent} />
         <Path d={BELL_PATH} fill={background} transform="rotate(14) scale(0.85)" />
-        {Array.from({ length: courseCount }, (_, index) => (
+        {Array.from({ length: planetCount }, (_, index) => (
           <Circle
             key={index}
             cx={ORBIT_RADII[index % ORBIT_RADII.length]}
             r={index % 3 === 0 ? 13 : 9}
             fill={PLANET_COLORS[index % PLANET_COLORS.length]}
-            transform={`rotate(${(360 * index) / courseCount - 70})`}
+            transform={`rotate(${(360 * index) / planetCount - 70})`}
           />
         ))}
       </G>

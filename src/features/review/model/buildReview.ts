@@ -10,6 +10,7 @@ import {
   type Instant,
   type SchoolDate,
 } from '@nextbell/contract';
+import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { Transcript } from '@/features/grades';
 import { getStreak, sumMinutes, type StudySession } from '@/features/timer';
@@ -32,7 +33,7 @@ export interface ReviewSources {
 }
 
 /** Excludes the breaks between periods. */
-function sumTaughtMinutes(meetings: Meeting[]): number {
+function sumTaughtMinutes(meetings: Meeting[] = []): number {
   const segments = meetings.flatMap(meeting => meeting.segments);
   return sumBy(segments, ({ start, end }) => end - start) / MINUTE_MS;
 }
@@ -47,26 +48,25 @@ function buildClassCards(schedule: Schedule, range: DateRange, now: Instant): St
   const meetings = listMeetings(schedule, range).filter(
     meeting => isActiveMeeting(meeting) && !meeting.course.isOwnEntry && meeting.end <= now,
   );
-  const sumMinutesWhere = (predicate: (meeting: Meeting) => boolean): number =>
-    sumTaughtMinutes(meetings.filter(predicate));
+  const meetingsByCourseId = groupBy(meetings, ({ course }) => course.id);
   const ranking = rankCourses(
     schedule.courses.map(course => ({
       course,
-      value: sumMinutesWhere(meeting => meeting.course.id === course.id),
+      value: sumTaughtMinutes(meetingsByCourseId[course.id]),
     })),
   );
   if (!ranking) return [];
 
-  const minutesByWeekday = WEEKDAYS.map(weekday =>
-    sumMinutesWhere(meeting => getWeekday(meeting.date) === weekday),
-  );
+  const meetingsByDate = groupBy(meetings, ({ date }) => date);
+  const meetingsByWeekday = groupBy(meetings, ({ date }) => getWeekday(date));
+  const minutesByWeekday = WEEKDAYS.map(weekday => sumTaughtMinutes(meetingsByWeekday[weekday]));
   const busiestMinutes = Math.max(...minutesByWeekday);
   return [
     {
       kind: 'classHours',
       hours: Math.round(sumTaughtMinutes(meetings) / 60),
       classCount: meetings.length,
-      minutesByDay: listDates(range).map(date => sumMinutesWhere(meeting => meeting.date === date)),
+      minutesByDay: listDates(range).map(date => sumTaughtMinutes(meetingsByDate[date])),
     },
     {
       kind: 'busiestDay',
@@ -93,7 +93,8 @@ function buildStreakCard({ sessions }: ReviewSources, range: DateRange): Statist
 
 /** A task has no completion time, so it belongs to the term in which it is due. */
 function buildTasksCard({ tasks }: ReviewSources, term: DateRange): StatisticCard | null {
-  const termTasks = tasks.filter(task => isDateInRange(toSchoolDate(task.due), term));
+  const bounds = toDayInterval(term.startDate, term.endDate);
+  const termTasks = tasks.filter(task => isInInterval(task.due, bounds));
   const doneCount = termTasks.filter(task => task.state === 'done').length;
   return doneCount > 0 ? { kind: 'tasks', doneCount, totalCount: termTasks.length } : null;
 }

@@ -1,5 +1,5 @@
 import { toSchoolDate, type AcademicCalendar, type CampusData } from '@nextbell/contract';
-import { useMemo } from 'react';
+import { memoize } from 'es-toolkit/function';
 import { shallow } from 'zustand/shallow';
 import { campusStatusQuery } from '@/features/campus-status';
 import type { Runtime } from '@/shared/runtime/createRuntime';
@@ -26,17 +26,15 @@ import {
   getPickedCoursesRecord,
 } from './records';
 
-function getSourceRecords(termId: string): RecordsOf<ScheduleSources> {
-  return {
-    timetable: getTimetableQuery(termId).record,
-    pickedCourses: getPickedCoursesRecord(termId),
-    listings: getCourseListingsQuery(termId).record,
-    profile: profileQuery.record,
-    campusStatus: campusStatusQuery.record,
-    changes: getMeetingChangesRecord(termId),
-    customizations: getCustomizationsRecord(termId),
-  };
-}
+const getSourceRecords = memoize((termId: string): RecordsOf<ScheduleSources> => ({
+  timetable: getTimetableQuery(termId).record,
+  pickedCourses: getPickedCoursesRecord(termId),
+  listings: getCourseListingsQuery(termId).record,
+  profile: profileQuery.record,
+  campusStatus: campusStatusQuery.record,
+  changes: getMeetingChangesRecord(termId),
+  customizations: getCustomizationsRecord(termId),
+}));
 
 const getCalendarMerger = memoizeByKey((bundled: CampusData) =>
   memoizeByKey((published: AcademicCalendar): CampusData => ({
@@ -95,15 +93,12 @@ export async function loadSchedule(runtime: Runtime): Promise<Schedule> {
   return getSchedule(campusData, termId, sources, getTranslatedNames(records));
 }
 
-function useSources(termId: string): ScheduleSources {
-  return useRecords(useMemo(() => getSourceRecords(termId), [termId]));
-}
-
 /** The schedule of `selectedTermId`, or of the current term. `useScheduleRefresh` fetches it. */
 export function useSchedule(selectedTermId?: string): Schedule {
   const published = useRecord(academicCalendarQuery.record);
   const campusData = applyPublishedCalendar(useRuntime().campusData, published);
   const currentTermId = getCurrentTermId(campusData, useToday());
   const termId = selectedTermId ?? currentTermId;
-  return getSchedule(campusData, termId, useSources(termId), useRecordSelector(getTranslatedNames));
+  const sources = useRecords(getSourceRecords(termId));
+  return getSchedule(campusData, termId, sources, useRecordSelector(getTranslatedNames));
 }

@@ -1,8 +1,12 @@
+import { debounce } from 'es-toolkit/function';
 import { t } from 'i18next';
 import { currentLinkStore } from '@/shared/navigation/currentLink';
 import { destinations } from '@/shared/navigation/destinations';
 import type { Service } from '@/shared/runtime/service';
 import { buildUrl } from '../model/entries';
+
+/** Lets the new screen paint first. */
+const REPORT_DELAY_MS = 200;
 
 export const handoffService: Service = {
   start({ device }) {
@@ -14,8 +18,10 @@ export const handoffService: Service = {
     }
 
     reportCurrentScreen();
-    const unsubscribe = currentLinkStore.subscribe(reportCurrentScreen);
+    const scheduleReport = debounce(reportCurrentScreen, REPORT_DELAY_MS);
+    const unsubscribe = currentLinkStore.subscribe(scheduleReport);
     return () => {
+      scheduleReport.cancel();
       unsubscribe();
       device.extensions.setCurrentScreen(null);
     };

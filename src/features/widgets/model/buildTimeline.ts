@@ -9,10 +9,11 @@ import {
 } from '@/device/timeline';
 import type { Timer } from '@/features/timer';
 import { sortBy } from '@/shared/collections';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import type { DatedItem } from '@/shared/schedule/datedItem';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
-import { getNextClassContent, getTodayContent } from './classEntries';
+import { createRowFormatter, getNextClassContent, getTodayContent } from './classEntries';
 import { listClassCountdowns, listExamCountdowns, listTimerCountdowns } from './countdowns';
 import {
   buildEntries,
@@ -36,14 +37,21 @@ export interface TimelineInputs {
   isLockEnabled: boolean;
 }
 
-function listItems(datedItems: readonly DatedItem[], kind: 'exam' | 'task'): TimelineItem[] {
-  const items = datedItems
-    .filter(item => item.kind === kind)
-    .flatMap(({ id, title, source, interval, link }) =>
-      interval && link ? { ...interval, id, title, detail: source, url: buildUrl(link) } : [],
-    );
-  return sortBy(items, ({ start }) => start);
+function createItemSelector(
+  kind: 'exam' | 'task',
+): (items: readonly DatedItem[]) => TimelineItem[] {
+  return memoizeByKey((datedItems: readonly DatedItem[]) => {
+    const items = datedItems
+      .filter(item => item.kind === kind)
+      .flatMap(({ id, title, source, interval, link }) =>
+        interval && link ? { ...interval, id, title, detail: source, url: buildUrl(link) } : [],
+      );
+    return sortBy(items, ({ start }) => start);
+  });
 }
+
+const selectExams = createItemSelector('exam');
+const selectTasks = createItemSelector('task');
 
 function redactTask(task: TimelineItem): TimelineItem {
   return { ...task, title: t('tasks.task'), detail: '', url: buildUrl({ id: 'tasks' }) };
@@ -54,7 +62,7 @@ function redactTimer(timer: Timer | null): Timer | null {
 }
 
 function listTasks({ datedItems, isLockEnabled }: TimelineInputs): TimelineItem[] {
-  const tasks = listItems(datedItems, 'task');
+  const tasks = selectTasks(datedItems);
   return isLockEnabled ? tasks.map(redactTask) : tasks;
 }
 
@@ -70,7 +78,7 @@ export function listCountdowns(inputs: TimelineInputs, now: Instant): Countdown[
   const timer = isLockEnabled ? redactTimer(inputs.timer) : inputs.timer;
   const countdowns = [
     ...(countdownSettings.class ? listClassCountdowns(schedule, meetings) : []),
-    ...(countdownSettings.exam ? listExamCountdowns(listItems(datedItems, 'exam')) : []),
+    ...(countdownSettings.exam ? listExamCountdowns(selectExams(datedItems)) : []),
     ...(countdownSettings.timer ? listTimerCountdowns(timer) : []),
   ].filter(({ start, end }) => end > Math.max(start, now) && toSchoolDate(start) <= endDate);
   return sortBy(countdowns, ({ start }) => start);
@@ -85,7 +93,7 @@ export function buildCurrentEntries(
   return {
     nextClass: createEntry('nextClass', now, getNextClassContent(schedule, now)),
     today: createEntry('today', now, getTodayContent(schedule, now)),
-    exams: createEntry('exams', now, getExamContent(listItems(datedItems, 'exam'), now)),
+    exams: createEntry('exams', now, getExamContent(selectExams(datedItems), now)),
     tasks: createEntry('tasks', now, getTaskContent(listTasks(inputs), now)),
   };
 }
@@ -93,8 +101,9 @@ export function buildCurrentEntries(
 export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline {
   const { schedule, datedItems, isLockEnabled } = inputs;
   const meetings = listTimelineMeetings(schedule, now);
-  const exams = listItems(datedItems, 'exam');
+  const exams = selectExams(datedItems);
   const tasks = listTasks(inputs);
+  const formatRow = createRowFormatter(schedule);
 
   const classBoundaries = meetings.flatMap(({ start, end }) => [start, end]);
   const examBoundaries = exams.flatMap(({ start, end }) => [start, end]);
@@ -106,7 +115,7 @@ export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline
       getNextClassContent(schedule, instant),
     ),
     today: buildEntries('today', now, classBoundaries, instant =>
-      getTodayContent(schedule, instant),
+      getTodayContent(schedule, instant, formatRow),
     ),
     exams: buildEntries('exams', now, examBoundaries, instant => getExamContent(exams, instant)),
     tasks: buildEntries('tasks', now, taskBoundaries, instant => getTaskContent(tasks, instant)),

@@ -8,6 +8,7 @@ import {
   formatTimeRange,
   joinDetails,
 } from '@/shared/i18n/format';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { formatCourseName, formatVenue } from '@/shared/schedule/format';
 import {
   findNextMeeting,
@@ -33,6 +34,11 @@ function toMeetingRow(schedule: Schedule, meeting: Meeting): WidgetRow {
     ),
     ...getRowColors(course.tone),
   };
+}
+
+/** Formats each meeting once, although it appears in every entry until it ends. */
+export function createRowFormatter(schedule: Schedule): (meeting: Meeting) => WidgetRow {
+  return memoizeByKey((meeting: Meeting) => toMeetingRow(schedule, meeting));
 }
 
 function getUpcomingContent(
@@ -78,13 +84,15 @@ function formatEmptyDay(meetings: readonly Meeting[]): string {
   return t(meetings.some(isActiveMeeting) ? 'widgets.classesOver' : 'widgets.noClassesToday');
 }
 
-export function getTodayContent(schedule: Schedule, instant: Instant): EntryContent {
+export function getTodayContent(
+  schedule: Schedule,
+  instant: Instant,
+  formatRow = createRowFormatter(schedule),
+): EntryContent {
   if (!schedule.hasTimetable) return { title: t('widgets.needsUpdate') };
   const today = toSchoolDate(instant);
   const heading = formatDate(today);
-  const rows = listRemainingMeetings(schedule, instant).map(meeting =>
-    toMeetingRow(schedule, meeting),
-  );
+  const rows = listRemainingMeetings(schedule, instant).map(formatRow);
   const [firstRow] = rows;
   if (firstRow) {
     return {
