@@ -5,6 +5,7 @@ import { showSystemToast } from './systemToast';
 
 const PENDING_KEY = 'dev.notifications';
 const REQUESTED_KEY = 'dev.notificationsRequested';
+const POLL_INTERVAL_MS = 250;
 
 function loadPending(): LocalNotification[] {
   return JSON.parse(localStorage.getItem(PENDING_KEY) ?? '[]') as LocalNotification[];
@@ -39,7 +40,7 @@ export function createBrowserNotifier(): Notifier {
       const isSkipped = fireAt !== null && clock.getNow() - fireAt > 5 * 60_000;
       if (!isSkipped) showSystemToast(`${title}\n${body}`, () => tapListener?.(path));
     }
-  }, 1000);
+  }, POLL_INTERVAL_MS);
 
   return {
     maxPendingCount: 64,
