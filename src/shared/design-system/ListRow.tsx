@@ -76,35 +76,33 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
 
+  const row = onPress ? (
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      hasHaptics={isChecked !== undefined}
+      onPress={onPress}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={rowStyle}>
+      {content}
+    </View>
+  );
+
+  if (!accessory) return row;
   return (
-    <Row gap={0}>
-      {onPress ? (
-        <Touchable
-          role={role}
-          aria-checked={isChecked}
-          hasHaptics={isChecked !== undefined}
-          onPress={onPress}
-          style={rowStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={rowStyle}>
-          {content}
-        </View>
-      )}
-      {accessory ? (
-        <Row gap={0} style={styles.accessory}>
-          {accessory}
-        </Row>
-      ) : null}
+    <Row gap={0} style={styles.withAccessory}>
+      {row}
+      {accessory}
     </Row>
   );
 }
 
 const useStyles = createStyles(() => ({
   row: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -112,8 +110,8 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
-  rowBeforeAccessory: { paddingRight: 0 },
+  rowBeforeAccessory: { flex: 1, paddingRight: 0 },
   text: { alignSelf: 'stretch' },
   value: { maxWidth: '50%', textAlign: 'right' },
-  accessory: { paddingRight: 4 },
+  withAccessory: { paddingRight: 4 },
 }));

@@ -8,12 +8,16 @@ import { Deferred } from '../runtime/Deferred';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { createStyleCache } from './styleCache';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { ToastHost } from './ToastHost';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from './tokens';
 import { useWindowLayout } from './useWindowLayout';
 import { MAX_TWO_COLUMN_WIDTH } from './windowLayout';
+
+const getPaddingStyle = createStyleCache();
+const getInsetStyle = createStyleCache();
 
 export interface ScreenFrameProps {
   /** Shows the back bar. A tab root omits it and renders a `TabHeader`. */
@@ -38,11 +42,11 @@ export function useContentPadding({
   title,
   floatingAction,
 }: Omit<ScreenFrameProps, 'children'>): ViewStyle {
-  return {
+  return getPaddingStyle({
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: title === undefined ? PAGE_MARGIN : 8,
     paddingBottom: useBottomInset() + 24 + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0),
-  };
+  });
 }
 
 const BackButton = memo(function BackButton(): ReactNode {
@@ -92,7 +96,10 @@ export function ScreenFrame({
     // Android is edge-to-edge, so its window does not resize for the keyboard either.
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.page,
+        getInsetStyle({ paddingTop: top, paddingLeft: left, paddingRight: right }),
+      ]}
     >
       {title !== undefined && <BackBar title={title} actions={actions} isWide={hasAside} />}
       <View style={[styles.columns, hasAside && styles.wide]}>

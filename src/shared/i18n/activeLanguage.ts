@@ -26,6 +26,9 @@ export async function activateLanguage(language: Language, pack: LanguagePack): 
     lng: language,
     resources: { [language]: { translation: pack.translation } },
     fallbackLng: false,
+    // Stated, so that i18next does not guess the separators on every call.
+    keySeparator: '.',
+    nsSeparator: false,
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false },
   });

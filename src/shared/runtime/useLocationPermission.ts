@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { LocationPermission, LocationService } from '@/device/types';
 import { subscribeToForeground } from './foreground';
 import { useRuntime } from './RuntimeContext';
+import { runAfterPaint } from './useHasPainted';
 
 interface LocationPermissionState {
   /** Null until it has been read. */
@@ -21,7 +22,7 @@ export function useLocationPermission(
     function readPermission(): void {
       service.getPermission().then(setPermission, () => setPermission('denied'));
     }
-    readPermission();
+    runAfterPaint(readPermission);
     return subscribeToForeground(readPermission);
   }, [service]);
 

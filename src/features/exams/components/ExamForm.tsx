@@ -9,6 +9,7 @@ import { FormTextField } from '@/shared/design-system/FormTextField';
 import { Column } from '@/shared/design-system/Layout';
 import { FieldError } from '@/shared/design-system/TextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
 import { createItemId, examCollection, saveSyncedItem } from '@/shared/sync';
@@ -94,37 +95,39 @@ export function ExamForm({ exam, defaultCourseId = '' }: ExamFormProps): ReactNo
       {source === 'user' && (
         <CourseChoiceRow courseId={courseId} onChange={value => setField('courseId', value)} />
       )}
-      <Column gap={8}>
-        <RowGroup>
-          <DateRow
-            label={t('exams.form.date')}
-            date={date}
-            onChange={value => setField('date', value)}
-          />
-          <DateTimeRow
-            mode="time"
-            label={t('exams.form.starts')}
-            value={startTime}
-            onChange={changeStartTime}
-          />
-          <DateTimeRow
-            mode="time"
-            label={t('exams.form.ends')}
-            value={endTime}
-            onChange={value => setField('endTime', value)}
-          />
-        </RowGroup>
-        <FieldError message={formState.errors.date && t('tasks.form.dateOutOfRange')} />
-        <FieldError message={formState.errors.endTime && t('exams.form.endBeforeStart')} />
-      </Column>
-      <FormTextField
-        control={control}
-        name="room"
-        icon="location-outline"
-        label={t('exams.form.room')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <Deferred>
+        <Column gap={8}>
+          <RowGroup>
+            <DateRow
+              label={t('exams.form.date')}
+              date={date}
+              onChange={value => setField('date', value)}
+            />
+            <DateTimeRow
+              mode="time"
+              label={t('exams.form.starts')}
+              value={startTime}
+              onChange={changeStartTime}
+            />
+            <DateTimeRow
+              mode="time"
+              label={t('exams.form.ends')}
+              value={endTime}
+              onChange={value => setField('endTime', value)}
+            />
+          </RowGroup>
+          <FieldError message={formState.errors.date && t('tasks.form.dateOutOfRange')} />
+          <FieldError message={formState.errors.endTime && t('exams.form.endBeforeStart')} />
+        </Column>
+        <FormTextField
+          control={control}
+          name="room"
+          icon="location-outline"
+          label={t('exams.form.room')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Deferred>
     </EditorScreen>
   );
 }

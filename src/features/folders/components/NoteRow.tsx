@@ -16,7 +16,7 @@ import { findExcerpt, type Excerpt } from '../model/noteSearch';
 
 const PREVIEW_LINE_COUNT = 4;
 /** More than two lines can show. Spares the layout of a very long line. */
-const MAX_TEXT_LENGTH = 300;
+const MAX_TEXT_LENGTH = 200;
 
 function ExcerptText({ before, match, after }: Excerpt): ReactNode {
   const styles = useStyles();
@@ -59,19 +59,28 @@ export const NoteRow = memo(function NoteRow({
   const preview = joinDetails(...otherLines.slice(0, PREVIEW_LINE_COUNT));
   const excerpt = query ? findExcerpt(note, query) : null;
 
+  const heading = (
+    <Text variant="strong" numberOfLines={2}>
+      {excerpt?.lineIndex === 0 ? <ExcerptText {...excerpt} /> : title.slice(0, MAX_TEXT_LENGTH)}
+    </Text>
+  );
+  const details = (
+    <Text variant="caption" color="quiet">
+      {joinDetails(formatTimestamp(note.editedAt, today), formatChecklistProgress(note.checklist))}
+    </Text>
+  );
+
   return (
     <Touchable onPress={() => navigate('note', { id: note.id })} style={styles.row}>
-      <Row wraps justify="space-between">
-        <Text variant="strong" numberOfLines={2}>
-          {excerpt?.lineIndex === 0 ? (
-            <ExcerptText {...excerpt} />
-          ) : (
-            title.slice(0, MAX_TEXT_LENGTH)
-          )}
-        </Text>
-        {note.pinned && <Badge tone="orange" label={t('folders.scope')} />}
-        {note.isConflictCopy && <Badge tone="blue" label={t('folders.conflictCopy')} />}
-      </Row>
+      {note.pinned || note.isConflictCopy ? (
+        <Row wraps justify="space-between">
+          {heading}
+          {note.pinned && <Badge tone="orange" label={t('folders.scope')} />}
+          {note.isConflictCopy && <Badge tone="blue" label={t('folders.conflictCopy')} />}
+        </Row>
+      ) : (
+        heading
+      )}
       {preview ? (
         <Text color="soft" numberOfLines={2}>
           {excerpt && excerpt.lineIndex > 0 ? (
@@ -81,15 +90,14 @@ export const NoteRow = memo(function NoteRow({
           )}
         </Text>
       ) : null}
-      <Row wraps style={styles.details}>
-        {showsCourse && <CourseLabel courseId={note.courseId} />}
-        <Text variant="caption" color="quiet">
-          {joinDetails(
-            formatTimestamp(note.editedAt, today),
-            formatChecklistProgress(note.checklist),
-          )}
-        </Text>
-      </Row>
+      {showsCourse ? (
+        <Row wraps style={styles.details}>
+          <CourseLabel courseId={note.courseId} />
+          {details}
+        </Row>
+      ) : (
+        details
+      )}
     </Touchable>
   );
 });

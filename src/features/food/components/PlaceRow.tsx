@@ -8,14 +8,18 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { getDistanceMeters } from '@/shared/schedule/travel';
 import type { Favourites } from '@/shared/sync';
 import { CATEGORY_STYLES, formatPriceLevel } from '../model/categories';
 import { formatStatus } from '../model/format';
-import { createStatusReader } from '../model/openingHours';
+import { getStatusReader } from '../model/openingHours';
+
+const ACCESSORY_MARGIN = 4;
 
 export const TONE_BY_STATUS = {
   alwaysOpen: 'green',
@@ -34,6 +38,24 @@ export interface PlaceRowProps {
   onOpen: (placeId: string) => void;
 }
 
+function FavouriteButton({
+  place,
+  favourites,
+}: Pick<PlaceRowProps, 'place' | 'favourites'>): ReactNode {
+  const { t } = useTranslation();
+  const isFavourite = favourites.isFavourite(place.id);
+  return (
+    <IconButton
+      icon={isFavourite ? 'heart' : 'heart-outline'}
+      color={isFavourite ? 'pink' : 'quiet'}
+      label={t(isFavourite ? 'food.removeFavourite' : 'food.addFavourite', {
+        name: localizeText(place.name),
+      })}
+      onPress={() => runAction(favourites.setFavourite(place.id, !isFavourite))}
+    />
+  );
+}
+
 export const PlaceRow = memo(function PlaceRow({
   place,
   now,
@@ -44,16 +66,14 @@ export const PlaceRow = memo(function PlaceRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { id, category, priceLevel, position, hygieneGrade } = place;
-  const name = localizeText(place.name);
-  const status = createStatusReader(now)(place.hours);
-  const isFavourite = favourites.isFavourite(id);
+  const status = getStatusReader(now)(place.hours);
 
   return (
-    <Row gap={0} style={styles.row}>
+    <>
       <Touchable style={styles.content} onPress={() => onOpen(id)}>
         <IconTile {...CATEGORY_STYLES[category]} />
         <Column isFlexible gap={2}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong">{localizeText(place.name)}</Text>
           <Text variant="caption" color="quiet">
             {joinDetails(
               origin && position && formatDistance(getDistanceMeters(origin, position)),
@@ -73,24 +93,23 @@ export const PlaceRow = memo(function PlaceRow({
           )}
         </Column>
       </Touchable>
-      <IconButton
-        icon={isFavourite ? 'heart' : 'heart-outline'}
-        color={isFavourite ? 'pink' : 'quiet'}
-        label={t(isFavourite ? 'food.removeFavourite' : 'food.addFavourite', { name })}
-        onPress={() => runAction(favourites.setFavourite(id, !isFavourite))}
-      />
-    </Row>
+      <Deferred>
+        <Row style={styles.accessory}>
+          <FavouriteButton place={place} favourites={favourites} />
+        </Row>
+      </Deferred>
+    </>
   );
 });
 
 const useStyles = createStyles(() => ({
-  row: { paddingRight: 4 },
+  accessory: { position: 'absolute', top: 0, right: ACCESSORY_MARGIN, bottom: 0 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingLeft: 16,
+    paddingRight: MIN_TOUCH_SIZE + ACCESSORY_MARGIN,
     paddingVertical: 12,
   },
 }));

@@ -17,7 +17,7 @@ import { estimateWalkMinutes } from '@/shared/schedule/travel';
 import { formatOptionError, useSavedWheel } from '../data/useSavedWheel';
 import { CATEGORY_STYLES } from '../model/categories';
 import { formatPeriodDays, formatPeriodTimes, formatStatus } from '../model/format';
-import { createStatusReader } from '../model/openingHours';
+import { getStatusReader } from '../model/openingHours';
 import { cleanOption, cleanOptions, validateOption } from '../model/wheel';
 import { TONE_BY_STATUS } from './PlaceRow';
 
@@ -35,7 +35,7 @@ export function PlaceSheet({
   const { id, campusId, position, address, hours, hygieneGrade } = place;
   const campusPosition = useRuntime().campusData.campuses[campusId].position;
   const name = localizeText(place.name);
-  const status = createStatusReader(now)(hours);
+  const status = getStatusReader(now)(hours);
   const walkText = position
     ? t('food.walk', { duration: formatMinutes(estimateWalkMinutes(campusPosition, position)) })
     : '';

@@ -18,7 +18,7 @@ import { useNow } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';
 import { formatOptionError, listDefaultOptions, type WheelStore } from '../data/useSavedWheel';
-import { createStatusReader, isOpen } from '../model/openingHours';
+import { getStatusReader, isOpen } from '../model/openingHours';
 import {
   cleanOption,
   cleanOptions,
@@ -37,7 +37,7 @@ function Presets({ onSelect }: { onSelect: (options: string[]) => void }): React
   const { t } = useTranslation();
   const places = useFoodPlaces(useCampusChoice(useSchedule()).value);
   const { isFavourite } = useFavouritePlaces();
-  const getStatus = createStatusReader(useNow());
+  const getStatus = getStatusReader(useNow());
   const presets = [
     {
       label: t('food.filter.favourites'),

@@ -1,7 +1,7 @@
 import type { Instant } from '@nextbell/contract';
 import type { FoodCategory, FoodPlace, PriceLevel } from '@nextbell/contract/campus/food';
 import { createSearcher } from '@/shared/search';
-import { createStatusReader, isOpen } from './openingHours';
+import { getStatusReader, isOpen } from './openingHours';
 
 export const FILTER_FLAGS = ['openNow', 'closingSoon', 'favourites', 'graded'] as const;
 type FilterFlag = (typeof FILTER_FLAGS)[number];
@@ -31,7 +31,7 @@ export function filterPlaces(
   { query, category, maxPriceLevel, flags }: FoodFilters,
   { now, favouriteIds }: { now: Instant; favouriteIds: string[] },
 ): FoodPlace[] {
-  const getStatus = createStatusReader(now);
+  const getStatus = getStatusReader(now);
   const predicates: Record<FilterFlag, (place: FoodPlace) => boolean> = {
     openNow: place => isOpen(getStatus(place.hours)),
     closingSoon: place => getStatus(place.hours).kind === 'closingSoon',

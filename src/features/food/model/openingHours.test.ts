@@ -9,12 +9,12 @@ import {
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseTaipeiTime } from '../../../../test/support/time';
-import { createStatusReader, isOpen } from './openingHours';
+import { getStatusReader, isOpen } from './openingHours';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 function getStatus(hours, time) {
-  return createStatusReader(parseTaipeiTime(time))(hours);
+  return getStatusReader(parseTaipeiTime(time))(hours);
 }
 
 // 2026-10-25 is a Sunday, so the period also crosses the end of the week.
@@ -74,7 +74,7 @@ test('agrees with a check of yesterday’s and today’s intervals', () => {
         }),
       );
 
-      expect(isOpen(createStatusReader(now)(hours))).toBe(isExpectedOpen);
+      expect(isOpen(getStatusReader(now)(hours))).toBe(isExpectedOpen);
     }),
   );
 });

@@ -8,6 +8,7 @@ import {
 } from '@nextbell/contract';
 import type { OpeningPeriod } from '@nextbell/contract/campus/food';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import memoizeOne from 'memoize-one';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 
 const MINUTES_IN_WEEK = 7 * minutesInDay;
@@ -36,13 +37,13 @@ function wrapMinutes(minutes: number, cycleMinutes: number): number {
   return ((minutes % cycleMinutes) + cycleMinutes) % cycleMinutes;
 }
 
-const listWeeklyRanges = memoizeByKey((hours: OpeningPeriod[]): WeeklyRange[] =>
-  hours.flatMap(({ weekdays, opensAt, closesAt }) => {
+function listWeeklyRanges(hours: OpeningPeriod[]): WeeklyRange[] {
+  return hours.flatMap(({ weekdays, opensAt, closesAt }) => {
     const duration =
       wrapMinutes(toMinuteOfDay(closesAt) - toMinuteOfDay(opensAt), minutesInDay) || minutesInDay;
     return weekdays.map(weekday => ({ start: toMinuteOfWeek(weekday, opensAt), duration }));
-  }),
-);
+  });
+}
 
 /** Follows adjacent and overlapping ranges. Zero if closed, and at least a week if always open. */
 function countMinutesUntilClosed(ranges: WeeklyRange[], minuteOfWeek: number): number {
@@ -60,9 +61,9 @@ function countMinutesUntilClosed(ranges: WeeklyRange[], minuteOfWeek: number): n
 }
 
 /** Returns a function that gives the status of any opening hours at `now`, the start of a minute. */
-export function createStatusReader(now: Instant): (hours: OpeningPeriod[]) => OpeningStatus {
+export const getStatusReader = memoizeOne((now: Instant) => {
   const minuteOfWeek = toMinuteOfWeek(getWeekday(toSchoolDate(now)), toClockTime(now));
-  return hours => {
+  return memoizeByKey((hours: OpeningPeriod[]): OpeningStatus => {
     if (hours.length === 0) return { kind: 'unknown' };
     const ranges = listWeeklyRanges(hours);
     const openMinutes = countMinutesUntilClosed(ranges, minuteOfWeek);
@@ -75,8 +76,8 @@ export function createStatusReader(now: Instant): (hours: OpeningPeriod[]) => Op
       ...ranges.map(({ start }) => wrapMinutes(start - minuteOfWeek, MINUTES_IN_WEEK)),
     );
     return { kind: 'closed', changesAt: now + closedMinutes * MINUTE_MS };
-  };
-}
+  });
+});
 
 export function isOpen({ kind }: OpeningStatus): boolean {
   return kind !== 'unknown' && kind !== 'closed';

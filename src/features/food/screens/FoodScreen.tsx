@@ -1,8 +1,8 @@
 import type { CampusId } from '@nextbell/contract';
+import type { FoodPlace } from '@nextbell/contract/campus/food';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
-import { EmptyState } from '@/shared/design-system/EmptyState';
 import { FilterControls } from '@/shared/design-system/FilterControls';
 import { GradientLink } from '@/shared/design-system/GradientLink';
 import { IconButton } from '@/shared/design-system/IconButton';
@@ -21,17 +21,14 @@ import { useNow } from '@/shared/runtime/useNow';
 import { usePosition } from '@/shared/runtime/usePosition';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { FilterBar } from '../components/FilterBar';
+import { NoPlacesState } from '../components/NoPlacesState';
 import { PlaceList } from '../components/PlaceList';
 import { PlaceMap } from '../components/PlaceMap';
 import { PlaceSheet } from '../components/PlaceSheet';
 import { SortControl } from '../components/SortControl';
 import { useFavouritePlaces, useFoodPlaces } from '../data/places';
-import {
-  dependsOnHoursOrPrice,
-  EMPTY_FILTERS,
-  filterPlaces,
-  placeSearcher,
-} from '../model/filters';
+import { EMPTY_FILTERS, filterPlaces, placeSearcher } from '../model/filters';
+import { getStatusReader } from '../model/openingHours';
 import { sortByDistance } from '../model/places';
 
 const WheelLink = memo(function WheelLink({ campusId }: { campusId: CampusId }): ReactNode {
@@ -63,6 +60,10 @@ export function FoodScreen(): ReactNode {
   const [isSortedByDistance, setIsSortedByDistance] = useState(true);
   const [isMapShown, setIsMapShown] = useState(false);
   const [openPlaceId, setOpenPlaceId] = useState(useDestinationParams().id ?? null);
+
+  // Prepares for the first search and the first filter by opening hours.
+  const readStatus = useCallback(({ hours }: FoodPlace) => getStatusReader(now)(hours), [now]);
+  useBackgroundBatches(allPlaces, readStatus);
   useBackgroundBatches(allPlaces, placeSearcher.indexItem);
 
   const sortOrigin = isSortedByDistance ? positionState.position : null;
@@ -103,15 +104,7 @@ export function FoodScreen(): ReactNode {
       <FilterBar filters={filters} onChange={setFilters} />
     </FilterControls>
   );
-  const emptyState = (
-    <EmptyState
-      icon="restaurant-outline"
-      tone="orange"
-      title={t('food.noMatch')}
-      message={t(dependsOnHoursOrPrice(filters) ? 'food.noHoursHint' : 'food.noMatchHint')}
-      action={{ label: t('food.clearFilters'), onPress: clearFilters }}
-    />
-  );
+  const emptyState = <NoPlacesState filters={filters} onClearFilters={clearFilters} />;
 
   return (
     <>

@@ -45,29 +45,31 @@ function SpinPanel({ options }: { options: string[] }): ReactNode {
           </Text>
         </Card>
       </View>
-      <Button
-        label={t(winner ? 'food.wheel.spinAgain' : 'food.wheel.spin')}
-        isBusy={isSpinning}
-        onPress={() => runAction(spinWheel())}
-      />
-      <Row wraps gap={12}>
-        <View style={{ flexGrow: 1 }}>
-          <Button
-            variant="secondary"
-            icon="image-outline"
-            label={t('food.wheel.sharePicture')}
-            onPress={() => runAction(sharePicture())}
-          />
-        </View>
-        <View style={{ flexGrow: 1 }}>
-          <Button
-            variant="secondary"
-            icon="link-outline"
-            label={t('food.wheel.shareLink')}
-            onPress={() => runAction(sharing.shareText(buildWheelUrl(options)))}
-          />
-        </View>
-      </Row>
+      <Deferred>
+        <Button
+          label={t(winner ? 'food.wheel.spinAgain' : 'food.wheel.spin')}
+          isBusy={isSpinning}
+          onPress={() => runAction(spinWheel())}
+        />
+        <Row wraps gap={12}>
+          <View style={{ flexGrow: 1 }}>
+            <Button
+              variant="secondary"
+              icon="image-outline"
+              label={t('food.wheel.sharePicture')}
+              onPress={() => runAction(sharePicture())}
+            />
+          </View>
+          <View style={{ flexGrow: 1 }}>
+            <Button
+              variant="secondary"
+              icon="link-outline"
+              label={t('food.wheel.shareLink')}
+              onPress={() => runAction(sharing.shareText(buildWheelUrl(options)))}
+            />
+          </View>
+        </Row>
+      </Deferred>
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { isChineseActive } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useTranslatedTexts } from '@/shared/translation/useTranslatedTexts';
 import type { CourseEstimate } from '../data/settings';
 import { solveCourseTarget, TOTAL_PERCENT } from '../model/calculators';
@@ -105,45 +106,49 @@ export function EstimateForm({
         max={MAX_SCORE}
         onChangeText={text => updateEstimate({ target: text })}
       />
-      <Section title={t('grades.estimate.marks')}>
-        <Card>
-          {assessments.map(({ id, label, percent, scoreText }) => (
-            <Row key={id} wraps>
-              <Column isFlexible style={styles.label}>
-                <Text variant="strong">{label}</Text>
-                {hasWeights && <Footnote>{`${percent}%`}</Footnote>}
-              </Column>
-              {!hasWeights && (
+      <Deferred>
+        <Section title={t('grades.estimate.marks')}>
+          <Card>
+            {assessments.map(({ id, label, percent, scoreText }) => (
+              <Row key={id} wraps>
+                <Column isFlexible style={styles.label}>
+                  <Text variant="strong">{label}</Text>
+                  {hasWeights && <Footnote>{`${percent}%`}</Footnote>}
+                </Column>
+                {!hasWeights && (
+                  <Column style={styles.field}>
+                    <NumberField
+                      isLabelHidden
+                      label={t('grades.estimate.weightOf', { part: label })}
+                      placeholder="%"
+                      text={estimate.percentByItem[id] ?? ''}
+                      max={TOTAL_PERCENT}
+                      onChangeText={text =>
+                        updateEstimate({ percentByItem: { ...estimate.percentByItem, [id]: text } })
+                      }
+                    />
+                  </Column>
+                )}
                 <Column style={styles.field}>
                   <NumberField
                     isLabelHidden
-                    label={t('grades.estimate.weightOf', { part: label })}
-                    placeholder="%"
-                    text={estimate.percentByItem[id] ?? ''}
-                    max={TOTAL_PERCENT}
+                    label={t('grades.estimate.markFor', { part: label })}
+                    placeholder={t('grades.estimate.mark')}
+                    text={scoreText}
+                    max={MAX_SCORE}
                     onChangeText={text =>
-                      updateEstimate({ percentByItem: { ...estimate.percentByItem, [id]: text } })
+                      updateEstimate({ scoreByItem: { ...estimate.scoreByItem, [id]: text } })
                     }
                   />
                 </Column>
-              )}
-              <Column style={styles.field}>
-                <NumberField
-                  isLabelHidden
-                  label={t('grades.estimate.markFor', { part: label })}
-                  placeholder={t('grades.estimate.mark')}
-                  text={scoreText}
-                  max={MAX_SCORE}
-                  onChangeText={text =>
-                    updateEstimate({ scoreByItem: { ...estimate.scoreByItem, [id]: text } })
-                  }
-                />
-              </Column>
-            </Row>
-          ))}
-        </Card>
-        <Footnote>{t(hasWeights ? 'grades.estimate.hint' : 'grades.estimate.noWeights')}</Footnote>
-      </Section>
+              </Row>
+            ))}
+          </Card>
+          <Footnote>
+            {t(hasWeights ? 'grades.estimate.hint' : 'grades.estimate.noWeights')}
+          </Footnote>
+        </Section>
+      </Deferred>
     </>
   );
 }

@@ -7,6 +7,10 @@ import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
+
+/** About as many tiles as fit across a phone. */
+const FIRST_FRAME_DAY_COUNT = 7;
 
 interface DateStripProps {
   days: { date: SchoolDate; isClosed: boolean }[];
@@ -19,6 +23,7 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [initialDate] = useState(value);
+  const stagedDays = useStagedItems(days, FIRST_FRAME_DAY_COUNT);
 
   /** A linked date can lie beyond the first screenful. A tapped one is already visible. */
   function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -35,7 +40,7 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {days.map(({ date, isClosed }) => {
+      {stagedDays.map(({ date, isClosed }) => {
         const isSelected = date === value;
         const numberColor = isClosed ? 'quiet' : 'main';
         return (

@@ -108,24 +108,28 @@ function RoomBooking({ params }: { params: DestinationParams }): ReactNode {
           value={date}
           onChange={changeDate}
         />
-        {isDateOffered ? (
-          <LibraryState
-            result={{
-              ...roomsResult,
-              errorCode: roomsResult.errorCode ?? bookingsResult.errorCode,
-            }}
-            system="booking"
-          >
-            {renderForm}
-          </LibraryState>
-        ) : (
-          <EmptyState
-            icon="calendar-outline"
-            tone="orange"
-            title={t(`rooms.violation.${date < today ? 'inThePast' : 'tooFarAhead'}`, { ...rules })}
-            message={t('rooms.chooseAnotherDay')}
-          />
-        )}
+        <Deferred>
+          {isDateOffered ? (
+            <LibraryState
+              result={{
+                ...roomsResult,
+                errorCode: roomsResult.errorCode ?? bookingsResult.errorCode,
+              }}
+              system="booking"
+            >
+              {renderForm}
+            </LibraryState>
+          ) : (
+            <EmptyState
+              icon="calendar-outline"
+              tone="orange"
+              title={t(`rooms.violation.${date < today ? 'inThePast' : 'tooFarAhead'}`, {
+                ...rules,
+              })}
+              message={t('rooms.chooseAnotherDay')}
+            />
+          )}
+        </Deferred>
       </Section>
       <Deferred>
         <DeskRooms listedRooms={roomsResult.data ?? []} />

@@ -7,7 +7,10 @@ import { Text } from '@/shared/design-system/Text';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import licenseByLibrary from '../data/libraries.json';
 
 const LIBRARIES = Object.entries(licenseByLibrary);
@@ -59,6 +62,7 @@ const DATA_SOURCES = [
 function DataCredits(): ReactNode {
   const { t } = useTranslation();
   const { schoolName } = useRuntime().campusData;
+  const sources = useStagedItems(DATA_SOURCES, FIRST_FRAME_ROW_COUNT);
   return (
     <Section title={t('settings.licenses.data')}>
       <RowGroup>
@@ -68,7 +72,7 @@ function DataCredits(): ReactNode {
           title={t('settings.licenses.sources.school')}
           subtitle={localizeText(schoolName)}
         />
-        {DATA_SOURCES.map(({ id, providers, isOpenData, ...tile }) => (
+        {sources.map(({ id, providers, isOpenData, ...tile }) => (
           <ListRow
             key={id}
             {...tile}
@@ -84,18 +88,21 @@ function DataCredits(): ReactNode {
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const libraries = useStagedItems(LIBRARIES, 0);
   return (
     <ListScreen
       title={t('settings.licenses.title')}
       header={
         <>
           <DataCredits />
-          <Text role="heading" variant="section">
-            {t('settings.licenses.software')}
-          </Text>
+          <Deferred>
+            <Text role="heading" variant="section">
+              {t('settings.licenses.software')}
+            </Text>
+          </Deferred>
         </>
       }
-      data={LIBRARIES}
+      data={libraries}
       renderItem={({ item: [name, license], index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === LIBRARIES.length - 1}>
           <ListRow

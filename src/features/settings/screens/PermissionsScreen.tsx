@@ -10,6 +10,7 @@ import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { runAction } from '@/shared/design-system/toast';
 import type { Tone } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import {
   PERMISSION_IDS,
@@ -48,34 +49,36 @@ export function PermissionsScreen(): ReactNode {
         })}
         message={t('settings.permissions.hint')}
       />
-      <RowGroup>
-        {PERMISSION_IDS.map(id => {
-          const state = stateById[id];
-          return (
-            <ListRow
-              key={id}
-              {...TILE_BY_PERMISSION[id]}
-              title={t(`settings.permissions.${id}.title`)}
-              subtitle={t(`settings.permissions.${id}.reason`)}
-              trailing={
-                state && (
-                  <Badge
-                    tone={TONE_BY_STATE[state]}
-                    label={t(`settings.permissions.states.${state}`)}
-                  />
-                )
-              }
-              onPress={() => runAction(changePermission(id))}
-            />
-          );
-        })}
-      </RowGroup>
-      <Button
-        variant="secondary"
-        icon="settings-outline"
-        label={t('common.openSettings')}
-        onPress={() => runAction(system.openAppSettings())}
-      />
+      <Deferred>
+        <RowGroup>
+          {PERMISSION_IDS.map(id => {
+            const state = stateById[id];
+            return (
+              <ListRow
+                key={id}
+                {...TILE_BY_PERMISSION[id]}
+                title={t(`settings.permissions.${id}.title`)}
+                subtitle={t(`settings.permissions.${id}.reason`)}
+                trailing={
+                  state && (
+                    <Badge
+                      tone={TONE_BY_STATE[state]}
+                      label={t(`settings.permissions.states.${state}`)}
+                    />
+                  )
+                }
+                onPress={() => runAction(changePermission(id))}
+              />
+            );
+          })}
+        </RowGroup>
+        <Button
+          variant="secondary"
+          icon="settings-outline"
+          label={t('common.openSettings')}
+          onPress={() => runAction(system.openAppSettings())}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { ListRow } from '@/shared/design-system/ListRow';
 import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { DeleteCloudDataButton } from '../components/DeleteCloudDataButton';
 
 const TOPICS = [
@@ -25,23 +26,25 @@ export function PrivacyScreen(): ReactNode {
         title={t('settings.privacy.summary')}
         message={t('settings.privacy.hint')}
       />
-      <RowGroup>
-        {TOPICS.map(({ id, ...tile }) => (
+      <Deferred>
+        <RowGroup>
+          {TOPICS.map(({ id, ...tile }) => (
+            <ListRow
+              key={id}
+              {...tile}
+              title={t(`settings.privacy.${id}.title`)}
+              subtitle={t(`settings.privacy.${id}.body`)}
+            />
+          ))}
           <ListRow
-            key={id}
-            {...tile}
-            title={t(`settings.privacy.${id}.title`)}
-            subtitle={t(`settings.privacy.${id}.body`)}
+            icon="key-outline"
+            tone="yellow"
+            title={t('auth.passwordUse.title')}
+            onPress={() => setIsSheetOpen(true)}
           />
-        ))}
-        <ListRow
-          icon="key-outline"
-          tone="yellow"
-          title={t('auth.passwordUse.title')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      <DeleteCloudDataButton />
+        </RowGroup>
+        <DeleteCloudDataButton />
+      </Deferred>
       {isSheetOpen && <PasswordUseSheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
+import { Deferred } from '@/shared/runtime/Deferred';
 
 interface EditorAction {
   variant: 'secondary' | 'danger';
@@ -55,17 +56,19 @@ export function EditorScreen<Values extends FieldValues>({
         contentContainerStyle={[styles.column, styles.fields]}
       >
         {children}
-        <Column gap={8}>
-          {actions
-            .filter(action => action !== false)
-            .map(({ run, ...button }) => (
-              <Button
-                key={button.label}
-                {...button}
-                onPress={() => submit(() => finishWith(run()))}
-              />
-            ))}
-        </Column>
+        <Deferred>
+          <Column gap={8}>
+            {actions
+              .filter(action => action !== false)
+              .map(({ run, ...button }) => (
+                <Button
+                  key={button.label}
+                  {...button}
+                  onPress={() => submit(() => finishWith(run()))}
+                />
+              ))}
+          </Column>
+        </Deferred>
       </ScrollView>
       <Column
         gap={8}

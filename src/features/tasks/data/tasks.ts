@@ -5,6 +5,7 @@ import { sortBy } from '@/shared/collections';
 import { showToast } from '@/shared/design-system/toast';
 import { formatDate } from '@/shared/i18n/format';
 import type { Runtime } from '@/shared/runtime/createRuntime';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import {
   deleteSyncedItem,
   patchSyncedItem,
@@ -15,13 +16,17 @@ import {
 } from '@/shared/sync';
 import { getMovedFields } from '../model/moveTask';
 
+const selectOpenTasks = memoizeByKey((tasks: readonly Task[]) =>
+  sortBy(
+    tasks.filter(task => task.state === 'open'),
+    task => task.due,
+  ),
+);
+
 /** Soonest first. */
 export function useOpenTasks(): Task[] {
   const tasks = useSyncedItems(taskCollection);
-  return useMemo(
-    () => sortBy(tasks?.filter(task => task.state === 'open') ?? [], task => task.due),
-    [tasks],
-  );
+  return useMemo(() => (tasks ? selectOpenTasks(tasks) : []), [tasks]);
 }
 
 export async function toggleTask(runtime: Runtime, { id, state }: Task): Promise<void> {

@@ -123,21 +123,23 @@ function ImageEditor({
           )}
         </RowGroup>
       </Column>
-      <ActionFeedback subject="image" isDenied={isDenied} errorCode={errorCode} />
-      <Column gap={8}>
-        <Button
-          icon="download-outline"
-          label={t('timetable.image.save')}
-          isBusy={isBusy}
-          onPress={() => submit(saveImage)}
-        />
-        <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('common.share')}
-          onPress={() => submit(async () => sharing.shareFiles([await captureImage()]))}
-        />
-      </Column>
+      <Deferred>
+        <ActionFeedback subject="image" isDenied={isDenied} errorCode={errorCode} />
+        <Column gap={8}>
+          <Button
+            icon="download-outline"
+            label={t('timetable.image.save')}
+            isBusy={isBusy}
+            onPress={() => submit(saveImage)}
+          />
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => submit(async () => sharing.shareFiles([await captureImage()]))}
+          />
+        </Column>
+      </Deferred>
     </>
   );
 }
