@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit/array';
 import { joinDetails } from '@/shared/i18n/format';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { createItemId, noteCollection, useSyncedItems, type Note } from '@/shared/sync';
 import { findPinnedNote, formatChecklistProgress, listNoteLines, sortNotes } from '../model/note';
 
@@ -18,6 +20,16 @@ export interface PinnedScope {
 export function useNotes(): readonly Note[] | undefined {
   const notes = useSyncedItems(noteCollection);
   return notes && sortNotes(notes);
+}
+
+const groupByCourse = memoizeByKey(
+  (notes: readonly Note[]) => new Map(Object.entries(groupBy(notes, note => note.courseId))),
+);
+
+/** Most recently edited first. Undefined until loaded. */
+export function useCourseNotes(courseId: string): readonly Note[] | undefined {
+  const notes = useNotes();
+  return notes && (groupByCourse(notes).get(courseId) ?? []);
 }
 
 export function usePinnedScope(courseId: string | undefined): PinnedScope | null {

@@ -6,7 +6,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { CourseFolder } from '../components/CourseFolder';
 import { MissingItemScreen } from '../components/MissingItemScreen';
-import { useNotes } from '../data/notes';
+import { useCourseNotes } from '../data/notes';
 import { usePhotos } from '../data/photos';
 import { useFolder } from '../data/useFolder';
 
@@ -15,7 +15,7 @@ export function FolderScreen(): ReactNode {
   const navigate = useNavigate();
   const { id = '' } = useDestinationParams();
   const { name, isInTimetable } = useFolder(id);
-  const notes = useNotes();
+  const notes = useCourseNotes(id);
   const photos = usePhotos();
 
   const hasContent = [notes, photos].some(items => items?.some(item => item.courseId === id));
