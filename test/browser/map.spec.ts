@@ -38,7 +38,7 @@ test('routes from Today’s next class', async ({ app }) => {
   await expect(app.getSection('Route')).toContainText(/G312.*Floor3F/);
 });
 
-for (const layer of ['Free rooms', 'Events today']) {
+for (const layer of ['Free rooms', 'Events today', 'Offices']) {
   test(`routes to an item of the layer ${layer}`, async ({ app, page }) => {
     await app.signIn({ path: 'map' });
 
@@ -48,3 +48,16 @@ for (const layer of ['Free rooms', 'Events today']) {
     await expect(app.getSection('Route')).toContainText(/\d+ min/);
   });
 }
+
+test('a stop on the transit layer opens its departures', async ({ app, page }) => {
+  await app.signIn({ path: 'map' });
+  await page.getByRole('radio', { name: 'Transit' }).click();
+
+  await app
+    .getSection('Transit')
+    .getByRole('button', { name: /YouBike/ })
+    .first()
+    .click();
+
+  await expect(page.getByRole('radio', { name: 'YouBike' })).toBeChecked();
+});

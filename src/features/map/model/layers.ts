@@ -108,7 +108,7 @@ export function listStopItems(campusData: CampusData, campusId: CampusId): Layer
       tone,
       target: null,
       stopPosition: position,
-      link: { id: 'transit', params: { campus: campusId } },
+      link: { id: 'transit', params: { campus: campusId, mode } },
     })),
   );
 }

@@ -8,6 +8,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { useDestinationParams } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { BestOptionCard } from '../components/BestOptionCard';
@@ -21,7 +22,8 @@ export function TransitScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule();
   const campusChoice = useCampusChoice(schedule);
-  const [mode, setMode] = useState<(typeof MODES)[number]>('bus');
+  const params = useDestinationParams();
+  const [mode, setMode] = useState(MODES.find(value => value === params.mode) ?? 'bus');
   const result = useCachedQuery(transitQuery, { isEnabled: mode !== 'shuttle' });
 
   return (
