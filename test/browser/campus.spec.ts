@@ -67,6 +67,14 @@ test('reports a declined Wi-Fi setup that needed its own password', async ({ app
   await expect(page.getByText('Nothing was saved')).toBeVisible();
 });
 
+test('the eduroam guide warns against skipping the certificate check', async ({ app }) => {
+  await app.signIn({ path: 'wifi', campusData: 'shipped' });
+
+  await app.pressButton('eduroam');
+
+  await expect(app.getSheet('eduroam')).toContainText('Never skip the certificate check');
+});
+
 test('adds up tuition from a preset and typed amounts', async ({ app, page }) => {
   await app.signIn({ path: 'services' });
   await app.pressButton(/Tuition calculator/);

@@ -60,6 +60,23 @@ test('saving a job schedules its deadline reminders', async ({ app }) => {
     .toEqual(['2026-10-20 20:00', '2026-10-22 20:00'].map(parseTaipeiTime));
 });
 
+test('a job keyword alert opens the new job', async ({ app, page, school }) => {
+  await app.signIn({ path: 'jobs' });
+  await expect(page.getByText('流通櫃台工讀生')).toBeVisible();
+  await app.pressButton('Keyword alerts');
+  await page.getByRole('textbox', { name: 'Keyword' }).fill('react');
+  await app.pressButton(/^Add$/);
+  await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
+
+  await app.quit();
+  await publishPosts(school, 'jobs', ['React 實習生']);
+  await app.launch({ now: '2026-10-20 12:30' });
+  await app.pressButton('New match');
+
+  await expect(page).toHaveURL(/jobs\/detail/);
+  await expect(page.getByText('React 實習生')).toBeVisible();
+});
+
 test('the watch list notifies of a newly found item', async ({ app, page, school }) => {
   await app.signIn({ path: 'lost-found' });
   await app.pressButton('Watch for it');
@@ -82,6 +99,16 @@ test('clubs filter by campus', async ({ app, page }) => {
 
   await expect(page.getByText('吉他社')).toBeHidden();
   await expect(page.getByText('從室內抱石一路爬到天然岩場', { exact: true })).toBeVisible();
+});
+
+test('a saved club is the only one under Saved', async ({ app, page }) => {
+  await app.signIn({ path: 'clubs' });
+
+  await app.pressButton('Save 吉他社');
+  await page.getByRole('radio', { name: 'Saved' }).click();
+
+  await expect(page.getByText('攝影社')).toBeHidden();
+  await expect(page.getByText('吉他社')).toBeVisible();
 });
 
 test('the advisor’s number is dialed with its extension', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { takePhoto } from './support/folders';
 import { disconnectNetwork } from './support/network';
 
 const getLatestSlip = async school => (await school.sendCommand('leave-slips')).at(-1);
@@ -60,6 +61,17 @@ test('"Ask for leave" sends an absence’s periods with an attachment', async ({
     periods: [6, 7, 8],
     attachment: { size: 8 },
   });
+});
+
+test('a photo is sent as the attachment', async ({ app, page, school }) => {
+  await app.signIn({ path: 'leave/sick' });
+  await takePhoto(page, 'Camera');
+  await expect(page.getByRole('button', { name: 'Remove attachment' })).toBeVisible();
+
+  await app.pressButton('Send request');
+
+  await expect(page.getByRole('heading', { name: 'Sent to the school' })).toBeVisible();
+  expect((await getLatestSlip(school)).attachment.size).toBeGreaterThan(1000);
 });
 
 test('refused same-day leave shows the reason and a message for each teacher', async ({
@@ -154,14 +166,16 @@ test('without a leave menu the details are handed over and stay a draft', async 
   expect(await school.countRequests('ck001')).toBe(0);
 });
 
-test('a saved document is shared offline', async ({ app, context, page }) => {
-  await app.signIn({ path: 'documents' });
-  const card = app.getSection('Transcript');
-  await card.getByRole('button', { name: 'Get PDF' }).click();
-  await expect(card).toContainText('Saved');
-  await disconnectNetwork(context);
+for (const title of ['Enrolment certificate', 'Transcript', 'Enrolment confirmation']) {
+  test(`${title} is shared offline once it is saved`, async ({ app, context, page }) => {
+    await app.signIn({ path: 'documents' });
+    const card = app.getSection(title);
+    await card.getByRole('button', { name: 'Get PDF' }).click();
+    await expect(card).toContainText('Saved');
+    await disconnectNetwork(context);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
+    const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
 
-  expect(download.suggestedFilename()).toBe('Transcript.pdf');
-});
+    expect(download.suggestedFilename()).toBe(`${title}.pdf`);
+  });
+}

@@ -27,6 +27,15 @@ test('a favourite room moves to the top of the free rooms', async ({ app, page }
   await expect(favouriteButtons.first()).toHaveAccessibleName(/from favourites$/);
 });
 
+test('a room’s timetable is found by its number', async ({ app, page }) => {
+  await app.signIn({ path: 'lookups?kind=room' });
+  await page.getByLabel('Search rooms').fill('g313');
+
+  await app.pressButton('G313');
+
+  await expect(page.getByRole('group', { name: /^計算機概論 .* Mon · Periods 2–4/ })).toBeVisible();
+});
+
 test('free rooms follow the selected date', async ({ app, page }) => {
   await app.signIn({ path: 'free-rooms' });
 

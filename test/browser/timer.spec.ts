@@ -1,5 +1,6 @@
 import { toClockTime } from '@nextbell/contract';
 import { expect, test } from './support/fixtures';
+import { addTask } from './support/tasks';
 
 async function listTimerNotificationTimes(app) {
   const notifications = await app.listNotifications();
@@ -57,4 +58,18 @@ test('a stopwatch session counts towards its subject, the goal and the streak', 
   await expect(app.getSection('By subject')).toContainText(/(Linear Algebra|線性代數)2 h 10 min/);
   await expect(page.getByText('Goal reached')).toBeVisible();
   await expect(page.getByText('Longest: 1 day')).toBeVisible();
+});
+
+test('time spent on a task counts towards the task’s course', async ({ app, page }) => {
+  await app.signIn({ now: '2026-10-20 18:00', path: 'tasks' });
+  await addTask({ app, page }, { title: 'Problem set', course: /Linear Algebra|線性代數/ });
+  await app.openLink('timer');
+  await app.pressButton('Subject');
+  await page.getByRole('radio', { name: 'Problem set' }).click();
+  await app.pressButton(/^Start$/);
+  await expect(page.getByRole('timer')).toContainText('Round 1');
+
+  await app.launch({ now: '2026-10-20 18:30', path: 'timer' });
+
+  await expect(app.getSection('By subject')).toContainText(/(Linear Algebra|線性代數)25 min/);
 });

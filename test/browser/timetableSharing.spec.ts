@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import { expect, test } from './support/fixtures';
+import { addTrialCourse } from './support/planning';
 
 test.use({ timezoneId: 'Europe/London' });
 
@@ -48,6 +49,16 @@ test('a refused calendar permission links to Settings', async ({ app, page }) =>
   await app.pressButton('Add to phone calendar');
 
   await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+test('the image includes trial courses on request', async ({ app, page }) => {
+  await app.signIn({ path: 'offerings' });
+  await addTrialCourse(page, '0902');
+  await app.launch({ path: 'timetable/image' });
+
+  await page.getByRole('switch', { name: 'Show trial courses' }).click();
+
+  await expect(page.getByText('Web Design')).toBeVisible();
 });
 
 test('the lock-screen image has the screen’s proportions', async ({ app, page }) => {

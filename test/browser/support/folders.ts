@@ -44,8 +44,8 @@ async function chooseFiles(page, buttonName, paths) {
   await (await fileChooser).setFiles(paths);
 }
 
-export async function takePhoto(page) {
-  await chooseFiles(page, /Take photo|拍照/, await createPhotoFiles(page, ['2026-10-20 10:30']));
+export async function takePhoto(page, buttonName = /Take photo|拍照/) {
+  await chooseFiles(page, buttonName, await createPhotoFiles(page, ['2026-10-20 10:30']));
 }
 
 export async function searchLibrary(page, takenTimes) {

@@ -62,12 +62,14 @@ test('sign-out during a publication leaves no timeline', async () => {
   await expect.poll(() => extensions.timeline).toBeNull();
 });
 
-test('handoff follows the focused screen', () => {
+test('handoff follows the focused screen', async () => {
   const stopHandoff = handoffService.start(runtime);
   currentLinkStore.setState({ link: { id: 'timer', params: { courseId: '115-1:0101' } } });
-  expect(extensions.currentScreen).toEqual({
-    title: 'Study timer',
-    url: 'nextbell://timer?courseId=115-1%3A0101',
-  });
+  await expect
+    .poll(() => extensions.currentScreen)
+    .toEqual({
+      title: 'Study timer',
+      url: 'nextbell://timer?courseId=115-1%3A0101',
+    });
   stopHandoff();
 });
