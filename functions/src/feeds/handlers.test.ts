@@ -69,15 +69,17 @@ describe('getTransit', () => {
     expect(await backend.school.countRequests('youbike')).toBe(1);
   });
 
-  test('serves the stale copy, with its own timestamp, when a feed starts failing', async ({
-    backend,
-  }) => {
-    const { bikes } = await loadTransit(backend);
-    await backend.school.configure({ fault: 'down', clockOffsetMs: 0 });
-    await sleep(CACHE_EXPIRY_MS);
+  test.for(['down', 'hang'])(
+    'serves the stale copy, with its own timestamp, on the fault %s',
+    async (fault, { backend }) => {
+      const { bikes } = await loadTransit(backend);
+      backend.settings.UPSTREAM_TIMEOUT_MS = undefined;
+      await backend.school.configure({ fault, clockOffsetMs: 0 });
+      await sleep(CACHE_EXPIRY_MS);
 
-    expect((await loadTransit(backend)).bikes).toEqual(bikes);
-  });
+      expect((await loadTransit(backend)).bikes).toEqual(bikes);
+    },
+  );
 });
 
 describe('getCampusStatus', () => {

@@ -4,7 +4,7 @@ import { getStreamAsBuffer } from 'get-stream';
 import { CookieJar } from 'tough-cookie';
 import { getNumericSetting, type Settings } from '../settings';
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+export const DEFAULT_TIMEOUT_MS = 10_000;
 export const MAX_RESPONSE_BYTES = 20_000_000;
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 const USER_AGENT = 'Mozilla/5.0 (compatible; Nextbell)';

@@ -1,8 +1,10 @@
 import { AppError, getErrorCode } from '@nextbell/contract';
 import withTimeout from 'p-timeout';
 import type { Context } from '../handler';
+import { DEFAULT_TIMEOUT_MS } from './httpClient';
 
-const OPTIONAL_PART_TIMEOUT_MS = 8000;
+/** Longer than a request's, so that a cache can answer a hanging request with its stale copy. */
+const OPTIONAL_PART_TIMEOUT_MS = DEFAULT_TIMEOUT_MS + 2000;
 
 /** Resolves to null if `load` fails or times out, so that one part cannot fail a whole response. */
 export async function loadOptional<Value>(
