@@ -36,6 +36,7 @@ export const en = {
     description: 'Before a phase opens, and 3 hours before it closes',
     eve: 'Opens tomorrow. Check your wish list.',
     opening: 'Opens at {{time}}. Have your course codes ready.',
+    lastDay: 'Closes today. Check the closing time.',
     closing: 'Closes at {{time}}.',
   },
   wishList: {

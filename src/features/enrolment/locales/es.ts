@@ -43,6 +43,7 @@ export const es: Translation<typeof en> = {
     description: 'Antes de abrir y 3 horas antes de cerrar',
     eve: 'Abre mañana. Revisa tu lista.',
     opening: 'Abre a las {{time}}. Ten listos los códigos.',
+    lastDay: 'Cierra hoy. Comprueba la hora de cierre.',
     closing: 'Cierra a las {{time}}.',
   },
   wishList: {

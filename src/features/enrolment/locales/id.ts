@@ -38,6 +38,7 @@ export const id: Translation<typeof en> = {
     description: 'Sebelum dibuka, dan 3 jam sebelum ditutup',
     eve: 'Dibuka besok. Cek daftar incaranmu.',
     opening: 'Dibuka pukul {{time}}. Siapkan kode matkulmu.',
+    lastDay: 'Ditutup hari ini. Periksa jam tutupnya.',
     closing: 'Ditutup pukul {{time}}.',
   },
   wishList: {

@@ -42,6 +42,7 @@ export const ja: Translation<typeof en> = {
     description: '開始前と締切の3時間前',
     eve: '明日開始です。希望リストを確認しましょう。',
     opening: '{{time}}開始です。科目コードを用意しましょう。',
+    lastDay: '今日が締切です。締切時刻を確認してください。',
     closing: '{{time}}締切です。',
   },
   wishList: {

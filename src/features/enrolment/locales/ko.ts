@@ -42,6 +42,7 @@ export const ko: Translation<typeof en> = {
     description: '시작 전과 마감 3시간 전',
     eve: '내일 시작해요. 희망 과목을 확인하세요.',
     opening: '{{time}}에 시작해요. 과목 코드를 준비하세요.',
+    lastDay: '오늘 마감이에요. 마감 시간을 확인하세요.',
     closing: '{{time}}에 마감돼요.',
   },
   wishList: {

@@ -37,6 +37,7 @@ export const th: Translation<typeof en> = {
     description: 'ก่อนเปิดรอบ และ 3 ชั่วโมงก่อนปิด',
     eve: 'เปิดพรุ่งนี้ อย่าลืมตรวจวิชาที่อยากลง',
     opening: 'เปิดเวลา {{time}} เตรียมรหัสวิชาให้พร้อม',
+    lastDay: 'ปิดวันนี้ โปรดตรวจสอบเวลาปิด',
     closing: 'ปิดเวลา {{time}}',
   },
   wishList: {

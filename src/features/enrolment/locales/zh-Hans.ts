@@ -41,6 +41,7 @@ export const zhHans: Translation<typeof en> = {
     description: '开放前，以及截止前 3 小时',
     eve: '明天开放，记得检查志愿清单。',
     opening: '{{time}} 开放，请准备好选课代码。',
+    lastDay: '今天截止，请确认截止时间。',
     closing: '{{time}} 截止。',
   },
   wishList: {
@@ -59,7 +60,7 @@ export const zhHans: Translation<typeof en> = {
     free: '自由选修',
     more: '显示更多',
     none: '你的规划已补齐所有学分',
-    noRules: '设置课程规定后，就能看到还缺什么',
+    noRules: '设置修业规定后，就能看到还缺什么',
   },
   checks: {
     title: '选课检查',

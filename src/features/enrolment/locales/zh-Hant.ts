@@ -37,6 +37,7 @@ export const zhHant: Translation<typeof en> = {
     description: '開放前，以及截止前 3 小時',
     eve: '明天開放，記得檢查志願清單。',
     opening: '{{time}} 開放，請準備好選課代碼。',
+    lastDay: '今天截止，請確認截止時間。',
     closing: '{{time}} 截止。',
   },
   wishList: {
@@ -55,7 +56,7 @@ export const zhHant: Translation<typeof en> = {
     free: '自由選修',
     more: '顯示更多',
     none: '你的規劃已補齊所有學分',
-    noRules: '設定課程規定後，就能看到還缺什麼',
+    noRules: '設定修業規定後，就能看到還缺什麼',
   },
   checks: {
     title: '選課檢查',

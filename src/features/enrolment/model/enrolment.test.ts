@@ -40,11 +40,11 @@ test('a phase reminds the evening before, before it opens and before it closes',
   );
 });
 
-test('a phase without times has no reminder at midnight', () => {
+test('a phase without times reminds the evening before and on its last morning', () => {
   const [calendarPhase] = listPhases([], [], calendar);
 
-  expect(listPhaseReminders(calendarPhase).map(({ fireAt }) => fireAt)).not.toContain(
-    parseTaipeiTime('2026-12-13 23:50'),
+  expect(listPhaseReminders(calendarPhase).map(({ fireAt }) => fireAt)).toEqual(
+    ['2026-12-13 20:00', '2026-12-14 08:00'].map(parseTaipeiTime),
   );
 });
 

@@ -5,6 +5,7 @@ import {
   toClockTime,
   toInstant,
   toSchoolDate,
+  type Instant,
 } from '@nextbell/contract';
 import { t } from 'i18next';
 import { buildPath } from '@/shared/navigation/link';
@@ -12,6 +13,7 @@ import type { Reminder, ReminderType } from '@/shared/schedule/reminder';
 import type { Phase } from './phases';
 
 const EVENING_REMINDER_TIME = '20:00';
+const MORNING_REMINDER_TIME = '08:00';
 const OPENING_LEAD_MS = 10 * MINUTE_MS;
 const CLOSING_LEAD_MS = 3 * HOUR_MS;
 
@@ -24,6 +26,11 @@ export const phaseReminderType: ReminderType = {
   isOnByDefault: true,
 };
 
+/** A source that gives only dates bounds the phase at midnight, which is not its real time. */
+function isTimeKnown(instant: Instant): boolean {
+  return toClockTime(instant) !== '00:00';
+}
+
 export function listPhaseReminders({ id, kind, start, end }: Phase): Reminder[] {
   const stages = [
     {
@@ -32,12 +39,16 @@ export function listPhaseReminders({ id, kind, start, end }: Phase): Reminder[] 
       fireAt: toInstant(addDays(toSchoolDate(start), -1), EVENING_REMINDER_TIME),
     },
     { stage: 'opening', instant: start, fireAt: start - OPENING_LEAD_MS },
-    { stage: 'closing', instant: end, fireAt: end - CLOSING_LEAD_MS },
+    isTimeKnown(end)
+      ? ({ stage: 'closing', instant: end, fireAt: end - CLOSING_LEAD_MS } as const)
+      : ({
+          stage: 'lastDay',
+          instant: end,
+          fireAt: toInstant(toSchoolDate(end - 1), MORNING_REMINDER_TIME),
+        } as const),
   ] as const;
-  // A source that gives only dates starts the phase at midnight, which is not its real opening time.
-  const hasOpeningTime = toClockTime(start) !== '00:00';
   return stages
-    .filter(({ stage }) => stage !== 'opening' || hasOpeningTime)
+    .filter(({ stage }) => stage !== 'opening' || isTimeKnown(start))
     .filter(({ stage, fireAt }) => stage !== 'closing' || fireAt > start)
     .map(({ stage, instant, fireAt }) => ({
       id: `enrolment/${id}/${stage}/${fireAt}`,
