@@ -10,6 +10,7 @@ import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
+import { SortableList } from '@/shared/design-system/SortableList';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
 import { runAction } from '@/shared/design-system/toast';
@@ -114,16 +115,10 @@ export function WishList({ plan }: { plan: Plan }): ReactNode {
           />
         </RowGroup>
       ) : (
-        <Sortable.Grid
-          customHandle
-          columns={1}
-          rowGap={8}
-          activeItemScale={1.03}
-          overDrag="vertical"
-          data={plan.trialCourses}
+        <SortableList
+          items={plan.trialCourses}
           renderItem={({ item, index }) => <WishRow plan={plan} course={item} index={index} />}
-          onDragStart={() => runtime.device.system.playHaptic()}
-          onDragEnd={({ data }) => runAction(reorderTrialCourses(runtime, data))}
+          onReorder={courses => runAction(reorderTrialCourses(runtime, courses))}
         />
       )}
       {codes.length > 1 && (

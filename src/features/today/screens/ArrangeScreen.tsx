@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
 import { Button } from '@/shared/design-system/Button';
 import { Screen } from '@/shared/design-system/Screen';
+import { SortableList } from '@/shared/design-system/SortableList';
 import { Text } from '@/shared/design-system/Text';
 import { runAction } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
@@ -36,16 +37,10 @@ export function ArrangeScreen(): ReactNode {
       <Screen title={t('today.arrange.action')}>
         <Text color="quiet">{t('today.arrange.hint')}</Text>
         <Deferred>
-          <Sortable.Grid
-            customHandle
-            columns={1}
-            rowGap={8}
-            activeItemScale={1.03}
-            overDrag="vertical"
-            data={cardIds}
+          <SortableList
+            items={cardIds}
             renderItem={renderRow}
-            onDragStart={() => runtime.device.system.playHaptic()}
-            onDragEnd={({ data: order }) => runAction(saveLayout({ order }))}
+            onReorder={order => runAction(saveLayout({ order }))}
           />
           <Button
             variant="secondary"
