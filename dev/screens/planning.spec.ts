@@ -44,7 +44,7 @@ test('rooms and classmates', async ({ app, page }, testInfo) => {
 
   await app.launch({ path: 'today' });
   await page.getByText(/Study in|自習/).click();
-  await expect(page.getByRole('button', { name: /favourites|收藏/ }).last()).toBeInViewport({
+  await expect(page.getByRole('button', { name: /favourites|最愛/ }).last()).toBeInViewport({
     ratio: 1,
   });
   await page.waitForFunction(() => document.getAnimations().length === 0);

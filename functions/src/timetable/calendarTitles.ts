@@ -17,7 +17,7 @@ const EVENT_TITLES: TitleRow[] = [
   [/端午/, '端午節', 'Dragon Boat Festival'],
   [/放假.*校慶/, '校慶補假', 'University anniversary day off'],
   [/放假.*畢業典禮/, '畢業典禮補假', 'Commencement day off'],
-  [/休退學申請截止/, '休退學申請截止', 'Last day to suspend studies'],
+  [/休退學申請截止/, '休退學申請截止', 'Last day to suspend or end studies'],
 ];
 
 const RECURRING_ENTRY_TITLES: [pattern: RegExp, en: string][] = [

@@ -67,8 +67,8 @@ const DEADLINES: EventRow[] = [
   ['就學貸款申請截止', 'Student loan applications close', '2026-09-23'],
   ['學分費繳費截止', 'Credit fees due', '2026-10-16'],
   ['交換學生申請截止（17:00）', 'Exchange applications close at 17:00', '2026-10-30'],
-  ['休退學申請截止', 'Last day to suspend studies', '2026-12-18'],
-  ['休退學申請截止', 'Last day to suspend studies', '2027-06-04'],
+  ['休退學申請截止', 'Last day to suspend or end studies', '2026-12-18'],
+  ['休退學申請截止', 'Last day to suspend or end studies', '2027-06-04'],
 ];
 
 function toEventFields([zh, en, startDate, endDate = startDate]: EventRow): Omit<

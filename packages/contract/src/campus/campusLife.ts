@@ -7,7 +7,7 @@ export interface SitePage {
   path: string;
 }
 
-export interface NamedLink {
+interface NamedLink {
   name: LocalizedText;
   url: string;
 }

@@ -9,7 +9,7 @@ export interface WeeklyHours {
   weekend: TimeRange | null;
 }
 
-export interface LibraryBranch {
+interface LibraryBranch {
   /** The id of a campus building. Null if unknown. */
   buildingId: string | null;
   termHours: WeeklyHours;

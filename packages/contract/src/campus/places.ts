@@ -46,7 +46,7 @@ export interface TuitionRate {
 
 export const SERVICE_TOPICS = ['study', 'money', 'living', 'international'] as const;
 
-export interface ServiceLink {
+interface ServiceLink {
   topic: (typeof SERVICE_TOPICS)[number];
   title: LocalizedText;
   url: string;

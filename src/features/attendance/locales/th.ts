@@ -6,7 +6,7 @@ export const th: Translation<typeof en> = {
   view: { courses: 'รายวิชา', records: 'ประวัติ', allTerms: 'ทุกเทอม' },
   absences: 'ขาดเรียน',
   absencesLeft_other: 'ขาดได้อีก {{count}} คาบ',
-  overLimit_other: 'ขาดเกิน {{count}} คาบ',
+  overLimit_other: 'เกินเกณฑ์ {{count}} คาบ',
   left: 'เหลือ {{periods}}',
   over: 'เกิน {{periods}}',
   unit: { left: 'ที่เหลือ', over: 'ที่เกิน' },

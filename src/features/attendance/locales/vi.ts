@@ -6,7 +6,7 @@ export const vi: Translation<typeof en> = {
   view: { courses: 'Môn học', records: 'Lịch sử', allTerms: 'Mọi kỳ' },
   absences: 'Tiết vắng',
   absencesLeft_other: 'Được vắng {{count}} tiết nữa',
-  overLimit_other: 'Vắng quá {{count}} tiết',
+  overLimit_other: 'Vượt mức {{count}} tiết',
   left: 'Còn {{periods}}',
   over: 'Quá {{periods}}',
   unit: { left: 'còn lại', over: 'vượt' },

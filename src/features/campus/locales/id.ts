@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   title: 'Kampus',
-  closureStatus: 'Status libur',
+  closureStatus: 'Status peliburan',
   study: 'Belajar',
   getAround: 'Jelajah',
   life: 'Kehidupan kampus',

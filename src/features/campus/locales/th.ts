@@ -4,7 +4,7 @@ import type { en } from './en';
 export const th: Translation<typeof en> = {
   title: 'แคมปัส',
   closureStatus: 'สถานะการหยุดเรียน',
-  study: 'การเรียน',
+  study: 'ทบทวน',
   getAround: 'เดินทาง',
   life: 'ชีวิตนักศึกษา',
 };

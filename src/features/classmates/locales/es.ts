@@ -39,7 +39,7 @@ export const es: Translation<typeof en> = {
     freePeriods: 'Huecos en común',
     noFreePeriods: 'No hay huecos en común de día. Desmarca a alguien para ver más.',
     bookRoom: 'Reservar',
-    week: 'Quién tiene clase',
+    week: 'Quién está ocupado',
     people: 'Comparar con',
     me: 'Yo',
     allFree: 'Libres',

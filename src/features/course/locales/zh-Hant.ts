@@ -24,7 +24,7 @@ export const zhHant: Translation<typeof en> = {
     },
     weeklyPlan: '每週進度',
     thisWeek: '本週',
-    officeHours: '請益時間：{{hours}}',
+    officeHours: '晤談時間：{{hours}}',
     unpublished: '還沒有教學綱要',
     unpublishedMessage: '老師尚未公布，下拉可再查一次。',
     textbooks: {

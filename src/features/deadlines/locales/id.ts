@@ -11,7 +11,7 @@ export const id: Translation<typeof en> = {
     exams: 'Ujian',
     school: 'Kampus',
     library: 'Perpus',
-    activities: 'Acara dan loker',
+    activities: 'Acara, lowongan',
     notices: 'Info',
     other: 'Lainnya',
   },

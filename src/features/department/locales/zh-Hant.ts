@@ -20,10 +20,10 @@ export const zhHant: Translation<typeof en> = {
     choose: '請選擇一位老師',
     office: '研究室',
     officeHours: '晤談時間',
-    syllabusHours: '教學大綱上的晤談時間',
+    syllabusHours: '教學綱要上的晤談時間',
     timetable: '查看課表',
     courses: '你修的課',
     noContact: '沒有聯絡資訊',
-    noContactHint: '可以查看教學大綱，或詢問系辦。',
+    noContactHint: '可以查看教學綱要，或詢問系辦。',
   },
 };

@@ -14,7 +14,7 @@ export const zhHans: Translation<typeof en> = {
   noMatchHint: '可以请总机为你转接。',
   emergency: {
     title: '紧急电话',
-    summary: '救护车、报警、校安与求助专线',
+    summary: '救护车、报警与求助专线',
     alwaysOpen: '24 小时',
     address: '告知你的位置',
     campus: '校内',

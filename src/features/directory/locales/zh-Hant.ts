@@ -14,7 +14,7 @@ export const zhHant: Translation<typeof en> = {
   noMatchHint: '可以請總機為你轉接。',
   emergency: {
     title: '緊急電話',
-    summary: '救護車、報警、校安與求助專線',
+    summary: '救護車、報警與求助專線',
     alwaysOpen: '24 小時',
     address: '告知你的位置',
     campus: '校內',

@@ -14,7 +14,7 @@ export const zhHans: Translation<typeof en> = {
   removed: '已移除',
   origin: {
     expected: '预估',
-    syllabus: '按课程大纲',
+    syllabus: '按教学大纲',
   },
   kind: {
     midterm: '期中考试',

@@ -12,7 +12,7 @@ export const zhHant: Translation<typeof en> = {
   upcoming: '即將到來',
   past: '已結束',
   removed: '已移除',
-  origin: { expected: '預估', syllabus: '依課程大綱' },
+  origin: { expected: '預估', syllabus: '依教學綱要' },
   kind: { midterm: '期中考', final: '期末考', other: '考試' },
   named: { midterm: '{{course}}期中考', final: '{{course}}期末考' },
   dayUnit_other: '天',

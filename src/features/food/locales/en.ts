@@ -17,7 +17,7 @@ export const en = {
   noHoursHint: 'The city’s list has no hours or prices. Open a place to add the ones you know.',
   clearFilters: 'Clear filters',
   credit:
-    'Hygiene grades: Taipei City Department of Health, 2025, Open Government Data Licence. Categories are guessed from names.',
+    'Hygiene grades: Taipei City Department of Health, 2025, Open Government Data License 1.0. Categories are guessed from names.',
   filter: {
     openNow: 'Open now',
     closingSoon: 'Closing soon',

@@ -36,7 +36,7 @@ export const id: Translation<typeof en> = {
     title: 'Masih kurang',
     credits_other: '{{count}} SKS setelah semester ini',
     noCredits: 'SKS cukup setelah semester ini',
-    addToTrial: 'Coba ambil',
+    addToTrial: 'Simulasikan',
     offered: 'ada semester depan',
     substitute: 'Jurusanku menerima matkul lain sebagai ganti',
     substituteHint: 'Untuk memindahkan SKS-nya, buka “Hitungan matkul”.',

@@ -27,7 +27,7 @@ export const ja: Translation<typeof en> = {
   standing: {
     earned: '修得済み',
     inProgress: '履修中',
-    trial: '仮登録',
+    trial: '仮の科目',
     substituted: '振替済み',
     missing: '未修得',
   },

@@ -12,9 +12,9 @@ export const es: Translation<typeof en> = {
   fittingCount_other: '{{count}} compatibles con tus clases',
   kindLabel: 'Tipo de empleo',
   kind: {
-    partTime: 'Parcial',
+    partTime: 'Tiempo parcial',
     internship: 'Prácticas',
-    fullTime: 'Completo',
+    fullTime: 'Tiempo completo',
   },
   fit: {
     fits: 'Encaja en tu horario',

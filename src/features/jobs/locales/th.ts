@@ -20,6 +20,6 @@ export const th: Translation<typeof en> = {
   keywordExample: 'เช่น 實習, Python',
   empty: 'ไม่พบตำแหน่งงาน',
   emptyHint: 'แตะกระดิ่งเพื่อรับแจ้งเมื่อมีงานที่ต้องการ',
-  reminder: { title: 'งานที่บันทึกไว้', description: '3 วันและ 1 วันก่อนปิดรับ' },
+  reminder: { title: 'ตำแหน่งงานที่บันทึกไว้', description: '3 วันและ 1 วันก่อนปิดรับ' },
   alert: { title: 'คำค้นหางาน', description: 'เมื่อมีงานใหม่ที่ตรงกัน' },
 };

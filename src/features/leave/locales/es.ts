@@ -57,7 +57,7 @@ export const es: Translation<typeof en> = {
   },
   sick: {
     title: 'Permiso médico',
-    reason: 'Me siento mal',
+    reason: '身體不適 (me siento mal)',
     noClassesLeft: 'Hoy no quedan clases',
   },
   form: {
@@ -121,10 +121,10 @@ export const es: Translation<typeof en> = {
   },
   teacher: {
     title: 'Avisa a tus docentes',
-    hint: 'Un mensaje no es una solicitud. Quizá necesites también una en papel.',
+    hint: 'El mensaje va en inglés y no es una solicitud. Quizá necesites también una en papel.',
     share: 'Enviar mensaje',
     message:
-      'Estimado/a docente:\nLe ruego disculpe mi ausencia en {{course}} ({{when}}). No pude pedir el permiso en línea.\nMotivo: {{reason}}\nGracias,\n{{signature}}',
+      'Dear teacher,\nPlease excuse my absence from {{course}} ({{when}}). I couldn’t apply online.\nReason: {{reason}}\nThank you,\n{{signature}}',
   },
   handover: {
     title: 'Los permisos se piden en la web oficial',

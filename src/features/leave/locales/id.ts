@@ -66,7 +66,7 @@ export const id: Translation<typeof en> = {
     rangeTooLong: 'Pilih maksimal {{max}} hari sekaligus',
     send: 'Kirim izin',
     autosave: 'Perubahan disimpan sebagai draf di ponsel ini.',
-    oneRequestPerDay: 'Kampus menerima satu pengajuan per hari.',
+    oneRequestPerDay: 'Tiap hari izin dikirim sebagai satu pengajuan.',
     editTitle: 'Mengirim akan menarik pengajuan awal',
     editMessage: 'Pengajuan baru perlu disetujui lagi. Cek jenis dan sesinya.',
   },

@@ -55,7 +55,7 @@ export const ja: Translation<typeof en> = {
   },
   sick: {
     title: '病欠',
-    reason: '体調不良',
+    reason: '身體不適（体調不良）',
     noClassesLeft: '今日の授業はもうありません',
   },
   form: {
@@ -119,10 +119,10 @@ export const ja: Translation<typeof en> = {
   },
   teacher: {
     title: '先生に連絡',
-    hint: 'メッセージは欠席届になりません。紙の届が必要な場合もあります。',
+    hint: 'メッセージは英語で作成され、欠席届にはなりません。紙の届が必要な場合もあります。',
     share: 'メッセージを共有',
     message:
-      '先生\nお世話になっております。{{course}}（{{when}}）の欠席について、オンラインで申請できなかったためご連絡いたします。\n理由：{{reason}}\nよろしくお願いいたします。\n{{signature}}',
+      'Dear teacher,\nPlease excuse my absence from {{course}} ({{when}}). I couldn’t apply online.\nReason: {{reason}}\nThank you,\n{{signature}}',
   },
   handover: {
     title: '欠席届は大学の専用サイトで提出します',

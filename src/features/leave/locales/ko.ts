@@ -55,7 +55,7 @@ export const ko: Translation<typeof en> = {
   },
   sick: {
     title: '병결',
-    reason: '몸이 좋지 않음',
+    reason: '身體不適 (몸이 좋지 않음)',
     noClassesLeft: '오늘 남은 수업이 없어요',
   },
   form: {
@@ -71,7 +71,7 @@ export const ko: Translation<typeof en> = {
     rangeTooLong: '한 번에 {{max}}일까지 선택하세요',
     send: '제출하기',
     autosave: '변경 내용은 이 휴대폰에 초안으로 저장돼요.',
-    oneRequestPerDay: '하루에 한 건씩 제출돼요.',
+    oneRequestPerDay: '날짜마다 한 건씩 제출돼요.',
     editTitle: '제출하면 기존 신청은 철회돼요',
     editMessage: '새 신청은 다시 승인받아야 해요. 유형과 교시를 확인하세요.',
   },
@@ -119,10 +119,10 @@ export const ko: Translation<typeof en> = {
   },
   teacher: {
     title: '교수님께 알리기',
-    hint: '메시지는 결석계가 아니에요. 서면 양식이 필요할 수도 있어요.',
+    hint: '메시지는 영어로 작성되며 결석계가 아니에요. 서면 양식이 필요할 수도 있어요.',
     share: '메시지 공유',
     message:
-      '교수님, 안녕하세요.\n{{course}}({{when}}) 수업 결석에 대해 양해를 부탁드립니다. 온라인으로 신청하지 못해 연락드립니다.\n사유: {{reason}}\n감사합니다.\n{{signature}}',
+      'Dear teacher,\nPlease excuse my absence from {{course}} ({{when}}). I couldn’t apply online.\nReason: {{reason}}\nThank you,\n{{signature}}',
   },
   handover: {
     title: '결석계는 학교 전용 사이트에서 신청해요',

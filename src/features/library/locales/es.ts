@@ -27,7 +27,7 @@ export const es: Translation<typeof en> = {
     opensToday: 'La biblioteca abre a las {{time}}',
     opensTomorrow: 'La biblioteca abre mañana a las {{time}}',
     opensOn: 'La biblioteca abre el {{date}} a las {{time}}',
-    unknown: 'En vacaciones el horario varía',
+    unknown: 'Biblioteca: el horario varía en vacaciones',
     checkNotices: 'Consulta su web antes de ir',
     returnMachine: 'Hay un buzón de devolución fuera',
   },
@@ -173,7 +173,7 @@ export const es: Translation<typeof en> = {
     mismatch: 'Las contraseñas no coinciden',
     submit: 'Cambiar contraseña',
     changed: 'Contraseña cambiada',
-    heading: 'Nueva clave de biblioteca',
+    heading: 'Tu nueva contraseña',
     unconfirmed:
       'La biblioteca no confirmó el cambio. Si la contraseña anterior falla, usa la nueva.',
   },

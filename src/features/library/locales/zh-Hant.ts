@@ -11,7 +11,7 @@ export const zhHant: Translation<typeof en> = {
   skippedRows_other: '有 {{count}} 筆資料無法讀取',
   errors: {
     'account-locked': '圖書館帳號已被鎖定，請洽服務台。',
-    'not-configured': '目前無法在下一堂辦理，請使用圖書館網站或洽服務台。',
+    'not-configured': '目前無法在「下一堂」辦理，請使用圖書館網站或洽服務台。',
     'result-unknown': '圖書館尚未確認，請先查看清單再重試。',
     'school-unreachable': '圖書館系統沒有回應，請再試一次',
   },

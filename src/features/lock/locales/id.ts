@@ -14,7 +14,7 @@ export const id: Translation<typeof en> = {
   immediately: 'Segera',
   unlockHint: 'Buka dengan 4–6 angka, wajah, atau sidik jari',
   privacyHint: 'Pengingat menyembunyikan rincian, widget menyembunyikan judul tugas',
-  resetHint: 'Lupa kode? Atur ulang dengan sandi kampus',
+  resetHint: 'Lupa PIN? Atur ulang dengan sandi kampus',
   showReminderDetails: 'Tampilkan rincian di pengingat',
   hiddenReminder: 'Buka kunci Nextbell untuk melihat',
   enter: 'Masukkan PIN',

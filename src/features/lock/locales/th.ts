@@ -14,7 +14,7 @@ export const th: Translation<typeof en> = {
   immediately: 'ทันที',
   unlockHint: 'ปลดล็อกด้วยเลข 4–6 หลัก ใบหน้า หรือลายนิ้วมือ',
   privacyHint: 'การเตือนซ่อนรายละเอียด และวิดเจ็ตซ่อนชื่องาน',
-  resetHint: 'ลืมรหัสก็ตั้งใหม่ได้ด้วยรหัสผ่านของมหาวิทยาลัย',
+  resetHint: 'ลืม PIN ก็ตั้งใหม่ได้ด้วยรหัสผ่านมหาวิทยาลัย',
   showReminderDetails: 'แสดงรายละเอียดในการเตือน',
   hiddenReminder: 'ปลดล็อก Nextbell เพื่อดู',
   enter: 'กรอก PIN',

@@ -16,7 +16,7 @@ export const id: Translation<typeof en> = {
     unparsed: 'Baca info peliburan',
     none: 'Tak ada info peliburan',
     noneHint: 'Untuk topan dan bencana lain',
-    unknown: 'Status libur tak diketahui',
+    unknown: 'Status peliburan tak diketahui',
     unknownHint: 'Saat cuaca buruk, cek pengumuman resmi',
   },
 };

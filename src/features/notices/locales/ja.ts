@@ -16,10 +16,10 @@ export const ja: Translation<typeof en> = {
   },
   closure: {
     cancelled: '休講',
-    unparsed: '休講情報を確認してください',
-    none: '休講の発表なし',
+    unparsed: '休校情報を確認してください',
+    none: '休校の発表なし',
     noneHint: '台風などの災害時に表示',
-    unknown: '休講状況は不明',
+    unknown: '休校状況は不明',
     unknownHint: '悪天候の際は公式発表を確認してください',
   },
 };

@@ -26,8 +26,8 @@ export const id: Translation<typeof en> = {
     notices: 'Info kampus',
   },
   leadTime: 'Waktu sebelum kelas',
-  morningTime: 'Jam pagi',
-  eveningTime: 'Jam malam',
+  morningTime: 'Waktu pagi',
+  eveningTime: 'Waktu malam',
   needsCommute: 'Perlu untuk pengingat berangkat',
   type: {
     class: { title: 'Sebelum kelas', description: 'Dengan ruang dan lantai' },

@@ -24,13 +24,13 @@ export const es: Translation<typeof en> = {
   },
   classClash: 'Se cruza con {{courses}}',
   rules:
-    'Para grupos de {{minGroupSize}} o más, de {{minHours}} a {{maxHours}} horas, hasta {{maxDaysAhead}} días antes.',
+    'Para grupos de {{minGroupSize}} o más, de {{minHours}} a {{maxHours}} horas, con hasta {{maxDaysAhead}} días de antelación.',
   violation: {
     groupTooSmall: 'Se necesitan al menos {{minGroupSize}} personas',
     tooShort: 'La reserva mínima es de {{minHours}} h',
     tooLong: 'La reserva máxima es de {{maxHours}} h',
     inThePast: 'Esa hora ya pasó',
-    tooFarAhead: 'Se puede reservar hasta {{maxDaysAhead}} días antes',
+    tooFarAhead: 'La antelación máxima es de {{maxDaysAhead}} días',
     outsideHours: 'Está fuera del horario de la sala',
     ownBooking: 'Ya tienes una sala a esa hora',
     taken: 'La sala está ocupada a esa hora',

@@ -64,7 +64,7 @@ export const zhHant: Translation<typeof en> = {
     add: '新增一堂補課',
     remove: '移除這堂補課',
     cancel: '標為停課',
-    cancelHint: '只會記在下一堂，不是請假。',
+    cancelHint: '只會記在這個 App 裡，不是請假。',
     restore: '恢復這堂課',
     mute: '關閉這門課的提醒',
     moved: '已調到 {{date}}',

@@ -103,7 +103,7 @@ export const id: Translation<typeof en> = {
     action: 'Keluar',
     title: 'Keluar dari Nextbell?',
     message:
-      'Sandi dan semua data Nextbell di ponsel ini akan dihapus. Tugas dan catatan yang tersinkron kembali saat kamu masuk lagi.',
+      'Sandi dan semua data Nextbell di ponsel ini akan dihapus. Tugas dan catatan yang sudah tersinkron akan kembali saat kamu masuk lagi.',
     localOnly: 'Hanya di ponsel ini',
     export: 'Ekspor salinan',
     confirm: 'Keluar dan hapus',

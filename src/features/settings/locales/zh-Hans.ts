@@ -78,7 +78,7 @@ export const zhHans: Translation<typeof en> = {
     },
     cloud: {
       title: '在云端',
-      body: '待办、考试、笔记、试排课程、卡片顺序、收藏和已保存的内容存放在 Google Firebase，用来同步你的设备。',
+      body: '待办、考试、笔记、试排课程、卡片顺序、收藏和收藏的消息存放在 Google Firebase，用来同步你的设备。',
     },
     server: {
       title: '只经过，不保存',
@@ -108,7 +108,7 @@ export const zhHans: Translation<typeof en> = {
       weather: '天气',
       air: '空气质量',
       closures: '停课信息',
-      hygiene: '卫生分级',
+      hygiene: '卫生评级',
       map: '校园地图',
     },
   },

@@ -81,7 +81,7 @@ export const zhHant: Translation<typeof en> = {
       weather: '天氣',
       air: '空氣品質',
       closures: '停課資訊',
-      hygiene: '衛生分級',
+      hygiene: '衛生評核',
       map: '校園地圖',
     },
   },

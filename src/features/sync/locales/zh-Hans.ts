@@ -17,7 +17,7 @@ export const zhHans: Translation<typeof en> = {
     notes: '笔记',
     cards: '今天的卡片',
     favourites: '收藏',
-    savedItems: '已保存的内容',
+    savedItems: '收藏的消息',
     trialCourses: '试排课程',
   },
 };

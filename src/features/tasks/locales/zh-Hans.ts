@@ -41,7 +41,7 @@ export const zhHans: Translation<typeof en> = {
     },
     course: {
       title: '这门课没有待办',
-      message: '在这里添加，或从课程大纲的每周进度加入。',
+      message: '在这里添加，或从教学大纲的每周进度加入。',
     },
   },
   toast: {

@@ -28,7 +28,7 @@ export const zhHant: Translation<typeof en> = {
   empty: {
     open: { title: '沒有要交的作業', message: '點 + 新增作業，到期前提醒你。' },
     done: { title: '還沒有完成的項目', message: '勾選待辦，或向右滑動即可完成。' },
-    course: { title: '這門課沒有待辦', message: '在這裡新增，或從課程大綱的每週進度加入。' },
+    course: { title: '這門課沒有待辦', message: '在這裡新增，或從教學綱要的每週進度加入。' },
   },
   toast: {
     added: '已加入待辦',

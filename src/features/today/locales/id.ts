@@ -52,7 +52,7 @@ export const id: Translation<typeof en> = {
     until: 'Kuliah ditiadakan sampai {{time}}',
     announced: 'Diumumkan {{time}}. Pengingat kelas ini dimatikan.',
     fromCalendar: 'Dari kalender kampus. Pengingat kelas ini dimatikan.',
-    official: 'Pengumuman libur resmi',
+    official: 'Info peliburan resmi',
   },
   timetable: {
     unreadable: 'Jadwalmu tidak terbaca',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const zhHant: Translation<typeof en> = {
   title: '翻譯',
   enable: '翻譯學校內容',
-  enableHint: '公告、活動、課程大綱等。最多需下載約 60 MB。',
+  enableHint: '公告、活動、教學綱要等。最多需下載約 60 MB。',
   chineseActive: 'App 語言不是中文時才能使用',
   privacy: 'Google 翻譯在這支手機上執行，文字不會外傳。翻譯可能有誤，日期請以原文為準。',
   download: '下載語言套件',

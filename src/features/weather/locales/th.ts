@@ -36,7 +36,7 @@ export const th: Translation<typeof en> = {
     snow: 'หิมะหรือฝนปนหิมะ',
   },
   airQuality: 'คุณภาพอากาศ',
-  airSummary: 'อากาศ: {{band}}',
+  airSummary: 'คุณภาพอากาศ: {{band}}',
   aqi: 'AQI {{aqi}}',
   pm25: 'PM2.5 {{pm25}} µg/m³',
   site: 'สถานี {{name}}',

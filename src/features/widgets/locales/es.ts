@@ -12,7 +12,7 @@ export const es: Translation<typeof en> = {
   classEnds: 'Fin de clase',
   currentSummary: '{{course}} acaba a las {{time}}.',
   nextSummary: 'Próxima clase: {{course}}, {{time}}, {{venue}}.',
-  remainingCount: '{{total}} más',
+  remainingCount: 'Quedan: {{total}}',
   openCount: '{{total}} por hacer',
   noClasses: 'Sin clases próximas',
   noClassesToday: 'Hoy no hay clases',
