@@ -117,7 +117,8 @@ describe.each(Object.keys(RESPONSE_FAULTS))('with one %s response', fault => {
         const run = await sendWithResponseFault(backend, sendCall, fault, faultIndex);
         return { ...run, actual: await getActualOutcome() };
       }
-      const { requestCount } = await runWrite(null);
+      const { requestCount, ...healthyRun } = await runWrite(null);
+      expect(healthyRun).toEqual({ result: 'accepted', writeCount: 1, actual: 'applied' });
       const results = [];
 
       for (let faultIndex = 0; faultIndex < requestCount; faultIndex++) {
@@ -141,7 +142,8 @@ describe.each(Object.keys(RESPONSE_FAULTS))('with one %s response', fault => {
       const send = await createCallSender(backend);
       const runLogin = faultIndex =>
         sendWithResponseFault(backend, () => createLibraryInput(send, system), fault, faultIndex);
-      const { requestCount } = await runLogin(null);
+      const { requestCount, ...healthyRun } = await runLogin(null);
+      expect(healthyRun.result).toBe('accepted');
 
       for (let faultIndex = 0; faultIndex < requestCount; faultIndex++) {
         const { result } = await runLogin(faultIndex);

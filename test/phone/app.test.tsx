@@ -1,6 +1,7 @@
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getQueryClient } from '@/shared/api/queryClient';
+import { currentLinkStore } from '@/shared/navigation/currentLink';
 import { destinations } from '@/shared/navigation/destinations';
 import { renderSignedInApp } from './support/renderApp';
 
@@ -16,9 +17,10 @@ function listStringsOutsideText(node) {
   return !node || node.type === 'Text' ? [] : listStringsOutsideText(node.children ?? []);
 }
 
-async function openLink(path) {
+async function openLink(id, path) {
   const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
   await act(async () => handleUrl({ url: `nextbell://${path}` }));
+  await waitFor(() => expect(currentLinkStore.getState().link?.id).toBe(id));
   // One round each for the lazy screen, its deferred content and its query.
   for (let round = 0; round < 3; round++) {
     await act(() => new Promise(resolve => setTimeout(resolve, 20)));
@@ -36,8 +38,8 @@ test('every destination renders on the native renderer after a sign-in', async (
   app = await renderSignedInApp();
   await screen.findByText('25 min');
 
-  for (const { path } of Object.values(destinations)) {
-    await openLink(path);
+  for (const [id, { path }] of Object.entries(destinations)) {
+    await openLink(id, path);
 
     const failures = [
       ...listStringsOutsideText(screen.toJSON()),

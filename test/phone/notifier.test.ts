@@ -29,8 +29,10 @@ test.each([
 });
 
 test('a fire time that has just passed is moved into the future', async () => {
-  expect((await scheduleOnAndroid({ fireAt: Date.now() - 5 })).trigger.timestamp).toBeGreaterThan(
-    Date.now(),
+  const now = Date.now();
+
+  expect((await scheduleOnAndroid({ fireAt: now - 5 })).trigger.timestamp).toBeGreaterThan(
+    now + 1000,
   );
 });
 

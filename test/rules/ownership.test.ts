@@ -1,5 +1,5 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
-import { describe, expect, test } from 'vitest';
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createDocument,
   environment,
@@ -42,3 +42,22 @@ test.each(['users/owner', 'users/owner/unknown/first', 'config/app'])(
   'the owner cannot write %s',
   path => expectDenied(setDoc(doc(ownerDatabase, path), createDocument('notes'))),
 );
+
+describe('the document that holds roles and paid features', () => {
+  const path = 'users/owner';
+  beforeEach(() =>
+    environment.withSecurityRulesDisabled(server =>
+      setDoc(doc(server.firestore(), path), { paid: false }),
+    ),
+  );
+
+  test('the owner can get it', async () => {
+    expect((await getDoc(doc(ownerDatabase, path))).data()).toEqual({ paid: false });
+  });
+  test('the owner cannot update it', () =>
+    expectDenied(updateDoc(doc(ownerDatabase, path), { paid: true })));
+  test('the owner cannot delete it', () => expectDenied(deleteDoc(doc(ownerDatabase, path))));
+  test.each(OTHER_CALLERS)('%s cannot get it', (_callerName, database) =>
+    expectDenied(getDoc(doc(database, path))),
+  );
+});

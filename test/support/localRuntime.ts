@@ -4,3 +4,11 @@ export async function launchWithOwner(phone) {
   runtime.records.setOwner('uid');
   return runtime;
 }
+
+export const ACCOUNT = {
+  uid: 'uid',
+  studentId: 'U1',
+  sealedSession: '',
+  unconfirmedLoginCount: 0,
+  rejection: null,
+};

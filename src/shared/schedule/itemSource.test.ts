@@ -3,8 +3,8 @@ import { beforeEach, expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { applyLanguage } from '@/app/locales';
 import { createMemoryDevice } from '../../../test/support/memoryDevice';
-import { RecordStore } from '../storage/RecordStore';
-import { defineItemSource } from './itemSource';
+import { openStore } from '../../../test/support/recordStore';
+import { combineItemSources, defineItemSource } from './itemSource';
 
 const countRecord = { key: 'count', version: 1, schema: z.number(), initialValue: 0 };
 const SCHEDULE = { termId: '115-1' };
@@ -17,9 +17,7 @@ const source = defineItemSource(
 
 let records;
 beforeEach(async () => {
-  const { storage, clock } = createMemoryDevice();
-  records = new RecordStore(storage, clock);
-  records.setOwner('student');
+  records = openStore(createMemoryDevice());
   await applyLanguage('en');
   source.listItems(records, SCHEDULE, TODAY);
 });
@@ -52,4 +50,11 @@ test('the items follow the language', async () => {
   await applyLanguage('zh-Hant');
 
   expect(source.listItems(records, SCHEDULE, TODAY)).toMatchObject([{ label: '返回' }]);
+});
+
+test('a combined list keeps its identity while its sources are unchanged', () => {
+  const combinedSource = combineItemSources([source, source]);
+  const items = combinedSource.listItems(records, SCHEDULE, TODAY);
+
+  expect(combinedSource.listItems(records, SCHEDULE, TODAY)).toBe(items);
 });

@@ -1,18 +1,12 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { createMemoryDevice } from '../../../test/support/memoryDevice';
-import { RecordStore } from './RecordStore';
+import { openStore } from '../../../test/support/recordStore';
 
 const counterRecord = { key: 'counter', version: 1, schema: z.number(), initialValue: 0 };
 const STORAGE_KEY = 'student/a/counter';
 const incrementCounter = store => store.update(counterRecord, count => count + 1);
 const rejectOperation = () => Promise.reject(new Error('Storage failure'));
-
-function openStore({ storage, clock }) {
-  const store = new RecordStore(storage, clock);
-  store.setOwner('a');
-  return store;
-}
 
 test('concurrent updates all apply and persist', async () => {
   const device = createMemoryDevice();
@@ -57,11 +51,13 @@ test.each([
 
 test('a record that could not be read is not overwritten', async () => {
   const device = createMemoryDevice();
-  device.storage.getItem = rejectOperation;
+  await incrementCounter(openStore(device));
+  const storage = { ...device.storage, getItem: rejectOperation };
 
-  await expect(incrementCounter(openStore(device))).rejects.toMatchObject({
-    code: 'storage-failed',
-  });
+  const update = openStore({ ...device, storage }).update(counterRecord, () => 5);
+
+  await expect(update).rejects.toMatchObject({ code: 'storage-failed' });
+  expect(await openStore(device).load(counterRecord)).toBe(1);
 });
 
 test('writes requested during a clear are discarded', async () => {

@@ -1,16 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import * as z from 'zod/mini';
 import { createMemoryDevice } from '../../../test/support/memoryDevice';
+import { openStore } from '../../../test/support/recordStore';
 import { defineMapRecord } from './mapRecord';
-import { RecordStore } from './RecordStore';
 
 const scoresRecord = defineMapRecord({ key: 'scores', version: 1, memberSchema: z.number() });
-
-function openStore({ storage, clock }) {
-  const store = new RecordStore(storage, clock);
-  store.setOwner('a');
-  return store;
-}
 
 async function createDeviceWithScores() {
   const device = createMemoryDevice();

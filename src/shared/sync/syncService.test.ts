@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { ACCOUNT } from '../../../test/support/localRuntime';
 import { createMemoryCloud } from '../../../test/support/memoryCloud';
 import { createTestPhone } from '../../../test/support/runtime';
 import { createNote, createTask } from '../../../test/support/syncedItems';
@@ -12,13 +13,6 @@ import { deleteCloudData, retrySync, syncService } from './syncService';
 
 vi.mock('../runtime/foreground', () => ({ subscribeToForeground: () => () => undefined }));
 
-const ACCOUNT = {
-  uid: 'uid',
-  studentId: 'U1',
-  sealedSession: '',
-  unconfirmedLoginCount: 0,
-  rejection: null,
-};
 const stopFunctions = [];
 afterEach(() => stopFunctions.splice(0).forEach(stopSync => stopSync()));
 

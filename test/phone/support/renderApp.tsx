@@ -9,22 +9,16 @@ import { getQueryClient } from '@/shared/api/queryClient';
 import { createRuntime } from '@/shared/runtime/createRuntime';
 import { DEFAULT_NOW } from '../../../dev/environment';
 import { thirdYearLogin } from '../../support/logins';
-import { createMemoryCloud } from '../../support/memoryCloud';
+import { createMemoryFirebase } from '../../support/memoryFirebase';
 
 function createFirebaseClients(backendProcess) {
   const pendingCalls = [];
-  const cloud = createMemoryCloud();
-  let uid = null;
   backendProcess.on('message', ({ id, output, errorCode }) => {
     if (errorCode) pendingCalls[id].reject(new AppError(errorCode, 'The backend call failed'));
     else pendingCalls[id].resolve(JSON.parse(JSON.stringify(output)));
   });
-  return {
-    getUid: async () => uid,
-    signIn: async customToken => void (uid = customToken.replace('token:', '')),
-    signOut: async () => void (uid = null),
-    loadCloud: async () => cloud,
-    callFunction: (endpoint, request) =>
+  return createMemoryFirebase(
+    (endpoint, request, uid) =>
       new Promise((resolve, reject) =>
         backendProcess.send({
           id: pendingCalls.push({ resolve, reject }) - 1,
@@ -33,7 +27,7 @@ function createFirebaseClients(backendProcess) {
           uid,
         }),
       ),
-  };
+  );
 }
 
 /** Renders the app with the native device services, and signs in. */

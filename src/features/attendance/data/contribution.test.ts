@@ -1,22 +1,11 @@
 import { DAY_MS } from '@nextbell/contract';
 import { expect, vi } from 'vitest';
-import { signIn } from '@/features/auth/data/session';
 import { getRollQuery } from '@/features/schedule';
-import { test } from '../../../../test/support/backendTest';
-import { thirdYearLogin } from '../../../../test/support/logins';
-import { createTestPhone } from '../../../../test/support/runtime';
+import { test } from '../../../../test/support/signedInTest';
 import { attendanceContribution } from './contribution';
 
-async function signInYesterday(backend) {
-  const phone = createTestPhone(backend);
-  const runtime = await phone.launch();
-  await signIn(runtime, thirdYearLogin, null);
+test('a stale timetable and roll are refreshed in one call', async ({ phone, runtime }) => {
   phone.device.clock.now += DAY_MS;
-  return runtime;
-}
-
-test('a stale timetable and roll are refreshed in one call', async ({ backend }) => {
-  const runtime = await signInYesterday(backend);
   const sendCall = vi.spyOn(runtime.api, 'call');
 
   await attendanceContribution.service.refresh(runtime);
@@ -24,8 +13,12 @@ test('a stale timetable and roll are refreshed in one call', async ({ backend })
   expect(sendCall.mock.calls.map(([call]) => call.name)).toEqual(['getTimetable']);
 });
 
-test('the roll is refreshed although the timetable page is unreadable', async ({ backend }) => {
-  const runtime = await signInYesterday(backend);
+test('the roll is refreshed although the timetable page is unreadable', async ({
+  backend,
+  phone,
+  runtime,
+}) => {
+  phone.device.clock.now += DAY_MS;
   await backend.school.configure({ fault: 'garbage', faultPath: 'ag222' });
 
   await attendanceContribution.service.refresh(runtime);

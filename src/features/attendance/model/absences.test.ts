@@ -83,7 +83,7 @@ test('an absence in a clashing period counts against both courses', () => {
   ]);
 });
 
-test('groupRoll keeps every entry exactly once', () => {
+test('groupRoll keeps the number of entries', () => {
   const schedule = createSchedule([tuesdayCourse]);
   const entryArbitrary = fc
     .tuple(

@@ -123,12 +123,12 @@ test('attempts that fail before the password is sent do not pause logins', async
 });
 
 test('a response that arrives after sign-out is discarded', async ({ backend }) => {
-  const runtime = await createTestPhone(backend).launch();
+  const phone = createTestPhone(backend);
+  const runtime = await phone.launch();
   await signIn(runtime, thirdYearLogin, '');
-  await backend.school.configure({ latencyMs: 100 });
-  const pendingResults = fetchConcurrently(runtime, 1);
+  const { callFunction } = phone.firebase;
+  phone.firebase.callFunction = (endpoint, request) =>
+    callFunction(endpoint, request).finally(() => signOut(runtime));
 
-  await signOut(runtime);
-
-  expect(await pendingResults).toMatchObject([{ reason: { code: 'unauthenticated' } }]);
+  await expect(fetchTimetable(runtime)).rejects.toMatchObject({ code: 'unauthenticated' });
 });

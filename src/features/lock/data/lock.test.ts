@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { signOut } from '@/features/auth';
 import { accountRecord, getActiveAccount } from '@/shared/api/account';
 import { saveCredentials } from '@/shared/api/credentials';
+import { ACCOUNT } from '../../../../test/support/localRuntime';
 import { thirdYearLogin } from '../../../../test/support/logins';
 import { createTestPhone } from '../../../../test/support/runtime';
 import { getWaitSeconds } from '../model/attempts';
@@ -24,13 +25,7 @@ let runtime;
 beforeEach(async () => {
   phone = createTestPhone();
   const { studentId, password } = thirdYearLogin;
-  const account = {
-    uid: 'uid',
-    studentId,
-    sealedSession: '',
-    unconfirmedLoginCount: 0,
-    rejection: null,
-  };
+  const account = { ...ACCOUNT, studentId };
   await (await phone.launch()).records.update(accountRecord, () => account);
   await saveCredentials(phone.device.secureStore, { studentId, password, libraryPassword: null });
   await relaunchApp();

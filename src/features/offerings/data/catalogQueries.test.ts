@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
-import { RecordStore } from '@/shared/storage/RecordStore';
 import { createMemoryDevice } from '../../../../test/support/memoryDevice';
 import { createOffering } from '../../../../test/support/offerings';
+import { openStore } from '../../../../test/support/recordStore';
 import { createSlot } from '../../../../test/support/schedule';
 import { buildCatalog } from '../model/catalog';
 import { getCatalogPartQuery } from './catalogQueries';
@@ -14,19 +14,13 @@ const partRecords = Array.from(
 );
 let device;
 
-function launchStore() {
-  const records = new RecordStore(device.storage, device.clock);
-  records.setOwner('student');
-  return records;
-}
-
 async function loadCatalogAfterRelaunch() {
-  return buildCatalog(Object.values(await launchStore().loadAll(partRecords)));
+  return buildCatalog(Object.values(await openStore(device).loadAll(partRecords)));
 }
 
 beforeEach(async () => {
   device = createMemoryDevice();
-  const records = launchStore();
+  const records = openStore(device);
   for (const [unitIndex, record] of partRecords.entries()) {
     const offerings = Array.from({ length: OFFERINGS_PER_UNIT }, (_, index) =>
       createOffering(`${unitIndex}-${index}`, [createSlot(1, 1, 2)]),

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@nextbell/contract';
 import { expect, test, vi } from 'vitest';
-import { RecordStore } from '@/shared/storage/RecordStore';
 import { createMemoryDevice } from '../../../../test/support/memoryDevice';
+import { openStore } from '../../../../test/support/recordStore';
 import { planRemindersOfType } from '../../../../test/support/reminderPlan';
 import { createCourse, createSchedule, createSlot } from '../../../../test/support/schedule';
 import { parseTaipeiTime } from '../../../../test/support/time';
@@ -18,8 +18,7 @@ const alert = { id: 'alert', type: reminderTypes.closure, fireAt: TERM_START };
 
 function createReconciler() {
   const { notifier, storage, clock } = createMemoryDevice();
-  const records = new RecordStore(storage, clock);
-  records.setOwner('student');
+  const records = openStore({ storage, clock });
   const options = { notifier, records, scheduledContent: new Map(), isCancelled: () => false };
   return {
     notifier,

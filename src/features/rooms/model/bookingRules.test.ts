@@ -88,6 +88,12 @@ test('a drag selects a non-empty interval inside the range', () => {
   );
 });
 
+test('available intervals exclude taken times and the student’s own bookings', () => {
+  expect(listAvailableIntervals(createRoomDay())).toEqual(
+    ['08:30-14:00', '16:00-18:00', '19:00-20:30'].map(times => parseInterval(times)),
+  );
+});
+
 test('the first hour of every available interval can be booked', () => {
   fc.assert(
     fc.property(fc.array(dragArbitrary, { maxLength: 3 }), busyIntervals => {

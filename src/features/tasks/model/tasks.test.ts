@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@nextbell/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { saveSyncedItem, taskCollection, taskSchema } from '@/shared/sync';
+import { launchWithOwner } from '../../../../test/support/localRuntime';
 import { planRemindersOfType } from '../../../../test/support/reminderPlan';
 import { createTestPhone } from '../../../../test/support/runtime';
 import {
@@ -119,8 +120,7 @@ test('any syllabus topic makes a valid task', () => {
 });
 
 test('at 15:00, a reminder at 14:00 is skipped and one at 18:00 is planned', async () => {
-  const runtime = await createTestPhone(null).launch();
-  runtime.records.setOwner('uid');
+  const runtime = await launchWithOwner(createTestPhone());
   const reminders = ['2026-10-20 14:00', '2026-10-20 18:00'].map(parseTaipeiTime);
   await saveSyncedItem(runtime, taskCollection, createTask('essay', { reminders }));
   const schedule = createSchedule([]);

@@ -2,8 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { applyLanguage } from '@/app/locales';
 import { accountRecord } from '@/shared/api/account';
 import { currentLinkStore } from '@/shared/navigation/currentLink';
-import { launchWithOwner } from '../../../../test/support/localRuntime';
-import { createMemoryExtensions } from '../../../../test/support/memoryExtensions';
+import { ACCOUNT, launchWithOwner } from '../../../../test/support/localRuntime';
 import { createTestPhone } from '../../../../test/support/runtime';
 import { handoffService } from './handoffService';
 import { publishTimeline } from './publishTimeline';
@@ -12,22 +11,13 @@ import { timelineService } from './timelineService';
 // AppState does not exist in Node.
 vi.mock('@/shared/runtime/foreground', () => ({ subscribeToForeground: () => () => undefined }));
 
-const ACCOUNT = {
-  uid: 'uid',
-  studentId: 'U1',
-  sealedSession: '',
-  unconfirmedLoginCount: 0,
-  rejection: null,
-};
-
 let runtime;
 let extensions;
 let stopService;
 
 beforeEach(async () => {
   const phone = createTestPhone();
-  extensions = createMemoryExtensions();
-  phone.device.extensions = extensions;
+  extensions = phone.device.extensions;
   runtime = await launchWithOwner(phone);
   await runtime.records.update(accountRecord, () => ACCOUNT);
   stopService = timelineService.start(runtime);
