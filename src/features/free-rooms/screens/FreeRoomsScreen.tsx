@@ -12,6 +12,7 @@ import { Text } from '@/shared/design-system/Text';
 import { formatDateTime, joinDetails, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow, useToday } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
@@ -62,12 +63,14 @@ export function FreeRoomsScreen(): ReactNode {
           </Text>
         </Column>
       </GradientCard>
-      <ChipGroup
-        label={t('lookups.freeRooms.building')}
-        options={[{ value: null, label: t('common.all') }, ...buildingOptions]}
-        value={buildingId}
-        onChange={setSelectedBuildingId}
-      />
+      <Deferred>
+        <ChipGroup
+          label={t('lookups.freeRooms.building')}
+          options={[{ value: null, label: t('common.all') }, ...buildingOptions]}
+          value={buildingId}
+          onChange={setSelectedBuildingId}
+        />
+      </Deferred>
     </>
   );
 

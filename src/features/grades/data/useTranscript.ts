@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { useRecord } from '@/shared/storage/useRecord';
 import { buildTranscript, type Transcript } from '../model/transcript';
@@ -6,6 +6,8 @@ import { gradesQuery } from './gradesQuery';
 import { useCachedCatalogEntries, useCatalogEntries, type Catalog } from './useCatalogEntries';
 
 const CATALOG_CACHE_NAME = 'transcript';
+/** Shared by all screens. */
+const getTranscript = memoizeOne(buildTranscript);
 
 export interface TranscriptResult extends QueryResult<Transcript> {
   /** English names and general-education fields arrive after the marks. */
@@ -19,10 +21,7 @@ export function useTranscript(): TranscriptResult {
     term.courses.map(({ name }) => ({ termId: term.termId, name })),
   );
   const { entries, status } = useCatalogEntries(CATALOG_CACHE_NAME, courses);
-  const transcript = useMemo(
-    () => history && buildTranscript(history, entries),
-    [history, entries],
-  );
+  const transcript = history && getTranscript(history, entries);
   return { ...result, data: transcript, catalogStatus: status };
 }
 
@@ -30,5 +29,5 @@ export function useTranscript(): TranscriptResult {
 export function useCachedTranscript(): Transcript | null {
   const history = useRecord(gradesQuery.record);
   const entries = useCachedCatalogEntries(CATALOG_CACHE_NAME);
-  return useMemo(() => history && buildTranscript(history, entries), [history, entries]);
+  return history && getTranscript(history, entries);
 }

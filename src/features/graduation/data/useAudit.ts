@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import type { Course, Profile } from '@nextbell/contract';
 import {
   getClassEntryYear,
   getTermRank,
@@ -9,10 +9,12 @@ import {
 import { profileQuery, useSchedule } from '@/features/schedule';
 import { useTrialCourses } from '@/features/trial';
 import type { QueryResult } from '@/shared/api/useCachedQuery';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
 import { auditGraduation, type Audit } from '../model/audit';
-import { listTakenCourses } from '../model/courses';
+import { listTakenCourses, type CourseSources } from '../model/courses';
 import { resolveRules } from '../model/rules';
+import type { AuditSettings } from '../model/settings';
 import { auditSettingsRecord } from './settings';
 
 export interface AuditResult extends QueryResult<Audit> {
@@ -22,6 +24,27 @@ export interface AuditResult extends QueryResult<Audit> {
   isProvisional: boolean;
 }
 
+interface AuditInputs extends Omit<CourseSources, 'trialCourses'> {
+  profile: Profile | null;
+  settings: AuditSettings;
+  termId: string;
+}
+
+/** Shared by all screens. */
+const getAudit = memoizeShallow(
+  ({ profile, settings, termId, ...sources }: AuditInputs, trialCourses: readonly Course[]) => {
+    const firstTermYear = getTermYear(sources.attempts[0]?.termId ?? termId);
+    // A transfer student joins a class that entered earlier.
+    const classEntryYear = getClassEntryYear(profile?.className ?? '', getTermYear(termId));
+    const rules = resolveRules(
+      profile,
+      Math.min(firstTermYear, classEntryYear ?? Infinity),
+      settings,
+    );
+    return auditGraduation(listTakenCourses({ ...sources, trialCourses }), rules, settings, termId);
+  },
+);
+
 export function useAudit(): AuditResult {
   const { data: transcript, catalogStatus, ...result } = useTranscript();
   const { courses: enrolledCourses, termId } = useSchedule();
@@ -29,9 +52,8 @@ export function useAudit(): AuditResult {
   const settings = useRecordEntry(auditSettingsRecord)?.value;
   const allTrialCourses = useTrialCourses();
   // A plan for a term that is over can no longer earn credits.
-  const trialCourses = useMemo(
-    () => allTrialCourses.filter(course => getTermRank(course.termId) >= getTermRank(termId)),
-    [allTrialCourses, termId],
+  const trialCourses = allTrialCourses.filter(
+    course => getTermRank(course.termId) >= getTermRank(termId),
   );
 
   const ungradedCourses = [...enrolledCourses, ...trialCourses].filter(course =>
@@ -44,33 +66,13 @@ export function useAudit(): AuditResult {
   const isAwaitingCatalog =
     catalogStatus === 'loading' && !transcript?.attempts.some(attempt => attempt.catalogEntry);
 
-  const audit = useMemo(() => {
-    if (!transcript || !settings || isAwaitingCatalog) return null;
-    const firstTermYear = getTermYear(transcript.attempts[0]?.termId ?? termId);
-    // A transfer student joins a class that entered earlier.
-    const classEntryYear = getClassEntryYear(profile?.className ?? '', getTermYear(termId));
-    const rules = resolveRules(
-      profile,
-      Math.min(firstTermYear, classEntryYear ?? Infinity),
-      settings,
-    );
-    const courses = listTakenCourses({
-      attempts: transcript.attempts,
-      enrolledCourses,
-      trialCourses,
-      catalog,
-    });
-    return auditGraduation(courses, rules, settings, termId);
-  }, [
-    transcript,
-    settings,
-    isAwaitingCatalog,
-    profile,
-    termId,
-    enrolledCourses,
-    trialCourses,
-    catalog,
-  ]);
+  const audit =
+    transcript && settings && !isAwaitingCatalog
+      ? getAudit(
+          { attempts: transcript.attempts, enrolledCourses, catalog, profile, settings, termId },
+          trialCourses,
+        )
+      : null;
 
   const withheldTerms =
     transcript?.terms.filter(term => term.isWithheld && term.termId !== termId) ?? [];

@@ -15,6 +15,7 @@ import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { showToast } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { WriteFailure } from '../components/WriteFailure';
 import { changeLibraryPassword } from '../data/accountActions';
@@ -58,46 +59,48 @@ export function PasswordScreen(): ReactNode {
         title={t('library.password.heading')}
         message={t('library.password.message')}
       />
-      <Card>
-        <PasswordField
-          control={control}
-          name="currentPassword"
-          label={t('library.password.current')}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('newPassword')}
+      <Deferred>
+        <Card>
+          <PasswordField
+            control={control}
+            name="currentPassword"
+            label={t('library.password.current')}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('newPassword')}
+          />
+          <PasswordField
+            control={control}
+            name="newPassword"
+            label={t('library.password.new')}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('repeatedPassword')}
+          />
+          <PasswordField
+            control={control}
+            name="repeatedPassword"
+            label={t('library.password.repeat')}
+            error={formState.errors.repeatedPassword && t('library.password.mismatch')}
+            onSubmitEditing={submitForm}
+          />
+        </Card>
+        {errorCode && (
+          <Banner
+            tone="red"
+            title={
+              errorCode === 'result-unknown'
+                ? t('library.password.unconfirmed')
+                : formatLibraryError(errorCode)
+            }
+          />
+        )}
+        <WriteFailure errorCode={null} refusal={refusal} />
+        <Button label={t('library.password.submit')} isBusy={isBusy} onPress={submitForm} />
+        <Button
+          variant="link"
+          label={t('library.openSite')}
+          onPress={() => openUrl(runtime.campusData.library.catalogUrl)}
         />
-        <PasswordField
-          control={control}
-          name="newPassword"
-          label={t('library.password.new')}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('repeatedPassword')}
-        />
-        <PasswordField
-          control={control}
-          name="repeatedPassword"
-          label={t('library.password.repeat')}
-          error={formState.errors.repeatedPassword && t('library.password.mismatch')}
-          onSubmitEditing={submitForm}
-        />
-      </Card>
-      {errorCode && (
-        <Banner
-          tone="red"
-          title={
-            errorCode === 'result-unknown'
-              ? t('library.password.unconfirmed')
-              : formatLibraryError(errorCode)
-          }
-        />
-      )}
-      <WriteFailure errorCode={null} refusal={refusal} />
-      <Button label={t('library.password.submit')} isBusy={isBusy} onPress={submitForm} />
-      <Button
-        variant="link"
-        label={t('library.openSite')}
-        onPress={() => openUrl(runtime.campusData.library.catalogUrl)}
-      />
+      </Deferred>
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import { createSearchIndex, searchIndex } from '@/shared/search';
@@ -71,6 +72,7 @@ export function LookupsScreen(): ReactNode {
   const kind = selectedKind ?? linkedKind ?? 'class';
   const result = useLookupEntries(schedule.termId, kind);
   const entries = result.data;
+  const hasPainted = useHasPainted();
 
   const index = useMemo(() => {
     const rows = (entries ?? []).map(entry => ({
@@ -138,7 +140,7 @@ export function LookupsScreen(): ReactNode {
           </QueryState>
         </>
       }
-      data={matches}
+      data={hasPainted ? matches : []}
       renderItem={({ item, index: rowIndex }) => (
         <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === matches.length - 1}>
           <EntryRow

@@ -16,6 +16,7 @@ import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { BuildingList } from '../components/BuildingList';
 import { DirectionsPanel } from '../components/DirectionsPanel';
@@ -139,11 +140,13 @@ function MapContent({ params }: { params: DestinationParams }): ReactNode {
               />
             </Column>
             <Column isFlexible>
-              <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
-                {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
-                {renderPanel()}
-                <Footnote>{t('map.estimateNote')}</Footnote>
-              </ScrollView>
+              <Deferred>
+                <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
+                  {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
+                  {renderPanel()}
+                  <Footnote>{t('map.estimateNote')}</Footnote>
+                </ScrollView>
+              </Deferred>
             </Column>
           </>
         )}

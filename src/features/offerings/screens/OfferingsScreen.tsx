@@ -15,6 +15,7 @@ import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
@@ -147,10 +148,12 @@ export function OfferingsScreen(): ReactNode {
                 defaultValue={initialQuery}
                 onChange={setQuery}
               />
-              <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
-              <TranslationNotice />
-              <PlannerBanner planner={planner} />
-              {hasPainted && <ResultSummary planner={planner} resultCount={results.length} />}
+              <Deferred>
+                <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
+                <TranslationNotice />
+                <PlannerBanner planner={planner} />
+                <ResultSummary planner={planner} resultCount={results.length} />
+              </Deferred>
             </Column>
             {hasPainted && results.length === 0 && (
               <EmptyResults

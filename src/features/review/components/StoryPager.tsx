@@ -6,6 +6,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { createStyles } from '@/shared/design-system/theme';
 import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { CARD_SIZE } from '../cards/canvas';
 import { CardCanvas } from '../cards/CardCanvas';
@@ -100,29 +101,34 @@ export function StoryPager({
           </View>
         ))}
       </ScrollView>
-      <Row justify="center">
-        <IconButton
-          icon="chevron-back"
-          label={t('review.previous')}
-          onPress={() => void scrollByCards(-1)}
-        />
-        <Row
-          accessible
-          role="img"
-          aria-live="polite"
-          aria-label={t('review.position', { number: cardIndex + 1, total: cards.length })}
-          gap={6}
-        >
-          {cards.map((card, index) => (
-            <View key={card.kind} style={[styles.dot, index === cardIndex && styles.currentDot]} />
-          ))}
+      <Deferred>
+        <Row justify="center">
+          <IconButton
+            icon="chevron-back"
+            label={t('review.previous')}
+            onPress={() => void scrollByCards(-1)}
+          />
+          <Row
+            accessible
+            role="img"
+            aria-live="polite"
+            aria-label={t('review.position', { number: cardIndex + 1, total: cards.length })}
+            gap={6}
+          >
+            {cards.map((card, index) => (
+              <View
+                key={card.kind}
+                style={[styles.dot, index === cardIndex && styles.currentDot]}
+              />
+            ))}
+          </Row>
+          <IconButton
+            icon="chevron-forward"
+            label={t('review.next')}
+            onPress={() => void scrollByCards(1)}
+          />
         </Row>
-        <IconButton
-          icon="chevron-forward"
-          label={t('review.next')}
-          onPress={() => void scrollByCards(1)}
-        />
-      </Row>
+      </Deferred>
     </Column>
   );
 }

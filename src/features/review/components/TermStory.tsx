@@ -111,7 +111,9 @@ export function TermStory({ schedule }: { schedule: Schedule }): ReactNode {
       ) : (
         <ExportProgress fraction={progress} />
       )}
-      <Footnote>{t('review.basis')}</Footnote>
+      <Deferred>
+        <Footnote>{t('review.basis')}</Footnote>
+      </Deferred>
     </>
   );
 }

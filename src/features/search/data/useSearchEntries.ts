@@ -8,6 +8,7 @@ import { useCachedTranscript } from '@/features/grades';
 import { newsTopic } from '@/features/news';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord } from '@/shared/storage/useRecord';
 import { noteCollection, taskCollection, useSyncedItems } from '@/shared/sync';
@@ -32,7 +33,7 @@ function useCachedPosts<Item extends Post>(topic: Topic<Item>): Item[] {
   );
 }
 
-/** Everything searchable that is stored on the phone. Null until tasks and notes are loaded. */
+/** Everything searchable that is stored on the phone. Null in the first frame and until loaded. */
 export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
   const { t } = useTranslation();
   const tasks = useSyncedItems(taskCollection);
@@ -42,9 +43,10 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
   const events = useCachedPosts(eventsTopic);
   const transcript = useCachedTranscript();
   const ownFoodPlaces = useRecord(ownPlacesRecord);
+  const hasPainted = useHasPainted();
 
   const entriesByGroup = useMemo(() => {
-    if (!tasks || !notes) return null;
+    if (!hasPainted || !tasks || !notes) return null;
     return {
       features: listFeatureEntries(t),
       courses: [
@@ -59,7 +61,7 @@ export function useSearchEntries(schedule: Schedule): EntriesByGroup | null {
       events: events.map(createEventEntry),
       places: listPlaceEntries(schedule.campusData, ownFoodPlaces),
     };
-  }, [t, schedule, tasks, notes, faculty, news, events, transcript, ownFoodPlaces]);
+  }, [t, hasPainted, schedule, tasks, notes, faculty, news, events, transcript, ownFoodPlaces]);
 
   // Indexes ahead of the first keystroke.
   const allEntries = useMemo(
