@@ -18,8 +18,8 @@ import {
 import { getExams, getSyllabusRecords } from './useExams';
 
 function createExamSource<Item>(mapExam: (exam: Exam) => Item | Item[]): ItemSource<Item> {
-  const mapExams = memoizeShallow(({ exams }: { exams: Exam[]; language: string }) =>
-    exams.filter(exam => !exam.isRemoved).flatMap(mapExam),
+  const mapExams = memoizeShallow((inputs: { exams: Exam[]; language: string }) =>
+    inputs.exams.filter(exam => !exam.isRemoved).flatMap(mapExam),
   );
   return {
     listRecords: schedule => [

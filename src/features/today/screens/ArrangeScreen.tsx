@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Sortable from 'react-native-sortables';
 import { Button } from '@/shared/design-system/Button';
 import { Screen } from '@/shared/design-system/Screen';
 import { SortableList } from '@/shared/design-system/SortableList';
