@@ -5,9 +5,11 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { ProgressBar } from '@/shared/design-system/ProgressBar';
 import { Text } from '@/shared/design-system/Text';
+import { createStyles } from '@/shared/design-system/theme';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import type { Note } from '@/shared/sync';
 import { useOpenNewNote } from '../data/notes';
 import { formatChecklistProgress, listNoteLines } from '../model/note';
@@ -16,19 +18,22 @@ const PREVIEW_LINE_COUNT = 4;
 
 export function ScopeCard({ courseId, note }: { courseId: string; note: Note | null }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigate = useNavigate();
   const openNewNote = useOpenNewNote();
 
   if (!note) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="bookmark-outline"
-          tone="orange"
-          title={t('folders.addScope')}
-          subtitle={t('folders.scopeHint')}
-          onPress={() => openNewNote(courseId, { isPinned: true })}
-        />
+      <RowGroup style={styles.prompt}>
+        <Deferred>
+          <ListRow
+            icon="bookmark-outline"
+            tone="orange"
+            title={t('folders.addScope')}
+            subtitle={t('folders.scopeHint')}
+            onPress={() => openNewNote(courseId, { isPinned: true })}
+          />
+        </Deferred>
       </RowGroup>
     );
   }
@@ -85,3 +90,8 @@ export function ScopeCard({ courseId, note }: { courseId: string; note: Note | n
     </Touchable>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // Reserves the height of the deferred row.
+  prompt: { minHeight: 64 },
+}));

@@ -1,5 +1,5 @@
 import type { Post } from '@nextbell/contract/boards';
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { useOpenPost, useSavedPosts, type SavedPosts, type TrackedFeed } from '@/features/boards';
 import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { runAction } from '@/shared/design-system/toast';
@@ -17,6 +17,9 @@ export interface News {
   openPost: (post: Post) => void;
 }
 
+/** Kept across mounts, so that reopening a long feed does not scan it again. */
+const getUnreadIds = memoizeOne(selectUnreadIds);
+
 export function useNews(): News {
   const { records } = useRuntime();
   const result = useCachedQuery(newsTopic.query);
@@ -24,10 +27,7 @@ export function useNews(): News {
   const readIds = useRecord(readPostIdsRecord);
   const today = useToday();
   const showPost = useOpenPost();
-  const unreadIds = useMemo(
-    () => selectUnreadIds(result.data, readIds, today),
-    [result.data, readIds, today],
-  );
+  const unreadIds = getUnreadIds(result.data, readIds, today);
 
   function openPost(post: Post): void {
     showPost(post);

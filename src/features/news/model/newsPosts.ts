@@ -18,13 +18,17 @@ const sortPosts = memoizeByKey(({ posts, arrivalTimes }: TrackedFeed<Post>): Pos
     .map(({ post }) => post),
 );
 
+function removeCrossPosts(posts: Post[]): Post[] {
+  return uniqBy(posts, post => post.id);
+}
+
+const listAllPosts = memoizeByKey((feed: TrackedFeed<Post>) => removeCrossPosts(sortPosts(feed)));
+
 /** The posts of `boardIds`, or of every board if it is null. Newest first, without cross-posts. */
 export function listBoardPosts(feed: TrackedFeed<Post> | null, boardIds: string[] | null): Post[] {
-  const posts = feed ? sortPosts(feed) : [];
-  return uniqBy(
-    boardIds ? posts.filter(post => boardIds.includes(post.boardId)) : posts,
-    post => post.id,
-  );
+  if (!feed) return [];
+  if (!boardIds) return listAllPosts(feed);
+  return removeCrossPosts(sortPosts(feed).filter(post => boardIds.includes(post.boardId)));
 }
 
 export function listTopicPosts(feed: TrackedFeed<Post> | null, topic: BoardTopic): Post[] {
