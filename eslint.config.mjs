@@ -33,7 +33,6 @@ const SIBLING_FEATURES = {
   regex: `^\\.\\./(${readdirSync('src/features').join('|')})(/|$)`,
   message: 'Import another feature as @/features/<name>.',
 };
-const I18N = { regex: '^react-i18next$', message: 'Use @/shared/i18n/useTranslation.' };
 const NATIVE = {
   regex: `^(${NATIVE_ONLY_LIBRARIES.join('|')})|device/native`,
   message: 'Only src/device/native imports native-only libraries.',
@@ -106,7 +105,6 @@ export default defineConfig(
     APP,
     FEATURE_INTERNALS,
     SIBLING_FEATURES,
-    I18N,
   ),
   restrictImports(['src/{shared,device}/**'], TOOLING, DEEP_RELATIVE, NATIVE, APP, FEATURES),
   restrictImports(['src/device/native/**'], TOOLING, DEEP_RELATIVE, APP, FEATURES),

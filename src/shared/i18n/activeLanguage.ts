@@ -1,6 +1,5 @@
 import type { Locale } from 'date-fns';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import type { Language } from './languages';
 
 export interface LanguagePack {
@@ -22,7 +21,7 @@ export async function activateLanguage(language: Language, pack: LanguagePack): 
     await i18next.changeLanguage(language);
     return;
   }
-  await i18next.use(initReactI18next).init({
+  await i18next.init({
     lng: language,
     resources: { [language]: { translation: pack.translation } },
     fallbackLng: false,

@@ -1,6 +1,5 @@
 import i18next, { type i18n, type TFunction } from 'i18next';
-import { createContext, use, type ReactNode } from 'react';
-import { useTranslation as useI18next } from 'react-i18next';
+import { createContext, use, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 
 interface Translator {
   t: TFunction;
@@ -9,9 +8,16 @@ interface Translator {
 
 const I18nContext = createContext<Translator>({ t: i18next.t, i18n: i18next });
 
-/** Calls react-i18next's hook once, because each call clones the instance and subscribes to it. */
+function subscribeToLanguage(listener: () => void): () => void {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+
+/** One subscription for the app. react-i18next's hook clones the instance in every component. */
 export function I18nProvider({ children }: { children: ReactNode }): ReactNode {
-  return <I18nContext value={useI18next()}>{children}</I18nContext>;
+  const language = useSyncExternalStore(subscribeToLanguage, () => i18next.language);
+  const translator = useMemo(() => ({ t: i18next.getFixedT(language), i18n: i18next }), [language]);
+  return <I18nContext value={translator}>{children}</I18nContext>;
 }
 
 /** Re-renders when the language changes. */
