@@ -36,8 +36,17 @@ export interface DateRange {
   endDate: SchoolDate;
 }
 
+/** Cached, because a term's items share few days, and `toISOString` is slow. */
+const dateByDayNumber = new Map<number, SchoolDate>();
+
 export function toSchoolDate(instant: Instant): SchoolDate {
-  return new Date(instant + SCHOOL_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  const dayNumber = Math.floor((instant + SCHOOL_UTC_OFFSET_MS) / DAY_MS);
+  let date = dateByDayNumber.get(dayNumber);
+  if (date === undefined) {
+    date = new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+    dateByDayNumber.set(dayNumber, date);
+  }
+  return date;
 }
 
 export function toClockTime(instant: Instant): ClockTime {

@@ -41,12 +41,15 @@ export function SectionListScreen<Item extends { id: string }>({
   const [paintedKey, setPaintedKey] = useState<string | null>(null);
   useEffect(() => runAfterPaint(() => setPaintedKey(contentKey)), [contentKey]);
   const hasPainted = paintedKey === contentKey;
-  const rows = sections.flatMap(section => section.items.map(item => ({ section, item })));
+  const rowLimit = hasPainted ? Infinity : FIRST_FRAME_ROW_COUNT;
+  const rows = sections.flatMap(section =>
+    section.items.slice(0, rowLimit).map(item => ({ section, item })),
+  );
 
   return (
     <ListScreen<SectionRow<Item>>
       {...screenProps}
-      data={hasPainted ? rows : rows.slice(0, FIRST_FRAME_ROW_COUNT)}
+      data={rows.slice(0, rowLimit)}
       keyExtractor={({ item }) => item.id}
       renderItem={({ item: { section, item }, index }) => (
         <>

@@ -56,8 +56,9 @@ export function getTermWeekRange(term: Term, week: number): DateRange {
 /** Weeks start on Monday. Null outside the term. */
 export function getWeekNumber(term: Term | null, date: SchoolDate): number | null {
   if (!term || !isDateInRange(date, term)) return null;
-  const firstMonday = getWeekRange(term.startDate).startDate;
-  return Math.floor(countDaysBetween(firstMonday, date) / 7) + 1;
+  const daysSinceFirstMonday =
+    getWeekday(term.startDate) - 1 + countDaysBetween(term.startDate, date);
+  return Math.floor(daysSinceFirstMonday / 7) + 1;
 }
 
 export function findEvent<Kind extends CalendarEvent['kind']>(

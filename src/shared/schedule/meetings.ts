@@ -157,13 +157,19 @@ export function listActiveMeetingsOn(schedule: Schedule, date: SchoolDate): Meet
   return listMeetingsOn(schedule, date).filter(isActiveMeeting);
 }
 
-/** The first active meeting that starts after `now`. */
-export function findNextMeeting(schedule: Schedule, now: Instant): Meeting | null {
+/** The first active meeting that starts after `now`, of `courseId` if that is given. */
+export function findNextMeeting(
+  schedule: Schedule,
+  now: Instant,
+  courseId?: string,
+): Meeting | null {
   const startDate = toSchoolDate(now);
   const extraDates = schedule.changes.extraMeetings.map(extra => extra.date);
   const endDate = [schedule.term?.endDate ?? startDate, ...extraDates].sort().at(-1) ?? startDate;
   for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
-    const meeting = listActiveMeetingsOn(schedule, date).find(({ start }) => start > now);
+    const meeting = listActiveMeetingsOn(schedule, date).find(
+      ({ start, course }) => start > now && (!courseId || course.id === courseId),
+    );
     if (meeting) return meeting;
   }
   return null;

@@ -91,23 +91,27 @@ function CourseLimitRow({ attendance }: { attendance: CourseAttendance }): React
   );
 }
 
-export function CourseLimits({
-  schedule,
-  entries,
-}: {
+interface CourseLimitsProps {
   schedule: Schedule;
   entries: RollEntry[];
-}): ReactNode {
+}
+
+function UnmatchedAbsencesBanner({ schedule, entries }: CourseLimitsProps): ReactNode {
+  const { t } = useTranslation();
+  const count = entries.filter(
+    ({ kind, date, period }) =>
+      kind === 'absent' && findCoursesAt(schedule, date, period).length === 0,
+  ).length;
+  return count > 0 && <Banner tone="orange" title={t('attendance.unmatched', { count })} />;
+}
+
+export function CourseLimits({ schedule, entries }: CourseLimitsProps): ReactNode {
   const { t } = useTranslation();
   const attendanceList = listCourseAttendance(schedule, entries);
   const [nearest] = attendanceList;
   const unlimitedCourses = schedule.courses.filter(
     course => getAbsenceLimit(schedule, course) === null,
   );
-  const unmatchedCount = entries.filter(
-    ({ kind, date, period }) =>
-      kind === 'absent' && findCoursesAt(schedule, date, period).length === 0,
-  ).length;
   if (!nearest) {
     return (
       <EmptyState
@@ -122,9 +126,7 @@ export function CourseLimits({
     <>
       <NearestCourseCard attendance={nearest} />
       <Deferred>
-        {unmatchedCount > 0 && (
-          <Banner tone="orange" title={t('attendance.unmatched', { count: unmatchedCount })} />
-        )}
+        <UnmatchedAbsencesBanner schedule={schedule} entries={entries} />
         <Section title={t('attendance.byCourse')} detail={schedule.termId}>
           <RowGroup>
             {attendanceList.map(attendance => (

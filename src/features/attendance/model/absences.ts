@@ -3,7 +3,7 @@ import type { RollEntry } from '@nextbell/contract/attendance';
 import { sumBy } from 'es-toolkit/math';
 import { sortBy } from '@/shared/collections';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
-import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
+import type { Schedule, ScheduledCourse, ScheduledSlot } from '@/shared/schedule/types';
 
 const WARNING_THRESHOLD = 2;
 /** A student may miss one third of a course's periods. */
@@ -50,17 +50,19 @@ export function findCoursesAt(
   const otherParity = (getWeekNumber(schedule.term, date) ?? 0) % 2 === 1 ? 'even' : 'odd';
   const coversPeriod = (slot: { periodStart: number; periodEnd: number }): boolean =>
     slot.periodStart <= period && period <= slot.periodEnd;
-  const listSlots = (course: ScheduledCourse): ScheduledCourse['slots'] =>
-    course.slots.filter(slot => slot.weekday === weekday && coversPeriod(slot));
+  const isSlotAtPeriod = (slot: ScheduledSlot): boolean =>
+    slot.weekday === weekday && coversPeriod(slot);
   const extraMeetings = schedule.changes.extraMeetings.filter(
     extra => extra.date === date && coversPeriod(extra),
   );
-
+  const slotCourses = schedule.courses.filter(course => course.slots.some(isSlotAtPeriod));
   const matchesByConfidence = [
-    schedule.courses.filter(course => listSlots(course).some(slot => slot.weeks !== otherParity)),
+    slotCourses.filter(course =>
+      course.slots.some(slot => isSlotAtPeriod(slot) && slot.weeks !== otherParity),
+    ),
     schedule.courses.filter(course => extraMeetings.some(extra => extra.courseId === course.id)),
     // It is unconfirmed that odd and even weeks follow the calendar's week numbers.
-    schedule.courses.filter(course => listSlots(course).length > 0),
+    slotCourses,
   ];
   return matchesByConfidence.find(courses => courses.length > 0) ?? [];
 }

@@ -3,13 +3,15 @@ import {
   MINUTE_MS,
   toSchoolDate,
   type CampusId,
+  type ClassSlot,
   type Instant,
   type Interval,
   type Room,
   type SchoolDate,
 } from '@nextbell/contract';
 import type { RoomUsage, VenueBooking } from '@nextbell/contract/lookups';
-import { uniqBy } from 'es-toolkit/array';
+import { groupBy, uniqBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { sortBy } from '@/shared/collections';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
 import { getPeriodInterval } from '@/shared/schedule/periodInterval';
@@ -57,15 +59,19 @@ function createClassReader(
   if (week === null) return () => [];
   const weekday = getTimetableWeekday(calendar, date);
   const otherParity = week % 2 === 1 ? 'even' : 'odd';
+  const getClassInterval = memoize(
+    (slot: Pick<ClassSlot, 'periodStart' | 'periodEnd'>): Interval => {
+      // A room timetable does not say which program's bells apply, so both are covered.
+      const day = getPeriodInterval(campuses[campusId].bellTimes, date, slot);
+      const evening = getPeriodInterval(campuses[campusId].eveningProgramBellTimes, date, slot);
+      return { start: Math.min(day.start, evening.start), end: Math.max(day.end, evening.end) };
+    },
+    { getCacheKey: slot => `${slot.periodStart}-${slot.periodEnd}` },
+  );
   return usage =>
     (usage.slots ?? [])
       .filter(slot => slot.weekday === weekday && slot.weeks !== otherParity)
-      .map(slot => {
-        // A room timetable does not say which program's bells apply, so both are covered.
-        const day = getPeriodInterval(campuses[campusId].bellTimes, date, slot);
-        const evening = getPeriodInterval(campuses[campusId].eveningProgramBellTimes, date, slot);
-        return { start: Math.min(day.start, evening.start), end: Math.max(day.end, evening.end) };
-      });
+      .map(slot => getClassInterval(slot));
 }
 
 /** The rooms that are known to be free at `instant`: favourites first, then those free for longest. */
@@ -74,10 +80,11 @@ export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeR
   const date = toSchoolDate(instant);
   const listClassIntervals = createClassReader(sources, date);
   const classrooms = uniqBy(usages.filter(isClassroom), usage => usage.room.label);
+  // The SIS can list one room under several ids.
+  const usagesByLabel = groupBy(usages, usage => usage.room.label);
 
   const freeRooms = classrooms.flatMap(({ id, room, capacity }): FreeRoom[] => {
-    // The SIS can list one room under several ids.
-    const roomUsages = usages.filter(usage => usage.room.label === room.label);
+    const roomUsages = usagesByLabel[room.label] ?? [];
     if (roomUsages.some(usage => usage.slots === null)) return [];
     const busyIntervals = [
       ...roomUsages.flatMap(listClassIntervals),

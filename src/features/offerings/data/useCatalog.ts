@@ -8,6 +8,7 @@ import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
 import { useIsFocusedDeferred } from '@/shared/navigation/useIsFocusedDeferred';
 import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useRecord, useRecords, useRecordSelector } from '@/shared/storage/useRecord';
 import { buildCatalog, type Catalog } from '../model/catalog';
 import { isDepartmentSource, listCatalogSources } from '../model/catalogSources';
@@ -29,6 +30,7 @@ const getCatalog = memoizeShallow(buildCatalog);
 export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogState {
   const runtime = useRuntime();
   const isFocused = useIsFocusedDeferred();
+  const hasPainted = useHasPainted();
   const unitsResult = useCachedQuery(getCatalogUnitsQuery(termId), { isEnabled });
   const units = unitsResult.data;
   const department = useRecord(profileQuery.record)?.department ?? '';
@@ -57,7 +59,8 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   );
   const partStates = useQueries(
     {
-      queries: queries.map(query => ({
+      // Observing dozens of parts would delay the first frame, in which none is enabled yet.
+      queries: (hasPainted ? queries : []).map(query => ({
         ...getQueryOptions(runtime, query),
         enabled: isEnabled && isFocused && isStorageRead,
       })),

@@ -11,7 +11,7 @@ import {
   type SchoolDate,
 } from '@nextbell/contract';
 import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { sum, sumBy } from 'es-toolkit/math';
 import type { Transcript } from '@/features/grades';
 import { getStreak, sumMinutes, type StudySession } from '@/features/timer';
 import { sortBy } from '@/shared/collections';
@@ -34,8 +34,10 @@ export interface ReviewSources {
 
 /** Excludes the breaks between periods. */
 function sumTaughtMinutes(meetings: Meeting[] = []): number {
-  const segments = meetings.flatMap(meeting => meeting.segments);
-  return sumBy(segments, ({ start, end }) => end - start) / MINUTE_MS;
+  const durationMs = sumBy(meetings, ({ segments }) =>
+    sumBy(segments, ({ start, end }) => end - start),
+  );
+  return durationMs / MINUTE_MS;
 }
 
 function rankCourses(courses: RankedCourse[]): CourseRanking | null {
@@ -58,15 +60,20 @@ function buildClassCards(schedule: Schedule, range: DateRange, now: Instant): St
   if (!ranking) return [];
 
   const meetingsByDate = groupBy(meetings, ({ date }) => date);
-  const meetingsByWeekday = groupBy(meetings, ({ date }) => getWeekday(date));
-  const minutesByWeekday = WEEKDAYS.map(weekday => sumTaughtMinutes(meetingsByWeekday[weekday]));
+  const days = listDates(range).map(date => ({
+    weekday: getWeekday(date),
+    minutes: sumTaughtMinutes(meetingsByDate[date]),
+  }));
+  const minutesByWeekday = WEEKDAYS.map(weekday =>
+    sumBy(days, day => (day.weekday === weekday ? day.minutes : 0)),
+  );
   const busiestMinutes = Math.max(...minutesByWeekday);
   return [
     {
       kind: 'classHours',
-      hours: Math.round(sumTaughtMinutes(meetings) / 60),
+      hours: Math.round(sum(minutesByWeekday) / 60),
       classCount: meetings.length,
-      minutesByDay: listDates(range).map(date => sumTaughtMinutes(meetingsByDate[date])),
+      minutesByDay: days.map(day => day.minutes),
     },
     {
       kind: 'busiestDay',

@@ -11,7 +11,7 @@ import {
 } from '@nextbell/contract';
 import * as z from 'zod/mini';
 import { sortBy } from '@/shared/collections';
-import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
+import { findNextMeeting } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
 import { taskSchema, type Task } from '@/shared/sync';
 
@@ -55,14 +55,7 @@ function getEndOfDay(now: Instant, dayOffset: number): Instant {
 
 /** `nextClass` is the next class of `courseId`, or of any course if that is empty. */
 export function listDueChoices(schedule: Schedule, courseId: string, now: Instant): DueChoice[] {
-  const startDate = toSchoolDate(now);
-  const endDate = schedule.term?.endDate ?? startDate;
-  const nextMeeting = listMeetings(schedule, { startDate, endDate }).find(
-    meeting =>
-      meeting.start > now &&
-      isActiveMeeting(meeting) &&
-      (!courseId || meeting.course.id === courseId),
-  );
+  const nextMeeting = findNextMeeting(schedule, now, courseId);
   const choices: DueChoice[] = [
     { id: 'today', due: getEndOfDay(now, 0) },
     { id: 'tomorrow', due: getEndOfDay(now, 1) },

@@ -1,4 +1,5 @@
 import type { ClockTime } from '@nextbell/contract';
+import { groupBy } from 'es-toolkit/array';
 import { t } from 'i18next';
 import { sortBy } from '@/shared/collections';
 import type { WeekGridBlock } from '@/shared/design-system/WeekGrid';
@@ -59,8 +60,9 @@ export function listPatternBlocks(
     ...listSlotBlocks(schedule, false, showsRooms),
     ...(trialSchedule ? listSlotBlocks(trialSchedule, true, showsRooms) : []),
   ];
+  const blocksByWeekday = groupBy(blocks, block => block.weekday);
   return sortBy(blocks, block => block.periodStart).map(block => ({
     ...block,
-    isClashing: blocks.some(other => areBlocksClashing(block, other)),
+    isClashing: blocksByWeekday[block.weekday]?.some(other => areBlocksClashing(block, other)),
   }));
 }

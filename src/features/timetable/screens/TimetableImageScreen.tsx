@@ -22,7 +22,7 @@ import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';
 import { formatCourseLoad } from '@/shared/schedule/format';
-import { getBellTimes } from '@/shared/schedule/meetings';
+import { getBellTimes, listVisibleCourses } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
 import { useTermParam } from '@/shared/schedule/useTermParam';
 import { useRecord } from '@/shared/storage/useRecord';
@@ -148,7 +148,9 @@ export function TimetableImageScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule(useTermParam());
   const trialSchedule = useTrialSchedule(schedule);
-  const hasBlocks = listPatternBlocks(schedule, trialSchedule).length > 0;
+  const hasBlocks = [schedule, trialSchedule]
+    .flatMap(listVisibleCourses)
+    .some(course => course.slots.length > 0);
 
   return (
     <Screen title={t('timetable.image.title')}>
