@@ -153,3 +153,9 @@ test('a link that arrives before sign-in opens afterwards', async ({ app, page }
 
   await expect(page.getByRole('heading', { name: 'Privacy' })).toBeVisible();
 });
+
+test('courses get their English names after a sign-in through a link', async ({ app, page }) => {
+  await app.signIn({ path: 'exams' });
+
+  await expect(page.getByText('Data Structures midterm').first()).toBeVisible();
+});

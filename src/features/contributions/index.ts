@@ -11,7 +11,7 @@ import { leaveContribution } from '@/features/leave';
 import { libraryContribution } from '@/features/library';
 import { noticeItemSource } from '@/features/notices';
 import { roomsContribution } from '@/features/rooms';
-import { refreshSchedule, scheduleLocalDataSource } from '@/features/schedule';
+import { scheduleLocalDataSource, scheduleService } from '@/features/schedule';
 import { servicesContribution } from '@/features/services';
 import { taskContribution } from '@/features/tasks';
 import { timerContribution } from '@/features/timer';
@@ -24,7 +24,7 @@ import { syncService } from '@/shared/sync/syncService';
 import { campusLifeContributions } from './campusLife';
 
 const contributions: Contribution[] = [
-  { service: { refresh: refreshSchedule } },
+  { service: scheduleService },
   { datedItems: noticeItemSource },
   { service: timetableService, localData: scheduleLocalDataSource },
   { service: syncService },

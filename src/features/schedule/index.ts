@@ -15,6 +15,7 @@ export {
 export { mutedCourseIdsRecord } from './data/records';
 export { refreshSchedule, useScheduleRefresh } from './data/refreshSchedule';
 export { getRollQuery } from './data/rollQuery';
+export { scheduleService } from './data/scheduleService';
 export { loadSchedule, useSchedule } from './data/useSchedule';
 export { formatSlots } from './model/formatSlots';
 export { getVenueLink } from './model/venueLink';
