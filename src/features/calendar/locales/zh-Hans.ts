@@ -22,7 +22,7 @@ export const zhHans: Translation<typeof en> = {
   search: '搜索校历',
   noMatches: '没有符合的日期',
   noMatchesMessage: '试试“放假”、“期末考试”或“退费”。',
-  showingBundled: '目前显示 Nextbell 内置的主要日期。',
+  showingBundled: '目前显示“下一堂”内置的主要日期。',
   termsUnread: '无法读取 {{terms}} 的校历，部分日期可能缺漏',
   openSource: '打开官方校历',
   milestones: {

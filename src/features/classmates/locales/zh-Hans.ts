@@ -24,10 +24,10 @@ export const zhHans: Translation<typeof en> = {
   scan: {
     hint: '将相机对准同学手机上的二维码。',
     added: '已加入{{name}}',
-    foreign: '这不是 Nextbell 的课表二维码',
+    foreign: '这不是“下一堂”的课表二维码',
     damaged: '这个二维码已损毁，请同学再出示一次。',
     oversize: '这个二维码太大，不是有效的课表',
-    newerVersion: '请更新 Nextbell 以读取这个二维码',
+    newerVersion: '请更新“下一堂”以读取这个二维码',
     otherTerm: '这是其他学期的二维码，请同学提供新的。',
     listFull: '最多可保留 {{max}} 位同学，请先移除一位。',
   },

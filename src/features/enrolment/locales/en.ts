@@ -33,7 +33,7 @@ export const en = {
   },
   reminder: {
     title: 'Enrolment phases',
-    description: 'Before a phase opens, and 3 hours before it closes',
+    description: 'Before a phase opens and before it closes',
     eve: 'Opens tomorrow. Check your wish list.',
     opening: 'Opens at {{time}}. Have your course codes ready.',
     lastDay: 'Closes today. Check the closing time.',

@@ -40,7 +40,7 @@ export const es: Translation<typeof en> = {
   },
   reminder: {
     title: 'Fases de matrícula',
-    description: 'Antes de abrir y 3 horas antes de cerrar',
+    description: 'Antes de abrir y antes de cerrar',
     eve: 'Abre mañana. Revisa tu lista.',
     opening: 'Abre a las {{time}}. Ten listos los códigos.',
     lastDay: 'Cierra hoy. Comprueba la hora de cierre.',

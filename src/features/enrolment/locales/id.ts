@@ -35,7 +35,7 @@ export const id: Translation<typeof en> = {
   },
   reminder: {
     title: 'Tahap KRS',
-    description: 'Sebelum dibuka, dan 3 jam sebelum ditutup',
+    description: 'Sebelum dibuka dan sebelum ditutup',
     eve: 'Dibuka besok. Cek daftar incaranmu.',
     opening: 'Dibuka pukul {{time}}. Siapkan kode matkulmu.',
     lastDay: 'Ditutup hari ini. Periksa jam tutupnya.',

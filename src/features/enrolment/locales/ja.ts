@@ -39,7 +39,7 @@ export const ja: Translation<typeof en> = {
   },
   reminder: {
     title: '履修登録期間',
-    description: '開始前と締切の3時間前',
+    description: '開始前と締切前',
     eve: '明日開始です。希望リストを確認しましょう。',
     opening: '{{time}}開始です。科目コードを用意しましょう。',
     lastDay: '今日が締切です。締切時刻を確認してください。',

@@ -39,7 +39,7 @@ export const ko: Translation<typeof en> = {
   },
   reminder: {
     title: '수강신청 기간',
-    description: '시작 전과 마감 3시간 전',
+    description: '시작 전과 마감 전',
     eve: '내일 시작해요. 희망 과목을 확인하세요.',
     opening: '{{time}}에 시작해요. 과목 코드를 준비하세요.',
     lastDay: '오늘 마감이에요. 마감 시간을 확인하세요.',

@@ -34,7 +34,7 @@ export const vi: Translation<typeof en> = {
   },
   reminder: {
     title: 'Các đợt đăng ký',
-    description: 'Trước khi mở và 3 giờ trước khi đóng',
+    description: 'Trước khi mở và trước khi đóng',
     eve: 'Mai mở đăng ký. Hãy xem lại nguyện vọng.',
     opening: 'Mở lúc {{time}}. Hãy chuẩn bị sẵn mã môn.',
     lastDay: 'Hôm nay là hạn cuối. Hãy kiểm tra giờ đóng.',

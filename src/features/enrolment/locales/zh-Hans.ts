@@ -24,7 +24,7 @@ export const zhHans: Translation<typeof en> = {
   noPhasesMessage: '校历和公告里都没有找到。自行添加就能倒计时并收到提醒。',
   noticesUnavailable: '目前无法查看学校公告，你可以自行添加日期。',
   openSchoolSite: '前往校务系统选课',
-  openSchoolSiteHint: 'Nextbell 只帮你规划，不会代为选课。',
+  openSchoolSiteHint: '“下一堂”只帮你规划，不会代为选课。',
   form: {
     title: '选课日期',
     startDate: '开放日期',
@@ -38,7 +38,7 @@ export const zhHans: Translation<typeof en> = {
   },
   reminder: {
     title: '选课阶段',
-    description: '开放前，以及截止前 3 小时',
+    description: '开放前与截止前',
     eve: '明天开放，记得检查志愿清单。',
     opening: '{{time}} 开放，请准备好选课代码。',
     lastDay: '今天截止，请确认截止时间。',

@@ -34,7 +34,7 @@ export const zhHant: Translation<typeof en> = {
   },
   reminder: {
     title: '選課階段',
-    description: '開放前，以及截止前 3 小時',
+    description: '開放前與截止前',
     eve: '明天開放，記得檢查志願清單。',
     opening: '{{time}} 開放，請準備好選課代碼。',
     lastDay: '今天截止，請確認截止時間。',

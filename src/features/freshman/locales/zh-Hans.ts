@@ -7,7 +7,7 @@ export const zhHans: Translation<typeof en> = {
   remaining_other: '再 {{count}} 步就准备好了',
   allDone: '一切就绪',
   checklist: '入学清单',
-  checklistNote: '以上是 Nextbell 的建议，请同时按学校通知办理。',
+  checklistNote: '以上是“下一堂”的建议，请同时按学校通知办理。',
   step: {
     fees: '缴纳学杂费',
     mail: '试用学校邮箱',

@@ -52,7 +52,7 @@ export const zhHans: Translation<typeof en> = {
     title: '新成绩通知',
     description: '通知不会显示分数',
     notificationTitle: '有新成绩了',
-    notificationBody: '打开 Nextbell 查看。',
+    notificationBody: '打开“下一堂”查看。',
   },
   makeUp: {
     title: '待补学分',

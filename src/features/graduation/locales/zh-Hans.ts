@@ -14,7 +14,7 @@ export const zhHans: Translation<typeof en> = {
   inTrial: '试排 +{{credits}}',
   generalEducation: '通识进度',
   provisional: '部分课程查不到开课数据，类别可能不正确。',
-  disclaimer: '这是 Nextbell 的试算，正式结果以注册组的毕业审查为准。',
+  disclaimer: '这是“下一堂”的试算，正式结果以注册组的毕业审查为准。',
   localData: '毕业门槛与设置',
   category: {
     required: '必修',

@@ -109,7 +109,7 @@ export const zhHans: Translation<typeof en> = {
     seeRequests: '查看我的请假单',
     refused: '{{date}} 未被受理',
     unconfirmed: '{{date}} 尚未确认',
-    retryHint: '可以再提交一次，Nextbell 会先核对学校的请假单列表。',
+    retryHint: '可以再提交一次，“下一堂”会先核对学校的请假单列表。',
     kept: '已保留为草稿',
     original: {
       standing: '原本的请假单仍然有效',
@@ -126,7 +126,7 @@ export const zhHans: Translation<typeof en> = {
   },
   handover: {
     title: '请假需使用学校的请假网站',
-    message: 'Nextbell 会帮你整理内容，请到该网站提交并查看进度。',
+    message: '“下一堂”会帮你整理内容，请到该网站提交并查看进度。',
     prepare: '整理请假内容',
     notSent: '尚未提交',
     instructions: '请把以下内容填到学校网站，草稿会留在这里。',

@@ -11,7 +11,7 @@ export const zhHans: Translation<typeof en> = {
   skippedRows_other: '有 {{count}} 条数据无法读取',
   errors: {
     'account-locked': '图书馆账号已被锁定，请咨询服务台。',
-    'not-configured': '目前无法在 Nextbell 办理，请使用图书馆网站或咨询服务台。',
+    'not-configured': '目前无法在“下一堂”办理，请使用图书馆网站或咨询服务台。',
     'result-unknown': '图书馆尚未确认，请先查看清单再重试。',
     'school-unreachable': '图书馆系统没有回应，请再试一次',
   },
@@ -188,7 +188,7 @@ export const zhHans: Translation<typeof en> = {
     title: '到图书馆时提醒我',
     hint: '有书要还或要领取时',
     enableLocation: '开启定位',
-    locationReason: '即使没开 Nextbell，也能在你走到图书馆时提醒',
+    locationReason: '即使没开“下一堂”，也能在你走到图书馆时提醒',
     notificationsOff: '请在设置中允许通知，才能收到提醒',
     nearby: '你在图书馆附近',
     toReturn: '归还：{{titles}}',

@@ -5,7 +5,7 @@ export const zhHans: Translation<typeof en> = {
   title: 'App 锁定',
   on: 'App 锁定已开启',
   off: 'App 锁定未开启',
-  summary: '打开 Nextbell 时需要输入解锁码，切换 App 时也会遮住画面。',
+  summary: '打开“下一堂”时需要输入解锁码，切换 App 时也会遮住画面。',
   turnOn: '设置解锁码',
   turnOff: '关闭 App 锁定',
   change: '更改解锁码',
@@ -38,7 +38,7 @@ export const zhHans: Translation<typeof en> = {
     faceId: '用 Face ID 解锁',
     touchId: '用 Touch ID 解锁',
     generic: '用生物识别解锁',
-    prompt: '解锁 Nextbell',
+    prompt: '解锁“下一堂”',
     usePasscode: '改用解锁码',
   },
 };

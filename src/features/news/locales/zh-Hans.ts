@@ -28,7 +28,7 @@ export const zhHans: Translation<typeof en> = {
   feed: {
     failed: '无法更新{{names}}',
     skipped_other: '{{name}}有 {{count}} 条无法读取',
-    fromNews: 'Nextbell 从学校公告中寻找这类消息，可能有所遗漏。',
+    fromNews: '“下一堂”从学校公告中寻找这类消息，可能有所遗漏。',
     noMatches: '没有符合的项目',
     noMatchesHint: '换个关键词，或减少筛选条件。',
   },

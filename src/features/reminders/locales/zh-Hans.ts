@@ -16,7 +16,7 @@ export const zhHans: Translation<typeof en> = {
   },
   inexact: {
     title: '提醒可能会延迟',
-    message: '除非允许 Nextbell 设置闹钟和提醒，否则 Android 可能延后通知。',
+    message: '除非允许“下一堂”设置闹钟和提醒，否则 Android 可能延后通知。',
     action: '允许准时提醒',
   },
   group: {

@@ -15,7 +15,7 @@ export const zhHans: Translation<typeof en> = {
   shareVideo: '分享成视频',
   videoLength: '{{seconds}} 秒，在这部手机上制作',
   preparing: '制作中… {{percent}}%',
-  exportFailed: '制作失败，请保持 Nextbell 打开并再试一次。',
+  exportFailed: '制作失败，请保持“下一堂”打开并再试一次。',
   includeGrades: '加入我的成绩',
   includeGradesHint: '分享的对象都会看到',
   noGrades: '这学期还没有学期成绩',

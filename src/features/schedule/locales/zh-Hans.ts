@@ -75,7 +75,7 @@ export const zhHans: Translation<typeof en> = {
     add: '添加一堂补课',
     remove: '移除这堂补课',
     cancel: '标为停课',
-    cancelHint: '只会记在 Nextbell，不是请假。',
+    cancelHint: '只会记在“下一堂”，不是请假。',
     restore: '恢复这堂课',
     mute: '关闭这门课的提醒',
     moved: '已调到 {{date}}',

@@ -35,7 +35,7 @@ export const zhHans: Translation<typeof en> = {
       library: '图书馆',
       places: '校园周边',
       campusLife: '校园生活',
-      app: 'Nextbell',
+      app: '下一堂',
     },
   },
 };

@@ -13,14 +13,14 @@ export const zhHans: Translation<typeof en> = {
   },
   day: '你的一天',
   about: '关于',
-  version: 'Nextbell {{version}}',
+  version: '下一堂 {{version}}',
   personalization: '个性化',
   security: '隐私与安全',
   theme: {
     title: '颜色与图标',
     color: '主题色',
     icon: 'App 图标',
-    iconRestart: '更换图标会关闭 Nextbell，请从应用列表重新打开。',
+    iconRestart: '更换图标会关闭“下一堂”，请从应用列表重新打开。',
     colors: {
       green: '绿色',
       teal: '青色',
@@ -39,7 +39,7 @@ export const zhHans: Translation<typeof en> = {
   permissions: {
     title: '权限',
     summary: '{{totalCount}} 项中已允许 {{grantedCount}} 项',
-    hint: '每一项都可以不开，Nextbell 只在功能需要时才会询问。',
+    hint: '每一项都可以不开，“下一堂”只在功能需要时才会询问。',
     states: {
       granted: '已允许',
       limited: '部分允许',
@@ -71,7 +71,7 @@ export const zhHans: Translation<typeof en> = {
   privacy: {
     title: '隐私',
     summary: '你的数据属于你',
-    hint: 'Nextbell 没有广告，本身也不做使用分析。',
+    hint: '“下一堂”没有广告，本身也不做使用分析。',
     phone: {
       title: '在这部手机',
       body: '你的密码、课表、成绩、照片和住处位置。退出登录就会清除。',
@@ -82,7 +82,7 @@ export const zhHans: Translation<typeof en> = {
     },
     server: {
       title: '只经过，不保存',
-      body: '你的校务和图书馆数据会经过 Nextbell 的服务器，但不会被保存。',
+      body: '你的校务和图书馆数据会经过“下一堂”的服务器，但不会被保存。',
     },
     google: {
       title: 'Google 的工具',
@@ -118,16 +118,16 @@ export const zhHans: Translation<typeof en> = {
     tooLong: '最多 {{maxLength}} 个字',
     preview: '实际发送的内容',
     note: '不会附上你的姓名、学号或任何记录。',
-    subject: 'Nextbell 意见反馈',
+    subject: '下一堂意见反馈',
     heading: '帮助我们做得更好',
     sendMail: '用电子邮件发送',
     share: '分享意见',
   },
   signOut: {
     action: '退出登录',
-    title: '要退出 Nextbell 吗？',
+    title: '要退出“下一堂”吗？',
     message:
-      '这会清除你的密码和 Nextbell 存在这部手机的所有数据。已同步的待办和笔记，再次登录就会回来。',
+      '这会清除你的密码和“下一堂”存在这部手机的所有数据。已同步的待办和笔记，再次登录就会回来。',
     localOnly: '只存在这部手机',
     export: '导出备份',
     confirm: '退出并清除',

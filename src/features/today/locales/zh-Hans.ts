@@ -42,7 +42,7 @@ export const zhHans: Translation<typeof en> = {
     termStarts: '假期愉快，{{date}}开始上课。',
     nextTermUnknown: '还不知道下学期的日期',
     unknownTerm: '缺少学期日期',
-    unknownTermMessage: 'Nextbell 还没有这学期的校历，无法判断哪几天要上课。请检查是否有更新。',
+    unknownTermMessage: '“下一堂”还没有这学期的校历，无法判断哪几天要上课。请检查是否有更新。',
   },
   closure: {
     label: '停课通知',

@@ -46,7 +46,7 @@ export const zhHans: Translation<typeof en> = {
     days: '学期中{{days}}行驶',
     signUp: '登记座位',
     unknown: '没有接驳车时刻表',
-    unknownHint: 'Nextbell 没有经确认的接驳车班次，请以学校网站公告为准。',
+    unknownHint: '“下一堂”没有经确认的接驳车班次，请以学校网站公告为准。',
   },
   agency: {
     bus: '台北市公共运输处',

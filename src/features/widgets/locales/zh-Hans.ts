@@ -35,7 +35,7 @@ export const zhHans: Translation<typeof en> = {
     examHint: '考试前最后 {{duration}}',
     timer: '学习计时',
     timerHint: '计时进行时显示',
-    iosNote: '在 iPhone 上，打开 Nextbell 后才会开始倒计时。',
+    iosNote: '在 iPhone 上，打开“下一堂”后才会开始倒计时。',
     notificationsOff: '倒计时需要通知权限',
   },
   guide: {

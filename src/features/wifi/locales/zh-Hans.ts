@@ -30,7 +30,7 @@ export const zhHans: Translation<typeof en> = {
   },
   noNetwork: {
     title: '按教程连接',
-    message: '一键设置需要学校的网络证书，Nextbell 没有这份证书。',
+    message: '一键设置需要学校的网络证书，“下一堂”没有这份证书。',
   },
   guides: '连接教程',
   guide: {
