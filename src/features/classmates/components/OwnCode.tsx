@@ -14,6 +14,7 @@ import { runAction } from '@/shared/design-system/toast';
 import { SwitchRow } from '@/shared/design-system/ToggleRows';
 import { RADIUS, themes } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord, useRecordEntry } from '@/shared/storage/useRecord';
@@ -103,20 +104,22 @@ export function OwnCode({ schedule }: { schedule: Schedule }): ReactNode {
           </Column>
         </GradientCard>
       )}
-      <NicknameField savedNickname={nickname} studentId={account.studentId} />
-      <RowGroup>
-        <SwitchRow
-          icon="book-outline"
-          title={t('classmates.code.includeNames')}
-          isChecked={includesCourseNames}
-          onChange={isChecked =>
-            runAction(records.patch(codeSettingsRecord, { includesCourseNames: isChecked }))
-          }
-        />
-      </RowGroup>
-      <Text variant="caption" color="quiet">
-        {t('classmates.code.privacy')}
-      </Text>
+      <Deferred>
+        <NicknameField savedNickname={nickname} studentId={account.studentId} />
+        <RowGroup>
+          <SwitchRow
+            icon="book-outline"
+            title={t('classmates.code.includeNames')}
+            isChecked={includesCourseNames}
+            onChange={isChecked =>
+              runAction(records.patch(codeSettingsRecord, { includesCourseNames: isChecked }))
+            }
+          />
+        </RowGroup>
+        <Text variant="caption" color="quiet">
+          {t('classmates.code.privacy')}
+        </Text>
+      </Deferred>
     </>
   );
 }

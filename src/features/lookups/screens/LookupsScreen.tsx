@@ -23,12 +23,20 @@ import { useDestinationParams, useNavigate } from '@/shared/navigation/useNaviga
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
-import { createSearchIndex, searchIndex } from '@/shared/search';
+import { createSearcher } from '@/shared/search';
+import { useSearchResults } from '@/shared/search/useSearchResults';
 import { useRecord } from '@/shared/storage/useRecord';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { LookupPage } from '../components/LookupPage';
 import { TIMETABLE_KINDS, useLookupEntries, type TimetableKind } from '../data/lookupQueries';
+
+interface LookupRow extends LookupEntry {
+  isOwnDepartment: boolean;
+  ownCourses: ScheduledCourse[];
+}
+
+const entrySearcher = createSearcher(({ name }: LookupRow) => ({ names: [name] }));
 
 /** The student's courses that have this teacher or room. */
 function listOwnCourses(
@@ -74,23 +82,20 @@ export function LookupsScreen(): ReactNode {
   const entries = result.data;
   const hasPainted = useHasPainted();
 
-  const index = useMemo(() => {
+  const sortedRows = useMemo(() => {
     const rows = (entries ?? []).map(entry => ({
       ...entry,
       isOwnDepartment: kind === 'class' && isOwnUnit(entry, department),
       ownCourses: listOwnCourses(schedule, kind, entry),
     }));
-    const sortedRows = sortBy(rows, row =>
-      row.isOwnDepartment || row.ownCourses.length > 0 ? 0 : 1,
-    );
-    return createSearchIndex(sortedRows, ({ name }) => ({ names: [name] }));
+    return sortBy(rows, row => (row.isOwnDepartment || row.ownCourses.length > 0 ? 0 : 1));
   }, [entries, kind, department, schedule]);
 
+  const matches = useSearchResults(entrySearcher, sortedRows, query);
   const linkedEntry =
     selectedKind === undefined ? findLinkedEntry(entries ?? [], params) : undefined;
   if (linkedEntry) return <LookupPage schedule={schedule} kind={kind} entry={linkedEntry} />;
 
-  const matches = searchIndex(index, query);
   const ownUnit = query === '' ? matches.find(row => row.isOwnDepartment) : undefined;
   // Teachers' and rooms' names are not translated.
   const EntryRow = kind === 'class' ? TranslatedRow : ListRow;

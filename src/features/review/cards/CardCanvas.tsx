@@ -4,6 +4,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { formatMinutes } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { describeCard, type CardText } from '../model/describeCard';
 import { fitFontSize } from '../model/fitText';
 import type { ReviewCard } from '../model/types';
@@ -80,7 +81,9 @@ export const CardCanvas = memo(function CardCanvas({
       ) : (
         <Column isFlexible justify="space-between">
           <CardHeadline text={describeCard(card)} palette={palette} />
-          <CardArtwork card={card} />
+          <Deferred>
+            <CardArtwork card={card} />
+          </Deferred>
         </Column>
       )}
       <Row>
