@@ -5,6 +5,8 @@ export function showSystemToast(text: string, onPress?: () => void): void {
   const toast = document.createElement('button');
   toast.className = 'system-toast';
   toast.textContent = text;
+  // System UI does not take the app's focus.
+  toast.addEventListener('mousedown', event => event.preventDefault());
   toast.addEventListener('click', () => {
     toast.remove();
     onPress?.();

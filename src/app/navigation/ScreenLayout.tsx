@@ -3,6 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { ScreenOpeningProvider } from '@/shared/runtime/ScreenOpening';
 
 function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
@@ -19,5 +20,9 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary FallbackComponent={ScreenFailure}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={ScreenFailure}>
+      <ScreenOpeningProvider>{children}</ScreenOpeningProvider>
+    </ErrorBoundary>
+  );
 }

@@ -1,7 +1,7 @@
 import { memo, useCallback, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
-import { useStagedItems } from '../runtime/useStagedItems';
 import { Icon, type IconName } from './Icon';
+import { Reserved } from './Reserved';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS } from './tokens';
@@ -9,8 +9,6 @@ import { Touchable } from './Touchable';
 
 /** Fits the narrowest phone. */
 const ALWAYS_VISIBLE_WIDTH = 300;
-/** About as many chips as fit across a phone. */
-const FIRST_FRAME_CHIP_COUNT = 5;
 
 interface ChipProps {
   label: string;
@@ -63,14 +61,16 @@ export interface ChoiceProps<Value> {
 export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.group}
-      contentContainerStyle={styles.groupContent}
-      {...props}
-    />
+    <Reserved height={MIN_TOUCH_SIZE}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.group}
+        contentContainerStyle={styles.groupContent}
+        {...props}
+      />
+    </Reserved>
   );
 }
 
@@ -94,7 +94,6 @@ export function ChipGroup<Value>({
 }: ChoiceProps<Value>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [initialIndex] = useState(() => options.findIndex(option => option.value === value));
-  const stagedOptions = useStagedItems(options, Math.max(initialIndex, 0) + FIRST_FRAME_CHIP_COUNT);
   // A tapped chip is visible, but the initial one can lie beyond the edge of the screen.
   const revealChip = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     const x = layout.x + layout.width - ALWAYS_VISIBLE_WIDTH;
@@ -103,7 +102,7 @@ export function ChipGroup<Value>({
 
   return (
     <ChipRow ref={scrollRef} role="radiogroup" aria-label={label}>
-      {stagedOptions.map((option, index) => (
+      {options.map((option, index) => (
         <MemoizedRadioChip
           key={String(option.value)}
           label={option.label}

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { Deferred } from '../runtime/Deferred';
 import { Column } from './Layout';
-import { createStyles } from './theme';
+import { Reserved } from './Reserved';
+import { FIELD_HEIGHT } from './TextField';
+import { MIN_TOUCH_SIZE } from './tokens';
 
-/** A search field above a row of chips. The first frame only reserves their height. */
+const GAP = 8;
+
+/** A search field above a row of chips. */
 export function FilterControls({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
-    <Column gap={8} style={styles.controls}>
-      <Deferred>{children}</Deferred>
-    </Column>
+    <Reserved height={FIELD_HEIGHT + GAP + MIN_TOUCH_SIZE}>
+      <Column gap={GAP}>{children}</Column>
+    </Reserved>
   );
 }
-
-const useStyles = createStyles(() => ({ controls: { minHeight: 104 } }));

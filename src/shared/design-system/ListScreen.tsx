@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
+import { useIsScreenOpening } from '../runtime/ScreenOpening';
 import { FIRST_FRAME_ROW_COUNT, StagedRow } from '../runtime/StagedRow';
 import { useRefreshControl } from './Screen';
 import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenFrame';
@@ -10,10 +11,14 @@ import { MAX_CONTENT_WIDTH, RADIUS } from './tokens';
 const WINDOW_SIZE = 5;
 
 interface ListScreenProps<Item>
-  extends Omit<ScreenFrameProps, 'children'>, Omit<FlatListProps<Item>, 'children'> {
+  extends
+    Omit<ScreenFrameProps, 'children'>,
+    Omit<FlatListProps<Item>, 'children' | 'initialNumToRender'> {
   /** Scrolls with the list, above its items. */
   header?: ReactNode;
   isRefreshable?: boolean;
+  /** Zero if `header` holds the screen's opening answer. */
+  firstFrameRowCount?: number;
 }
 
 /** A page whose content is a long, virtualized list. Pass `keyExtractor` if rows have state. */
@@ -24,20 +29,24 @@ export function ListScreen<Item>({
   aside,
   header,
   isRefreshable,
-  initialNumToRender = FIRST_FRAME_ROW_COUNT,
+  firstFrameRowCount = FIRST_FRAME_ROW_COUNT,
+  data,
   renderItem,
   ...listProps
 }: ListScreenProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl();
   const padding = useContentPadding({ title, floatingAction });
+  const hidesRows = useIsScreenOpening() && firstFrameRowCount === 0;
+  const urgentRowCount = Math.max(firstFrameRowCount, 1);
   return (
     <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         // On Android, clipping detaches the header and takes the focus from its search field.
         removeClippedSubviews={false}
-        initialNumToRender={initialNumToRender}
+        data={hidesRows ? [] : data}
+        initialNumToRender={urgentRowCount}
         updateCellsBatchingPeriod={16}
         windowSize={WINDOW_SIZE}
         refreshControl={isRefreshable ? refreshControl : undefined}
@@ -46,7 +55,7 @@ export function ListScreen<Item>({
         ListHeaderComponentStyle={styles.header}
         keyExtractor={(_item, index) => String(index)}
         renderItem={info => (
-          <StagedRow index={info.index} firstFrameRowCount={initialNumToRender}>
+          <StagedRow index={info.index} firstFrameRowCount={urgentRowCount}>
             {renderItem?.(info)}
           </StagedRow>
         )}

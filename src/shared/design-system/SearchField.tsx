@@ -2,7 +2,8 @@ import { memo, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../i18n/useTranslation';
 import { IconButton } from './IconButton';
-import { TextField, type TextFieldProps } from './TextField';
+import { Reserved } from './Reserved';
+import { FIELD_HEIGHT, TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends Pick<
   TextFieldProps,
@@ -29,7 +30,7 @@ export const SearchField = memo(function SearchField({
     changeQuery('');
   }
 
-  return (
+  const field = (
     <TextField
       {...fieldProps}
       ref={inputRef}
@@ -51,4 +52,6 @@ export const SearchField = memo(function SearchField({
       }
     />
   );
+  // A field that takes the focus is what its screen opens with.
+  return fieldProps.autoFocus ? field : <Reserved height={FIELD_HEIGHT}>{field}</Reserved>;
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsScreenOpening } from '../runtime/ScreenOpening';
 import type { ChoiceProps } from './Chip';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -13,10 +14,11 @@ export function Segments<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const visibleOptions = useIsScreenOpening() ? [] : options;
   const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
+      {visibleOptions.map(option => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -43,6 +45,7 @@ const useStyles = createStyles(({ colors, tones, scheme }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.field,
     backgroundColor: tones.neutral.tint,
   },

@@ -6,6 +6,10 @@ import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { RADIUS } from './tokens';
 
+const INPUT_HEIGHT = 50;
+/** Of a field without a visible label, with its border. */
+export const FIELD_HEIGHT = INPUT_HEIGHT + 2;
+
 /** `value` and `maxLength` are omitted: both interrupt composition on Zhuyin and Pinyin keyboards. */
 export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
   label: string;
@@ -37,7 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(inputProps.autoFocus ?? false);
 
   return (
     <Column gap={8}>
@@ -81,6 +85,13 @@ const useStyles = createStyles(({ colors, text, tones }) => ({
   },
   focused: { borderColor: tones.accent.ink, boxShadow: `0 0 0 1px ${tones.accent.ink}` },
   invalid: { borderColor: tones.red.ink },
-  input: { flex: 1, minWidth: 0, minHeight: 50, padding: 0, fontSize: 16, color: text.main },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: INPUT_HEIGHT,
+    padding: 0,
+    fontSize: 16,
+    color: text.main,
+  },
   multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
 }));

@@ -6,6 +6,7 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column } from '@/shared/design-system/Layout';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { Text } from '@/shared/design-system/Text';
 import { TextField } from '@/shared/design-system/TextField';
@@ -73,6 +74,7 @@ export function OwnCode({ schedule }: { schedule: Schedule }): ReactNode {
   if (!settings || !account) return <SkeletonRows />;
 
   const { nickname, includesCourseNames } = settings;
+  const codeSize = Math.min(width - HORIZONTAL_INSET, MAX_CODE_SIZE);
   const code = encodeTimetable({
     id: computeChecksum(account.uid),
     nickname,
@@ -92,7 +94,9 @@ export function OwnCode({ schedule }: { schedule: Schedule }): ReactNode {
       ) : (
         <GradientCard style={styles.card}>
           <View accessible role="img" aria-label={t('classmates.code.label')} style={styles.code}>
-            <QRCode value={code} ecl="L" size={Math.min(width - HORIZONTAL_INSET, MAX_CODE_SIZE)} />
+            <Reserved height={codeSize} width={codeSize}>
+              <QRCode value={code} ecl="L" size={codeSize} />
+            </Reserved>
           </View>
           <Column gap={2}>
             <Text variant="headline" color="onGradient" align="center">

@@ -102,6 +102,7 @@ export function ClubsScreen(): ReactNode {
         </>
       }
       data={tab === 'clubs' ? clubs : []}
+      firstFrameRowCount={1}
       renderItem={({ item }) => <ClubRow club={item} saved={saved} />}
     />
   );

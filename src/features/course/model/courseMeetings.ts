@@ -1,5 +1,5 @@
-import { toSchoolDate, type Instant, type SchoolDate } from '@nextbell/contract';
-import { isActiveMeeting, listMeetings, listMeetingsOn } from '@/shared/schedule/meetings';
+import { isInInterval, toSchoolDate, type Instant, type SchoolDate } from '@nextbell/contract';
+import { findNextMeeting, isActiveMeeting, listMeetingsOn } from '@/shared/schedule/meetings';
 import type { Meeting, Schedule } from '@/shared/schedule/types';
 
 /** Cancelled meetings are included, so that they can be restored. */
@@ -16,10 +16,9 @@ export function findNextCourseMeeting(
   schedule: Schedule,
   courseId: string,
   now: Instant,
-): Meeting | undefined {
-  if (!schedule.term) return undefined;
-  const range = { startDate: toSchoolDate(now), endDate: schedule.term.endDate };
-  return listMeetings(schedule, range).find(
-    meeting => meeting.course.id === courseId && isActiveMeeting(meeting) && meeting.end > now,
+): Meeting | null {
+  const current = listCourseMeetingsOn(schedule, courseId, toSchoolDate(now)).find(
+    meeting => isActiveMeeting(meeting) && isInInterval(now, meeting),
   );
+  return current ?? findNextMeeting(schedule, now, courseId);
 }

@@ -5,11 +5,14 @@ import { Banner } from '@/shared/design-system/Banner';
 import { Footnote } from '@/shared/design-system/Footnote';
 import { Screen } from '@/shared/design-system/Screen';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { DocumentCard } from '../components/DocumentCard';
 
 export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const kinds = useStagedItems(DOCUMENT_KINDS, 1);
   return (
     <Screen title={t('documents.title')}>
       {!isOnline && (
@@ -19,10 +22,12 @@ export function DocumentsScreen(): ReactNode {
           message={t('documents.offline')}
         />
       )}
-      {DOCUMENT_KINDS.map(kind => (
+      {kinds.map(kind => (
         <DocumentCard key={kind} kind={kind} />
       ))}
-      <Footnote>{t('documents.note')}</Footnote>
+      <Deferred>
+        <Footnote>{t('documents.note')}</Footnote>
+      </Deferred>
     </Screen>
   );
 }

@@ -17,7 +17,6 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { EventCard } from '../components/EventCard';
@@ -53,8 +52,6 @@ export function EventsScreen(): ReactNode {
 
   const upcomingEvents = useMemo(() => listUpcomingEvents(posts, now), [posts, now]);
   const events = useSearchResults(eventSearcher, upcomingEvents, query).filter(matchesFilter);
-  // The cards mount with the search field, which would otherwise push them down.
-  const stagedEvents = useStagedItems(events, 0);
   const nextFollowedEvent = upcomingEvents.find(followed.isSaved);
   const featuredEvent = nextFollowedEvent ?? upcomingEvents[0];
   const featuredLabel = t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next');
@@ -97,8 +94,8 @@ export function EventsScreen(): ReactNode {
           <FallbackNote feed={result.data} topic="events" />
         </>
       }
-      data={stagedEvents}
-      initialNumToRender={1}
+      data={events}
+      firstFrameRowCount={0}
       renderItem={({ item }) => (
         <EventCard event={item} followed={followed} schedule={schedule} now={now} />
       )}

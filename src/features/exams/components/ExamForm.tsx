@@ -92,10 +92,10 @@ export function ExamForm({ exam, defaultCourseId = '' }: ExamFormProps): ReactNo
         placeholder={exam ? formatExamName({ ...exam, title: '' }) : t('exams.form.titleExample')}
         autoFocus={!exam}
       />
-      {source === 'user' && (
-        <CourseChoiceRow courseId={courseId} onChange={value => setField('courseId', value)} />
-      )}
       <Deferred>
+        {source === 'user' && (
+          <CourseChoiceRow courseId={courseId} onChange={value => setField('courseId', value)} />
+        )}
         <Column gap={8}>
           <RowGroup>
             <DateRow

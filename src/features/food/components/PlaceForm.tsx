@@ -87,24 +87,24 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
           <FormTextField control={control} name="address" label={t('food.form.address')} />
         </>
       )}
-      <RowGroup>
-        <ChoiceRow
-          label={t('food.filter.category')}
-          options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
-          value={category}
-          onChange={value => setValue('category', value, MARK_DIRTY)}
-        />
-        <ChoiceRow
-          label={t('food.filter.price')}
-          options={[
-            { value: null, label: t('food.form.noPrice') },
-            ...PRICE_LEVELS.map(value => ({ value, label: formatPriceLevel(value) })),
-          ]}
-          value={priceLevel}
-          onChange={value => setValue('priceLevel', value, MARK_DIRTY)}
-        />
-      </RowGroup>
       <Deferred>
+        <RowGroup>
+          <ChoiceRow
+            label={t('food.filter.category')}
+            options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
+            value={category}
+            onChange={value => setValue('category', value, MARK_DIRTY)}
+          />
+          <ChoiceRow
+            label={t('food.filter.price')}
+            options={[
+              { value: null, label: t('food.form.noPrice') },
+              ...PRICE_LEVELS.map(value => ({ value, label: formatPriceLevel(value) })),
+            ]}
+            value={priceLevel}
+            onChange={value => setValue('priceLevel', value, MARK_DIRTY)}
+          />
+        </RowGroup>
         <HoursEditor hours={hours} onChange={value => setValue('hours', value, MARK_DIRTY)} />
         {!isListed && (
           <PositionPicker

@@ -54,18 +54,18 @@ function getVenueBookingsQuery(date: SchoolDate): Query<VenueBookings> {
   });
 }
 
-/** The rooms that are free at `instant`. With `isEnabled` false, only stored data is used. */
+/** The rooms that are free at `instant`. With `isEnabled` false, they come from stored data or not at all. */
 export function useFreeRooms(
   campusId: CampusId,
   instant: Instant,
-  { isEnabled = true } = {},
+  { isEnabled = true, usesStoredData = true } = {},
 ): QueryResult<FreeRooms> {
   const date = toSchoolDate(instant);
   const schedule = useSchedule(getCurrentTermId(useSchedule().campusData, date));
   const usageResult = useCachedQuery(getRoomUsageQuery(schedule.termId, campusId), { isEnabled });
   const bookingResult = useCachedQuery(getVenueBookingsQuery(date), { isEnabled });
   const favouriteIds = useFavourites(FAVOURITE_ROOM_KIND).ids;
-  const usages = usageResult.data;
+  const usages = isEnabled || usesStoredData ? usageResult.data : null;
   const { data: bookings, errorCode: bookingErrorCode } = bookingResult;
 
   const data = useMemo(() => {

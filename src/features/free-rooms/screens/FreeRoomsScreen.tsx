@@ -7,13 +7,14 @@ import { EmptyState } from '@/shared/design-system/EmptyState';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column } from '@/shared/design-system/Layout';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { formatDateTime, joinDetails, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow, useToday } from '@/shared/runtime/useNow';
 import { useCampusChoice } from '@/shared/schedule/useCampusChoice';
 import { FreeRoomRow } from '../components/FreeRoomRow';
@@ -28,7 +29,6 @@ export function FreeRoomsScreen(): ReactNode {
   const campusChoice = useCampusChoice(schedule);
   const now = useNow();
   const today = useToday();
-  const hasPainted = useHasPainted();
   const params = useDestinationParams();
   const linkedTime = clockTimeSchema.safeParse(params.time).data;
   const [selectedInstant, setSelectedInstant] = useState<Instant | null>(
@@ -82,11 +82,13 @@ export function FreeRoomsScreen(): ReactNode {
         <>
           <Column gap={8}>
             <Segments {...campusChoice} />
-            <TimeChoice
-              instant={instant}
-              isNow={selectedInstant === null}
-              onChange={setSelectedInstant}
-            />
+            <Reserved height={MIN_TOUCH_SIZE}>
+              <TimeChoice
+                instant={instant}
+                isNow={selectedInstant === null}
+                onChange={setSelectedInstant}
+              />
+            </Reserved>
           </Column>
           <QueryState result={result}>
             {freeRooms => (
@@ -107,7 +109,8 @@ export function FreeRoomsScreen(): ReactNode {
           </QueryState>
         </>
       }
-      data={hasPainted ? rooms : []}
+      data={rooms}
+      firstFrameRowCount={0}
       keyExtractor={freeRoom => freeRoom.favouriteId}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === rooms.length - 1}>

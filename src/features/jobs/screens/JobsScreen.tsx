@@ -23,7 +23,6 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useNow } from '@/shared/runtime/useNow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
@@ -66,8 +65,6 @@ export function JobsScreen(): ReactNode {
   const jobs = useSearchResults(jobSearcher, kindFilter === 'saved' ? savedJobs : openJobs, query)
     .filter(job => kindFilter === 'all' || kindFilter === 'saved' || job.kind === kindFilter)
     .filter(job => !requiresFit || fitsFreePeriods(schedule, job));
-  // The cards mount with the search field, which would otherwise push them down.
-  const stagedJobs = useStagedItems(jobs, 0);
   const hasJobs = openJobs.length + savedJobs.length > 0;
 
   return (
@@ -126,8 +123,8 @@ export function JobsScreen(): ReactNode {
           <FallbackNote feed={result.data} topic="jobs" />
         </>
       }
-      data={stagedJobs}
-      initialNumToRender={1}
+      data={jobs}
+      firstFrameRowCount={0}
       renderItem={({ item: job }) => (
         <PostCard
           link={{ id: 'job', params: { id: job.id } }}

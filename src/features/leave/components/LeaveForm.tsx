@@ -13,6 +13,7 @@ import { FieldError } from '@/shared/design-system/TextField';
 import { runAction } from '@/shared/design-system/toast';
 import { SECTION_GAP } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
@@ -110,29 +111,31 @@ export function LeaveForm({
         isHandover={isHandover}
         onChange={changeDraft}
       />
-      {report && !isHandover && <ReportCard report={report} />}
-      {report?.refusals.some(({ cause }) => cause === 'school') && <TranslationNotice />}
-      {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
-      {showsHandover ? (
-        <HandoverPanel schedule={schedule} draft={draft} />
-      ) : (
-        <Column gap={8}>
-          {isSubmitted && errors.length > 0 && <FieldError message={t('leave.error.summary')} />}
-          <Button
-            label={t(isHandover ? 'leave.handover.prepare' : 'leave.form.send')}
-            isBusy={isBusy}
-            onPress={() => submit(submitDraft)}
-          />
-          <Text variant="caption" color="quiet" align="center">
-            {t(
-              draft.days.length > 1 && !isHandover
-                ? 'leave.form.oneRequestPerDay'
-                : 'leave.form.autosave',
-            )}
-          </Text>
-        </Column>
-      )}
-      {(showsHandover || report) && <TeacherMessages schedule={schedule} draft={draft} />}
+      <Deferred>
+        {report && !isHandover && <ReportCard report={report} />}
+        {report?.refusals.some(({ cause }) => cause === 'school') && <TranslationNotice />}
+        {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
+        {showsHandover ? (
+          <HandoverPanel schedule={schedule} draft={draft} />
+        ) : (
+          <Column gap={8}>
+            {isSubmitted && errors.length > 0 && <FieldError message={t('leave.error.summary')} />}
+            <Button
+              label={t(isHandover ? 'leave.handover.prepare' : 'leave.form.send')}
+              isBusy={isBusy}
+              onPress={() => submit(submitDraft)}
+            />
+            <Text variant="caption" color="quiet" align="center">
+              {t(
+                draft.days.length > 1 && !isHandover
+                  ? 'leave.form.oneRequestPerDay'
+                  : 'leave.form.autosave',
+              )}
+            </Text>
+          </Column>
+        )}
+        {(showsHandover || report) && <TeacherMessages schedule={schedule} draft={draft} />}
+      </Deferred>
     </Column>
   );
 }

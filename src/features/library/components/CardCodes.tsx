@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Path } from 'react-native-svg';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { Text } from '@/shared/design-system/Text';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
@@ -52,12 +53,14 @@ export function CardCodes({ studentId }: { studentId: string }): ReactNode {
       onLayout={event => setPanelWidth(event.nativeEvent.layout.width)}
       style={styles.panel}
     >
-      <QRCode
-        value={studentId}
-        size={QR_SIZE}
-        color={BAR_COLOR}
-        backgroundColor={BACKGROUND_COLOR}
-      />
+      <Reserved height={QR_SIZE}>
+        <QRCode
+          value={studentId}
+          size={QR_SIZE}
+          color={BAR_COLOR}
+          backgroundColor={BACKGROUND_COLOR}
+        />
+      </Reserved>
       <View style={styles.barcode}>
         {panelWidth > 0 && <Barcode value={studentId} maxWidth={panelWidth} />}
       </View>

@@ -7,6 +7,7 @@ import { IconTile } from '@/shared/design-system/IconTile';
 import { Sheet } from '@/shared/design-system/Sheet';
 import { Text } from '@/shared/design-system/Text';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 import { formatLibraryError } from '../model/errors';
 
@@ -30,7 +31,9 @@ export function LoginCard({ system, errorCode }: LoginPromptProps): ReactNode {
       {errorCode !== 'library-credentials-required' && (
         <Banner tone="orange" title={formatLibraryError(errorCode)} />
       )}
-      <LoginForm system={system} />
+      <Deferred>
+        <LoginForm system={system} />
+      </Deferred>
     </Card>
   );
 }

@@ -20,7 +20,6 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { DestinationParams } from '@/shared/navigation/destination';
 import { DestinationRows } from '@/shared/navigation/DestinationRows';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import { createSearcher } from '@/shared/search';
@@ -80,7 +79,6 @@ export function LookupsScreen(): ReactNode {
   const kind = selectedKind ?? linkedKind ?? 'class';
   const result = useLookupEntries(schedule.termId, kind);
   const entries = result.data;
-  const hasPainted = useHasPainted();
 
   const sortedRows = useMemo(() => {
     const rows = (entries ?? []).map(entry => ({
@@ -145,7 +143,8 @@ export function LookupsScreen(): ReactNode {
           </QueryState>
         </>
       }
-      data={hasPainted ? matches : []}
+      data={matches}
+      firstFrameRowCount={ownUnit ? 0 : undefined}
       renderItem={({ item, index: rowIndex }) => (
         <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === matches.length - 1}>
           <EntryRow

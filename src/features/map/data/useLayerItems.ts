@@ -27,7 +27,10 @@ export function useLayerItems(
   layer: Layer,
 ): LayerContent {
   const now = useNow();
-  const freeRoomResult = useFreeRooms(campusId, now, { isEnabled: layer === 'freeRooms' });
+  const freeRoomResult = useFreeRooms(campusId, now, {
+    isEnabled: layer === 'freeRooms',
+    usesStoredData: false,
+  });
   const eventResult = useTodayEventVenues({ isEnabled: layer === 'events' });
 
   switch (layer) {

@@ -10,6 +10,8 @@ import { localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
+import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { filterByQuery } from '@/shared/search';
 
@@ -32,6 +34,7 @@ export function FormsScreen(): ReactNode {
     })),
   })).filter(topic => topic.pages.length > 0);
   const topics = useStagedItems(matchingTopics, 1);
+  const rowLimit = useIsScreenOpening() ? FIRST_FRAME_ROW_COUNT : Infinity;
 
   return (
     <Screen title={t('news.forms.title')}>
@@ -40,7 +43,7 @@ export function FormsScreen(): ReactNode {
       {topics.map(({ name, pages }) => (
         <Section key={name.zh} title={localizeText(name)}>
           <RowGroup>
-            {pages.map(page => (
+            {pages.slice(0, rowLimit).map(page => (
               <ListRow
                 key={page.path}
                 {...APPEARANCE_BY_KIND[page.kind]}

@@ -1,12 +1,14 @@
 import type { Offering } from '@nextbell/contract/offerings';
+import { partition } from 'es-toolkit/array';
+import memoizeOne from 'memoize-one';
 import { useMemo, useState, type ReactNode } from 'react';
 import { QueryState } from '@/shared/api/QueryState';
-import { sortBy } from '@/shared/collections';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { GroupedRow, ListScreen } from '@/shared/design-system/ListScreen';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { SearchField } from '@/shared/design-system/SearchField';
 import { Segments } from '@/shared/design-system/Segments';
 import { Text } from '@/shared/design-system/Text';
@@ -15,11 +17,10 @@ import { useWindowLayout } from '@/shared/design-system/useWindowLayout';
 import { formatTimestamp, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useToday } from '@/shared/runtime/useNow';
+import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CatalogProgress } from '../components/CatalogProgress';
 import { FilterChips } from '../components/FilterChips';
@@ -27,11 +28,21 @@ import { OfferingRow } from '../components/OfferingRow';
 import { OfferingSheet } from '../components/OfferingSheet';
 import { PlannerBanner } from '../components/PlannerBanner';
 import { usePlanner, type Planner } from '../data/usePlanner';
+import type { Catalog } from '../model/catalog';
 import { NO_FILTERS, offeringSearcher, searchOfferings } from '../model/searchOfferings';
+
+/** The chips and the result count. */
+const FILTERS_HEIGHT = 76;
 
 const TrialPane = createOnDemandComponent(
   async () => (await import('../components/TrialPane')).TrialPane,
 );
+
+/** Enrolled courses cannot be added, so they come last among equal matches. */
+const sortEnrolledLast = memoizeOne(({ offerings }: Catalog, { courses }: Schedule) => {
+  const enrolledIds = new Set(courses.map(({ id }) => id));
+  return partition(offerings, ({ id }) => !enrolledIds.has(id)).flat();
+});
 
 function ResultSummary({
   planner,
@@ -110,15 +121,8 @@ export function OfferingsScreen(): ReactNode {
   const [query, setQuery] = useState(initialQuery);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openOffering, setOpenOffering] = useState<Offering | null>(null);
-  const hasPainted = useHasPainted();
   const { hasTwoColumns } = useWindowLayout();
-  const enrolledCourses = plan.schedule.courses;
-  const offerings = useMemo(() => {
-    if (!hasPainted) return [];
-    // Enrolled courses cannot be added, so they come last among equal matches.
-    const enrolledIds = new Set(enrolledCourses.map(({ id }) => id));
-    return sortBy(catalog.offerings, ({ id }) => Number(enrolledIds.has(id)));
-  }, [catalog, enrolledCourses, hasPainted]);
+  const offerings = sortEnrolledLast(catalog, plan.schedule);
   useBackgroundBatches(offerings, offeringSearcher.indexItem);
   const results = useMemo(
     () => searchOfferings(offerings, query, filters, plan.courses),
@@ -148,14 +152,14 @@ export function OfferingsScreen(): ReactNode {
                 defaultValue={initialQuery}
                 onChange={setQuery}
               />
-              <Deferred>
+              <Reserved height={FILTERS_HEIGHT}>
                 <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
                 <TranslationNotice />
                 <PlannerBanner planner={planner} />
                 <ResultSummary planner={planner} resultCount={results.length} />
-              </Deferred>
+              </Reserved>
             </Column>
-            {hasPainted && results.length === 0 && (
+            {results.length === 0 && (
               <EmptyResults
                 planner={planner}
                 onClearFilters={
@@ -166,6 +170,7 @@ export function OfferingsScreen(): ReactNode {
           </>
         }
         data={results}
+        firstFrameRowCount={1}
         renderItem={({ item, index: rowIndex }) => (
           <GroupedRow isFirst={rowIndex === 0} isLast={rowIndex === results.length - 1}>
             <OfferingRow

@@ -6,6 +6,7 @@ import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { recentSearchesRecord } from '../model/recentSearches';
@@ -58,7 +59,9 @@ export function SearchSuggestions({
       >
         <ShortcutTiles />
       </Section>
-      <Footnote>{t('search.scope')}</Footnote>
+      <Deferred>
+        <Footnote>{t('search.scope')}</Footnote>
+      </Deferred>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { Text } from '@/shared/design-system/Text';
 import { FieldError } from '@/shared/design-system/TextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordEntry } from '@/shared/storage/useRecord';
 import config from '../config.json';
@@ -92,7 +93,7 @@ export function FeedbackScreen(): ReactNode {
         title={t('settings.feedback.heading')}
         message={t('settings.feedback.note')}
       />
-      {draftEntry && <FeedbackForm draft={draftEntry.value} />}
+      <Deferred>{draftEntry && <FeedbackForm draft={draftEntry.value} />}</Deferred>
     </Screen>
   );
 }

@@ -24,21 +24,21 @@ export function ThemeScreen(): ReactNode {
         title={t(`settings.theme.colors.${preferences.themeColor}`)}
         message={t('auth.tagline')}
       />
-      <SwatchGroup
-        label={t('settings.theme.color')}
-        options={THEME_COLORS.map(value => ({
-          value,
-          label: t(`settings.theme.colors.${value}`),
-          gradient: THEME_GRADIENTS[value],
-        }))}
-        value={preferences.themeColor}
-        columnCount={3}
-        renderGlyph={isSelected =>
-          isSelected && <Icon name="checkmark" size={26} color="onGradient" />
-        }
-        onChange={themeColor => runAction(records.patch(preferencesRecord, { themeColor }))}
-      />
       <Deferred>
+        <SwatchGroup
+          label={t('settings.theme.color')}
+          options={THEME_COLORS.map(value => ({
+            value,
+            label: t(`settings.theme.colors.${value}`),
+            gradient: THEME_GRADIENTS[value],
+          }))}
+          value={preferences.themeColor}
+          columnCount={3}
+          renderGlyph={isSelected =>
+            isSelected && <Icon name="checkmark" size={26} color="onGradient" />
+          }
+          onChange={themeColor => runAction(records.patch(preferencesRecord, { themeColor }))}
+        />
         <AppIconPicker />
       </Deferred>
     </Screen>

@@ -103,8 +103,8 @@ export function TaskForm({ task, defaultCourseId }: TaskFormProps): ReactNode {
         autoFocus={!task}
         returnKeyType="done"
       />
-      <CourseChoiceRow courseId={courseId} onChange={changeCourse} />
       <Deferred>
+        <CourseChoiceRow courseId={courseId} onChange={changeCourse} />
         <Section title={t('tasks.form.due')}>
           <Row wraps role="radiogroup" aria-label={t('tasks.form.due')} style={{ rowGap: 0 }}>
             {dueChoices.map(choice => (

@@ -23,7 +23,7 @@ import {
   MAX_ROW_COUNT,
   type TimelineItem,
 } from './entries';
-import { getExamContent, getTaskContent } from './studyEntries';
+import { createExamRowFormatter, getExamContent, getTaskContent } from './studyEntries';
 import { listQuickActions, listSearchItems } from './systemLinks';
 
 export type CountdownKind = 'class' | 'exam' | 'timer';
@@ -105,6 +105,7 @@ export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline
   const tasks = listTasks(inputs);
   const formatRow = createRowFormatter(schedule);
 
+  const formatExamRow = createExamRowFormatter();
   const classBoundaries = meetings.flatMap(({ start, end }) => [start, end]);
   const examBoundaries = exams.flatMap(({ start, end }) => [start, end]);
   const taskBoundaries = tasks.slice(0, MAX_ROW_COUNT).map(({ end }) => end);
@@ -117,7 +118,9 @@ export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline
     today: buildEntries('today', now, classBoundaries, instant =>
       getTodayContent(schedule, instant, formatRow),
     ),
-    exams: buildEntries('exams', now, examBoundaries, instant => getExamContent(exams, instant)),
+    exams: buildEntries('exams', now, examBoundaries, instant =>
+      getExamContent(exams, instant, formatExamRow),
+    ),
     tasks: buildEntries('tasks', now, taskBoundaries, instant => getTaskContent(tasks, instant)),
     countdowns: listCountdowns(inputs, now),
     quickActions: listQuickActions(),

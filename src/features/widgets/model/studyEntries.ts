@@ -6,6 +6,7 @@ import {
   type Instant,
   type Interval,
 } from '@nextbell/contract';
+import { memoize } from 'es-toolkit/function';
 import { t } from 'i18next';
 import type { WidgetRow } from '@/device/timeline';
 import { formatDateTime, formatInterval, joinDetails } from '@/shared/i18n/format';
@@ -35,12 +36,30 @@ function toExamRow(exam: TimelineItem, instant: Instant): WidgetRow {
   };
 }
 
+type ExamRowFormatter = typeof toExamRow;
+
+/** A row changes only at midnight and at the exam's start, but appears in many entries. */
+export function createExamRowFormatter(): ExamRowFormatter {
+  const formatRow = memoize(
+    ([exam, instant]: Parameters<ExamRowFormatter>) => toExamRow(exam, instant),
+    {
+      getCacheKey: ([exam, instant]) =>
+        [exam.id, toSchoolDate(instant), exam.start <= instant].join(),
+    },
+  );
+  return (exam, instant) => formatRow([exam, instant]);
+}
+
 /** `exams` must be sorted by `start`. */
-export function getExamContent(exams: readonly TimelineItem[], instant: Instant): EntryContent {
+export function getExamContent(
+  exams: readonly TimelineItem[],
+  instant: Instant,
+  formatRow: ExamRowFormatter = toExamRow,
+): EntryContent {
   const rows = exams
     .filter(({ end }) => end > instant)
     .slice(0, MAX_ROW_COUNT)
-    .map(exam => toExamRow(exam, instant));
+    .map(exam => formatRow(exam, instant));
   const [firstRow] = rows;
   if (!firstRow) return { title: t('widgets.noExams') };
   return { value: firstRow.value, title: firstRow.title, detail: firstRow.detail, rows };
