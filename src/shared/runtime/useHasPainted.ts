@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
-/** Applies a state update after the next frame. */
-export function runAfterPaint(updateState: () => void): void {
-  requestAnimationFrame(() => setTimeout(updateState, 0));
+export function runAfterPaint(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback, 0));
 }
 
 /** False until the first frame is on screen. Defers content that is not needed for that frame. */

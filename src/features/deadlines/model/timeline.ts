@@ -83,14 +83,20 @@ export function listOverdue(deadlines: Deadline[], now: Instant): Deadline[] {
 }
 
 /** The weeks that have something still to come. A notice in progress counts in the current week. */
-export function listUpcomingWeeks(deadlines: Deadline[], now: Instant): DeadlineWeek[] {
+export function listUpcomingWeeks(
+  deadlines: Deadline[],
+  now: Instant,
+  limit = Infinity,
+): DeadlineWeek[] {
   const weeks: (DeadlineWeek & { end: Instant })[] = [];
-  for (const deadline of deadlines.filter(({ interval }) => interval.end > now)) {
+  for (const deadline of deadlines) {
+    if (deadline.interval.end <= now) continue;
     const due = Math.max(deadline.due, now);
     const lastWeek = weeks.at(-1);
     if (lastWeek && due < lastWeek.end) {
       lastWeek.deadlines.push(deadline);
     } else {
+      if (weeks.length === limit) break;
       const range = getWeekRange(toSchoolDate(due));
       weeks.push({ ...range, end: toInstant(range.startDate) + WEEK_MS, deadlines: [deadline] });
     }

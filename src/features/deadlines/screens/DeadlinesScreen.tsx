@@ -11,6 +11,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { formatDate, formatDateRange } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { useNow } from '@/shared/runtime/useNow';
 import { getWeekNumber } from '@/shared/schedule/calendar';
 import { useItems } from '@/shared/schedule/useItems';
@@ -41,10 +42,11 @@ function buildSections(
   deadlines: Deadline[],
   term: Term | null,
   now: Instant,
+  weekLimit: number,
 ): ListSection<Deadline>[] {
   return [
     { title: t('deadlines.overdue'), color: 'red', items: listOverdue(deadlines, now) },
-    ...listUpcomingWeeks(deadlines, now).map(week => ({
+    ...listUpcomingWeeks(deadlines, now, weekLimit).map(week => ({
       title: formatWeekTitle(week, term, now),
       detail: formatDateRange(week),
       items: week.deadlines,
@@ -64,10 +66,11 @@ export function DeadlinesScreen(): ReactNode {
   const { term } = schedule;
   const today = toSchoolDate(now);
   const isTermView = view === 'term' && term !== null;
-  const filteredDeadlines = deadlines.filter(
-    deadline => !category || deadline.category === category,
-  );
-  const sections = isTermView ? [] : buildSections(filteredDeadlines, term, now);
+  const filteredDeadlines = category
+    ? deadlines.filter(deadline => deadline.category === category)
+    : deadlines;
+  const weekLimit = useIsScreenOpening() ? 1 : Infinity;
+  const sections = isTermView ? [] : buildSections(filteredDeadlines, term, now, weekLimit);
 
   const header = (
     <>

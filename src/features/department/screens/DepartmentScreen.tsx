@@ -1,3 +1,4 @@
+import type { Department } from '@nextbell/contract/campus/sitePages';
 import type { ReactNode } from 'react';
 import { FeedQueryState, listUniquePosts } from '@/features/boards';
 import { profileQuery, useSchedule } from '@/features/schedule';
@@ -37,19 +38,49 @@ function TeacherSection({ title, teachers }: { title: string; teachers: Teacher[
   );
 }
 
-export function DepartmentScreen(): ReactNode {
+function DepartmentDetails({
+  className,
+  tools,
+}: {
+  className: string;
+  tools: Department['tools'] | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const { courses } = useSchedule();
-  const profileResult = useCachedQuery(profileQuery);
   const facultyResult = useCachedQuery(facultyTopic.query);
   const chosenAdvisorName = useRecord(advisorNameRecord);
 
-  const profile = profileResult.data;
-  const department = findDepartment(profile?.department ?? '');
   const faculty = listUniquePosts(facultyResult.data);
   const teachers = listTeachers(faculty, courses);
-  const advisorName =
-    chosenAdvisorName ?? findClassAdvisor(faculty, profile?.className ?? '')?.name;
+  const advisorName = chosenAdvisorName ?? findClassAdvisor(faculty, className)?.name;
+
+  return (
+    <>
+      <TranslationNotice />
+      <AdvisorSection
+        advisor={advisorName ? buildTeacher(advisorName, faculty, courses) : null}
+        teachers={teachers}
+      />
+      {tools && <DepartmentTools tools={tools} />}
+      <DepartmentNews />
+      {facultyResult.errorCode !== 'offline' && <FeedQueryState result={facultyResult} />}
+      <TeacherSection
+        title={t('department.faculty')}
+        teachers={teachers.filter(teacher => teacher.facultyMember)}
+      />
+      <TeacherSection
+        title={t(faculty.length > 0 ? 'department.otherTeachers' : 'department.myTeachers')}
+        teachers={teachers.filter(teacher => !teacher.facultyMember)}
+      />
+    </>
+  );
+}
+
+export function DepartmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const profileResult = useCachedQuery(profileQuery);
+  const profile = profileResult.data;
+  const department = findDepartment(profile?.department ?? '');
 
   return (
     <Screen title={t('department.title')} isRefreshable>
@@ -57,22 +88,7 @@ export function DepartmentScreen(): ReactNode {
         {data => <DepartmentCard profile={data} department={department} />}
       </QueryState>
       <Deferred>
-        <TranslationNotice />
-        <AdvisorSection
-          advisor={advisorName ? buildTeacher(advisorName, faculty, courses) : null}
-          teachers={teachers}
-        />
-        {department?.tools && <DepartmentTools tools={department.tools} />}
-        <DepartmentNews />
-        {facultyResult.errorCode !== 'offline' && <FeedQueryState result={facultyResult} />}
-        <TeacherSection
-          title={t('department.faculty')}
-          teachers={teachers.filter(teacher => teacher.facultyMember)}
-        />
-        <TeacherSection
-          title={t(faculty.length > 0 ? 'department.otherTeachers' : 'department.myTeachers')}
-          teachers={teachers.filter(teacher => !teacher.facultyMember)}
-        />
+        <DepartmentDetails className={profile?.className ?? ''} tools={department?.tools} />
       </Deferred>
     </Screen>
   );

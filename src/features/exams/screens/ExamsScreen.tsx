@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit/array';
 import { useEffect, type ReactNode } from 'react';
 import { useSchedule } from '@/features/schedule';
 import { SyncBanner } from '@/features/sync';
@@ -9,6 +10,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { runAfterPaint } from '@/shared/runtime/useHasPainted';
 import { ExamRows } from '../components/ExamRows';
 import { NextExamSummary } from '../components/NextExamSummary';
 import { refreshSyllabuses } from '../data/contribution';
@@ -22,12 +24,10 @@ export function ExamsScreen(): ReactNode {
   const schedule = useSchedule();
   const allExams = useAllExams(schedule);
   const upcomingExams = useUpcomingExams(schedule);
-  useEffect(() => void refreshSyllabuses(runtime), [runtime]);
+  useEffect(() => runAfterPaint(() => void refreshSyllabuses(runtime)), [runtime]);
 
   const [nextExam] = upcomingExams;
-  const otherExams = (allExams ?? []).filter(
-    exam => !upcomingExams.some(({ id }) => id === exam.id),
-  );
+  const otherExams = differenceBy(allExams ?? [], upcomingExams, ({ id }) => id);
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { Button } from '@/shared/design-system/Button';
 import { RowGroup } from '@/shared/design-system/Card';
 import { Column } from '@/shared/design-system/Layout';
 import { useTranslation } from '@/shared/i18n/useTranslation';
-import { FIRST_FRAME_ROW_COUNT, StagedRow } from '@/shared/runtime/StagedRow';
+import { StagedRow } from '@/shared/runtime/StagedRow';
 import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';
 
@@ -22,7 +22,7 @@ export function PlaceList({ places, ...rowProps }: PlaceListProps): ReactNode {
   return (
     <Column gap={12}>
       <RowGroup>
-        {places.slice(0, hasPainted ? rowCount : FIRST_FRAME_ROW_COUNT).map((place, index) => (
+        {places.slice(0, hasPainted ? rowCount : 1).map((place, index) => (
           <StagedRow key={index} index={index}>
             <PlaceRow place={place} {...rowProps} />
           </StagedRow>

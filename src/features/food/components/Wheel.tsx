@@ -4,6 +4,7 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { COURSE_TONES, type Tone } from '@/shared/design-system/tokens';
 import { joinList } from '@/shared/i18n/format';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { FULL_TURN_DEGREES } from '../model/wheel';
 
 const VIEW_BOX = '-150 -150 300 300';
@@ -46,6 +47,7 @@ interface WheelProps {
 export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
   const { colors, text, tones } = useTheme();
   const styles = useStyles();
+  const isOpening = useIsScreenOpening();
   const sectorDegrees = FULL_TURN_DEGREES / options.length;
   const rotate = rotation.interpolate({
     inputRange: [0, FULL_TURN_DEGREES],
@@ -67,16 +69,18 @@ export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
                   stroke={colors.card}
                   strokeWidth={2}
                 />
-                <SvgText
-                  transform={`translate(${LABEL_RADIUS} 4.5)`}
-                  textAnchor="end"
-                  fontFamily="sans-serif"
-                  fontSize={13}
-                  fontWeight="600"
-                  fill={option === winner ? text.onAccent : ink}
-                >
-                  {truncateLabel(option)}
-                </SvgText>
+                {!isOpening && (
+                  <SvgText
+                    transform={`translate(${LABEL_RADIUS} 4.5)`}
+                    textAnchor="end"
+                    fontFamily="sans-serif"
+                    fontSize={13}
+                    fontWeight="600"
+                    fill={option === winner ? text.onAccent : ink}
+                  >
+                    {truncateLabel(option)}
+                  </SvgText>
+                )}
               </G>
             );
           })}

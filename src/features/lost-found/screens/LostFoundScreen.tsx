@@ -80,7 +80,7 @@ export function LostFoundScreen(): ReactNode {
           </>
         }
         data={chunk(items, columnCount)}
-        firstFrameRowCount={1}
+        firstFrameRowCount={0}
         renderItem={({ item: rowItems }) => (
           <Row gap={GRID_GAP} align="stretch" style={{ paddingBottom: GRID_GAP }}>
             {rowItems.map(item => (

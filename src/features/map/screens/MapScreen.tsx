@@ -140,13 +140,13 @@ function MapContent({ params }: { params: DestinationParams }): ReactNode {
               />
             </Column>
             <Column isFlexible>
-              <Deferred>
-                <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
-                  {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
-                  {renderPanel()}
+              <ScrollView ref={panelRef} contentContainerStyle={panelStyle}>
+                {freeRooms && <FreeRoomWarnings freeRooms={freeRooms} />}
+                {renderPanel()}
+                <Deferred>
                   <Footnote>{t('map.estimateNote')}</Footnote>
-                </ScrollView>
-              </Deferred>
+                </Deferred>
+              </ScrollView>
             </Column>
           </>
         )}

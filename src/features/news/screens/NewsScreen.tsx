@@ -137,6 +137,7 @@ export function NewsScreen(): ReactNode {
         </>
       }
       data={posts}
+      firstFrameRowCount={1}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === posts.length - 1}>
           <NewsRow post={item} news={news} />

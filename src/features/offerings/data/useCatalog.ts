@@ -49,7 +49,7 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
     const departmentParts = Object.values(parts).filter((_part, index) =>
       isDepartmentSource(sources[index], units ?? [], department),
     );
-    return new Set(buildCatalog(departmentParts).offeringById.keys());
+    return new Set(departmentParts.flatMap(part => part?.offerings.map(({ id }) => id) ?? []));
   }, [parts, sources, units, department]);
   const isStorageRead = useRecordSelector(records =>
     queries.every(query => records.getEntry(query.record)),

@@ -20,6 +20,7 @@ import { useDestinationParams, useNavigate } from '@/shared/navigation/useNaviga
 import { createOnDemandComponent } from '@/shared/runtime/onDemandComponent';
 import { useBackgroundBatches } from '@/shared/runtime/useBackgroundBatches';
 import { useToday } from '@/shared/runtime/useNow';
+import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CatalogProgress } from '../components/CatalogProgress';
@@ -124,9 +125,10 @@ export function OfferingsScreen(): ReactNode {
   const { hasTwoColumns } = useWindowLayout();
   const offerings = sortEnrolledLast(catalog, plan.schedule);
   useBackgroundBatches(offerings, offeringSearcher.indexItem);
+  const candidates = useStagedItems(offerings, query === '' ? 1 : Infinity);
   const results = useMemo(
-    () => searchOfferings(offerings, query, filters, plan.courses),
-    [offerings, query, filters, plan],
+    () => searchOfferings(candidates, query, filters, plan.courses),
+    [candidates, query, filters, plan],
   );
 
   return (

@@ -23,6 +23,8 @@ import type { CourseRanking, RankedCourse, ReviewCard, StatisticCard } from './t
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_RANKING_LENGTH = 4;
 
+type CoverCard = Extract<ReviewCard, { kind: 'cover' }>;
+
 export interface ReviewSources {
   schedule: Schedule;
   sessions: readonly StudySession[];
@@ -122,26 +124,27 @@ function buildGradesCard({ grades }: ReviewSources): StatisticCard | null {
   return ranking && { kind: 'grades', average: grades.average, ranking };
 }
 
-/** The term's story up to `now`. A statistic without data has no card; with none, the story is empty. */
-export function buildReview(sources: ReviewSources, now: Instant): ReviewCard[] {
-  const { term, courses } = sources.schedule;
+/** Null before the term starts. */
+export function buildCover({ term, courses }: Schedule, now: Instant): CoverCard | null {
   const today = toSchoolDate(now);
-  if (!term || today < term.startDate) return [];
-
+  if (!term || today < term.startDate) return null;
   const isFinished = today > term.endDate;
   const range = { startDate: term.startDate, endDate: isFinished ? term.endDate : today };
+  return { kind: 'cover', range, isFinished, courses };
+}
+
+/** The term's story up to `now`. A statistic without data has no card; with none, the story is empty. */
+export function buildReview(sources: ReviewSources, now: Instant): ReviewCard[] {
+  const { term } = sources.schedule;
+  const cover = buildCover(sources.schedule, now);
+  if (!term || !cover) return [];
+
   const statistics = [
-    ...buildClassCards(sources.schedule, range, now),
-    buildStreakCard(sources, range),
+    ...buildClassCards(sources.schedule, cover.range, now),
+    buildStreakCard(sources, cover.range),
     buildTasksCard(sources, term),
     buildBooksCard(sources, term),
     buildGradesCard(sources),
   ].filter(card => card !== null);
-  if (statistics.length === 0) return [];
-
-  return [
-    { kind: 'cover', range, isFinished, courses },
-    ...statistics,
-    { kind: 'summary', statistics },
-  ];
+  return statistics.length === 0 ? [] : [cover, ...statistics, { kind: 'summary', statistics }];
 }

@@ -6,7 +6,6 @@ import { Section } from '@/shared/design-system/Section';
 import { runAction } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { recentSearchesRecord } from '../model/recentSearches';
@@ -59,9 +58,7 @@ export function SearchSuggestions({
       >
         <ShortcutTiles />
       </Section>
-      <Deferred>
-        <Footnote>{t('search.scope')}</Footnote>
-      </Deferred>
+      <Footnote>{t('search.scope')}</Footnote>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { runAction } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { SearchResults } from '../components/SearchResults';
 import { SearchSuggestions } from '../components/SearchSuggestions';
@@ -41,7 +42,7 @@ function SearchContent({ initialQuery }: { initialQuery: string }): ReactNode {
           )
         }
       />
-      {!hasQuery && <SearchSuggestions onSelectQuery={replaceQuery} />}
+      <Deferred>{!hasQuery && <SearchSuggestions onSelectQuery={replaceQuery} />}</Deferred>
       {hasQuery && !entriesByGroup && <SkeletonRows />}
       {hasQuery && entriesByGroup && (
         <SearchResults entriesByGroup={entriesByGroup} schedule={schedule} query={query} />
