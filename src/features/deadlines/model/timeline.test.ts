@@ -28,6 +28,13 @@ test('a notice in progress is listed in the current week', () => {
   expect(listUpcomingWeeks(deadlines, NOW)).toMatchObject([{ startDate: '2026-10-19' }]);
 });
 
+test('a limit keeps the first weeks whole', () => {
+  const dates = ['2026-10-12', '2026-10-21', '2026-10-22', '2026-10-28'];
+  const deadlines = listDeadlines(dates.map(date => createItem('task', date)));
+
+  expect(listUpcomingWeeks(deadlines, NOW, 1)).toEqual([listUpcomingWeeks(deadlines, NOW)[0]]);
+});
+
 test('only tasks and loans become overdue', () => {
   const items = ['task', 'exam', 'loan', 'event'].map(kind => createItem(kind, '2026-10-19'));
 
