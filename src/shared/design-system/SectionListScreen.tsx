@@ -24,6 +24,7 @@ interface SectionListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'
   header: ReactNode;
   /** Change it when all rows are replaced, e.g. by a filter, so that the first rows paint first. */
   contentKey?: string;
+  firstFrameRowCount?: number;
   /** Empty sections are omitted. */
   sections: ListSection<Item>[];
   /** `hasPainted` is false for the first frame, in which a row can omit its costly parts. */
@@ -33,6 +34,7 @@ interface SectionListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'
 /** A page whose content is a virtualized list of titled cards. */
 export function SectionListScreen<Item extends { id: string }>({
   contentKey = '',
+  firstFrameRowCount = FIRST_FRAME_ROW_COUNT,
   sections,
   renderItem,
   ...screenProps
@@ -41,7 +43,7 @@ export function SectionListScreen<Item extends { id: string }>({
   const [paintedKey, setPaintedKey] = useState<string | null>(null);
   useEffect(() => runAfterPaint(() => setPaintedKey(contentKey)), [contentKey]);
   const hasPainted = paintedKey === contentKey;
-  const rowLimit = hasPainted ? Infinity : FIRST_FRAME_ROW_COUNT;
+  const rowLimit = hasPainted ? Infinity : firstFrameRowCount;
   const rows = sections.flatMap(section =>
     section.items.slice(0, rowLimit).map(item => ({ section, item })),
   );

@@ -118,6 +118,7 @@ export function DeadlinesScreen(): ReactNode {
       title={t('deadlines.title')}
       header={header}
       sections={sections}
+      firstFrameRowCount={1}
       renderItem={deadline => <DeadlineRow deadline={deadline} today={today} />}
     />
   );

@@ -75,11 +75,13 @@ export function EditorScreen<Values extends FieldValues>({
         style={[styles.column, { paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }]}
       >
         {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
-        <Button
-          label={t('common.save')}
-          isBusy={isBusy}
-          onPress={() => submit(form.handleSubmit(values => finishWith(onSave(values))))}
-        />
+        <Deferred>
+          <Button
+            label={t('common.save')}
+            isBusy={isBusy}
+            onPress={() => submit(form.handleSubmit(values => finishWith(onSave(values))))}
+          />
+        </Deferred>
       </Column>
       <FormExitGuard isDirty={form.formState.isDirty} isFinished={isFinished} />
     </ScreenFrame>
