@@ -38,7 +38,6 @@ export function ListScreen<Item>({
   const refreshControl = useRefreshControl();
   const padding = useContentPadding({ title, floatingAction });
   const hidesRows = useIsScreenOpening() && firstFrameRowCount === 0;
-  const urgentRowCount = Math.max(firstFrameRowCount, 1);
   return (
     <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
       <FlatList
@@ -46,7 +45,7 @@ export function ListScreen<Item>({
         // On Android, clipping detaches the header and takes the focus from its search field.
         removeClippedSubviews={false}
         data={hidesRows ? [] : data}
-        initialNumToRender={urgentRowCount}
+        initialNumToRender={Math.max(firstFrameRowCount, 1)}
         updateCellsBatchingPeriod={16}
         windowSize={WINDOW_SIZE}
         refreshControl={isRefreshable ? refreshControl : undefined}
@@ -54,11 +53,7 @@ export function ListScreen<Item>({
         ListHeaderComponent={<>{header}</>}
         ListHeaderComponentStyle={styles.header}
         keyExtractor={(_item, index) => String(index)}
-        renderItem={info => (
-          <StagedRow index={info.index} firstFrameRowCount={urgentRowCount}>
-            {renderItem?.(info)}
-          </StagedRow>
-        )}
+        renderItem={info => <StagedRow index={info.index}>{renderItem?.(info)}</StagedRow>}
         {...listProps}
       />
     </ScreenFrame>

@@ -5,7 +5,6 @@ export const FIRST_FRAME_ROW_COUNT = 2;
 
 interface StagedRowProps {
   index: number;
-  firstFrameRowCount?: number;
   children: ReactNode;
 }
 
@@ -13,12 +12,8 @@ interface StagedRowProps {
  * Updates a list's first rows at once, and the others in a render that the next keystroke can
  * interrupt. Key it by `index`, so that new results update the rows instead of remounting them.
  */
-export function StagedRow({
-  index,
-  firstFrameRowCount = FIRST_FRAME_ROW_COUNT,
-  children,
-}: StagedRowProps): ReactNode {
-  const isUrgent = index < firstFrameRowCount;
+export function StagedRow({ index, children }: StagedRowProps): ReactNode {
+  const isUrgent = index < FIRST_FRAME_ROW_COUNT;
   const deferredChildren = useDeferredValue(isUrgent ? null : children);
   return isUrgent ? children : (deferredChildren ?? children);
 }
