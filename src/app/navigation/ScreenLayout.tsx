@@ -1,8 +1,10 @@
+import type { Route } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { STACK_IDS } from '@/shared/navigation/destinations';
 import { ScreenOpeningProvider } from '@/shared/runtime/ScreenOpening';
 
 function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
@@ -19,10 +21,18 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+export function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: Route<string>;
+  children: ReactNode;
+}): ReactElement {
+  // Only a push animation hides controls that arrive a frame late.
+  const isPushed = STACK_IDS.some(id => id === route.name);
   return (
     <ErrorBoundary FallbackComponent={ScreenFailure}>
-      <ScreenOpeningProvider>{children}</ScreenOpeningProvider>
+      {isPushed ? <ScreenOpeningProvider>{children}</ScreenOpeningProvider> : children}
     </ErrorBoundary>
   );
 }

@@ -1,6 +1,7 @@
 import type { Call } from '@nextbell/contract';
 import * as z from 'zod/mini';
 import type { Runtime } from '../runtime/createRuntime';
+import { memoizeByKey } from '../runtime/memoizeByKey';
 import type { RecordDefinition } from '../storage/record';
 
 interface QueryPolicy<Output> {
@@ -29,11 +30,15 @@ interface QueryOptions<Input, Output> extends QueryPolicy<NoInfer<Output>> {
   getInput: (runtime: Runtime) => NoInfer<Input>;
 }
 
+/** Screens define queries while they render, and creating a schema is slow. */
+const getNullableSchema = memoizeByKey((schema: z.ZodMiniType) => z.nullable(schema));
+
 export function defineQueryRecord<Output>(
   key: string,
   schema: z.ZodMiniType<Output>,
 ): RecordDefinition<Output | null> {
-  return { key: `query/${key}`, version: 1, schema: z.nullable(schema), initialValue: null };
+  const nullableSchema = getNullableSchema(schema) as z.ZodMiniType<Output | null>;
+  return { key: `query/${key}`, version: 1, schema: nullableSchema, initialValue: null };
 }
 
 export function defineQuery<Input, Output>({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsScreenOpening } from '../runtime/ScreenOpening';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { createStyles } from './theme';
@@ -15,11 +16,13 @@ interface Stat {
 export function GradientStats({ stats }: { stats: Stat[] }): ReactNode {
   const styles = useStyles();
   const knownStats = stats.filter(stat => stat.value);
+  // One cell gives the panel its height.
+  const visibleStats = useIsScreenOpening() ? knownStats.slice(0, 1) : knownStats;
   if (knownStats.length === 0) return null;
   return (
     <View style={styles.panel}>
       <View style={styles.cells}>
-        {knownStats.map(({ label, value }) => (
+        {visibleStats.map(({ label, value }) => (
           <Column key={label} accessible gap={2} style={styles.cell}>
             <Text variant="caption" color="onGradientSoft">
               {label}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useIsScreenOpening } from '../runtime/ScreenOpening';
 import { Column } from './Layout';
 import { useTheme } from './theme';
 import type { Tone } from './tokens';
@@ -24,6 +25,7 @@ export function ProgressRing({
   children,
 }: ProgressRingProps): ReactNode {
   const { ink, tint } = useTheme().tones[tone];
+  const isOpening = useIsScreenOpening();
   const strokeWidth = Math.min(size / 11, 14);
   const center = size / 2;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
@@ -46,11 +48,13 @@ export function ProgressRing({
 
   return (
     <Column align="center" justify="center" style={{ width: size, height: size }}>
-      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...circle} stroke={tint} />
-        {renderArc(fraction + pendingFraction, 0.3)}
-        {renderArc(fraction, 1)}
-      </Svg>
+      {!isOpening && (
+        <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+          <Circle {...circle} stroke={tint} />
+          {renderArc(fraction + pendingFraction, 0.3)}
+          {renderArc(fraction, 1)}
+        </Svg>
+      )}
       {children}
     </Column>
   );

@@ -8,11 +8,12 @@ import { Deferred } from '../runtime/Deferred';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton, type FloatingAction } from './FloatingButton';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Reserved } from './Reserved';
 import { createStyleCache } from './styleCache';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { ToastHost } from './ToastHost';
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from './tokens';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, PAGE_MARGIN } from './tokens';
 import { useWindowLayout } from './useWindowLayout';
 import { MAX_TWO_COLUMN_WIDTH } from './windowLayout';
 
@@ -70,7 +71,9 @@ function BackBar({
   const styles = useStyles();
   return (
     <Row gap={4} style={[styles.backBar, isWide && styles.wide]}>
-      <BackButton />
+      <Reserved width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE}>
+        <BackButton />
+      </Reserved>
       <Text role="heading" variant="section" numberOfLines={1} style={styles.flexible}>
         {title}
       </Text>

@@ -7,7 +7,7 @@ export function ScreenOpeningProvider({ children }: { children: ReactNode }): Re
   return <IsOpeningContext value={!useHasPainted()}>{children}</IsOpeningContext>;
 }
 
-/** True in a route's first frame. Unlike `useHasPainted`, it does not restart when the caller remounts. */
+/** True in a pushed route's first frame. Unlike `useHasPainted`, it does not restart when the caller remounts. */
 export function useIsScreenOpening(): boolean {
   return use(IsOpeningContext);
 }

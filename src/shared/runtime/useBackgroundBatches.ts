@@ -9,12 +9,11 @@ export function useBackgroundBatches<Item>(
   processItem: (item: Item) => unknown,
 ): void {
   useEffect(() => {
-    const remainingItems = [...(items ?? [])];
-    let timer = setTimeout(processBatch, START_DELAY_MS);
+    let timer = setTimeout(() => processBatch([...(items ?? [])]), START_DELAY_MS);
 
-    function processBatch(): void {
+    function processBatch(remainingItems: Item[]): void {
       for (const item of remainingItems.splice(-BATCH_SIZE)) processItem(item);
-      if (remainingItems.length > 0) timer = setTimeout(processBatch, 0);
+      if (remainingItems.length > 0) timer = setTimeout(() => processBatch(remainingItems), 0);
     }
 
     return () => clearTimeout(timer);

@@ -1,7 +1,15 @@
 import { useEffect, useState } from 'react';
 
+const pendingCallbacks: (() => void)[] = [];
+
+/** The callbacks of one frame run together, so that React renders their updates once. */
 export function runAfterPaint(callback: () => void): void {
-  requestAnimationFrame(() => setTimeout(callback, 0));
+  pendingCallbacks.push(callback);
+  if (pendingCallbacks.length > 1) return;
+  requestAnimationFrame(() => {
+    const callbacks = pendingCallbacks.splice(0);
+    setTimeout(() => callbacks.forEach(run => run()), 0);
+  });
 }
 
 /** False until the first frame is on screen. Defers content that is not needed for that frame. */

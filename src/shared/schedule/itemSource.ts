@@ -1,5 +1,6 @@
 import type { SchoolDate } from '@nextbell/contract';
 import i18next from 'i18next';
+import memoizeOne from 'memoize-one';
 import { memoizeShallow } from '../runtime/memoizeShallow';
 import type { RecordDefinition, RecordsOf } from '../storage/record';
 import type { RecordStore } from '../storage/RecordStore';
@@ -22,13 +23,14 @@ export function defineItemSource<Values, Item>(
   getRecords: (schedule: Schedule) => RecordsOf<Values>,
   listItems: (values: Values, schedule: Schedule, today: SchoolDate) => Item[],
 ): ItemSource<Item> {
+  const getDefinitions = memoizeOne(getRecords);
   const getItems = memoizeShallow((values: Values, context: ItemContext) =>
     listItems(values, context.schedule, context.today),
   );
   return {
-    listRecords: schedule => Object.values(getRecords(schedule)),
+    listRecords: schedule => Object.values(getDefinitions(schedule)),
     listItems: (records, schedule, today) =>
-      getItems(records.getAll(getRecords(schedule)), {
+      getItems(records.getAll(getDefinitions(schedule)), {
         schedule,
         today,
         language: i18next.language,
@@ -40,7 +42,7 @@ export function defineItemSource<Values, Item>(
 export function combineItemSources<Item>(sources: ItemSource<Item>[]): ItemSource<Item> {
   const joinLists = memoizeShallow((lists: (readonly Item[])[]) => lists.flat());
   return {
-    listRecords: schedule => sources.flatMap(source => source.listRecords(schedule)),
+    listRecords: memoizeOne(schedule => sources.flatMap(source => source.listRecords(schedule))),
     listItems: (records, schedule, today) =>
       joinLists(sources.map(source => source.listItems(records, schedule, today))),
   };

@@ -72,3 +72,39 @@ test('writes requested during a clear are discarded', async () => {
 test('getAll returns an array for an array of definitions', () => {
   expect(openStore(createMemoryDevice()).getAll([counterRecord])).toStrictEqual([0]);
 });
+
+test('getAll follows a write to a record that it has read', async () => {
+  const store = openStore(createMemoryDevice());
+  const definitions = { count: counterRecord };
+  await store.loadAll(definitions);
+
+  await incrementCounter(store);
+
+  expect(store.getAll(definitions)).toEqual({ count: 1 });
+});
+
+test.each([
+  ['another student signs in', store => store.setOwner('b')],
+  ['another student’s records replace them', store => store.removeOtherOwners('b')],
+  ['the store is cleared', store => store.clear()],
+])('getAll forgets its values when %s', async (_name, removeStudent) => {
+  const store = openStore(createMemoryDevice());
+  const definitions = [counterRecord];
+  await incrementCounter(store);
+  await store.loadAll(definitions);
+
+  await removeStudent(store);
+
+  expect(store.getAll(definitions)).toEqual([0]);
+});
+
+test('areAllLoaded waits for every record', async () => {
+  const store = openStore(createMemoryDevice());
+  const definitions = [counterRecord, { ...counterRecord, key: 'other' }];
+
+  await store.load(counterRecord);
+  expect(store.areAllLoaded(definitions)).toBe(false);
+
+  await store.loadAll(definitions);
+  expect(store.areAllLoaded(definitions)).toBe(true);
+});

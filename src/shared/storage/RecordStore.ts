@@ -1,5 +1,6 @@
 import { AppError } from '@nextbell/contract';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { mapValues } from 'es-toolkit/object';
 import type { Clock, Unsubscribe } from '@/device/types';
 import { createSerialQueue } from '../runtime/serialQueue';
 import { prepareMapWrite, readMap } from './mapRecord';
@@ -13,10 +14,17 @@ import {
 
 const STUDENT_KEY_PREFIX = 'student/';
 
+interface Snapshot<Values> {
+  values: Values;
+  isLoaded: boolean;
+}
+
 /** A validated, observable in-memory view of AsyncStorage, with one key per record. */
 export class RecordStore {
   private ownerUid: string | null = null;
   private readonly entries = new Map<string, RecordEntry<unknown>>();
+  /** By `definitions` object. Replaced whenever an entry or the owner changes. */
+  private snapshots = new WeakMap<object, Snapshot<unknown>>();
   private readonly pendingReads = new Map<string, Promise<void>>();
   private readonly listeners = new Set<() => void>();
   private readonly enqueueWrite = createSerialQueue();
@@ -43,6 +51,7 @@ export class RecordStore {
   /** Selects whose records are read and written. */
   setOwner(uid: string | null): void {
     this.ownerUid = uid;
+    this.snapshots = new WeakMap();
   }
 
   /** Undefined until the record is loaded. */
@@ -57,15 +66,11 @@ export class RecordStore {
 
   /** Returns an array for an array of definitions, and an object for an object. */
   getAll<Values>(definitions: RecordsOf<Values>): Values {
-    if (Array.isArray(definitions)) {
-      return definitions.map((definition: RecordDefinition<unknown>) =>
-        this.get(definition),
-      ) as Values;
-    }
-    const entries = Object.entries<RecordDefinition<unknown>>(definitions);
-    return Object.fromEntries(
-      entries.map(([name, definition]) => [name, this.get(definition)]),
-    ) as Values;
+    return this.getSnapshot(definitions).values;
+  }
+
+  areAllLoaded<Values>(definitions: RecordsOf<Values>): boolean {
+    return this.getSnapshot(definitions).isLoaded;
   }
 
   async load<Value>(definition: RecordDefinition<Value>): Promise<Value> {
@@ -141,6 +146,7 @@ export class RecordStore {
       );
       await this.storage.removeMany(keys);
       for (const key of keys) this.entries.delete(key);
+      this.snapshots = new WeakMap();
       return keys.length > 0;
     });
   }
@@ -148,11 +154,32 @@ export class RecordStore {
   clear(): Promise<void> {
     return this.enqueueWrite(async () => {
       await this.storage.clear();
-      this.ownerUid = null;
+      this.setOwner(null);
       await Promise.all(this.pendingReads.values());
       this.entries.clear();
       this.notifyListeners();
     });
+  }
+
+  private getSnapshot<Values>(definitions: RecordsOf<Values>): Snapshot<Values> {
+    const snapshot = this.snapshots.get(definitions) ?? this.createSnapshot(definitions);
+    this.snapshots.set(definitions, snapshot);
+    return snapshot as Snapshot<Values>;
+  }
+
+  private createSnapshot(
+    definitions: Record<string, RecordDefinition<unknown>>,
+  ): Snapshot<unknown> {
+    let isLoaded = true;
+    const readValue = (definition: RecordDefinition<unknown>): unknown => {
+      const entry = this.getEntry(definition);
+      isLoaded &&= entry !== undefined;
+      return entry ? entry.value : definition.initialValue;
+    };
+    const values = Array.isArray(definitions)
+      ? definitions.map(readValue)
+      : mapValues(definitions, readValue);
+    return { values, isLoaded };
   }
 
   private getStorageKey({ key, scope }: RecordDefinition<unknown>): string {
@@ -219,6 +246,7 @@ export class RecordStore {
   }
 
   private notifyListeners(): void {
+    this.snapshots = new WeakMap();
     for (const listener of this.listeners) listener();
   }
 }

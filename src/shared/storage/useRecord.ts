@@ -10,22 +10,16 @@ export function useRecordSelector<Value>(select: (records: RecordStore) => Value
   return useSyncExternalStore(records.subscribe, () => select(records));
 }
 
-function useLoadRecords(definitions: RecordDefinition<unknown>[]): void {
-  const { records } = useRuntime();
-  // No dependency array: definitions are often created per render, and the check is a map lookup.
-  useEffect(() => {
-    for (const definition of definitions) {
-      if (!records.getEntry(definition)) void records.load(definition);
-    }
-  });
-}
-
 /** Undefined until the record is loaded. */
 export function useRecordEntry<Value>(
   definition: RecordDefinition<Value>,
 ): RecordEntry<Value> | undefined {
-  useLoadRecords([definition]);
-  return useRecordSelector(records => records.getEntry(definition));
+  const { records } = useRuntime();
+  const entry = useRecordSelector(() => records.getEntry(definition));
+  useEffect(() => {
+    if (!entry) void records.load(definition);
+  });
+  return entry;
 }
 
 /** `initialValue` until the record is loaded. */
@@ -36,6 +30,10 @@ export function useRecord<Value>(definition: RecordDefinition<Value>): Value {
 
 /** The result keeps its identity until one of the values changes. */
 export function useRecords<Values>(definitions: RecordsOf<Values>): Values {
-  useLoadRecords(Object.values<RecordDefinition<unknown>>(definitions));
-  return useRecordSelector(useShallow(records => records.getAll(definitions)));
+  const { records } = useRuntime();
+  // No dependency array: `definitions` is often created per render.
+  useEffect(() => {
+    if (!records.areAllLoaded(definitions)) void records.loadAll(definitions);
+  });
+  return useRecordSelector(useShallow(() => records.getAll(definitions)));
 }

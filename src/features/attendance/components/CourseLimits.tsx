@@ -1,4 +1,5 @@
 import type { RollEntry } from '@nextbell/contract/attendance';
+import memoizeOne from 'memoize-one';
 import type { ReactNode } from 'react';
 import { Badge } from '@/shared/design-system/Badge';
 import { Banner } from '@/shared/design-system/Banner';
@@ -29,6 +30,7 @@ import {
 import { formatAbsencesLeft } from '../model/format';
 
 const RING_SIZE = 96;
+const getAttendanceList = memoizeOne(listCourseAttendance);
 
 function NearestCourseCard({ attendance }: { attendance: CourseAttendance }): ReactNode {
   const { t } = useTranslation();
@@ -91,6 +93,37 @@ function CourseLimitRow({ attendance }: { attendance: CourseAttendance }): React
   );
 }
 
+function CourseLimitList({
+  schedule,
+  attendanceList,
+}: {
+  schedule: Schedule;
+  attendanceList: CourseAttendance[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const unlimitedCourses = schedule.courses.filter(
+    course => getAbsenceLimit(schedule, course) === null,
+  );
+  return (
+    <Section title={t('attendance.byCourse')} detail={schedule.termId}>
+      <RowGroup>
+        {attendanceList.map(attendance => (
+          <CourseLimitRow key={attendance.course.id} attendance={attendance} />
+        ))}
+        {unlimitedCourses.map(course => (
+          <ListRow
+            key={course.id}
+            title={formatCourseName(course)}
+            subtitle={t('schedule.noFixedTime')}
+            value={t('attendance.noLimit')}
+          />
+        ))}
+      </RowGroup>
+      <Footnote>{t('attendance.method', { weeks: schedule.term?.weekCount })}</Footnote>
+    </Section>
+  );
+}
+
 interface CourseLimitsProps {
   schedule: Schedule;
   entries: RollEntry[];
@@ -107,11 +140,9 @@ function UnmatchedAbsencesBanner({ schedule, entries }: CourseLimitsProps): Reac
 
 export function CourseLimits({ schedule, entries }: CourseLimitsProps): ReactNode {
   const { t } = useTranslation();
-  const attendanceList = listCourseAttendance(schedule, entries);
+  const attendanceList = getAttendanceList(schedule, entries);
   const [nearest] = attendanceList;
-  const unlimitedCourses = schedule.courses.filter(
-    course => getAbsenceLimit(schedule, course) === null,
-  );
+
   if (!nearest) {
     return (
       <EmptyState
@@ -127,22 +158,7 @@ export function CourseLimits({ schedule, entries }: CourseLimitsProps): ReactNod
       <NearestCourseCard attendance={nearest} />
       <Deferred>
         <UnmatchedAbsencesBanner schedule={schedule} entries={entries} />
-        <Section title={t('attendance.byCourse')} detail={schedule.termId}>
-          <RowGroup>
-            {attendanceList.map(attendance => (
-              <CourseLimitRow key={attendance.course.id} attendance={attendance} />
-            ))}
-            {unlimitedCourses.map(course => (
-              <ListRow
-                key={course.id}
-                title={formatCourseName(course)}
-                subtitle={t('schedule.noFixedTime')}
-                value={t('attendance.noLimit')}
-              />
-            ))}
-          </RowGroup>
-          <Footnote>{t('attendance.method', { weeks: schedule.term?.weekCount })}</Footnote>
-        </Section>
+        <CourseLimitList schedule={schedule} attendanceList={attendanceList} />
       </Deferred>
     </>
   );

@@ -2,7 +2,7 @@ import type { TermRoll } from '@nextbell/contract/attendance';
 import { useState, type ReactNode } from 'react';
 import { useEnrolledTermIds } from '@/features/grades';
 import { useLeaveDays } from '@/features/leave';
-import { getRollQuery, useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { getRollQuery, ScheduleRefresh, useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { Screen } from '@/shared/design-system/Screen';
@@ -56,12 +56,12 @@ function AllTermsView({ termId, roll }: { termId: string; roll: TermRoll | null 
 export function AttendanceScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule();
-  useScheduleRefresh(schedule);
   const result = useCachedQuery(getRollQuery(schedule.termId));
   const [view, setView] = useState<(typeof VIEWS)[number]>('courses');
 
   return (
     <Screen title={t('attendance.title')} isRefreshable>
+      <ScheduleRefresh schedule={schedule} />
       <Segments
         label={t('attendance.title')}
         options={VIEWS.map(value => ({ value, label: t(`attendance.view.${value}`) }))}

@@ -1,3 +1,4 @@
+import type { CalendarEntry } from '@nextbell/contract/calendarEntries';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useSchedule } from '@/features/schedule';
 import { Button } from '@/shared/design-system/Button';
@@ -8,8 +9,10 @@ import { Segments } from '@/shared/design-system/Segments';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { useToday } from '@/shared/runtime/useNow';
 import { findTerm } from '@/shared/schedule/calendar';
+import type { Schedule } from '@/shared/schedule/types';
 import { useTermParam } from '@/shared/schedule/useTermParam';
 import { useRecord } from '@/shared/storage/useRecord';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
@@ -22,20 +25,26 @@ import { listCalendarItems, searchCalendarItems } from '../model/calendarItems';
 
 const VIEW_MODES = ['month', 'list'] as const;
 
+/** The titles depend on `language`. */
+const getItems = memoizeShallow(
+  (inputs: { schedule: Schedule; entries?: CalendarEntry[]; language: string }) =>
+    listCalendarItems(inputs.schedule, inputs.entries ?? []),
+);
+
 export function CalendarScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const openUrl = useOpenUrl();
   const today = useToday();
   const schedule = useSchedule();
   const termId = useTermParam() ?? schedule.termId;
-  const entries = useRecord(calendarEntriesQuery.record)?.entries ?? [];
+  const entries = useRecord(calendarEntriesQuery.record)?.entries;
   const [mode, setMode] = useState<(typeof VIEW_MODES)[number]>('month');
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query?.trim() ?? '');
 
   const { calendar, links } = schedule.campusData;
-  const items = listCalendarItems(schedule, entries);
+  const items = getItems({ schedule, entries, language: i18n.language });
   const linkedTerm = termId === schedule.termId ? null : findTerm(calendar, termId);
 
   return (

@@ -4,7 +4,6 @@ import { RowGroup } from '@/shared/design-system/Card';
 import { ListRow } from '@/shared/design-system/ListRow';
 import { Section } from '@/shared/design-system/Section';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
@@ -18,7 +17,7 @@ interface CourseListSectionProps {
 /** Links to each course's screen. Renders nothing if `courses` is empty. */
 export function CourseListSection({ title, schedule, courses }: CourseListSectionProps): ReactNode {
   const navigate = useNavigate();
-  const stagedCourses = useStagedItems(courses, FIRST_FRAME_ROW_COUNT);
+  const stagedCourses = useStagedItems(courses, 1);
   if (courses.length === 0) return null;
   return (
     <Section title={title}>

@@ -1,7 +1,7 @@
 import { termIdSchema } from '@nextbell/contract';
 import { Fragment, type ReactNode } from 'react';
 import { CourseFolder } from '@/features/folders';
-import { formatSlots, useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { formatSlots, ScheduleRefresh, useSchedule } from '@/features/schedule';
 import { CourseTasks } from '@/features/tasks';
 import { Badge } from '@/shared/design-system/Badge';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -45,12 +45,12 @@ export function CourseScreen(): ReactNode {
   const params = useDestinationParams();
   // A course's id starts with its term.
   const schedule = useSchedule(termIdSchema.safeParse(String(params.id).split(':')[0]).data);
-  useScheduleRefresh(schedule);
   const course = schedule.courses.find(({ id }) => id === params.id);
   const tab = COURSE_TABS.find(name => name === params.tab) ?? 'info';
 
   return (
     <Screen title={t('course.title')} isRefreshable>
+      <ScheduleRefresh schedule={schedule} />
       {course ? (
         <>
           <CourseHeader schedule={schedule} course={course} />

@@ -7,7 +7,7 @@ import {
   type Interval,
   type Term,
 } from '@nextbell/contract';
-import { uniqBy } from 'es-toolkit/array';
+import { takeWhile, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { sortBy } from '@/shared/collections';
 import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
@@ -77,7 +77,7 @@ export const listDeadlines = memoizeByKey((items: readonly DatedItem[]): Deadlin
 
 /** Only tasks and loans stay open after their time. */
 export function listOverdue(deadlines: Deadline[], now: Instant): Deadline[] {
-  return deadlines.filter(
+  return takeWhile(deadlines, ({ due }) => due <= now).filter(
     ({ kind, interval }) => (kind === 'task' || kind === 'loan') && interval.end <= now,
   );
 }

@@ -102,7 +102,11 @@ export function GraduationChecks(props: GraduationChecksProps): ReactNode {
   const navigate = useNavigate();
   const auditResult = useAudit();
   const audit = auditResult.data;
-  const { catalog, departmentCourseIds } = props.planner;
+  const { catalog, departmentParts } = props.planner;
+  const departmentCourseIds = useMemo(
+    () => new Set(departmentParts.flatMap(({ offerings }) => offerings.map(({ id }) => id))),
+    [departmentParts],
+  );
   const openGaps = useMemo(
     () =>
       audit?.total.target

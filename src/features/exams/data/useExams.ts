@@ -23,9 +23,7 @@ export const getExams = memoizeShallow(listExams);
 export function useAllExams(schedule: Schedule): Exam[] | undefined {
   const syllabusRecords = getSyllabusRecords(schedule);
   const syllabuses = useRecords(syllabusRecords);
-  const isLoaded = useRecordSelector(records =>
-    Object.values(syllabusRecords).every(record => records.getEntry(record)),
-  );
+  const isLoaded = useRecordSelector(records => records.areAllLoaded(syllabusRecords));
   const storedExams = useSyncedItems(examCollection);
   return useMemo(
     () => (isLoaded && storedExams ? getExams(schedule, syllabuses, storedExams) : undefined),

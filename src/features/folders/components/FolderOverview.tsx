@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { ScheduleRefresh, useSchedule } from '@/features/schedule';
 import { Section } from '@/shared/design-system/Section';
 import { SkeletonRows } from '@/shared/design-system/Skeleton';
 import { useTranslation } from '@/shared/i18n/useTranslation';
@@ -17,7 +17,6 @@ function FolderSections({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
   const notes = useNotes();
   const photos = usePhotos();
-  useScheduleRefresh(schedule);
   if (!notes || !photos) return <SkeletonRows />;
   const courseIds = schedule.courses.map(course => course.id);
   const usedCourseIds = new Set([...notes, ...photos].map(item => item.courseId));
@@ -57,6 +56,7 @@ export const FolderOverview = memo(function FolderOverview(): ReactNode {
     <>
       <CaptureCard schedule={schedule} />
       <Deferred>
+        <ScheduleRefresh schedule={schedule} />
         <FolderSections schedule={schedule} />
       </Deferred>
     </>

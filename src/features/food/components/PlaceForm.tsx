@@ -84,7 +84,9 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
       ) : (
         <>
           <FormTextField control={control} name="name" label={t('food.form.name')} />
-          <FormTextField control={control} name="address" label={t('food.form.address')} />
+          <Deferred>
+            <FormTextField control={control} name="address" label={t('food.form.address')} />
+          </Deferred>
         </>
       )}
       <Deferred>

@@ -47,7 +47,7 @@ interface WheelProps {
 export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
   const { colors, text, tones } = useTheme();
   const styles = useStyles();
-  const isOpening = useIsScreenOpening();
+  const visibleOptions = useIsScreenOpening() ? [] : options;
   const sectorDegrees = FULL_TURN_DEGREES / options.length;
   const rotate = rotation.interpolate({
     inputRange: [0, FULL_TURN_DEGREES],
@@ -59,7 +59,7 @@ export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
       <Animated.View testID="wheel" style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <Circle r={WHEEL_RADIUS + 3} fill={colors.card} stroke={colors.border} strokeWidth={2} />
-          {options.map((option, index) => {
+          {visibleOptions.map((option, index) => {
             const { ink, tint } = tones[getSectorTone(index, options.length)];
             return (
               <G key={option} transform={`rotate(${(index + 0.5) * sectorDegrees - 90})`}>
@@ -69,18 +69,16 @@ export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
                   stroke={colors.card}
                   strokeWidth={2}
                 />
-                {!isOpening && (
-                  <SvgText
-                    transform={`translate(${LABEL_RADIUS} 4.5)`}
-                    textAnchor="end"
-                    fontFamily="sans-serif"
-                    fontSize={13}
-                    fontWeight="600"
-                    fill={option === winner ? text.onAccent : ink}
-                  >
-                    {truncateLabel(option)}
-                  </SvgText>
-                )}
+                <SvgText
+                  transform={`translate(${LABEL_RADIUS} 4.5)`}
+                  textAnchor="end"
+                  fontFamily="sans-serif"
+                  fontSize={13}
+                  fontWeight="600"
+                  fill={option === winner ? text.onAccent : ink}
+                >
+                  {truncateLabel(option)}
+                </SvgText>
               </G>
             );
           })}

@@ -37,8 +37,8 @@ export function buildWheelUrl(options: string[]): string {
 }
 
 /** Null if the link has no usable option. */
-export function parseOptionsParam(param = ''): string[] | null {
-  const options = cleanOptions(param.split('\n'));
+export function parseOptionsParam(param?: string): string[] | null {
+  const options = cleanOptions(param?.split('\n') ?? []);
   return options.length > 0 ? options : null;
 }
 

@@ -13,6 +13,7 @@ import type { RoomUsage, VenueBooking } from '@nextbell/contract/lookups';
 import { groupBy, uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { sortBy } from '@/shared/collections';
+import { memoizeShallow } from '@/shared/runtime/memoizeShallow';
 import { getTimetableWeekday, getWeekNumber } from '@/shared/schedule/calendar';
 import { getPeriodInterval } from '@/shared/schedule/periodInterval';
 import { estimateWalkBetweenVenues, type Venue } from '@/shared/schedule/travel';
@@ -23,25 +24,31 @@ export const FAVOURITE_ROOM_KIND = 'room';
 const MIN_FREE_MS = 15 * MINUTE_MS;
 const SPORTS_VENUE_PATTERN = /[場池]|訓練/;
 
-export interface FreeRoom {
+interface RoomDay {
   /** The SIS's id of the room. */
   id: string;
   favouriteId: string;
   campusId: CampusId;
   room: Room;
   capacity: number | null;
-  /** Null if the room is free for the rest of the day. */
-  freeUntil: Instant | null;
   /** The day's classes and bookings. */
   busyIntervals: Interval[];
+}
+
+export interface FreeRoom extends RoomDay {
+  /** Null if the room is free for the rest of the day. */
+  freeUntil: Instant | null;
   isFavourite: boolean;
 }
 
-interface FreeRoomSources {
+interface RoomSources {
   schedule: Schedule;
   campusId: CampusId;
   usages: RoomUsage[];
   bookings: VenueBooking[];
+}
+
+interface FreeRoomSources extends RoomSources {
   favouriteIds: string[];
 }
 
@@ -51,7 +58,7 @@ export function isClassroom({ room, name }: RoomUsage): boolean {
 
 /** Returns a function that lists a room's classes on `date`. */
 function createClassReader(
-  { schedule, campusId }: FreeRoomSources,
+  { schedule, campusId }: RoomSources,
   date: SchoolDate,
 ): (usage: RoomUsage) => Interval[] {
   const { calendar, campuses } = schedule.campusData;
@@ -74,16 +81,15 @@ function createClassReader(
       .map(slot => getClassInterval(slot));
 }
 
-/** The rooms that are known to be free at `instant`: favourites first, then those free for longest. */
-export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeRoom[] {
-  const { campusId, usages, bookings, favouriteIds } = sources;
-  const date = toSchoolDate(instant);
+/** The classrooms whose timetable is known, with their classes and bookings on `date`. */
+const listRoomDays = memoizeShallow((sources: RoomSources, date: SchoolDate): RoomDay[] => {
+  const { campusId, usages, bookings } = sources;
   const listClassIntervals = createClassReader(sources, date);
   const classrooms = uniqBy(usages.filter(isClassroom), usage => usage.room.label);
   // The SIS can list one room under several ids.
   const usagesByLabel = groupBy(usages, usage => usage.room.label);
 
-  const freeRooms = classrooms.flatMap(({ id, room, capacity }): FreeRoom[] => {
+  return classrooms.flatMap(({ id, room, capacity }): RoomDay[] => {
     const roomUsages = usagesByLabel[room.label] ?? [];
     if (roomUsages.some(usage => usage.slots === null)) return [];
     const busyIntervals = [
@@ -93,24 +99,24 @@ export function listFreeRooms(sources: FreeRoomSources, instant: Instant): FreeR
           booking.room.label === room.label && (booking.room.campusId ?? campusId) === campusId,
       ),
     ];
+    return [
+      { id, favouriteId: `${campusId}/${room.label}`, campusId, room, capacity, busyIntervals },
+    ];
+  });
+});
+
+/** The rooms that are known to be free at `instant`: favourites first, then those free for longest. */
+export function listFreeRooms(
+  { favouriteIds, ...sources }: FreeRoomSources,
+  instant: Instant,
+): FreeRoom[] {
+  const freeRooms = listRoomDays(sources, toSchoolDate(instant)).flatMap((day): FreeRoom[] => {
     const nextStart = Math.min(
-      ...busyIntervals.filter(({ end }) => end > instant).map(({ start }) => start),
+      ...day.busyIntervals.filter(({ end }) => end > instant).map(({ start }) => start),
     );
     if (nextStart - instant < MIN_FREE_MS) return [];
-    const favouriteId = `${campusId}/${room.label}`;
     const freeUntil = nextStart === Infinity ? null : nextStart;
-    return [
-      {
-        id,
-        favouriteId,
-        campusId,
-        room,
-        capacity,
-        freeUntil,
-        busyIntervals,
-        isFavourite: favouriteIds.includes(favouriteId),
-      },
-    ];
+    return [{ ...day, freeUntil, isFavourite: favouriteIds.includes(day.favouriteId) }];
   });
   const longestFirst = sortBy(
     freeRooms,

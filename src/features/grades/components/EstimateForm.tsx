@@ -99,14 +99,14 @@ export function EstimateForm({
         }
         detail={describeRequirement()}
       />
-      <NumberField
-        icon="flag-outline"
-        label={t('grades.estimate.target')}
-        text={estimate.target}
-        max={MAX_SCORE}
-        onChangeText={text => updateEstimate({ target: text })}
-      />
       <Deferred>
+        <NumberField
+          icon="flag-outline"
+          label={t('grades.estimate.target')}
+          text={estimate.target}
+          max={MAX_SCORE}
+          onChangeText={text => updateEstimate({ target: text })}
+        />
         <Section title={t('grades.estimate.marks')}>
           <Card>
             {assessments.map(({ id, label, percent, scoreText }) => (

@@ -4,6 +4,7 @@ import {
   getCourseKey,
   type CatalogEntries,
 } from '@nextbell/contract/grades';
+import { memoize } from 'es-toolkit/function';
 import { profileQuery } from '@/features/schedule';
 import { defineQuery, type Query } from '@/shared/api/query';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -22,6 +23,9 @@ export interface Catalog {
   /** `failed`: some courses were never looked up, and cannot be at the moment. */
   status: 'complete' | 'loading' | 'failed';
 }
+
+/** Every render of a grades screen checks all of the student's courses. */
+const getEntryKey = memoize(getCourseKey);
 
 function getCatalogQuery(
   cacheName: string,
@@ -59,7 +63,7 @@ export function useCatalogEntries(
   const today = useToday();
   const stored = useRecordEntry(getCatalogQuery(cacheName, department, []).record);
   const entries = stored?.value ?? NO_ENTRIES;
-  const newCourses = courses.filter(course => !(getCourseKey(course.name) in entries));
+  const newCourses = courses.filter(course => !(getEntryKey(course.name) in entries));
   const isExpired = toInstant(today) - (stored?.savedAt ?? 0) > maxAgeDays * DAY_MS;
   const requestedCourses = isExpired ? courses : newCourses;
 

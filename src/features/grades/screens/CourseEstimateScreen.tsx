@@ -1,6 +1,6 @@
 import { getCourseKey } from '@nextbell/contract/grades';
 import { useState, type ReactNode } from 'react';
-import { useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { ScheduleRefresh, useSchedule } from '@/features/schedule';
 import { getSyllabusQuery } from '@/features/syllabus';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
@@ -58,13 +58,13 @@ function CourseCalculator({ course }: { course: ScheduledCourse }): ReactNode {
 export function CourseEstimateScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule();
-  useScheduleRefresh(schedule);
   const { courses } = schedule;
   const [courseId, setCourseId] = useState(useDestinationParams().course);
   const course = courses.find(({ id }) => id === courseId) ?? courses[0];
 
   return (
     <Screen title={t('grades.estimate.title')}>
+      <ScheduleRefresh schedule={schedule} />
       {course ? (
         <>
           <ChipGroup

@@ -45,6 +45,15 @@ const getAudit = memoizeShallow(
   },
 );
 
+const listUngradedCourses = memoizeShallow(
+  (attempts: CourseSources['attempts'] | undefined, ...courseLists: (readonly Course[])[]) =>
+    courseLists
+      .flat()
+      .filter(course =>
+        attempts?.every(({ termId, name }) => termId !== course.termId || name !== course.name),
+      ),
+);
+
 export function useAudit(): AuditResult {
   const { data: transcript, catalogStatus, ...result } = useTranscript();
   const { courses: enrolledCourses, termId } = useSchedule();
@@ -56,11 +65,7 @@ export function useAudit(): AuditResult {
     course => getTermRank(course.termId) >= getTermRank(termId),
   );
 
-  const ungradedCourses = [...enrolledCourses, ...trialCourses].filter(course =>
-    transcript?.attempts.every(
-      attempt => attempt.termId !== course.termId || attempt.name !== course.name,
-    ),
-  );
+  const ungradedCourses = listUngradedCourses(transcript?.attempts, enrolledCourses, trialCourses);
   const { entries: catalog, status } = useCatalogEntries('ungraded', ungradedCourses);
   // Without any category the first figures would be far off, so they wait for the lookup.
   const isAwaitingCatalog =

@@ -70,16 +70,6 @@ function CourseGroups({ audit }: { audit: Audit }): ReactNode {
   const updateSettings = useUpdateAuditSettings();
   const [selectedCourse, setSelectedCourse] = useState<AuditCourse | null>(null);
   const options = listGroups(rules).map(value => ({ value, label: formatGroup(value, rules) }));
-  if (courses.length === 0) {
-    return (
-      <EmptyState
-        icon="list-outline"
-        title={t('graduation.courses.empty')}
-        message={t('grades.empty.message')}
-      />
-    );
-  }
-
   function moveCourse({ subjectId }: AuditCourse, group: string): void {
     runAction(
       updateSettings(settings => ({
@@ -90,20 +80,17 @@ function CourseGroups({ audit }: { audit: Audit }): ReactNode {
 
   return (
     <>
-      <CategoryRings audit={audit} />
       <Text color="quiet">{t('graduation.courses.hint')}</Text>
-      <Deferred>
-        <TranslationNotice />
-        {options.map(({ value, label }) => (
-          <GroupSection
-            key={value}
-            title={label}
-            courses={courses.filter(course => course.group === value)}
-            onSelect={setSelectedCourse}
-          />
-        ))}
-        <Footnote>{t('graduation.courses.method')}</Footnote>
-      </Deferred>
+      <TranslationNotice />
+      {options.map(({ value, label }) => (
+        <GroupSection
+          key={value}
+          title={label}
+          courses={courses.filter(course => course.group === value)}
+          onSelect={setSelectedCourse}
+        />
+      ))}
+      <Footnote>{t('graduation.courses.method')}</Footnote>
       {selectedCourse && (
         <ChoiceSheet
           label={t('graduation.courses.countAs', { course: formatCourseName(selectedCourse) })}
@@ -117,11 +104,33 @@ function CourseGroups({ audit }: { audit: Audit }): ReactNode {
   );
 }
 
+function CountedCourses({ audit }: { audit: Audit }): ReactNode {
+  const { t } = useTranslation();
+  if (audit.courses.length === 0) {
+    return (
+      <EmptyState
+        icon="list-outline"
+        title={t('graduation.courses.empty')}
+        message={t('grades.empty.message')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <CategoryRings audit={audit} />
+      <Deferred>
+        <CourseGroups audit={audit} />
+      </Deferred>
+    </>
+  );
+}
+
 export function CountedCoursesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('graduation.courses.title')} isRefreshable>
-      <QueryState result={useAudit()}>{audit => <CourseGroups audit={audit} />}</QueryState>
+      <QueryState result={useAudit()}>{audit => <CountedCourses audit={audit} />}</QueryState>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Segments } from '@/shared/design-system/Segments';
 import { FieldError, TextField } from '@/shared/design-system/TextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import type { DraftError, LeaveDraft } from '../model/draft';
@@ -34,6 +35,7 @@ export function LeaveFields({
   onChange,
 }: LeaveFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isOpening = useIsScreenOpening();
   const [initialReason] = useState(draft.reason);
   const { type, startDate, endDate } = draft;
   const hasSchoolOptions = !isHandover && (type === 'official' || type === 'other');
@@ -84,12 +86,14 @@ export function LeaveFields({
             value={startDate}
             onChange={changeStartDate}
           />
-          <DateTimeRow
-            mode="date"
-            label={t('leave.form.lastDay')}
-            value={endDate}
-            onChange={changeEndDate}
-          />
+          {!isOpening && (
+            <DateTimeRow
+              mode="date"
+              label={t('leave.form.lastDay')}
+              value={endDate}
+              onChange={changeEndDate}
+            />
+          )}
         </RowGroup>
       </Column>
       <Deferred>

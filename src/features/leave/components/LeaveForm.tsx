@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useScheduleRefresh } from '@/features/schedule';
+import { ScheduleRefresh } from '@/features/schedule';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { useSubmission } from '@/shared/api/useSubmission';
 import { Banner } from '@/shared/design-system/Banner';
@@ -54,7 +54,6 @@ export function LeaveForm({
 }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  useScheduleRefresh(schedule);
   const isHandover = useCachedQuery(getLeaveQuery(schedule.termId)).data?.isInMenu === false;
   const [draft, setDraft] = useState(initialDraft);
   // A file picker resolves long after the render that opened it, so changes apply to this copy.
@@ -88,6 +87,7 @@ export function LeaveForm({
   if (report && !report.remainingDraft) return <SentState days={report.sentDays} />;
   return (
     <Column gap={SECTION_GAP} style={{ pointerEvents: isBusy ? 'box-only' : 'auto' }}>
+      <ScheduleRefresh schedule={schedule} />
       {isHandover && (
         <Banner
           tone="blue"

@@ -10,11 +10,18 @@ import {
 import { getLeaveType } from '@nextbell/contract/leave';
 import { sortBy } from '@/shared/collections';
 import type { DestinationParams } from '@/shared/navigation/destination';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { findNextMeeting } from '@/shared/schedule/meetings';
 import type { Schedule } from '@/shared/schedule/types';
 import { fillDays } from './classPeriods';
 import { createDraft, isRangeTooLong, leaveDaySchema, type LeaveDraft } from './draft';
 import type { DetailedRequest } from './requests';
+
+/** Keeps its identity, because meetings are cached per schedule. */
+const omitOwnEntries = memoizeByKey((schedule: Schedule): Schedule => ({
+  ...schedule,
+  ownEntries: [],
+}));
 
 /** Covers today's remaining periods, including the one in progress. */
 export function createSickDraft(schedule: Schedule, now: Instant, reason: string): LeaveDraft {
@@ -31,7 +38,7 @@ export function createLinkedDraft(
   const tomorrow = addDays(toSchoolDate(now), 1);
   const date =
     schoolDateSchema.safeParse(params.date).data ??
-    findNextMeeting({ ...schedule, ownEntries: [] }, toInstant(tomorrow))?.date ??
+    findNextMeeting(omitOwnEntries(schedule), toInstant(tomorrow))?.date ??
     tomorrow;
   const range = { startDate: date, endDate: date };
   const periods = params.periods && [...new Set(params.periods.split(',').map(Number))];

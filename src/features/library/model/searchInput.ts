@@ -9,6 +9,7 @@ export type SearchInput =
 
 /** Text in the shape of an ISBN is treated as one, so that a mistyped digit is reported. */
 export function parseSearchInput(typedText: string): SearchInput {
+  if (typedText === '') return { kind: 'text', text: '' };
   const { isbn, error } = parseIsbn(typedText);
   if (isbn) return { kind: 'isbn', isbn };
   if (error === 'checkDigit')

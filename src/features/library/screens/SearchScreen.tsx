@@ -15,6 +15,7 @@ import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookByIsbn } from '../components/BookDetails';
@@ -42,12 +43,14 @@ export function SearchScreen(): ReactNode {
     if (input.kind === 'isbn') return <BookByIsbn isbn={input.isbn} />;
     if (input.text === '') {
       return (
-        <EmptyState
-          icon="search-outline"
-          title={t('library.search.startTitle')}
-          message={t('library.search.startMessage')}
-          action={scanAction}
-        />
+        <Deferred>
+          <EmptyState
+            icon="search-outline"
+            title={t('library.search.startTitle')}
+            message={t('library.search.startMessage')}
+            action={scanAction}
+          />
+        </Deferred>
       );
     }
     return (

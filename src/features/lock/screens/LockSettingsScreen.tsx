@@ -7,6 +7,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { SummaryCard } from '@/shared/design-system/SummaryCard';
 import { runAction, showToast } from '@/shared/design-system/toast';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { IdentityCheck } from '../components/IdentityCheck';
@@ -27,25 +28,27 @@ function LockOverview({ onSelectStep }: { onSelectStep: (step: Step) => void }):
         title={t(isEnabled ? 'lock.on' : 'lock.off')}
         message={t('lock.summary')}
       />
-      {isEnabled ? (
-        <>
-          <LockOptions onChangePasscode={() => onSelectStep('verifyToChange')} />
-          <Button
-            variant="danger"
-            label={t('lock.turnOff')}
-            onPress={() => onSelectStep('verifyToDisable')}
-          />
-        </>
-      ) : (
-        <>
-          <RowGroup>
-            <ListRow icon="finger-print-outline" tone="blue" title={t('lock.unlockHint')} />
-            <ListRow icon="eye-off-outline" tone="purple" title={t('lock.privacyHint')} />
-            <ListRow icon="key-outline" tone="orange" title={t('lock.resetHint')} />
-          </RowGroup>
-          <Button label={t('lock.turnOn')} onPress={() => onSelectStep('enable')} />
-        </>
-      )}
+      <Deferred>
+        {isEnabled ? (
+          <>
+            <LockOptions onChangePasscode={() => onSelectStep('verifyToChange')} />
+            <Button
+              variant="danger"
+              label={t('lock.turnOff')}
+              onPress={() => onSelectStep('verifyToDisable')}
+            />
+          </>
+        ) : (
+          <>
+            <RowGroup>
+              <ListRow icon="finger-print-outline" tone="blue" title={t('lock.unlockHint')} />
+              <ListRow icon="eye-off-outline" tone="purple" title={t('lock.privacyHint')} />
+              <ListRow icon="key-outline" tone="orange" title={t('lock.resetHint')} />
+            </RowGroup>
+            <Button label={t('lock.turnOn')} onPress={() => onSelectStep('enable')} />
+          </>
+        )}
+      </Deferred>
     </>
   );
 }

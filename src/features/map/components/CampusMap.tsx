@@ -6,8 +6,8 @@ import type { MapPolygon, MapViewProps } from '@/device/places';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCampusName } from '@/shared/schedule/format';
 import { getOutline, listFootprints } from '../model/geometry';
 
@@ -27,6 +27,7 @@ export function CampusMap({
   const { campusData, device } = useRuntime();
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const hasPainted = useHasPainted();
   const layout = campusLayouts[campusId];
 
   function createPolygon(footprint: Footprint): MapPolygon {
@@ -43,7 +44,7 @@ export function CampusMap({
 
   return (
     <View style={styles.frame}>
-      <Deferred>
+      {hasPainted && (
         <device.MapView
           {...mapProps}
           label={t('map.label', { campus: formatCampusName(campusData, campusId) })}
@@ -54,7 +55,7 @@ export function CampusMap({
           }
           polygons={listFootprints(layout).map(createPolygon)}
         />
-      </Deferred>
+      )}
     </View>
   );
 }

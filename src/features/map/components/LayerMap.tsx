@@ -5,6 +5,7 @@ import type { MapMarker } from '@/device/places';
 import type { MapPinProps } from '@/shared/design-system/MapPin';
 import { joinDetails, localizeText } from '@/shared/i18n/format';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import type { Directions } from '../data/useDirections';
 import { getOutline, listFootprints } from '../model/geometry';
 import type { LayerItem } from '../model/layers';
@@ -27,6 +28,7 @@ export function LayerMap({
   onSelectItem,
 }: LayerMapProps): ReactNode {
   const { campusData } = useRuntime();
+  const isOpening = useIsScreenOpening();
   const layout = campusLayouts[campusId];
   const path = directions?.route.kind === 'walk' ? directions.route.path : undefined;
 
@@ -95,7 +97,7 @@ export function LayerMap({
       campusId={campusId}
       selectedFootprintId={directions?.target.footprintId}
       focus={getFocus()}
-      markers={listMarkers()}
+      markers={isOpening ? [] : listMarkers()}
       route={path}
     />
   );

@@ -16,6 +16,7 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { createSearcher } from '@/shared/search';
 import { useSearchResults } from '@/shared/search/useSearchResults';
 import { NewsRow } from '../components/NewsRow';
@@ -40,6 +41,7 @@ const UnreadSummary = memo(function UnreadSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const { records } = useRuntime();
+  const isOpening = useIsScreenOpening();
   const count = unreadIds.size;
   return (
     <Row
@@ -50,7 +52,7 @@ const UnreadSummary = memo(function UnreadSummary({
       <Text variant="title">
         {count > 0 ? t('news.unreadCount', { count }) : t('news.allRead')}
       </Text>
-      {count > 0 && (
+      {count > 0 && !isOpening && (
         <Button
           variant="link"
           label={t('news.markAllRead')}

@@ -10,6 +10,7 @@ import { Touchable } from '@/shared/design-system/Touchable';
 import { Draggable } from '@/shared/drag-drop/Draggable';
 import { joinDetails, joinList, localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { formatCourseName } from '@/shared/schedule/format';
 import { useTranslatedText } from '@/shared/translation/useTranslatedTexts';
 import { useTrialActions, type OfferingProps } from '../data/useTrialActions';
@@ -29,9 +30,10 @@ export const OfferingRow = memo(function OfferingRow({
 }: OfferingRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOpening = useIsScreenOpening();
   const { offering, plan } = props;
   const { isEnrolled, isInTrial, canToggle, toggleCourse, swapSection } = useTrialActions(props);
-  const [issue, secondIssue] = isEnrolled ? [] : listOfferingIssues(plan, offering);
+  const [issue, secondIssue] = isEnrolled || isOpening ? [] : listOfferingIssues(plan, offering);
   const addedIcon = issue ? 'remove-circle-outline' : 'checkmark-circle';
   const name = useTranslatedText(formatCourseName(offering));
   const campusName =
@@ -54,14 +56,14 @@ export const OfferingRow = memo(function OfferingRow({
           <Text variant="caption" color="quiet" numberOfLines={2} style={styles.details}>
             {joinDetails(offering.code, joinList(offering.teachers), offering.className)}
           </Text>
-          <OfferingBadges offering={offering} />
+          {!isOpening && <OfferingBadges offering={offering} />}
           {(isEnrolled || (issue && !isInTrial)) && (
             <Text variant="label" color={issue?.tone ?? 'accent'} style={styles.status}>
               {issue?.text ?? t('offerings.enrolled')}
             </Text>
           )}
         </Touchable>
-        {canToggle && (
+        {canToggle && !isOpening && (
           <Touchable
             aria-label={t(
               isInTrial ? 'offerings.trial.removeCourse' : 'offerings.trial.addCourse',

@@ -1,6 +1,8 @@
 import { getErrorCode } from '@nextbell/contract';
+import type { Unit } from '@nextbell/contract/classes';
 import type { CatalogPart } from '@nextbell/contract/offerings';
 import { useQueries } from '@tanstack/react-query';
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 import { profileQuery } from '@/features/schedule';
 import { getQueryClient, getQueryOptions, refreshQuery } from '@/shared/api/queryClient';
@@ -17,14 +19,27 @@ import { getCatalogPartQuery, getCatalogUnitsQuery } from './catalogQueries';
 export interface CatalogState {
   /** Holds the parts that have arrived so far. */
   catalog: Catalog;
-  /** The courses of the student's own department. */
-  departmentCourseIds: ReadonlySet<string>;
+  /** The parts that list the student's own department. */
+  departmentParts: CatalogPart[];
   /** The combined state of all parts. `fetchedAt` is the oldest part's. */
   catalogResult: QueryResult<Catalog>;
 }
 
 /** Shared by the planning screens. */
 const getCatalog = memoizeShallow(buildCatalog);
+
+/** The queries that together load a term's catalog. */
+const getPartPlan = memoizeOne((termId: string, units: Unit[] | null, department: string) => {
+  const sources = units ? listCatalogSources(units, department) : [];
+  const queries = sources.map(source => getCatalogPartQuery(termId, source));
+  return {
+    queries,
+    partRecords: queries.map(query => query.record),
+    departmentPartIndexes: sources.flatMap((source, index) =>
+      isDepartmentSource(source, units ?? [], department) ? index : [],
+    ),
+  };
+});
 
 /** With `isEnabled` false, only the stored parts are read. */
 export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogState {
@@ -34,26 +49,14 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   const unitsResult = useCachedQuery(getCatalogUnitsQuery(termId), { isEnabled });
   const units = unitsResult.data;
   const department = useRecord(profileQuery.record)?.department ?? '';
-  const sources = useMemo(
-    () => (units ? listCatalogSources(units, department) : []),
-    [units, department],
+  const { queries, partRecords, departmentPartIndexes } = getPartPlan(termId, units, department);
+  const parts = useRecords<(CatalogPart | null)[]>(partRecords);
+  const catalog = useMemo(() => getCatalog(parts), [parts]);
+  const departmentParts = useMemo(
+    () => departmentPartIndexes.flatMap(index => parts[index] ?? []),
+    [parts, departmentPartIndexes],
   );
-  const queries = useMemo(
-    () => sources.map(source => getCatalogPartQuery(termId, source)),
-    [termId, sources],
-  );
-
-  const parts = useRecords<(CatalogPart | null)[]>(queries.map(query => query.record));
-  const catalog = useMemo(() => getCatalog(Object.values(parts)), [parts]);
-  const departmentCourseIds = useMemo(() => {
-    const departmentParts = Object.values(parts).filter((_part, index) =>
-      isDepartmentSource(sources[index], units ?? [], department),
-    );
-    return new Set(departmentParts.flatMap(part => part?.offerings.map(({ id }) => id) ?? []));
-  }, [parts, sources, units, department]);
-  const isStorageRead = useRecordSelector(records =>
-    queries.every(query => records.getEntry(query.record)),
-  );
+  const isStorageRead = useRecordSelector(records => records.areAllLoaded(partRecords));
   const oldestSavedAt = useRecordSelector(records =>
     Math.min(...queries.map(query => records.getEntry(query.record)?.savedAt ?? Infinity)),
   );
@@ -82,7 +85,7 @@ export function useCatalog(termId: string, { isEnabled = true } = {}): CatalogSt
   const hasData = catalog.offerings.length > 0 || catalog.isComplete;
   return {
     catalog,
-    departmentCourseIds,
+    departmentParts,
     catalogResult: {
       data: hasData ? catalog : null,
       fetchedAt: hasData ? oldestSavedAt : null,

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { getTimetableQuery, useSchedule } from '@/features/schedule';
 import { buildPlan, saveTrialCourse, useTrialCourses, type Plan } from '@/features/trial';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import type { ChoiceProps } from '@/shared/design-system/Chip';
 import { runAction } from '@/shared/design-system/toast';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -20,7 +21,7 @@ export function usePlanner(): Planner {
   const runtime = useRuntime();
   const { termChoice, isLoaded } = useTermChoice();
   const schedule = useSchedule(termChoice.value);
-  const timetableResult = useScheduleRefresh(schedule);
+  const timetableResult = useCachedQuery(getTimetableQuery(schedule.termId));
   const catalogState = useCatalog(termChoice.value, { isEnabled: isLoaded });
   const { catalog, catalogResult } = catalogState;
   const storedCourses = useTrialCourses(termChoice.value);

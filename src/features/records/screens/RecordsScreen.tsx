@@ -8,7 +8,7 @@ import {
 } from '@/features/grades';
 import { CreditsCard, useAudit } from '@/features/graduation';
 import { PendingLeaveCard } from '@/features/leave';
-import { profileQuery, useSchedule, useScheduleRefresh } from '@/features/schedule';
+import { profileQuery, ScheduleRefresh, useSchedule } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { Column, Row } from '@/shared/design-system/Layout';
 import { Screen } from '@/shared/design-system/Screen';
@@ -51,11 +51,11 @@ export function RecordsScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useRecord(profileQuery.record);
   const schedule = useSchedule();
-  useScheduleRefresh(schedule);
   const result = useTranscript();
 
   return (
     <Screen isRefreshable>
+      <ScheduleRefresh schedule={schedule} />
       <TabHeader
         title={t('records.title')}
         subtitle={joinDetails(t('records.term', { term: schedule.termId }), profile?.className)}

@@ -86,18 +86,20 @@ export const CardCanvas = memo(function CardCanvas({
           </Deferred>
         </Column>
       )}
-      <Row>
-        <Text
-          variant="wordmark"
-          allowFontScaling={false}
-          style={{ ...WORDMARK_STYLE, color: palette.ink }}
-        >
-          {t('common.appName')}
-        </Text>
-        <CanvasText size={15} color={palette.ink} style={styles.term}>
-          {termId}
-        </CanvasText>
-      </Row>
+      <Deferred>
+        <Row>
+          <Text
+            variant="wordmark"
+            allowFontScaling={false}
+            style={{ ...WORDMARK_STYLE, color: palette.ink }}
+          >
+            {t('common.appName')}
+          </Text>
+          <CanvasText size={15} color={palette.ink} style={styles.term}>
+            {termId}
+          </CanvasText>
+        </Row>
+      </Deferred>
     </Column>
   );
 });

@@ -7,23 +7,22 @@ import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 
-/** About as many tiles as fit across a phone. */
-const FIRST_FRAME_DAY_COUNT = 7;
-
 interface DateStripProps {
-  days: { date: SchoolDate; isClosed: boolean }[];
+  dates: SchoolDate[];
+  isClosedOn: (date: SchoolDate) => boolean;
   value: SchoolDate;
   onChange: (date: SchoolDate) => void;
 }
 
-export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode {
+export function DateStrip({ dates, isClosedOn, value, onChange }: DateStripProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [initialDate] = useState(value);
-  const stagedDays = useStagedItems(days, FIRST_FRAME_DAY_COUNT);
+  const stagedDates = useStagedItems(dates, FIRST_FRAME_ROW_COUNT);
 
   /** A linked date can lie beyond the first screenful. A tapped one is already visible. */
   function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -40,7 +39,8 @@ export function DateStrip({ days, value, onChange }: DateStripProps): ReactNode 
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {stagedDays.map(({ date, isClosed }) => {
+      {stagedDates.map(date => {
+        const isClosed = isClosedOn(date);
         const isSelected = date === value;
         const numberColor = isClosed ? 'quiet' : 'main';
         return (

@@ -101,10 +101,10 @@ function RoomBooking({ params }: { params: DestinationParams }): ReactNode {
         detail={formatCampusName(calendar.campusData, rules.campusId)}
       >
         <DateStrip
-          days={listDates(dateRange).map(day => ({
-            date: day,
-            isClosed: getLibraryDay(calendar, rules.campusId, day).openIntervals?.length === 0,
-          }))}
+          dates={listDates(dateRange)}
+          isClosedOn={day =>
+            getLibraryDay(calendar, rules.campusId, day).openIntervals?.length === 0
+          }
           value={date}
           onChange={changeDate}
         />

@@ -11,14 +11,14 @@ import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { useToday } from '@/shared/runtime/useNow';
 import { getCurrentTermId } from '@/shared/schedule/calendar';
 import type { Schedule } from '@/shared/schedule/types';
-import { useScheduleRefresh } from '../data/refreshSchedule';
+import { getTimetableQuery } from '../data/queries';
+import { ScheduleRefresh } from './ScheduleRefresh';
 
-/** Refreshes the timetable, and reports when it is out of date, incomplete or missing. */
-export function TimetableStatus({ schedule }: { schedule: Schedule }): ReactNode {
+function TimetableNotice({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const openUrl = useOpenUrl();
-  const result = useScheduleRefresh(schedule);
+  const result = useCachedQuery(getTimetableQuery(schedule.termId));
   // Dates the page when the courses were picked and no timetable was ever fetched.
   const campusStatus = useCachedQuery(campusStatusQuery);
   const canPickCourses = schedule.termId === getCurrentTermId(schedule.campusData, useToday());
@@ -60,6 +60,16 @@ export function TimetableStatus({ schedule }: { schedule: Schedule }): ReactNode
       {result.errorCode && result.errorCode !== 'offline' && (
         <Button variant="link" {...pickAction} />
       )}
+    </>
+  );
+}
+
+/** Refreshes the timetable, and reports when it is out of date, incomplete or missing. */
+export function TimetableStatus({ schedule }: { schedule: Schedule }): ReactNode {
+  return (
+    <>
+      <ScheduleRefresh schedule={schedule} />
+      <TimetableNotice schedule={schedule} />
     </>
   );
 }

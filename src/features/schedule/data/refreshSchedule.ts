@@ -1,18 +1,12 @@
-import type { CourseListing, Timetable } from '@nextbell/contract';
+import type { CourseListing } from '@nextbell/contract';
 import { useEffect } from 'react';
 import { campusStatusQuery } from '@/features/campus-status';
 import { refreshQuery } from '@/shared/api/queryClient';
-import { useCachedQuery, type QueryResult } from '@/shared/api/useCachedQuery';
+import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { Schedule } from '@/shared/schedule/types';
-import {
-  academicCalendarQuery,
-  getCourseListingsQuery,
-  getTimetableQuery,
-  listCourseIds,
-  profileQuery,
-} from './queries';
+import { getCourseListingsQuery, getTimetableQuery, listCourseIds } from './queries';
 import { loadSchedule } from './useSchedule';
 
 export async function refreshSchedule(runtime: Runtime): Promise<void> {
@@ -53,14 +47,4 @@ export function useCourseListings({
   }, [runtime, termId, unlistedCourseCount]);
 
   return listings;
-}
-
-/** Refreshes the sources of `schedule` while the screen is focused. Returns the timetable's state. */
-export function useScheduleRefresh(schedule: Schedule): QueryResult<Timetable> {
-  useCachedQuery(profileQuery);
-  useCachedQuery(campusStatusQuery);
-  // With known dates, the Timetable tab and background refresh keep the calendar fresh instead.
-  useCachedQuery(academicCalendarQuery, { isEnabled: schedule.term === null });
-  useCourseListings(schedule);
-  return useCachedQuery(getTimetableQuery(schedule.termId));
 }

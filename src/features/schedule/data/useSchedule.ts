@@ -93,7 +93,7 @@ export async function loadSchedule(runtime: Runtime): Promise<Schedule> {
   return getSchedule(campusData, termId, sources, getTranslatedNames(records));
 }
 
-/** The schedule of `selectedTermId`, or of the current term. `useScheduleRefresh` fetches it. */
+/** The schedule of `selectedTermId`, or of the current term. `ScheduleRefresh` fetches it. */
 export function useSchedule(selectedTermId?: string): Schedule {
   const published = useRecord(academicCalendarQuery.record);
   const campusData = applyPublishedCalendar(useRuntime().campusData, published);

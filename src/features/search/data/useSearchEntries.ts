@@ -27,9 +27,10 @@ import {
 function useCachedPosts<Item extends Post>(topic: Topic<Item>): Item[] {
   const feed = useRecord(topic.query.record);
   const savedPosts = useSavedPosts(topic).posts;
+  const hasPainted = useHasPainted();
   return useMemo(
-    () => listUniquePosts({ posts: [...(feed?.posts ?? []), ...savedPosts] }),
-    [feed, savedPosts],
+    () => (hasPainted ? listUniquePosts({ posts: [...(feed?.posts ?? []), ...savedPosts] }) : []),
+    [hasPainted, feed, savedPosts],
   );
 }
 

@@ -27,7 +27,7 @@ export const FEATURE_CATEGORIES = [
   'campusLife',
   'app',
 ] as const;
-type FeatureCategory = (typeof FEATURE_CATEGORIES)[number];
+export type FeatureCategory = (typeof FEATURE_CATEGORIES)[number];
 
 const IDS_BY_CATEGORY: Partial<Record<FeatureCategory, string[]>> = {
   classes: Object.keys({ ...timetableDestinations, ...planningDestinations }),

@@ -14,7 +14,17 @@ import {
   FEATURE_IDS,
   getFeatureFields,
   listCategoryFeatures,
+  type FeatureCategory,
 } from '../model/features';
+
+function CategorySection({ category }: { category: FeatureCategory }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t(`search.features.categories.${category}`)}>
+      <FeatureRows ids={listCategoryFeatures(category)} />
+    </Section>
+  );
+}
 
 function AllFeatures(): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +36,7 @@ function AllFeatures(): ReactNode {
       </Section>
       <Deferred>
         {FEATURE_CATEGORIES.map(category => (
-          <Section key={category} title={t(`search.features.categories.${category}`)}>
-            <FeatureRows ids={listCategoryFeatures(category)} />
-          </Section>
+          <CategorySection key={category} category={category} />
         ))}
       </Deferred>
     </>

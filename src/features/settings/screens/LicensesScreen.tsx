@@ -9,7 +9,6 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import licenseByLibrary from '../data/libraries.json';
 
@@ -62,7 +61,7 @@ const DATA_SOURCES = [
 function DataCredits(): ReactNode {
   const { t } = useTranslation();
   const { schoolName } = useRuntime().campusData;
-  const sources = useStagedItems(DATA_SOURCES, FIRST_FRAME_ROW_COUNT);
+  const sources = useStagedItems(DATA_SOURCES, 0);
   return (
     <Section title={t('settings.licenses.data')}>
       <RowGroup>

@@ -1,5 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { memo, useState, type ReactNode } from 'react';
+import {
+  useForm,
+  useFormState,
+  type FieldValues,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSubmission } from '@/shared/api/useSubmission';
@@ -23,25 +29,26 @@ interface EditorAction {
 
 interface EditorScreenProps<Values extends FieldValues> {
   title: string;
-  form: UseFormReturn<Values>;
+  formOptions: UseFormProps<Values>;
   onSave: (values: Values) => Promise<void>;
   /** Buttons below the fields. Like saving, each closes the screen when it succeeds. */
   actions: (EditorAction | false)[];
-  children: ReactNode;
+  /** Not called again when the form changes, so fields subscribe with `useWatch` and `useFormState`. */
+  children: (form: UseFormReturn<Values>) => ReactNode;
 }
 
-/** A form page. Save stays above the keyboard, a failure keeps the input, and leaving asks first. */
-export function EditorScreen<Values extends FieldValues>({
+function Editor<Values extends FieldValues>({
   title,
   form,
   onSave,
   actions,
   children,
-}: EditorScreenProps<Values>): ReactNode {
+}: EditorScreenProps<Values> & { form: UseFormReturn<Values> }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isBusy, errorCode, submit } = useSubmission();
+  const { isDirty } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
 
   async function finishWith(action: Promise<void>): Promise<void> {
@@ -55,7 +62,7 @@ export function EditorScreen<Values extends FieldValues>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.fields]}
       >
-        {children}
+        {children(form)}
         <Deferred>
           <Column gap={8}>
             {actions
@@ -83,9 +90,21 @@ export function EditorScreen<Values extends FieldValues>({
           />
         </Deferred>
       </Column>
-      <FormExitGuard isDirty={form.formState.isDirty} isFinished={isFinished} />
+      <FormExitGuard isDirty={isDirty} isFinished={isFinished} />
     </ScreenFrame>
   );
+}
+
+// `memo` drops the type parameter.
+const MemoizedEditor = memo(Editor) as typeof Editor;
+
+/** A form page. Save stays above the keyboard, a failure keeps the input, and leaving asks first. */
+export function EditorScreen<Values extends FieldValues>(
+  props: EditorScreenProps<Values>,
+): ReactNode {
+  // `useForm` renders its caller twice on mount, which must not reach the page.
+  const form = useForm(props.formOptions);
+  return <MemoizedEditor {...props} form={form} />;
 }
 
 const useStyles = createStyles(() => ({

@@ -2,6 +2,7 @@ import { MINUTE_MS, type Instant, type Interval } from '@nextbell/contract';
 import { t } from 'i18next';
 import createCalendar from 'ical-generator';
 import { joinDetails, joinList } from '@/shared/i18n/format';
+import { memoizeByKey } from '@/shared/runtime/memoizeByKey';
 import { formatBuildingName, formatCourseName, formatVenue } from '@/shared/schedule/format';
 import { isActiveMeeting, listMeetings } from '@/shared/schedule/meetings';
 import type { Venue } from '@/shared/schedule/travel';
@@ -50,7 +51,7 @@ function toExportEvent(schedule: Schedule, meeting: Meeting): ExportEvent {
 }
 
 /** The term's meetings that take place. */
-export function listTermMeetings(schedule: Schedule): Meeting[] {
+export const listTermMeetings = memoizeByKey((schedule: Schedule): Meeting[] => {
   const { term, changes } = schedule;
   if (!term) return [];
   // A class can be moved to before the term's first day.
@@ -59,7 +60,7 @@ export function listTermMeetings(schedule: Schedule): Meeting[] {
     term.startDate,
   );
   return listMeetings(schedule, { startDate, endDate: term.endDate }).filter(isActiveMeeting);
-}
+});
 
 export function listMeetingEvents(schedule: Schedule): ExportEvent[] {
   return listTermMeetings(schedule).map(meeting => toExportEvent(schedule, meeting));

@@ -20,6 +20,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { firstWeekdayRecord } from '@/shared/schedule/firstWeekday';
 import { formatCourseLoad } from '@/shared/schedule/format';
 import { getBellTimes, listVisibleCourses } from '@/shared/schedule/meetings';
@@ -69,9 +70,10 @@ function ImageEditor({
   const [isDenied, setIsDenied] = useState(false);
   const { isBusy, errorCode, submit } = useSubmission();
 
-  const blocks = listPatternBlocks(schedule, showsTrialCourses ? trialSchedule : null, {
-    showsRooms,
-  });
+  // The image mounts after the first frame.
+  const blocks = useIsScreenOpening()
+    ? []
+    : listPatternBlocks(schedule, showsTrialCourses ? trialSchedule : null, { showsRooms });
   const imageProps = buildImageProps(schedule, blocks, useRecord(firstWeekdayRecord));
   const { Image, getSize } = imageStyles[styleId];
   const size = getSize(imageProps);

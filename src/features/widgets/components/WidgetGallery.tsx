@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { WidgetEntry, WidgetRow } from '@/device/timeline';
+import type { WidgetEntry, WidgetKind, WidgetRow } from '@/device/timeline';
 import { Card } from '@/shared/design-system/Card';
 import { Icon, type IconName } from '@/shared/design-system/Icon';
 import { Column, Row } from '@/shared/design-system/Layout';
@@ -9,10 +9,10 @@ import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS, themes } from '@/shared/design-system/tokens';
 import { useIsLargeText } from '@/shared/design-system/useIsLargeText';
 import { useTranslation } from '@/shared/i18n/useTranslation';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { useNow } from '@/shared/runtime/useNow';
-import { buildCurrentEntries, type TimelineInputs } from '../model/buildTimeline';
+import { buildCurrentEntry, type TimelineInputs } from '../model/buildTimeline';
 
 /** As many as a medium widget shows. */
 const VISIBLE_ROW_COUNT = 3;
@@ -109,32 +109,36 @@ export function WidgetGallery({ inputs }: { inputs: TimelineInputs }): ReactNode
   const { t } = useTranslation();
   const { Gradient } = useRuntime().device;
   const styles = useStyles();
-  const entries = buildCurrentEntries(inputs, useNow());
+  const now = useNow();
+  const isOpening = useIsScreenOpening();
+  const getEntry = (kind: WidgetKind): WidgetEntry => buildCurrentEntry(kind, inputs, now);
   const smallWidgetStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
   return (
     <Row gap={12} align="stretch" wraps>
       <View role="region" aria-label={t('widgets.kinds.nextClass')} style={smallWidgetStyle}>
         <Gradient colors={themes.light.gradient} style={[styles.widget, styles.square]}>
-          <SummaryContent entry={entries.nextClass} icon="notifications" isOnGradient />
+          <SummaryContent entry={getEntry('nextClass')} icon="notifications" isOnGradient />
         </Gradient>
       </View>
       <View role="region" aria-label={t('widgets.kinds.exams')} style={smallWidgetStyle}>
         <Card style={[styles.widget, styles.square]}>
-          <SummaryContent entry={entries.exams} icon="create-outline" />
+          {!isOpening && <SummaryContent entry={getEntry('exams')} icon="create-outline" />}
         </Card>
       </View>
-      <Deferred>
-        <View role="region" aria-label={t('widgets.kinds.today')} style={styles.fullWidth}>
-          <Card style={styles.widget}>
-            <ListContent entry={entries.today} icon="calendar-outline" />
-          </Card>
-        </View>
-        <View role="region" aria-label={t('widgets.kinds.tasks')} style={styles.fullWidth}>
-          <Card style={styles.widget}>
-            <ListContent entry={entries.tasks} icon="checkbox-outline" />
-          </Card>
-        </View>
-      </Deferred>
+      {!isOpening && (
+        <>
+          <View role="region" aria-label={t('widgets.kinds.today')} style={styles.fullWidth}>
+            <Card style={styles.widget}>
+              <ListContent entry={getEntry('today')} icon="calendar-outline" />
+            </Card>
+          </View>
+          <View role="region" aria-label={t('widgets.kinds.tasks')} style={styles.fullWidth}>
+            <Card style={styles.widget}>
+              <ListContent entry={getEntry('tasks')} icon="checkbox-outline" />
+            </Card>
+          </View>
+        </>
+      )}
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import {
   createSlot,
 } from '../../../../test/support/schedule';
 import { parseTaipeiTime } from '../../../../test/support/time';
-import { buildCurrentEntries, buildTimeline } from './buildTimeline';
+import { buildCurrentEntry, buildTimeline } from './buildTimeline';
 
 await applyLanguage('en');
 
@@ -199,7 +199,7 @@ test.each(WIDGET_KINDS)('the current %s entry is the first of the timeline', kin
   const inputs = createInputs({ isLockEnabled: true });
   const now = parseTaipeiTime('2026-09-14 10:30');
 
-  expect(buildCurrentEntries(inputs, now)[kind]).toEqual(buildTimeline(inputs, now)[kind][0]);
+  expect(buildCurrentEntry(kind, inputs, now)).toEqual(buildTimeline(inputs, now)[kind][0]);
 });
 
 test('for 14 days, a published timeline shows the same as a fresh one', () => {

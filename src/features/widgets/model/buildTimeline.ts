@@ -84,18 +84,19 @@ export function listCountdowns(inputs: TimelineInputs, now: Instant): Countdown[
   return sortBy(countdowns, ({ start }) => start);
 }
 
-/** The timeline's first entry for each widget, without the cost of the later ones. */
-export function buildCurrentEntries(
+/** A widget's first entry in the timeline, without the cost of the later ones. */
+export function buildCurrentEntry(
+  kind: WidgetKind,
   inputs: TimelineInputs,
   now: Instant,
-): Record<WidgetKind, WidgetEntry> {
-  const { schedule, datedItems } = inputs;
-  return {
-    nextClass: createEntry('nextClass', now, getNextClassContent(schedule, now)),
-    today: createEntry('today', now, getTodayContent(schedule, now)),
-    exams: createEntry('exams', now, getExamContent(selectExams(datedItems), now)),
-    tasks: createEntry('tasks', now, getTaskContent(listTasks(inputs), now)),
-  };
+): WidgetEntry {
+  const getContent = {
+    nextClass: () => getNextClassContent(inputs.schedule, now),
+    today: () => getTodayContent(inputs.schedule, now),
+    exams: () => getExamContent(selectExams(inputs.datedItems), now),
+    tasks: () => getTaskContent(listTasks(inputs), now),
+  }[kind];
+  return createEntry(kind, now, getContent());
 }
 
 export function buildTimeline(inputs: TimelineInputs, now: Instant): AppTimeline {

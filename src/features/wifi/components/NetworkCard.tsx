@@ -13,6 +13,7 @@ import { Column, Row } from '@/shared/design-system/Layout';
 import { Text } from '@/shared/design-system/Text';
 import { joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecord } from '@/shared/storage/useRecord';
 import { buildUsername, buildWifiProfile } from '../model/wifiProfile';
@@ -71,16 +72,18 @@ export function NetworkCard({ network }: { network: EnterpriseNetwork }): ReactN
           message={t(`wifi.result.${outcome}.message`)}
         />
       )}
-      <Column>
-        <Button label={t('wifi.setUp')} isBusy={isBusy} onPress={() => submit(startSetup)} />
-        {network.usesSisPassword && (
-          <Button
-            variant="link"
-            label={t('wifi.otherPassword')}
-            onPress={() => setIsPasswordSheetOpen(true)}
-          />
-        )}
-      </Column>
+      <Deferred>
+        <Column>
+          <Button label={t('wifi.setUp')} isBusy={isBusy} onPress={() => submit(startSetup)} />
+          {network.usesSisPassword && (
+            <Button
+              variant="link"
+              label={t('wifi.otherPassword')}
+              onPress={() => setIsPasswordSheetOpen(true)}
+            />
+          )}
+        </Column>
+      </Deferred>
       {isPasswordSheetOpen && (
         <PasswordSheet
           ssid={network.ssid}
