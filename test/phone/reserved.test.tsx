@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Reserved } from '@/shared/design-system/Reserved';
 import { ScreenOpeningProvider } from '@/shared/runtime/ScreenOpening';
@@ -14,7 +14,10 @@ function createRoute(key) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await act(() => jest.runAllTimersAsync());
+  jest.useRealTimers();
+});
 
 test('a reserved control keeps its height in the first frame', async () => {
   await render(createRoute('first'));

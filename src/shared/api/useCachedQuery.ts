@@ -34,11 +34,13 @@ export function useCachedQuery<Output>(
   const entry = useRecordEntry(query.record);
   const isFocused = useIsFocusedDeferred();
   const isBesideDetail = useIsBesideDetail();
+  const isVisible = isFocused || isBesideDetail;
   const isOnline = useIsOnline();
   const { error, isFetching } = useQuery(
     {
       ...getQueryOptions(runtime, query),
-      enabled: isEnabled && (isFocused || isBesideDetail) && entry !== undefined,
+      enabled: isEnabled && isVisible && entry !== undefined,
+      subscribed: isVisible,
     },
     getQueryClient(runtime),
   );

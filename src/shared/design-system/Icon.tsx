@@ -1,5 +1,7 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
+import { useIsScreenOpening } from '../runtime/ScreenOpening';
+import { Placeholder } from './Reserved';
 import { resolveColor, useTheme } from './theme';
 import type { ForegroundColor } from './tokens';
 
@@ -13,5 +15,7 @@ interface IconProps {
 
 /** Decorative: the enclosing control or the adjacent text supplies the accessible name. */
 export function Icon({ name, size = 20, color = 'soft' }: IconProps): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={resolveColor(useTheme(), color)} />;
+  const theme = useTheme();
+  if (useIsScreenOpening()) return <Placeholder width={size} height={size} />;
+  return <Ionicons aria-hidden name={name} size={size} color={resolveColor(theme, color)} />;
 }

@@ -5,13 +5,16 @@ import { createStyleCache } from './styleCache';
 
 const getSizeStyle = createStyleCache();
 
-interface ReservedProps {
+interface Size {
   height: number;
   width?: number;
-  children: ReactNode;
+}
+
+export function Placeholder({ height, width }: Size): ReactNode {
+  return <View style={getSizeStyle({ height, width })} />;
 }
 
 /** Holds the place of `children` in a screen's first frame, so that the content below paints sooner. */
-export function Reserved({ height, width, children }: ReservedProps): ReactNode {
-  return useIsScreenOpening() ? <View style={getSizeStyle({ height, width })} /> : children;
+export function Reserved({ children, ...size }: Size & { children: ReactNode }): ReactNode {
+  return useIsScreenOpening() ? <Placeholder {...size} /> : children;
 }

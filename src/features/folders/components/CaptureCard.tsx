@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Button } from '@/shared/design-system/Button';
 import { GradientCard } from '@/shared/design-system/GradientCard';
 import { Column, Row } from '@/shared/design-system/Layout';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { Text } from '@/shared/design-system/Text';
 import { createStyles } from '@/shared/design-system/theme';
+import { MIN_TOUCH_SIZE } from '@/shared/design-system/tokens';
 import { formatTimeRange, joinList } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNow } from '@/shared/runtime/useNow';
@@ -38,19 +40,21 @@ export function CaptureCard({ schedule }: { schedule: Schedule }): ReactNode {
             : t('folders.filingHint')}
         </Text>
       </Column>
-      <Row wraps>
-        <View style={styles.action}>
-          <TakeClassPhotoButton />
-        </View>
-        <View style={styles.action}>
-          <Button
-            variant="secondary"
-            icon="create-outline"
-            label={t('folders.newNote')}
-            onPress={() => openNewNote(noteCourse.id)}
-          />
-        </View>
-      </Row>
+      <Reserved height={MIN_TOUCH_SIZE}>
+        <Row wraps>
+          <View style={styles.action}>
+            <TakeClassPhotoButton />
+          </View>
+          <View style={styles.action}>
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t('folders.newNote')}
+              onPress={() => openNewNote(noteCourse.id)}
+            />
+          </View>
+        </Row>
+      </Reserved>
     </GradientCard>
   );
 }

@@ -34,10 +34,10 @@ export function CardScreen(): ReactNode {
         </Row>
         {studentId ? <CardCodes studentId={studentId} /> : null}
       </GradientCard>
-      <Text variant="caption" color="quiet" align="center">
-        {t('library.card.hint')}
-      </Text>
       <Deferred>
+        <Text variant="caption" color="quiet" align="center">
+          {t('library.card.hint')}
+        </Text>
         <RowGroup>
           <LibraryStatusRow campusId={campusId} />
         </RowGroup>

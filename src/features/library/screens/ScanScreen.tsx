@@ -8,6 +8,7 @@ import { Section } from '@/shared/design-system/Section';
 import { TextField } from '@/shared/design-system/TextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
+import { Deferred } from '@/shared/runtime/Deferred';
 
 export function ScanScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,26 +32,28 @@ export function ScanScreen(): ReactNode {
         onScan={text => openBook(text, setScanError)}
       />
       {scanError && <Banner tone="orange" title={t(`library.isbnErrors.${scanError}`)} />}
-      <Section title={t('library.scan.typeInstead')}>
-        <TextField
-          label={t('library.scan.isbn')}
-          isLabelHidden
-          icon="barcode-outline"
-          placeholder={t('library.scan.placeholder')}
-          // Not a number pad: an ISBN-10 can end in X.
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="search"
-          error={typedError ? t(`library.isbnErrors.${typedError}`) : undefined}
-          onChangeText={text => {
-            setTypedText(text);
-            setTypedError(null);
-          }}
-          onSubmitEditing={submitTypedText}
-        />
-        <Button variant="secondary" label={t('library.scan.lookUp')} onPress={submitTypedText} />
-      </Section>
+      <Deferred>
+        <Section title={t('library.scan.typeInstead')}>
+          <TextField
+            label={t('library.scan.isbn')}
+            isLabelHidden
+            icon="barcode-outline"
+            placeholder={t('library.scan.placeholder')}
+            // Not a number pad: an ISBN-10 can end in X.
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="search"
+            error={typedError ? t(`library.isbnErrors.${typedError}`) : undefined}
+            onChangeText={text => {
+              setTypedText(text);
+              setTypedError(null);
+            }}
+            onSubmitEditing={submitTypedText}
+          />
+          <Button variant="secondary" label={t('library.scan.lookUp')} onPress={submitTypedText} />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -9,18 +9,11 @@ import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
 import { useStagedItems } from '@/shared/runtime/useStagedItems';
 import { CARD_SIZE } from '../cards/canvas';
-import { CardCanvas } from '../cards/CardCanvas';
 import type { ReviewExport } from '../data/useReviewExport';
-import { formatCardLabel } from '../model/describeCard';
 import type { ReviewCard } from '../model/types';
+import { getCardScale, ScaledCard } from './ScaledCard';
 
 const CARD_GAP = 12;
-/** The window height that is left for the bars, the pager's controls and the share button. */
-const RESERVED_HEIGHT = 290;
-/** Keeps the smallest text on a card at 11 points. */
-const MIN_SCALE = 0.79;
-/** Leaves the edge of the next card visible on a phone. */
-const MAX_SCALE = 0.9;
 
 interface StoryPagerProps {
   cards: ReviewCard[];
@@ -44,13 +37,9 @@ export function StoryPager({
   const stagedCards = useStagedItems(cards, 1);
   const windowSize = useWindowDimensions();
   const [pagerWidth, setPagerWidth] = useState(windowSize.width);
-  const fittingScale = Math.min(
-    (pagerWidth - 2 * PAGE_MARGIN) / CARD_SIZE.width,
-    (windowSize.height - RESERVED_HEIGHT) / CARD_SIZE.height,
-  );
-  const scale = clamp(fittingScale, MIN_SCALE, MAX_SCALE);
-  const frameSize = { width: CARD_SIZE.width * scale, height: CARD_SIZE.height * scale };
-  const pageWidth = frameSize.width + CARD_GAP;
+  const scale = getCardScale(pagerWidth, windowSize.height);
+  const cardWidth = CARD_SIZE.width * scale;
+  const pageWidth = cardWidth + CARD_GAP;
 
   /** Wraps around at both ends. */
   async function scrollByCards(offset: number): Promise<void> {
@@ -82,23 +71,17 @@ export function StoryPager({
         }
         contentContainerStyle={{
           gap: CARD_GAP,
-          paddingHorizontal: (pagerWidth - frameSize.width) / 2,
+          paddingHorizontal: (pagerWidth - cardWidth) / 2,
         }}
       >
         {stagedCards.map(card => (
-          <View
+          <ScaledCard
             key={card.kind}
-            accessible
-            role="img"
-            aria-label={formatCardLabel(card)}
-            style={[styles.frame, frameSize]}
-          >
-            <View style={[styles.scaledCanvas, { transform: [{ scale }] }]}>
-              <View ref={view => setCardView(card.kind, view)} collapsable={false}>
-                <CardCanvas card={card} termId={termId} />
-              </View>
-            </View>
-          </View>
+            card={card}
+            termId={termId}
+            scale={scale}
+            canvasRef={view => setCardView(card.kind, view)}
+          />
         ))}
       </ScrollView>
       <Deferred>
@@ -135,8 +118,6 @@ export function StoryPager({
 
 const useStyles = createStyles(({ colors, tones }) => ({
   pager: { marginHorizontal: -PAGE_MARGIN, marginBottom: -12 },
-  frame: { borderRadius: RADIUS.largeCard, overflow: 'hidden' },
-  scaledCanvas: { ...CARD_SIZE, transformOrigin: 'left top' },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   currentDot: { width: 20, backgroundColor: tones.accent.ink },
 }));

@@ -1,15 +1,13 @@
-import { compact } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
 import { useTranscript } from '@/features/grades';
 import { libraryAccountQuery, loanHistoryQuery } from '@/features/library';
 import { listStudySessions, studyHistoryRecords } from '@/features/timer';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import type { Schedule } from '@/shared/schedule/types';
 import { useRecord, useRecords } from '@/shared/storage/useRecord';
 import { taskCollection, useSyncedItems } from '@/shared/sync';
-import { buildCover, buildReview } from '../model/buildReview';
+import { buildReview } from '../model/buildReview';
 import type { ReviewCard } from '../model/types';
 
 export function useReview(
@@ -19,7 +17,6 @@ export function useReview(
   const { clock } = useRuntime().device;
   // Fixed while the screen is open, so that figures do not change during an export.
   const [now] = useState(() => clock.getNow());
-  const isOpening = useIsScreenOpening();
   const studyHistory = useRecords(studyHistoryRecords);
   const tasks = useSyncedItems(taskCollection);
   const libraryAccount = useRecord(libraryAccountQuery.record);
@@ -30,29 +27,17 @@ export function useReview(
 
   const cards = useMemo(
     () =>
-      isOpening
-        ? compact([buildCover(schedule, now)])
-        : buildReview(
-            {
-              schedule,
-              sessions: listStudySessions(studyHistory, now),
-              tasks: tasks ?? [],
-              loans: [...(libraryAccount?.loans ?? []), ...(loanHistory?.items ?? [])],
-              grades: includesGrades ? termGrades : null,
-            },
-            now,
-          ),
-    [
-      isOpening,
-      schedule,
-      studyHistory,
-      tasks,
-      libraryAccount,
-      loanHistory,
-      includesGrades,
-      termGrades,
-      now,
-    ],
+      buildReview(
+        {
+          schedule,
+          sessions: listStudySessions(studyHistory, now),
+          tasks: tasks ?? [],
+          loans: [...(libraryAccount?.loans ?? []), ...(loanHistory?.items ?? [])],
+          grades: includesGrades ? termGrades : null,
+        },
+        now,
+      ),
+    [schedule, studyHistory, tasks, libraryAccount, loanHistory, includesGrades, termGrades, now],
   );
   const hasScores = termGrades?.attempts.some(attempt => attempt.final.score !== null) ?? false;
   // `hasGrades` is undefined while no transcript is cached.

@@ -1,17 +1,32 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { TimetableStatus, useSchedule } from '@/features/schedule';
 import { ChoiceLink } from '@/shared/design-system/ChoiceLink';
 import { Screen } from '@/shared/design-system/Screen';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { useToday } from '@/shared/runtime/useNow';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
+import { useNow, useToday } from '@/shared/runtime/useNow';
+import type { Schedule } from '@/shared/schedule/types';
 import { useTermParam } from '@/shared/schedule/useTermParam';
+import { getCardScale, ScaledCard } from '../components/ScaledCard';
 import { TermStory } from '../components/TermStory';
+import { buildCover } from '../model/buildReview';
+
+/** The story's first card, which needs none of the term's figures. */
+function Cover({ schedule }: { schedule: Schedule }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const card = buildCover(schedule, useNow());
+  return (
+    card && <ScaledCard card={card} termId={schedule.termId} scale={getCardScale(width, height)} />
+  );
+}
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const today = useToday();
+  const isOpening = useIsScreenOpening();
   const requestedTermId = useTermParam();
   const { calendar } = useSchedule().campusData;
   const termIds = calendar.terms
@@ -36,7 +51,11 @@ export function ReviewScreen(): ReactNode {
       }
     >
       <TimetableStatus schedule={schedule} />
-      <TermStory key={schedule.termId} schedule={schedule} />
+      {isOpening ? (
+        <Cover schedule={schedule} />
+      ) : (
+        <TermStory key={schedule.termId} schedule={schedule} />
+      )}
     </Screen>
   );
 }
