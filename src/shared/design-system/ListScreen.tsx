@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useIsScreenOpening } from '../runtime/ScreenOpening';
 import { FIRST_FRAME_ROW_COUNT, StagedRow } from '../runtime/StagedRow';
@@ -13,8 +13,10 @@ const WINDOW_SIZE = 5;
 interface ListScreenProps<Item>
   extends
     Omit<ScreenFrameProps, 'children'>,
-    Omit<FlatListProps<Item>, 'children' | 'initialNumToRender'> {
-  /** Scrolls with the list, above its items. */
+    Omit<FlatListProps<Item>, 'children' | 'initialNumToRender' | 'renderItem'> {
+  data: readonly Item[];
+  renderItem: (info: { item: Item; index: number }) => ReactNode;
+  /** Scrolls with the list, above its items. It remounts after a pushed route's first frame. */
   header?: ReactNode;
   isRefreshable?: boolean;
   /** Zero if `header` holds the screen's opening answer. */
@@ -37,14 +39,29 @@ export function ListScreen<Item>({
   const styles = useStyles();
   const refreshControl = useRefreshControl();
   const padding = useContentPadding({ title, floatingAction });
-  const hidesRows = useIsScreenOpening() && firstFrameRowCount === 0;
+  const frameProps = { title, actions, floatingAction, aside };
+
+  // The list itself takes as long to mount as its first rows.
+  if (useIsScreenOpening()) {
+    return (
+      <ScreenFrame {...frameProps}>
+        <View style={[styles.content, padding]}>
+          <View style={styles.header}>{header}</View>
+          {data.slice(0, firstFrameRowCount).map((item, index) => (
+            <Fragment key={index}>{renderItem({ item, index })}</Fragment>
+          ))}
+        </View>
+      </ScreenFrame>
+    );
+  }
+
   return (
-    <ScreenFrame title={title} actions={actions} floatingAction={floatingAction} aside={aside}>
+    <ScreenFrame {...frameProps}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         // On Android, clipping detaches the header and takes the focus from its search field.
         removeClippedSubviews={false}
-        data={hidesRows ? [] : data}
+        data={data}
         initialNumToRender={Math.max(firstFrameRowCount, 1)}
         updateCellsBatchingPeriod={16}
         windowSize={WINDOW_SIZE}
@@ -53,7 +70,7 @@ export function ListScreen<Item>({
         ListHeaderComponent={<>{header}</>}
         ListHeaderComponentStyle={styles.header}
         keyExtractor={(_item, index) => String(index)}
-        renderItem={info => <StagedRow index={info.index}>{renderItem?.(info)}</StagedRow>}
+        renderItem={info => <StagedRow index={info.index}>{renderItem(info)}</StagedRow>}
         {...listProps}
       />
     </ScreenFrame>

@@ -18,8 +18,8 @@ import { runAction, showToast } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { removeOwnPlace, saveOwnPlace } from '../data/places';
 import { formatPriceLevel } from '../model/categories';
 import { getListedPlaces } from '../model/places';
@@ -46,6 +46,7 @@ interface PlaceFormProps {
 export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
   const { t } = useTranslation();
   const { campusData, records } = useRuntime();
+  const hasPainted = useHasPainted();
   const [isFinished, setIsFinished] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: standardSchemaResolver(placeFormSchema),
@@ -84,52 +85,57 @@ export function PlaceForm({ place, ownPlace }: PlaceFormProps): ReactNode {
       ) : (
         <>
           <FormTextField control={control} name="name" label={t('food.form.name')} />
-          <Deferred>
+          {hasPainted && (
             <FormTextField control={control} name="address" label={t('food.form.address')} />
-          </Deferred>
+          )}
         </>
       )}
-      <Deferred>
-        <RowGroup>
-          <ChoiceRow
-            label={t('food.filter.category')}
-            options={FOOD_CATEGORIES.map(value => ({ value, label: t(`food.category.${value}`) }))}
-            value={category}
-            onChange={value => setValue('category', value, MARK_DIRTY)}
-          />
-          <ChoiceRow
-            label={t('food.filter.price')}
-            options={[
-              { value: null, label: t('food.form.noPrice') },
-              ...PRICE_LEVELS.map(value => ({ value, label: formatPriceLevel(value) })),
-            ]}
-            value={priceLevel}
-            onChange={value => setValue('priceLevel', value, MARK_DIRTY)}
-          />
-        </RowGroup>
-        <HoursEditor hours={hours} onChange={value => setValue('hours', value, MARK_DIRTY)} />
-        {!isListed && (
-          <PositionPicker
-            campusId={place.campusId}
-            position={position}
-            onChange={value => setValue('position', value, MARK_DIRTY)}
-          />
-        )}
-        <Column gap={8}>
-          <Button
-            label={t('common.save')}
-            isBusy={formState.isSubmitting}
-            onPress={() => runAction(submitForm())}
-          />
-          {ownPlace && (
-            <Button
-              variant="danger"
-              label={t(isListed ? 'food.form.reset' : 'common.delete')}
-              onPress={() => removePlace(ownPlace)}
+      {hasPainted && (
+        <>
+          <RowGroup>
+            <ChoiceRow
+              label={t('food.filter.category')}
+              options={FOOD_CATEGORIES.map(value => ({
+                value,
+                label: t(`food.category.${value}`),
+              }))}
+              value={category}
+              onChange={value => setValue('category', value, MARK_DIRTY)}
+            />
+            <ChoiceRow
+              label={t('food.filter.price')}
+              options={[
+                { value: null, label: t('food.form.noPrice') },
+                ...PRICE_LEVELS.map(value => ({ value, label: formatPriceLevel(value) })),
+              ]}
+              value={priceLevel}
+              onChange={value => setValue('priceLevel', value, MARK_DIRTY)}
+            />
+          </RowGroup>
+          <HoursEditor hours={hours} onChange={value => setValue('hours', value, MARK_DIRTY)} />
+          {!isListed && (
+            <PositionPicker
+              campusId={place.campusId}
+              position={position}
+              onChange={value => setValue('position', value, MARK_DIRTY)}
             />
           )}
-        </Column>
-      </Deferred>
+          <Column gap={8}>
+            <Button
+              label={t('common.save')}
+              isBusy={formState.isSubmitting}
+              onPress={() => runAction(submitForm())}
+            />
+            {ownPlace && (
+              <Button
+                variant="danger"
+                label={t(isListed ? 'food.form.reset' : 'common.delete')}
+                onPress={() => removePlace(ownPlace)}
+              />
+            )}
+          </Column>
+        </>
+      )}
       <FormExitGuard isDirty={formState.isDirty} isFinished={isFinished} />
     </>
   );

@@ -41,7 +41,10 @@ function PlaceFormPage({
   const campusId = useCampusChoice(useSchedule()).value;
   const [ownPlaces] = useState(savedPlaces);
   const [blankPlace] = useState(() => createBlankPlace(campusId));
-  const place = mergePlaces(campusData, ownPlaces).find(({ id }) => id === placeId);
+  const place =
+    placeId === undefined
+      ? undefined
+      : mergePlaces(campusData, ownPlaces).find(({ id }) => id === placeId);
   const ownPlace = ownPlaces.find(({ id }) => id === placeId);
 
   return (

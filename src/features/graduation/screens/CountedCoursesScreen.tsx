@@ -70,6 +70,7 @@ function CourseGroups({ audit }: { audit: Audit }): ReactNode {
   const updateSettings = useUpdateAuditSettings();
   const [selectedCourse, setSelectedCourse] = useState<AuditCourse | null>(null);
   const options = listGroups(rules).map(value => ({ value, label: formatGroup(value, rules) }));
+
   function moveCourse({ subjectId }: AuditCourse, group: string): void {
     runAction(
       updateSettings(settings => ({

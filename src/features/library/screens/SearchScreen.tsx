@@ -15,8 +15,8 @@ import { createStyles } from '@/shared/design-system/theme';
 import { joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useDestinationParams, useNavigate } from '@/shared/navigation/useNavigate';
-import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookByIsbn } from '../components/BookDetails';
 import { BookRow } from '../components/BookRow';
@@ -30,6 +30,7 @@ export function SearchScreen(): ReactNode {
   const styles = useStyles();
   const navigate = useNavigate();
   const { catalogUrl } = useRuntime().campusData.library;
+  const isOpening = useIsScreenOpening();
   const linkedText = useDestinationParams().query ?? '';
   const [submittedText, setSubmittedText] = useState(linkedText);
   const [field, setField] = useState<CatalogField>('any');
@@ -43,14 +44,12 @@ export function SearchScreen(): ReactNode {
     if (input.kind === 'isbn') return <BookByIsbn isbn={input.isbn} />;
     if (input.text === '') {
       return (
-        <Deferred>
-          <EmptyState
-            icon="search-outline"
-            title={t('library.search.startTitle')}
-            message={t('library.search.startMessage')}
-            action={scanAction}
-          />
-        </Deferred>
+        <EmptyState
+          icon="search-outline"
+          title={t('library.search.startTitle')}
+          message={t('library.search.startMessage')}
+          action={scanAction}
+        />
       );
     }
     return (
@@ -83,7 +82,7 @@ export function SearchScreen(): ReactNode {
             <SearchField
               label={t('library.search.placeholder')}
               defaultValue={linkedText}
-              autoFocus={linkedText === ''}
+              autoFocus={linkedText === '' && !isOpening}
               onChange={text => {
                 if (text === '') setSubmittedText('');
               }}

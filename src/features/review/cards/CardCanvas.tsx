@@ -5,6 +5,7 @@ import { Text } from '@/shared/design-system/Text';
 import { formatMinutes } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
+import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
 import { describeCard, type CardText } from '../model/describeCard';
 import { fitFontSize } from '../model/fitText';
 import type { ReviewCard } from '../model/types';
@@ -44,6 +45,7 @@ function CardArtwork({ card }: { card: Exclude<ReviewCard, { kind: 'summary' }> 
 }
 
 function CardHeadline({ text, palette }: { text: CardText; palette: Palette }): ReactNode {
+  const isOpening = useIsScreenOpening();
   const figureSize = fitFontSize(text.figure, { width: CONTENT_WIDTH, min: 40, max: 104 });
   return (
     <Column gap={4}>
@@ -53,9 +55,11 @@ function CardHeadline({ text, palette }: { text: CardText; palette: Palette }): 
       <CanvasText size={figureSize} weight="800" color={palette.accent} numberOfLines={3}>
         {text.figure}
       </CanvasText>
-      <CanvasText size={17} weight="500" color={palette.ink} numberOfLines={2}>
-        {text.caption}
-      </CanvasText>
+      {!isOpening && (
+        <CanvasText size={17} weight="500" color={palette.ink} numberOfLines={2}>
+          {text.caption}
+        </CanvasText>
+      )}
     </Column>
   );
 }

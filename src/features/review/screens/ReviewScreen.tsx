@@ -50,11 +50,13 @@ export function ReviewScreen(): ReactNode {
         )
       }
     >
-      <TimetableStatus schedule={schedule} />
       {isOpening ? (
         <Cover schedule={schedule} />
       ) : (
-        <TermStory key={schedule.termId} schedule={schedule} />
+        <>
+          <TimetableStatus schedule={schedule} />
+          <TermStory key={schedule.termId} schedule={schedule} />
+        </>
       )}
     </Screen>
   );
