@@ -42,7 +42,9 @@ export function defineItemSource<Values, Item>(
 export function combineItemSources<Item>(sources: ItemSource<Item>[]): ItemSource<Item> {
   const joinLists = memoizeShallow((lists: (readonly Item[])[]) => lists.flat());
   return {
-    listRecords: memoizeOne(schedule => sources.flatMap(source => source.listRecords(schedule))),
+    listRecords: memoizeOne((schedule: Schedule) =>
+      sources.flatMap(source => source.listRecords(schedule)),
+    ),
     listItems: (records, schedule, today) =>
       joinLists(sources.map(source => source.listItems(records, schedule, today))),
   };

@@ -53,10 +53,14 @@ export const OfferingRow = memo(function OfferingRow({
           <Text variant="caption" color="soft">
             {joinDetails(formatSlots(plan.schedule, offering.slots), campusName)}
           </Text>
-          <Text variant="caption" color="quiet" numberOfLines={2} style={styles.details}>
-            {joinDetails(offering.code, joinList(offering.teachers), offering.className)}
-          </Text>
-          {!isOpening && <OfferingBadges offering={offering} />}
+          {!isOpening && (
+            <>
+              <Text variant="caption" color="quiet" numberOfLines={2} style={styles.details}>
+                {joinDetails(offering.code, joinList(offering.teachers), offering.className)}
+              </Text>
+              <OfferingBadges offering={offering} />
+            </>
+          )}
           {(isEnrolled || (issue && !isInTrial)) && (
             <Text variant="label" color={issue?.tone ?? 'accent'} style={styles.status}>
               {issue?.text ?? t('offerings.enrolled')}
