@@ -15,8 +15,8 @@ import { localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useContact } from '@/shared/navigation/useContact';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCampusName } from '@/shared/schedule/format';
 import { PhoneRow } from '../components/PhoneRow';
 
@@ -53,7 +53,6 @@ export function EmergencyScreen(): ReactNode {
   const { t } = useTranslation();
   const { campusData } = useRuntime();
   const openUrl = useOpenUrl();
-  const hasPainted = useHasPainted();
   const { emergencyLines, safetyCenterUrl, switchboards, addresses } = campusData.places;
 
   function renderLines(kind: EmergencyLine['kind']): ReactNode {
@@ -71,45 +70,47 @@ export function EmergencyScreen(): ReactNode {
             <CallCard key={line.phoneNumber} line={line} />
           ))}
       </Row>
-      {hasPainted && (
-        <>
-          <Section title={t('directory.emergency.address')}>
-            <RowGroup>
-              {CAMPUS_IDS.map(id => (
+      <Deferred>
+        {() => (
+          <>
+            <Section title={t('directory.emergency.address')}>
+              <RowGroup>
+                {CAMPUS_IDS.map(id => (
+                  <ListRow
+                    key={id}
+                    icon="location-outline"
+                    tone="neutral"
+                    title={addresses[id]}
+                    subtitle={formatCampusName(campusData, id)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+            <Section title={t('directory.emergency.campus')}>
+              <RowGroup>
+                {renderLines('campus')}
+                {CAMPUS_IDS.map(id => (
+                  <PhoneRow
+                    key={id}
+                    title={t('directory.switchboard', { campus: formatCampusName(campusData, id) })}
+                    phoneNumber={switchboards[id]}
+                  />
+                ))}
                 <ListRow
-                  key={id}
-                  icon="location-outline"
-                  tone="neutral"
-                  title={addresses[id]}
-                  subtitle={formatCampusName(campusData, id)}
+                  role="link"
+                  title={t('directory.emergency.safetyCenter')}
+                  subtitle={t('directory.emergency.safetyCenterHint')}
+                  trailing={<Icon name="open-outline" color="quiet" />}
+                  onPress={() => openUrl(safetyCenterUrl)}
                 />
-              ))}
-            </RowGroup>
-          </Section>
-          <Section title={t('directory.emergency.campus')}>
-            <RowGroup>
-              {renderLines('campus')}
-              {CAMPUS_IDS.map(id => (
-                <PhoneRow
-                  key={id}
-                  title={t('directory.switchboard', { campus: formatCampusName(campusData, id) })}
-                  phoneNumber={switchboards[id]}
-                />
-              ))}
-              <ListRow
-                role="link"
-                title={t('directory.emergency.safetyCenter')}
-                subtitle={t('directory.emergency.safetyCenterHint')}
-                trailing={<Icon name="open-outline" color="quiet" />}
-                onPress={() => openUrl(safetyCenterUrl)}
-              />
-            </RowGroup>
-          </Section>
-          <Section title={t('directory.emergency.support')}>
-            <RowGroup>{renderLines('support')}</RowGroup>
-          </Section>
-        </>
-      )}
+              </RowGroup>
+            </Section>
+            <Section title={t('directory.emergency.support')}>
+              <RowGroup>{renderLines('support')}</RowGroup>
+            </Section>
+          </>
+        )}
+      </Deferred>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { Screen } from '@/shared/design-system/Screen';
 import { joinDetails, joinList } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useNavigate } from '@/shared/navigation/useNavigate';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { CategoryRings } from '../components/CategoryRings';
 import { CreditsCard } from '../components/CreditsCard';
@@ -27,7 +27,6 @@ import { formatRules } from '../model/labels';
 function AuditReport({ audit, result }: { audit: Audit; result: AuditResult }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const hasPainted = useHasPainted();
   const { rules, surplusCredits } = audit;
   const { incompleteTermIds, isProvisional } = result;
   const rulesAction = {
@@ -57,57 +56,59 @@ function AuditReport({ audit, result }: { audit: Audit; result: AuditResult }): 
   return (
     <>
       <CreditsCard audit={audit} />
-      {hasPainted && (
-        <>
-          <IncompleteTermsBanner termIds={incompleteTermIds} />
-          {warnings.map(warning => (
-            <Banner key={warning} tone="orange" title={warning} />
-          ))}
-          {!hasProgramRules && (
-            <Banner
-              tone="blue"
-              icon="information-circle-outline"
-              title={t('graduation.rules.university')}
-              message={t('graduation.rules.addRest')}
-              action={rulesAction}
+      <Deferred>
+        {() => (
+          <>
+            <IncompleteTermsBanner termIds={incompleteTermIds} />
+            {warnings.map(warning => (
+              <Banner key={warning} tone="orange" title={warning} />
+            ))}
+            {!hasProgramRules && (
+              <Banner
+                tone="blue"
+                icon="information-circle-outline"
+                title={t('graduation.rules.university')}
+                message={t('graduation.rules.addRest')}
+                action={rulesAction}
+              />
+            )}
+            <CategoryRings audit={audit} />
+            <TranslationNotice />
+            <MissingSection audit={audit} />
+            <GeneralEducationSection audit={audit} />
+            <ThresholdSection thresholds={audit.thresholds} />
+            <RowGroup>
+              <ListRow
+                icon="list-outline"
+                tone="blue"
+                title={t('graduation.courses.title')}
+                subtitle={joinDetails(
+                  t('schedule.courseCount', { count: audit.courses.length }),
+                  surplusCredits > 0 && t('graduation.courses.surplus', { count: surplusCredits }),
+                )}
+                onPress={() => navigate('graduationCourses')}
+              />
+              <ListRow
+                icon="book-outline"
+                tone="purple"
+                title={t('graduation.rules.title')}
+                subtitle={formatRules(rules)}
+                onPress={rulesAction.onPress}
+              />
+            </RowGroup>
+            <ExportButton
+              audit={audit}
+              caveats={incompleteTermIds.length > 0 ? [incompleteText, ...warnings] : warnings}
             />
-          )}
-          <CategoryRings audit={audit} />
-          <TranslationNotice />
-          <MissingSection audit={audit} />
-          <GeneralEducationSection audit={audit} />
-          <ThresholdSection thresholds={audit.thresholds} />
-          <RowGroup>
-            <ListRow
-              icon="list-outline"
-              tone="blue"
-              title={t('graduation.courses.title')}
-              subtitle={joinDetails(
-                t('schedule.courseCount', { count: audit.courses.length }),
-                surplusCredits > 0 && t('graduation.courses.surplus', { count: surplusCredits }),
-              )}
-              onPress={() => navigate('graduationCourses')}
-            />
-            <ListRow
-              icon="book-outline"
-              tone="purple"
-              title={t('graduation.rules.title')}
-              subtitle={formatRules(rules)}
-              onPress={rulesAction.onPress}
-            />
-          </RowGroup>
-          <ExportButton
-            audit={audit}
-            caveats={incompleteTermIds.length > 0 ? [incompleteText, ...warnings] : warnings}
-          />
-          <Column gap={6}>
-            <Footnote>{t('graduation.disclaimer')}</Footnote>
-            <Footnote>
-              {t('graduation.projectionMethod', { credits: audit.projection.creditsPerTerm })}
-            </Footnote>
-          </Column>
-        </>
-      )}
+            <Column gap={6}>
+              <Footnote>{t('graduation.disclaimer')}</Footnote>
+              <Footnote>
+                {t('graduation.projectionMethod', { credits: audit.projection.creditsPerTerm })}
+              </Footnote>
+            </Column>
+          </>
+        )}
+      </Deferred>
     </>
   );
 }

@@ -16,7 +16,7 @@ import { runAction } from '@/shared/design-system/toast';
 import { localizeText } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useOpenUrl } from '@/shared/navigation/useOpenUrl';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { OwnRulesSheet } from '../components/OwnRulesSheet';
 import { useUpdateAuditSettings } from '../data/settings';
 import { useAudit } from '../data/useAudit';
@@ -31,7 +31,6 @@ function RulesForm({ rules }: { rules: Rules }): ReactNode {
   const { campusData, termId } = useSchedule();
   const openUrl = useOpenUrl();
   const updateSettings = useUpdateAuditSettings();
-  const hasPainted = useHasPainted();
   const [isEditing, setIsEditing] = useState(false);
   const entryYears = Array.from(
     { length: ENTRY_YEAR_COUNT },
@@ -58,36 +57,38 @@ function RulesForm({ rules }: { rules: Rules }): ReactNode {
           }))}
         />
       </GradientCard>
-      {hasPainted && (
-        <>
-          <RowGroup>
-            <ChoiceRow
-              label={t('graduation.rules.entryYear')}
-              options={entryYears.map(value => ({ value, label: String(value) }))}
-              value={rules.entryYear}
-              onChange={entryYear => runAction(updateSettings(() => ({ entryYear })))}
-            />
-            <ChoiceRow
-              label={t('graduation.rules.program')}
-              options={[
-                ...curricula.map(({ id, name }) => ({ value: id, label: localizeText(name) })),
-                { value: OWN_CURRICULUM_ID, label: t('graduation.rules.otherProgram') },
-              ]}
-              value={rules.curriculum?.id ?? OWN_CURRICULUM_ID}
-              onChange={curriculumId => runAction(updateSettings(() => ({ curriculumId })))}
-            />
-            <ListRow
-              role="link"
-              title={t('graduation.rules.handbooks')}
-              onPress={() => openUrl(campusData.records.handbookUrl)}
-            />
-          </RowGroup>
-          {!rules.curriculum && (
-            <Button label={t('graduation.rules.enter')} onPress={() => setIsEditing(true)} />
-          )}
-          <Footnote>{t('graduation.rules.scope')}</Footnote>
-        </>
-      )}
+      <Deferred>
+        {() => (
+          <>
+            <RowGroup>
+              <ChoiceRow
+                label={t('graduation.rules.entryYear')}
+                options={entryYears.map(value => ({ value, label: String(value) }))}
+                value={rules.entryYear}
+                onChange={entryYear => runAction(updateSettings(() => ({ entryYear })))}
+              />
+              <ChoiceRow
+                label={t('graduation.rules.program')}
+                options={[
+                  ...curricula.map(({ id, name }) => ({ value: id, label: localizeText(name) })),
+                  { value: OWN_CURRICULUM_ID, label: t('graduation.rules.otherProgram') },
+                ]}
+                value={rules.curriculum?.id ?? OWN_CURRICULUM_ID}
+                onChange={curriculumId => runAction(updateSettings(() => ({ curriculumId })))}
+              />
+              <ListRow
+                role="link"
+                title={t('graduation.rules.handbooks')}
+                onPress={() => openUrl(campusData.records.handbookUrl)}
+              />
+            </RowGroup>
+            {!rules.curriculum && (
+              <Button label={t('graduation.rules.enter')} onPress={() => setIsEditing(true)} />
+            )}
+            <Footnote>{t('graduation.rules.scope')}</Footnote>
+          </>
+        )}
+      </Deferred>
       {isEditing && <OwnRulesSheet rules={rules} onClose={() => setIsEditing(false)} />}
     </>
   );

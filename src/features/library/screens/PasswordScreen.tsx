@@ -27,7 +27,7 @@ const passwordFormSchema = z
     z.refine(form => form.newPassword === form.repeatedPassword, { path: ['repeatedPassword'] }),
   );
 
-export function PasswordScreen(): ReactNode {
+function PasswordForm(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation();
@@ -53,6 +53,55 @@ export function PasswordScreen(): ReactNode {
   }
 
   return (
+    <>
+      <Card>
+        <PasswordField
+          control={control}
+          name="currentPassword"
+          label={t('library.password.current')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label={t('library.password.new')}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('repeatedPassword')}
+        />
+        <PasswordField
+          control={control}
+          name="repeatedPassword"
+          label={t('library.password.repeat')}
+          error={formState.errors.repeatedPassword && t('library.password.mismatch')}
+          onSubmitEditing={submitForm}
+        />
+      </Card>
+      {errorCode && (
+        <Banner
+          tone="red"
+          title={
+            errorCode === 'result-unknown'
+              ? t('library.password.unconfirmed')
+              : formatLibraryError(errorCode)
+          }
+        />
+      )}
+      <WriteFailure errorCode={null} refusal={refusal} />
+      <Button label={t('library.password.submit')} isBusy={isBusy} onPress={submitForm} />
+      <Button
+        variant="link"
+        label={t('library.openSite')}
+        onPress={() => openUrl(runtime.campusData.library.catalogUrl)}
+      />
+    </>
+  );
+}
+
+export function PasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
     <Screen title={t('library.password.title')}>
       <SummaryCard
         icon="key-outline"
@@ -60,46 +109,7 @@ export function PasswordScreen(): ReactNode {
         message={t('library.password.message')}
       />
       <Deferred>
-        <Card>
-          <PasswordField
-            control={control}
-            name="currentPassword"
-            label={t('library.password.current')}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('newPassword')}
-          />
-          <PasswordField
-            control={control}
-            name="newPassword"
-            label={t('library.password.new')}
-            returnKeyType="next"
-            onSubmitEditing={() => setFocus('repeatedPassword')}
-          />
-          <PasswordField
-            control={control}
-            name="repeatedPassword"
-            label={t('library.password.repeat')}
-            error={formState.errors.repeatedPassword && t('library.password.mismatch')}
-            onSubmitEditing={submitForm}
-          />
-        </Card>
-        {errorCode && (
-          <Banner
-            tone="red"
-            title={
-              errorCode === 'result-unknown'
-                ? t('library.password.unconfirmed')
-                : formatLibraryError(errorCode)
-            }
-          />
-        )}
-        <WriteFailure errorCode={null} refusal={refusal} />
-        <Button label={t('library.password.submit')} isBusy={isBusy} onPress={submitForm} />
-        <Button
-          variant="link"
-          label={t('library.openSite')}
-          onPress={() => openUrl(runtime.campusData.library.catalogUrl)}
-        />
+        <PasswordForm />
       </Deferred>
     </Screen>
   );

@@ -6,8 +6,8 @@ import type { MapPolygon, MapViewProps } from '@/device/places';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { RADIUS } from '@/shared/design-system/tokens';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { formatCampusName } from '@/shared/schedule/format';
 import { getOutline, listFootprints } from '../model/geometry';
 
@@ -27,7 +27,6 @@ export function CampusMap({
   const { campusData, device } = useRuntime();
   const { colors, tones } = useTheme();
   const styles = useStyles();
-  const hasPainted = useHasPainted();
   const layout = campusLayouts[campusId];
 
   function createPolygon(footprint: Footprint): MapPolygon {
@@ -44,18 +43,20 @@ export function CampusMap({
 
   return (
     <View style={styles.frame}>
-      {hasPainted && (
-        <device.MapView
-          {...mapProps}
-          label={t('map.label', { campus: formatCampusName(campusData, campusId) })}
-          focus={
-            focus.length > 0
-              ? focus
-              : layout.buildings.flatMap(building => getOutline(layout, building))
-          }
-          polygons={listFootprints(layout).map(createPolygon)}
-        />
-      )}
+      <Deferred>
+        {() => (
+          <device.MapView
+            {...mapProps}
+            label={t('map.label', { campus: formatCampusName(campusData, campusId) })}
+            focus={
+              focus.length > 0
+                ? focus
+                : layout.buildings.flatMap(building => getOutline(layout, building))
+            }
+            polygons={listFootprints(layout).map(createPolygon)}
+          />
+        )}
+      </Deferred>
     </View>
   );
 }

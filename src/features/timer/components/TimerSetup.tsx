@@ -11,8 +11,8 @@ import { Segments } from '@/shared/design-system/Segments';
 import { runAction } from '@/shared/design-system/toast';
 import { formatMinutes } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useHasPainted } from '@/shared/runtime/useHasPainted';
 import { useNow } from '@/shared/runtime/useNow';
 import { useRecord } from '@/shared/storage/useRecord';
 import { timerSettingsRecord } from '../data/records';
@@ -36,7 +36,6 @@ export function TimerSetup({ choice, onChoiceChange }: TimerSetupProps): ReactNo
   const { courses } = useSchedule();
   const tasks = useOpenTasks();
   const { mode, focusMinutes } = useRecord(timerSettingsRecord);
-  const hasPainted = useHasPainted();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const task = tasks.find(({ id }) => id === choice.taskId);
@@ -70,39 +69,41 @@ export function TimerSetup({ choice, onChoiceChange }: TimerSetupProps): ReactNo
             : t('timer.countsUp')
         }
       />
-      {hasPainted && (
-        <>
-          <RowGroup>
-            <ListRow
-              icon={task ? 'checkbox-outline' : 'book-outline'}
-              tone={course?.tone}
-              title={t('timer.subject')}
-              value={formatSubject(subject)}
-              onPress={() => setIsSheetOpen(true)}
-            />
-            {isPomodoro && (
-              <ChoiceRow
-                icon="hourglass-outline"
-                tone="orange"
-                label={t('timer.length')}
-                options={FOCUS_MINUTE_OPTIONS.map(value => ({
-                  value,
-                  label: formatMinutes(value),
-                }))}
-                value={focusMinutes}
-                onChange={value =>
-                  runAction(runtime.records.patch(timerSettingsRecord, { focusMinutes: value }))
-                }
+      <Deferred>
+        {() => (
+          <>
+            <RowGroup>
+              <ListRow
+                icon={task ? 'checkbox-outline' : 'book-outline'}
+                tone={course?.tone}
+                title={t('timer.subject')}
+                value={formatSubject(subject)}
+                onPress={() => setIsSheetOpen(true)}
               />
-            )}
-          </RowGroup>
-          <Button
-            icon="play"
-            label={t('timer.start')}
-            onPress={() => runAction(startTimer(runtime, { mode, subject, round: 1, targetMs }))}
-          />
-        </>
-      )}
+              {isPomodoro && (
+                <ChoiceRow
+                  icon="hourglass-outline"
+                  tone="orange"
+                  label={t('timer.length')}
+                  options={FOCUS_MINUTE_OPTIONS.map(value => ({
+                    value,
+                    label: formatMinutes(value),
+                  }))}
+                  value={focusMinutes}
+                  onChange={value =>
+                    runAction(runtime.records.patch(timerSettingsRecord, { focusMinutes: value }))
+                  }
+                />
+              )}
+            </RowGroup>
+            <Button
+              icon="play"
+              label={t('timer.start')}
+              onPress={() => runAction(startTimer(runtime, { mode, subject, round: 1, targetMs }))}
+            />
+          </>
+        )}
+      </Deferred>
       {isSheetOpen && (
         <SubjectSheet
           courses={courses}
