@@ -2,6 +2,7 @@ import type { Offering } from '@nextbell/contract/offerings';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OfferingSheet, PlannerBanner, usePlanner } from '@/features/offerings';
+import { ScheduleRefresh } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { IconButton } from '@/shared/design-system/IconButton';
 import { ListRow } from '@/shared/design-system/ListRow';
@@ -26,6 +27,7 @@ function PlanSections(): ReactNode {
   return (
     <>
       <Segments {...termChoice} />
+      <ScheduleRefresh schedule={plan.schedule} />
       <PlannerBanner planner={planner} />
       <WishList plan={plan} />
       <TranslationNotice />

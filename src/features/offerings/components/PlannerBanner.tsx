@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScheduleRefresh } from '@/features/schedule';
 import { QueryBanner } from '@/shared/api/QueryState';
 import { Banner } from '@/shared/design-system/Banner';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import type { Planner } from '../data/usePlanner';
 
-/** Refreshes the timetable, and explains why the plan may be incomplete or out of date. */
+/** Explains why the plan may be incomplete or out of date. */
 export function PlannerBanner({ planner }: { planner: Planner }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <ScheduleRefresh schedule={planner.plan.schedule} />
       <QueryBanner result={planner.catalogResult} />
       {planner.isTimetableMissing && (
         <Banner tone="orange" title={t('offerings.timetableMissing')} />

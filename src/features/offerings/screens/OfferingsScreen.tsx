@@ -2,6 +2,7 @@ import type { Offering } from '@nextbell/contract/offerings';
 import { partition } from 'es-toolkit/array';
 import memoizeOne from 'memoize-one';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ScheduleRefresh } from '@/features/schedule';
 import { QueryState } from '@/shared/api/QueryState';
 import { Button } from '@/shared/design-system/Button';
 import { EmptyState } from '@/shared/design-system/EmptyState';
@@ -157,6 +158,7 @@ export function OfferingsScreen(): ReactNode {
               <Reserved height={FILTERS_HEIGHT}>
                 <FilterChips schedule={plan.schedule} filters={filters} onChange={setFilters} />
                 <TranslationNotice />
+                <ScheduleRefresh schedule={plan.schedule} />
                 <PlannerBanner planner={planner} />
                 <ResultSummary planner={planner} resultCount={results.length} />
               </Reserved>

@@ -7,6 +7,7 @@ import {
   PlannerBanner,
   usePlanner,
 } from '@/features/offerings';
+import { ScheduleRefresh } from '@/features/schedule';
 import { RowGroup } from '@/shared/design-system/Card';
 import { EmptyState } from '@/shared/design-system/EmptyState';
 import { Screen } from '@/shared/design-system/Screen';
@@ -37,6 +38,7 @@ export function TrialScreen(): ReactNode {
       isRefreshable
     >
       <Segments {...termChoice} />
+      <ScheduleRefresh schedule={plan.schedule} />
       <PlannerBanner planner={planner} />
       {plan.trialCourses.length > 0 ? (
         <PlanSummary plan={plan} />
