@@ -3,7 +3,6 @@ import { createLazyComponent } from '@/shared/runtime/lazyComponent';
 export { AddTaskButton } from './components/AddTaskButton';
 export { EditorLoader } from './components/EditorLoader';
 export { CourseChoiceRow, DateRow } from './components/EditorRows';
-export { EditorScreen } from './components/EditorScreen';
 export { taskContribution } from './data/contribution';
 export { useOpenTasks } from './data/tasks';
 

@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactNode } from 'react';
-import { EditorScreen } from '@/features/tasks';
 import { Banner } from '@/shared/design-system/Banner';
+import { EditorScreen } from '@/shared/design-system/EditorScreen';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';

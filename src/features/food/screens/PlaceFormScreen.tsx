@@ -47,18 +47,18 @@ function PlaceFormPage({
       : mergePlaces(campusData, ownPlaces).find(({ id }) => id === placeId);
   const ownPlace = ownPlaces.find(({ id }) => id === placeId);
 
+  const title = t(place ? 'food.form.editTitle' : 'food.form.addTitle');
+  if (ownPlace || ownPlaces.length < MAX_OWN_PLACE_COUNT)
+    return <PlaceForm title={title} place={place ?? blankPlace} ownPlace={ownPlace} />;
+
   return (
-    <Screen title={t(place ? 'food.form.editTitle' : 'food.form.addTitle')}>
-      {ownPlace || ownPlaces.length < MAX_OWN_PLACE_COUNT ? (
-        <PlaceForm place={place ?? blankPlace} ownPlace={ownPlace} />
-      ) : (
-        <EmptyState
-          icon="storefront-outline"
-          tone="orange"
-          title={t('food.form.full', { limit: MAX_OWN_PLACE_COUNT })}
-          message={t('food.form.fullHint')}
-        />
-      )}
+    <Screen title={title}>
+      <EmptyState
+        icon="storefront-outline"
+        tone="orange"
+        title={t('food.form.full', { limit: MAX_OWN_PLACE_COUNT })}
+        message={t('food.form.fullHint')}
+      />
     </Screen>
   );
 }

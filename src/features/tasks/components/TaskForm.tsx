@@ -1,5 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactNode } from 'react';
+import { EditorScreen } from '@/shared/design-system/EditorScreen';
 import { FormTextField } from '@/shared/design-system/FormTextField';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { Deferred } from '@/shared/runtime/Deferred';
@@ -14,7 +15,6 @@ import {
   toTaskFormValues,
   type TaskFormValues,
 } from '../model/taskForm';
-import { EditorScreen } from './EditorScreen';
 import { TaskDetailFields } from './TaskDetailFields';
 
 interface TaskFormProps {

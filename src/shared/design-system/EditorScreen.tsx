@@ -8,17 +8,17 @@ import {
 } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSubmission } from '@/shared/api/useSubmission';
-import { Banner } from '@/shared/design-system/Banner';
-import { Button } from '@/shared/design-system/Button';
-import type { IconName } from '@/shared/design-system/Icon';
-import { Column } from '@/shared/design-system/Layout';
-import { ScreenFrame } from '@/shared/design-system/ScreenFrame';
-import { createStyles } from '@/shared/design-system/theme';
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from '@/shared/design-system/tokens';
-import { useTranslation } from '@/shared/i18n/useTranslation';
-import { FormExitGuard } from '@/shared/navigation/FormExitGuard';
-import { Deferred } from '@/shared/runtime/Deferred';
+import { useSubmission } from '../api/useSubmission';
+import { useTranslation } from '../i18n/useTranslation';
+import { FormExitGuard } from '../navigation/FormExitGuard';
+import { Deferred } from '../runtime/Deferred';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Column } from './Layout';
+import { ScreenFrame } from './ScreenFrame';
+import { createStyles } from './theme';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, SECTION_GAP } from './tokens';
 
 interface EditorAction {
   variant: 'secondary' | 'danger';
