@@ -33,6 +33,15 @@ export function listVisibleCourses({ courses, ownEntries }: Schedule): Scheduled
   return [...courses.filter(course => !course.isHidden), ...ownEntries];
 }
 
+/** False for an own entry outside all periods, whose `periodStart` is only the adjacent period. */
+export function occupiesPeriod(schedule: Schedule, { times }: ScheduledSlot): boolean {
+  if (!times) return true;
+  const [startTime, endTime] = times;
+  return getBellTimes(schedule, schedule.homeCampusId).some(
+    ([periodStartTime, periodEndTime]) => startTime < periodEndTime && periodStartTime < endTime,
+  );
+}
+
 /** The start and end of each taught part of `slot`. */
 export function listSlotTimes(
   schedule: Schedule,

@@ -1,7 +1,7 @@
 import { normalizeText } from '@nextbell/contract';
 import { formatCourseName } from '@/shared/schedule/format';
-import { getBellTimes, listVisibleCourses } from '@/shared/schedule/meetings';
-import type { Schedule, ScheduledCourse, ScheduledSlot } from '@/shared/schedule/types';
+import { listVisibleCourses, occupiesPeriod } from '@/shared/schedule/meetings';
+import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 import { MAX_NICKNAME_LENGTH, type SharedTimetable } from './timetableCode';
 
 const MAX_COURSE_NAME_LENGTH = 20;
@@ -11,15 +11,6 @@ function shortenCourseName(course: ScheduledCourse): string {
   return characters.length > MAX_COURSE_NAME_LENGTH
     ? `${characters.slice(0, MAX_COURSE_NAME_LENGTH - 1).join('')}…`
     : characters.join('');
-}
-
-/** False for an own entry outside all periods, whose `periodStart` is only the adjacent period. */
-function occupiesPeriod(schedule: Schedule, { times }: ScheduledSlot): boolean {
-  if (!times) return true;
-  const [startTime, endTime] = times;
-  return getBellTimes(schedule, schedule.homeCampusId).some(
-    ([periodStartTime, periodEndTime]) => startTime < periodEndTime && periodStartTime < endTime,
-  );
 }
 
 /** The student's own entries, such as a job, count as busy but are never named. */

@@ -6,7 +6,12 @@ import {
   listOccupiedCells,
   slotArbitrary,
 } from '../../../../test/support/offerings';
-import { createCourse, createSchedule, createSlot } from '../../../../test/support/schedule';
+import {
+  createCourse,
+  createOwnEntry,
+  createSchedule,
+  createSlot,
+} from '../../../../test/support/schedule';
 import { findTightCampusChange } from './campusChanges';
 import { buildPlan } from './plan';
 import { buildPlanBlocks } from './planBlocks';
@@ -48,6 +53,19 @@ test('the clashing blocks agree with brute force', () => {
       );
     }),
   );
+});
+
+test.each([
+  ['during it', { startTime: '08:30', endTime: '09:30' }, true],
+  ['before the first bell', { startTime: '06:30', endTime: '07:30' }, false],
+])('a trial course with an own entry %s', (_description, times, isClashing) => {
+  const schedule = createSchedule([], { customizations: { ownEntries: [createOwnEntry(times)] } });
+  const plan = buildPlan(schedule, [createOffering('trial', [createSlot(2, 1, 2)])]);
+
+  expect(buildPlanBlocks(plan, () => undefined).at(-1)).toMatchObject({
+    isDashed: true,
+    isClashing,
+  });
 });
 
 describe('findAlternativeSection', () => {

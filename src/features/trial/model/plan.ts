@@ -1,5 +1,6 @@
 import type { Offering } from '@nextbell/contract/offerings';
 import { sumCredits } from '@/shared/schedule/credits';
+import { occupiesPeriod } from '@/shared/schedule/meetings';
 import type { Schedule, ScheduledCourse } from '@/shared/schedule/types';
 
 export interface TrialOffering extends Offering {
@@ -14,7 +15,7 @@ export interface Plan {
   schedule: Schedule;
   /** Excludes the courses that the student has since enrolled in. */
   trialCourses: TrialOffering[];
-  /** The timetable's courses, and the trial courses that are not cancelled. */
+  /** Whatever takes up periods: courses, own entries, and the trial courses that are not cancelled. */
   courses: PlannedCourse[];
   totalCredits: number;
 }
@@ -22,7 +23,13 @@ export interface Plan {
 export function buildPlan(schedule: Schedule, storedTrialCourses: TrialOffering[]): Plan {
   const enrolledIds = new Set(schedule.courses.map(course => course.id));
   const trialCourses = storedTrialCourses.filter(course => !enrolledIds.has(course.id));
-  const courses = [...schedule.courses, ...trialCourses.filter(course => !course.isCancelled)];
+  const courses = [
+    ...schedule.courses,
+    ...schedule.ownEntries.filter(({ slots }) =>
+      slots.some(slot => occupiesPeriod(schedule, slot)),
+    ),
+    ...trialCourses.filter(course => !course.isCancelled),
+  ];
   const totalCredits = sumCredits(courses);
   return { schedule, trialCourses, courses, totalCredits };
 }

@@ -9,17 +9,18 @@ export function buildPlanBlocks(
   plan: Plan,
   onOpenCourse: (course: PlannedCourse) => void,
 ): WeekGridBlock[] {
+  const scheduledCourses = [...plan.schedule.courses, ...plan.schedule.ownEntries];
   return plan.courses.flatMap(course => {
-    const enrolledCourse = plan.schedule.courses.find(({ id }) => id === course.id);
+    const scheduledCourse = scheduledCourses.find(({ id }) => id === course.id);
     return course.slots.map((slot, index): WeekGridBlock => ({
       ...slot,
       id: `${course.id}/${index}`,
       title: formatCourseName(course),
-      caption: enrolledCourse ? slot.rooms[0]?.label : t('offerings.trial.caption'),
-      tone: enrolledCourse?.tone ?? 'neutral',
-      isDashed: !enrolledCourse,
+      caption: scheduledCourse ? slot.rooms[0]?.label : t('offerings.trial.caption'),
+      tone: scheduledCourse?.tone ?? 'neutral',
+      isDashed: !scheduledCourse,
       isClashing: listClashingCourses({ id: course.id, slots: [slot] }, plan.courses).length > 0,
-      onPress: () => onOpenCourse(course),
+      onPress: scheduledCourse?.isOwnEntry ? undefined : () => onOpenCourse(course),
     }));
   });
 }
