@@ -1,4 +1,4 @@
-import { AppError, normalizeText, type SchoolDate } from '@nextbell/contract';
+import { AppError, getErrorCode, normalizeText, type SchoolDate } from '@nextbell/contract';
 import {
   ENROLMENT_TITLE_PATTERN,
   findPhaseKind,
@@ -53,6 +53,23 @@ export function extractPhases(
     });
 }
 
+/**
+ * Null if the notice is not an article. An unreachable one throws, because it may correct the
+ * dates in the others.
+ */
+async function loadNoticePhases(
+  settings: Settings,
+  { url, publishedDate }: { url: string; publishedDate: SchoolDate | null },
+): Promise<EnrolmentPhase[] | null> {
+  try {
+    const { paragraphs } = await loadArticle(settings, url);
+    return extractPhases(paragraphs, publishedDate).map(phase => ({ ...phase, url }));
+  } catch (error) {
+    if (getErrorCode(error) === 'page-unrecognized') return null;
+    throw error;
+  }
+}
+
 export async function loadEnrolmentPhases(settings: Settings): Promise<EnrolmentPhase[]> {
   const boardUrl = settings.ENROLMENT_BOARD_URL?.trim();
   if (!boardUrl) return [];
@@ -63,10 +80,10 @@ export async function loadEnrolmentPhases(settings: Settings): Promise<Enrolment
     .filter(({ url }) => new URL(url).origin === new URL(boardUrl).origin)
     .slice(0, MAX_NOTICE_COUNT);
   const phasesByNotice = await Promise.all(
-    notices.map(async ({ url, publishedDate }) => {
-      const { paragraphs } = await loadArticle(settings, url);
-      return extractPhases(paragraphs, publishedDate).map(phase => ({ ...phase, url }));
-    }),
+    notices.map(notice => loadNoticePhases(settings, notice)),
   );
-  return phasesByNotice.flat();
+  const readablePhases = phasesByNotice.filter(phases => phases !== null);
+  if (notices.length > 0 && readablePhases.length === 0)
+    throw new AppError('page-unrecognized', 'No enrolment notice is an article');
+  return readablePhases.flat();
 }

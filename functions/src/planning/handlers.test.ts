@@ -5,7 +5,7 @@ import {
   listLookupEntriesCall,
 } from '@nextbell/contract/lookups';
 import { getCatalogPartCall } from '@nextbell/contract/offerings';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { test } from '../../../test/support/backendTest';
 import { freshmanLogin, thirdYearLogin } from '../../../test/support/logins';
 
@@ -101,4 +101,46 @@ test('phases are read from the enrolment notice', async ({ backend }) => {
   const phases = await callAsStudent(backend, getEnrolmentPhasesCall);
 
   expect(phases.map(({ kind }) => kind)).toEqual(['first', 'second', 'manual']);
+});
+
+describe('with a second enrolment notice', () => {
+  const NOTICE_PATHS = ['406-1970-9701,r70.php', '406-1970-9702,r70.php'];
+  const NOT_AN_ARTICLE = '<p>See the attachment.</p>';
+
+  function configureNotices({ school }, pages, fault = {}) {
+    const items = NOTICE_PATHS.map(
+      path =>
+        `<div class="d-item"><div class="mtitle"><a href="${path}">選課時程</a></div><i class="mdate">2026-10-16</i></div>`,
+    );
+    const board = `<div id="pageptlist">${items.join('')}</div>`;
+    return school.configure({
+      responseOverrides: { '403-1970-70-1.php': board, ...pages },
+      ...fault,
+    });
+  }
+
+  test('one that is not an article is skipped', async ({ backend }) => {
+    await configureNotices(backend, { [NOTICE_PATHS[1]]: NOT_AN_ARTICLE });
+
+    expect(await callAsStudent(backend, getEnrolmentPhasesCall)).toHaveLength(3);
+  });
+
+  test('the call fails if neither is an article', async ({ backend }) => {
+    await configureNotices(
+      backend,
+      Object.fromEntries(NOTICE_PATHS.map(path => [path, NOT_AN_ARTICLE])),
+    );
+
+    await expect(callAsStudent(backend, getEnrolmentPhasesCall)).rejects.toMatchObject({
+      code: 'page-unrecognized',
+    });
+  });
+
+  test('the call fails if one is unreachable', async ({ backend }) => {
+    await configureNotices(backend, {}, { fault: 'down', faultPath: NOTICE_PATHS[1] });
+
+    await expect(callAsStudent(backend, getEnrolmentPhasesCall)).rejects.toMatchObject({
+      code: 'school-unreachable',
+    });
+  });
 });
