@@ -9,6 +9,7 @@ import { joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useNow';
+import { useOpenRequirements } from '../data/useOpenRequirements';
 import type { Audit } from '../model/audit';
 import { buildAuditHtml } from '../model/auditHtml';
 
@@ -16,6 +17,7 @@ export function ExportButton({ audit, caveats }: { audit: Audit; caveats: string
   const { t } = useTranslation();
   const { device, records } = useRuntime();
   const today = useToday();
+  const requirements = useOpenRequirements(audit);
   const { isBusy, errorCode, submit } = useSubmission();
 
   async function exportPdf(): Promise<void> {
@@ -26,7 +28,7 @@ export function ExportButton({ audit, caveats }: { audit: Audit; caveats: string
       profile?.department,
     );
     const base64 = await device.pdf.renderHtml(
-      buildAuditHtml(audit, { student, date: today, caveats }),
+      buildAuditHtml({ ...audit, requirements }, { student, date: today, caveats }),
     );
     const name = `${t('graduation.pdf.title')} ${today}.pdf`;
     await device.sharing.shareFiles([{ name, mimeType: PDF_MIME_TYPE, base64 }]);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useCatalogEntries } from '@/features/grades';
 import { useSchedule } from '@/features/schedule';
 import { setMembership } from '@/shared/collections';
 import { Badge } from '@/shared/design-system/Badge';
@@ -20,12 +19,11 @@ import { getNextTermId } from '@/shared/schedule/calendar';
 import { formatCourseName } from '@/shared/schedule/format';
 import { TranslatedRow } from '@/shared/translation/TranslatedRow';
 import { useUpdateAuditSettings } from '../data/settings';
-import { isOutstanding, type Audit, type CourseRequirement } from '../model/audit';
+import { useOpenRequirements } from '../data/useOpenRequirements';
+import { type Audit, type CourseRequirement } from '../model/audit';
 import { formatCategory } from '../model/labels';
 
 const COLLAPSED_COURSE_COUNT = 4;
-/** Next term's offerings can be published at any time. */
-const OFFERINGS_MAX_AGE_DAYS = 1;
 
 function SubstitutionSheet({
   course,
@@ -62,19 +60,7 @@ export function MissingSection({ audit }: { audit: Audit }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedName, setSelectedName] = useState<string | null>(null);
 
-  const requirements = [
-    ...audit.requirements.filter(isOutstanding),
-    ...audit.requirements.filter(({ standing }) => standing === 'substituted'),
-  ];
-  const courseNames = requirements.flatMap(({ names }) =>
-    names.map(name => ({ termId: nextTermId, name })),
-  );
-  const { entries } = useCatalogEntries(nextTermId, courseNames, OFFERINGS_MAX_AGE_DAYS);
-  const courses = requirements.map(course => {
-    const offeredIndex = course.keys.findIndex(key => entries[key]);
-    const nameEn = course.nameEn ?? entries[course.keys[offeredIndex] ?? '']?.nameEn ?? null;
-    return { ...course, nameEn, offeredName: course.names[offeredIndex] };
-  });
+  const courses = useOpenRequirements(audit);
   const selectedCourse = courses.find(({ name }) => name === selectedName);
   const canExpand = !isExpanded && courses.length > COLLAPSED_COURSE_COUNT;
   const missingByCategory = audit.categories
