@@ -31,6 +31,17 @@ test('following an event schedules its reminders', async ({ app }) => {
     .toContain(parseTaipeiTime('2026-10-23 12:30'));
 });
 
+test('a followed event stays under Following after it ends', async ({ app, page }) => {
+  await app.signIn({ path: 'events' });
+  await app.pressButton('Follow 秋夜音樂會');
+  await expect(page.getByRole('button', { name: 'Unfollow 秋夜音樂會' })).toBeVisible();
+  await app.launch({ path: 'events', now: '2026-10-21 09:00' });
+
+  await page.getByRole('radio', { name: 'Following' }).click();
+
+  await expect(page.getByText('秋夜音樂會')).toBeVisible();
+});
+
 test('event sign-up opens in the browser', async ({ app, context }) => {
   await app.signIn({ path: 'events/detail?id=9403' });
   const browserPage = context.waitForEvent('page');

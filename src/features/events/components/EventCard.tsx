@@ -16,7 +16,12 @@ import { useNavigate } from '@/shared/navigation/useNavigate';
 import { formatCourseName } from '@/shared/schedule/format';
 import type { Schedule } from '@/shared/schedule/types';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
-import { findNextSession, getSignUpStatus, listEventClashes } from '../model/events';
+import {
+  findDisplayedSession,
+  getSignUpStatus,
+  hasEventEnded,
+  listEventClashes,
+} from '../model/events';
 
 const FEW_SEATS_THRESHOLD = 10;
 const TONE_BY_CATEGORY: Record<CampusEvent['category'], Tone> = {
@@ -71,12 +76,16 @@ export function EventCard({ event, followed, schedule, now }: EventCardProps): R
   useTranslation();
   const navigate = useNavigate();
   const isLargeText = useIsLargeText();
-  const session = findNextSession(event, now);
-  const tone = TONE_BY_CATEGORY[event.category];
+  const session = findDisplayedSession(event, now);
+  const hasEnded = hasEventEnded(event, now);
+  const tone = hasEnded ? 'neutral' : TONE_BY_CATEGORY[event.category];
   const isFollowed = followed.isSaved(event);
-  const badges = listBadges(event, schedule, now);
+  const badges = hasEnded ? [] : listBadges(event, schedule, now);
   const tile = session ? (
-    <DateTile date={toSchoolDate(Math.max(session.start, now))} tone={tone} />
+    <DateTile
+      date={toSchoolDate(hasEnded ? session.start : Math.max(session.start, now))}
+      tone={tone}
+    />
   ) : (
     <IconTile icon="ticket-outline" size="large" tone={tone} />
   );

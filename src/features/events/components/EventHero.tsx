@@ -8,7 +8,7 @@ import { Text } from '@/shared/design-system/Text';
 import { formatInterval } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
 import { TranslatedText } from '@/shared/translation/TranslatedText';
-import { findNextSession } from '../model/events';
+import { findDisplayedSession } from '../model/events';
 
 interface EventHeroProps {
   event: CampusEvent;
@@ -19,7 +19,7 @@ interface EventHeroProps {
 
 export function EventHero({ event, label, now }: EventHeroProps): ReactNode {
   const { t } = useTranslation();
-  const session = findNextSession(event, now) ?? event.sessions.at(-1);
+  const session = findDisplayedSession(event, now);
   return (
     <GradientCard>
       <Row>

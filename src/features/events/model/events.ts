@@ -33,6 +33,15 @@ export function findNextSession({ sessions }: CampusEvent, now: Instant): Interv
   return sessions.find(session => session.end > now);
 }
 
+/** The session that dates the event: the next one, or the last if all have ended. */
+export function findDisplayedSession(event: CampusEvent, now: Instant): Interval | undefined {
+  return findNextSession(event, now) ?? event.sessions.at(-1);
+}
+
+export function hasEventEnded(event: CampusEvent, now: Instant): boolean {
+  return event.sessions.length > 0 && !findNextSession(event, now);
+}
+
 /** True for a session of a day or more, such as an exhibition, which can be attended at any hour. */
 export function isAllDay(session: Interval): boolean {
   return session.end - session.start >= DAY_MS;
@@ -50,6 +59,13 @@ export function listUpcomingEvents(events: CampusEvent[], now: Instant): CampusE
   );
 }
 
+/** The upcoming ones of `events`, followed by the others with the most recent first. */
+export function listEventsWithPast(events: CampusEvent[], now: Instant): CampusEvent[] {
+  const upcomingEvents = listUpcomingEvents(events, now);
+  const pastEvents = events.filter(event => !upcomingEvents.includes(event));
+  return [...upcomingEvents, ...sortBy(pastEvents, event => -(event.sessions.at(-1)?.end ?? 0))];
+}
+
 /** The classes that overlap the next session of `event`. */
 export function listEventClashes(schedule: Schedule, event: CampusEvent, now: Instant): Meeting[] {
   const session = findNextSession(event, now);
@@ -64,12 +80,11 @@ export function getSignUpStatus(
   event: CampusEvent,
   now: Instant,
 ): 'open' | 'full' | 'closed' | null {
-  const { sessions, seatsLeft, signUpDeadline, signUpUrl } = event;
+  const { seatsLeft, signUpDeadline, signUpUrl } = event;
   if (signUpDeadline !== null && signUpDeadline < now) return 'closed';
   if (seatsLeft === 0) return 'full';
   if (signUpUrl === null && signUpDeadline === null) return null;
-  const hasEnded = sessions.length > 0 && !findNextSession(event, now);
-  return hasEnded ? 'closed' : 'open';
+  return hasEventEnded(event, now) ? 'closed' : 'open';
 }
 
 /** The events on `date` whose building is known. */

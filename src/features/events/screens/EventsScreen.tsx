@@ -23,7 +23,7 @@ import { EventCard } from '../components/EventCard';
 import { EventFilterBar, type EventFilter } from '../components/EventFilterBar';
 import { EventHero } from '../components/EventHero';
 import { eventsTopic } from '../data/eventsTopic';
-import { listEventClashes, listUpcomingEvents } from '../model/events';
+import { listEventClashes, listEventsWithPast, listUpcomingEvents } from '../model/events';
 
 const eventSearcher = createSearcher(({ title, organizer, venue }: CampusEvent) => ({
   names: [title],
@@ -46,12 +46,16 @@ export function EventsScreen(): ReactNode {
   function matchesFilter(event: CampusEvent): boolean {
     if (filter.campusId !== null && event.campusId !== filter.campusId) return false;
     if (filter.hidesClashes && listEventClashes(schedule, event, now).length > 0) return false;
-    if (filter.category === 'followed') return followed.isSaved(event);
-    return filter.category === 'all' || filter.category === event.category;
+    return ['all', 'followed', event.category].includes(filter.category);
   }
 
   const upcomingEvents = useMemo(() => listUpcomingEvents(posts, now), [posts, now]);
-  const events = useSearchResults(eventSearcher, upcomingEvents, query).filter(matchesFilter);
+  const followedEvents = useMemo(
+    () => listEventsWithPast(followed.posts, now),
+    [followed.posts, now],
+  );
+  const candidates = filter.category === 'followed' ? followedEvents : upcomingEvents;
+  const events = useSearchResults(eventSearcher, candidates, query).filter(matchesFilter);
   const nextFollowedEvent = upcomingEvents.find(followed.isSaved);
   const featuredEvent = nextFollowedEvent ?? upcomingEvents[0];
   const featuredLabel = t(nextFollowedEvent ? 'events.nextFollowed' : 'events.next');
