@@ -22,8 +22,11 @@ export const sortNotes = memoizeByKey((notes: readonly Note[]) =>
   sortBy(notes, ({ editedAt }) => -editedAt),
 );
 
+const listPinnedNotes = memoizeByKey((notes: readonly Note[]) =>
+  sortNotes(notes.filter(note => note.pinned)),
+);
+
 /** Two devices can each pin a note while offline; the later edit is then the scope. */
 export function findPinnedNote(notes: readonly Note[], courseId: string | undefined): Note | null {
-  const pinnedNotes = notes.filter(note => note.pinned && note.courseId === courseId);
-  return sortNotes(pinnedNotes)[0] ?? null;
+  return listPinnedNotes(notes).find(note => note.courseId === courseId) ?? null;
 }

@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { createStyles, useTheme } from '@/shared/design-system/theme';
 import { COURSE_TONES, type Tone } from '@/shared/design-system/tokens';
 import { joinList } from '@/shared/i18n/format';
-import { useIsScreenOpening } from '@/shared/runtime/ScreenOpening';
+import { Deferred } from '@/shared/runtime/Deferred';
 import { FULL_TURN_DEGREES } from '../model/wheel';
 
 const VIEW_BOX = '-150 -150 300 300';
@@ -47,7 +47,6 @@ interface WheelProps {
 export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
   const { colors, text, tones } = useTheme();
   const styles = useStyles();
-  const visibleOptions = useIsScreenOpening() ? [] : options;
   const sectorDegrees = FULL_TURN_DEGREES / options.length;
   const rotate = rotation.interpolate({
     inputRange: [0, FULL_TURN_DEGREES],
@@ -56,45 +55,59 @@ export function Wheel({ options, rotation, winner }: WheelProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={joinList(options)} style={styles.frame}>
-      <Animated.View testID="wheel" style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-          <Circle r={WHEEL_RADIUS + 3} fill={colors.card} stroke={colors.border} strokeWidth={2} />
-          {visibleOptions.map((option, index) => {
-            const { ink, tint } = tones[getSectorTone(index, options.length)];
-            return (
-              <G key={option} transform={`rotate(${(index + 0.5) * sectorDegrees - 90})`}>
-                <Path
-                  d={buildSectorPath(options.length)}
-                  fill={option === winner ? ink : tint}
-                  stroke={colors.card}
+      <Deferred>
+        {() => (
+          <>
+            <Animated.View
+              testID="wheel"
+              style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
+            >
+              <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+                <Circle
+                  r={WHEEL_RADIUS + 3}
+                  fill={colors.card}
+                  stroke={colors.border}
                   strokeWidth={2}
                 />
-                <SvgText
-                  transform={`translate(${LABEL_RADIUS} 4.5)`}
-                  textAnchor="end"
-                  fontFamily="sans-serif"
-                  fontSize={13}
-                  fontWeight="600"
-                  fill={option === winner ? text.onAccent : ink}
-                >
-                  {truncateLabel(option)}
-                </SvgText>
-              </G>
-            );
-          })}
-        </Svg>
-      </Animated.View>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
-        <Circle r={18} fill={colors.card} stroke={colors.border} strokeWidth={2} />
-        <Circle r={6} fill={text.main} />
-        <Path
-          d="M-11 -148 H11 L0 -126 Z"
-          fill={text.main}
-          stroke={colors.card}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      </Svg>
+                {options.map((option, index) => {
+                  const { ink, tint } = tones[getSectorTone(index, options.length)];
+                  return (
+                    <G key={option} transform={`rotate(${(index + 0.5) * sectorDegrees - 90})`}>
+                      <Path
+                        d={buildSectorPath(options.length)}
+                        fill={option === winner ? ink : tint}
+                        stroke={colors.card}
+                        strokeWidth={2}
+                      />
+                      <SvgText
+                        transform={`translate(${LABEL_RADIUS} 4.5)`}
+                        textAnchor="end"
+                        fontFamily="sans-serif"
+                        fontSize={13}
+                        fontWeight="600"
+                        fill={option === winner ? text.onAccent : ink}
+                      >
+                        {truncateLabel(option)}
+                      </SvgText>
+                    </G>
+                  );
+                })}
+              </Svg>
+            </Animated.View>
+            <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+              <Circle r={18} fill={colors.card} stroke={colors.border} strokeWidth={2} />
+              <Circle r={6} fill={text.main} />
+              <Path
+                d="M-11 -148 H11 L0 -126 Z"
+                fill={text.main}
+                stroke={colors.card}
+                strokeWidth={2}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </>
+        )}
+      </Deferred>
     </View>
   );
 }
