@@ -56,8 +56,23 @@ function Editor<Values extends FieldValues>({
     setIsFinished(true);
   }
 
+  const footer = (
+    <Column
+      gap={8}
+      style={[styles.column, { paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }]}
+    >
+      {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
+
+      <Button
+        label={t('common.save')}
+        isBusy={isBusy}
+        onPress={() => submit(form.handleSubmit(values => finishWith(onSave(values))))}
+      />
+    </Column>
+  );
+
   return (
-    <ScreenFrame title={title}>
+    <ScreenFrame title={title} footer={<Deferred>{footer}</Deferred>}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.fields]}
@@ -77,19 +92,6 @@ function Editor<Values extends FieldValues>({
           </Column>
         </Deferred>
       </ScrollView>
-      <Column
-        gap={8}
-        style={[styles.column, { paddingBottom: Math.max(insets.bottom, PAGE_MARGIN) }]}
-      >
-        {errorCode && <Banner tone="red" title={t(`errors.${errorCode}`)} />}
-        <Deferred>
-          <Button
-            label={t('common.save')}
-            isBusy={isBusy}
-            onPress={() => submit(form.handleSubmit(values => finishWith(onSave(values))))}
-          />
-        </Deferred>
-      </Column>
       <FormExitGuard isDirty={isDirty} isFinished={isFinished} />
     </ScreenFrame>
   );

@@ -12,7 +12,7 @@ const WINDOW_SIZE = 5;
 
 interface ListScreenProps<Item>
   extends
-    Omit<ScreenFrameProps, 'children'>,
+    Omit<ScreenFrameProps, 'children' | 'footer'>,
     Omit<FlatListProps<Item>, 'children' | 'initialNumToRender' | 'renderItem'> {
   data: readonly Item[];
   renderItem: (info: { item: Item; index: number }) => ReactNode;

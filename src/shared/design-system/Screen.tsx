@@ -31,7 +31,7 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
   );
 }
 
-interface ScreenProps extends ScreenFrameProps {
+interface ScreenProps extends Omit<ScreenFrameProps, 'footer'> {
   isRefreshable?: boolean;
   /** Allows the width of two columns. */
   isWide?: boolean;

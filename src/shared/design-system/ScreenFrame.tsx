@@ -28,6 +28,8 @@ export interface ScreenFrameProps {
   floatingAction?: FloatingAction;
   /** A second column that scrolls on its own. Pass it only if the window `hasTwoColumns`. */
   aside?: ReactNode;
+  /** Stays below the content and its toasts, and must keep clear of the home indicator. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -88,11 +90,13 @@ export function ScreenFrame({
   actions,
   floatingAction,
   aside,
+  footer,
   children,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const safeBottomInset = useBottomInset();
+  const bottomInset = footer ? 0 : safeBottomInset;
   const asidePadding = useContentPadding({ title });
   const hasAside = Boolean(aside);
   return (
@@ -117,6 +121,7 @@ export function ScreenFrame({
           <ToastHost bottomInset={bottomInset + (floatingAction ? FLOATING_BUTTON_CLEARANCE : 0)} />
         </Deferred>
       </View>
+      {footer}
     </KeyboardAvoidingView>
   );
 }
