@@ -44,7 +44,12 @@ test('the clashing blocks agree with brute force', () => {
       );
       const expectedFlags = plan.courses.flatMap(course =>
         course.slots.map(slot =>
-          plan.courses.some(other => other !== course && haveCommonCell([slot], other.slots)),
+          plan.courses.some(
+            other =>
+              other !== course &&
+              [course, other].some(({ name }) => name === 'trial') &&
+              haveCommonCell([slot], other.slots),
+          ),
         ),
       );
 
