@@ -7,8 +7,10 @@ import { PAGE_MARGIN, RADIUS } from '@/shared/design-system/tokens';
 import { Touchable } from '@/shared/design-system/Touchable';
 import { formatDate, joinDetails } from '@/shared/i18n/format';
 import { useTranslation } from '@/shared/i18n/useTranslation';
-import { FIRST_FRAME_ROW_COUNT } from '@/shared/runtime/StagedRow';
-import { useStagedItems } from '@/shared/runtime/useStagedItems';
+
+const TILE_HEIGHT = 60;
+const BOTTOM_MARGIN = 6;
+export const DATE_STRIP_HEIGHT = TILE_HEIGHT + BOTTOM_MARGIN;
 
 interface DateStripProps {
   dates: SchoolDate[];
@@ -22,7 +24,6 @@ export function DateStrip({ dates, isClosedOn, value, onChange }: DateStripProps
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [initialDate] = useState(value);
-  const stagedDates = useStagedItems(dates, FIRST_FRAME_ROW_COUNT);
 
   /** A linked date can lie beyond the first screenful. A tapped one is already visible. */
   function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -39,7 +40,7 @@ export function DateStrip({ dates, isClosedOn, value, onChange }: DateStripProps
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {stagedDates.map(date => {
+      {dates.map(date => {
         const isClosed = isClosedOn(date);
         const isSelected = date === value;
         const numberColor = isClosed ? 'quiet' : 'main';
@@ -73,11 +74,13 @@ export function DateStrip({ dates, isClosedOn, value, onChange }: DateStripProps
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  strip: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN, marginBottom: 6 },
+  strip: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN, marginBottom: BOTTOM_MARGIN },
   content: { gap: 8, paddingHorizontal: PAGE_MARGIN },
   tile: {
     minWidth: 50,
+    minHeight: TILE_HEIGHT,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: 8,
     paddingVertical: 9,
     borderWidth: 1,

@@ -13,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { getLibraryDay, LibraryState, useLibraryCalendar } from '@/features/library';
 import { useCachedQuery } from '@/shared/api/useCachedQuery';
 import { EmptyState } from '@/shared/design-system/EmptyState';
+import { Reserved } from '@/shared/design-system/Reserved';
 import { Screen } from '@/shared/design-system/Screen';
 import { Section } from '@/shared/design-system/Section';
 import { formatDate, localizeText } from '@/shared/i18n/format';
@@ -24,7 +25,7 @@ import { useNow } from '@/shared/runtime/useNow';
 import { formatCampusName } from '@/shared/schedule/format';
 import { TranslationNotice } from '@/shared/translation/TranslationNotice';
 import { BookingForm } from '../components/BookingForm';
-import { DateStrip } from '../components/DateStrip';
+import { DATE_STRIP_HEIGHT, DateStrip } from '../components/DateStrip';
 import { DeskRooms } from '../components/DeskRooms';
 import { OwnBookings } from '../components/OwnBookings';
 import { bookingsQuery, getStudyRoomsQuery } from '../data/queries';
@@ -100,14 +101,16 @@ function RoomBooking({ params }: { params: DestinationParams }): ReactNode {
         title={formatDate(date)}
         detail={formatCampusName(calendar.campusData, rules.campusId)}
       >
-        <DateStrip
-          dates={listDates(dateRange)}
-          isClosedOn={day =>
-            getLibraryDay(calendar, rules.campusId, day).openIntervals?.length === 0
-          }
-          value={date}
-          onChange={changeDate}
-        />
+        <Reserved height={DATE_STRIP_HEIGHT}>
+          <DateStrip
+            dates={listDates(dateRange)}
+            isClosedOn={day =>
+              getLibraryDay(calendar, rules.campusId, day).openIntervals?.length === 0
+            }
+            value={date}
+            onChange={changeDate}
+          />
+        </Reserved>
         <Deferred>
           {isDateOffered ? (
             <LibraryState
